@@ -1,0 +1,99 @@
+const { readdirSync } = require('node:fs');
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+// A layer may import only the layers after it.
+const layers = [
+  'app',
+  'features',
+  'abacus',
+  'purchases',
+  'records',
+  'ui',
+  'i18n',
+  'platform',
+  'core',
+];
+const features = readdirSync(`${__dirname}/src/features`);
+
+const zones = [
+  ...layers.slice(1).map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: layers.slice(0, index + 1).map((above) => `./src/${above}`),
+    message: `Imports point down: ${layers.join(' > ')}.`,
+  })),
+  {
+    target: './src/abacus',
+    from: ['./src/records', './src/purchases'],
+    message: 'The abacus only draws beads and reports moves.',
+  },
+  ...features.map((feature) => ({
+    target: [
+      './src/app',
+      ...features.filter((f) => f !== feature).map((f) => `./src/features/${f}`),
+    ],
+    from: `./src/features/${feature}`,
+    except: ['./index.ts'],
+    message: 'Features meet only through their index.ts.',
+  })),
+];
+
+const tests = ['**/*.test.ts', '**/*.test.tsx', 'test/**', 'e2e/**'];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', '.cache/', '.expo/', 'test-results/', 'src/records/migrations/'] },
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
+      // Parsing packages for their exports is slow, and the type checker already does it.
+      'import/ignore': ['node_modules'],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones, basePath: __dirname }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/records/**', ...tests],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(drizzle-orm|expo-sqlite)', message: 'Only src/records knows SQL.' },
+            {
+              regex: '^lucide-react-native$',
+              allowTypeImports: true,
+              message: 'Import one icon: …/icons/<name>.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/core/**/*.ts'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '^(?!\\.|pure-rand/)', message: 'The rules are plain TypeScript.' }],
+        },
+      ],
+    },
+  },
+  {
+    files: ['*.js', 'scripts/**', 'plugins/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);

@@ -1,0 +1,42 @@
+const publishedAsModules = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  'lucide-react-native',
+  'uuid',
+  'fast-check',
+  'pure-rand',
+  'n2words',
+  'p-(queue|timeout)',
+  '@wuba',
+  'echarts',
+  'zrender',
+];
+
+/** @param {'ios' | 'android'} platform */
+function project(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { '\\.[jt]sx?$': babel, ...assets } = preset.transform;
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.m?[jt]sx?$': babel, ...assets },
+    transformIgnorePatterns: [`node_modules/(?!${publishedAsModules.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@assets/(.*)$': '<rootDir>/assets/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+    },
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  };
+}
+
+// Screens (.tsx) are tested under both phone presets; plain logic (.ts) needs only one.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [project('ios', ['**/*.test.ts?(x)']), project('android', ['**/*.test.tsx'])],
+};

@@ -1,0 +1,16 @@
+export { abacus } from './abacus';
+export { coach } from './coach';
+export { common } from './common';
+export { exam } from './exam';
+export { flash } from './flash';
+export { freePlay } from './free-play';
+export { home } from './home';
+export { learners } from './learners';
+export { practice } from './practice';
+export { print } from './print';
+export { pro } from './pro';
+export { progress } from './progress';
+export { readAloud } from './read-aloud';
+export { settings } from './settings';
+export { storage } from './storage';
+export { tutorial } from './tutorial';

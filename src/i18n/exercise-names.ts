@@ -1,0 +1,37 @@
+import type { TFunction } from 'i18next';
+
+import type { Exercise } from '@/core/exercise';
+import { disciplineOf, type Grade, type Mode } from '@/core/grades';
+import { LADDER } from '@/core/ladder';
+
+/** "Multiply". A list is called "Add" at the grades that never subtract. */
+export function subjectName(t: TFunction, mode: Mode, grade: Grade): string {
+  if (mode === 'flash') return t('common.subject.flash');
+  if (mode === 'mitori' || mode === 'mental_mitori') {
+    return t(`common.subject.${LADDER[mode][grade].minusTerms ? 'addAndSubtract' : 'add'}`);
+  }
+  return t(`common.subject.${mode === 'mul' || mode === 'mental_mul' ? 'mul' : 'div'}`);
+}
+
+/** Like `subjectName`, but tells mental from abacus work. */
+export function modeName(t: TFunction, mode: Mode, grade: Grade): string {
+  const subject = subjectName(t, mode, grade);
+  return disciplineOf(mode) === 'mental' ? t('common.subject.mental', { subject }) : subject;
+}
+
+/** "Grade 9 · Add and subtract". */
+export function exerciseName(t: TFunction, exercise: Exercise): string {
+  switch (exercise.kind) {
+    case 'graded':
+    case 'exam': {
+      const { grade, mode } = exercise;
+      return `${t('common.grade', { grade })} · ${modeName(t, mode, grade)}`;
+    }
+    case 'drill':
+      return t(`common.technique.${exercise.technique}`);
+    case 'dan':
+      return `${t('common.dan', { dan: exercise.dan })} · ${t('common.subject.flash')}`;
+    case 'free-flash':
+      return t('common.freeFlash');
+  }
+}

@@ -1,0 +1,75 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
+import { usePalette } from './theme';
+import { space, type ColorName } from './tokens';
+import { useLayout } from './use-layout';
+
+const kinds = {
+  primary: { tone: 'primary', color: 'onPrimary', variant: 'heading' },
+  secondary: { tone: 'card', color: 'accent', variant: 'label' },
+  danger: { tone: 'card', color: 'vermilion', variant: 'label' },
+  quiet: { tone: 'bare', color: 'accent', variant: 'label' },
+} as const;
+
+interface ButtonProps extends Omit<TappableProps, 'children'> {
+  kind?: keyof typeof kinds;
+  icon?: LucideIcon;
+}
+
+export function Button({
+  kind = 'primary',
+  icon: Icon,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const palette = usePalette();
+  const { isShort, isTablet } = useLayout();
+  const { tone, color, variant } = kinds[kind];
+  return (
+    <Tappable
+      tone={tone}
+      {...props}
+      style={[styles.button, !isShort && { minHeight: isTablet ? 68 : 58 }, style]}
+    >
+      {Icon && <Icon aria-hidden color={palette[color]} size={22} />}
+      <Text variant={variant} color={color} centered style={styles.text}>
+        {props.label}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface IconButtonProps extends Omit<TappableProps, 'children'> {
+  icon: LucideIcon;
+  color?: ColorName;
+}
+
+export function IconButton({
+  icon: Icon,
+  color = 'inkSoft',
+  style,
+  ...props
+}: IconButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tappable tone="bare" {...props} style={[styles.centered, style]}>
+      <Icon aria-hidden color={palette[color]} size={26} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  text: { flexShrink: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,63 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+
+import { IconButton } from './button';
+import { goBack } from './navigation';
+import { Text } from './text';
+import { TOUCH_SIZE } from './tokens';
+
+interface HeaderProps {
+  title: string;
+  /** A page is left by going back; a task in progress is quit. */
+  exit?: 'back' | 'quit';
+  onExit?: () => void;
+  /** Sits at the right end. */
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  exit = 'back',
+  onExit = goBack,
+  children,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isPage = exit === 'back';
+  return (
+    <View style={styles.row}>
+      <IconButton
+        testID={exit}
+        icon={isPage ? ChevronLeft : X}
+        label={t(isPage ? 'common.back' : 'common.close')}
+        onPress={onExit}
+      />
+      <Text
+        role="heading"
+        aria-level={1}
+        variant={isPage ? 'heading' : 'label'}
+        color={isPage ? 'ink' : 'inkSoft'}
+        centered
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={styles.end}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  end: {
+    minWidth: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+});

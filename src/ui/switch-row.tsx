@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Tappable } from './tappable';
+import { Text } from './text';
+import { usePalette } from './theme';
+import { radius, space } from './tokens';
+
+interface SwitchRowProps {
+  label: string;
+  detail?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  testID?: string;
+}
+
+/** A switch whose whole row is the target, since a bare switch is too small for a child. */
+export function SwitchRow({
+  label,
+  detail,
+  value,
+  onChange,
+  testID,
+}: SwitchRowProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tappable
+      role="switch"
+      aria-checked={value}
+      label={label}
+      testID={testID}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <Text variant="label">{label}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="inkSoft">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <View
+        style={[
+          styles.track,
+          value
+            ? {
+                alignItems: 'flex-end',
+                backgroundColor: palette.primary,
+                borderColor: palette.primary,
+              }
+            : { backgroundColor: palette.sunken, borderColor: palette.inkSoft },
+        ]}
+      >
+        <View
+          style={[styles.knob, { backgroundColor: palette[value ? 'onPrimary' : 'inkSoft'] }]}
+        />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+  track: { width: 52, padding: 3, borderWidth: 2, borderRadius: radius.round },
+  knob: { width: 20, height: 20, borderRadius: radius.round },
+});
