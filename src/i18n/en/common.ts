@@ -40,6 +40,8 @@ export const common = {
     frame: 'Frame only',
   },
   exam: 'Mock exam',
+  marks: '{{right}} right, {{wrong}} not right, {{left}} to go',
+  lost: { title: 'Nothing here', message: 'That page is not in this app.' },
   freeFlash: 'My own flash',
   keypad: {
     erase: 'Erase',

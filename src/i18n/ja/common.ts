@@ -42,6 +42,8 @@ export const common: Catalogue['common'] = {
     frame: 'わくだけ',
   },
   exam: 'もぎけんてい',
+  marks: 'せいかい {{right}}、まちがい {{wrong}}、のこり {{left}}',
+  lost: { title: 'みつかりません', message: 'その ページは ありません。' },
   freeFlash: 'じゆうフラッシュ',
   keypad: {
     erase: 'けす',

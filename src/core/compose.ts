@@ -1,0 +1,31 @@
+import { composeLists } from './compose-lists';
+import { composeProducts } from './compose-products';
+import type { Grade, Mode } from './grades';
+import { LADDER } from './ladder';
+import type { Technique } from './moves';
+import type { Problem } from './problem';
+import type { Random } from './random';
+
+/** The first grades' abacus lists keep to the techniques taught so far. */
+const LATEST_TECHNIQUE: Partial<Record<Grade, Technique>> = { 10: 'ten', 9: 'across50' };
+
+export function composeProblems(
+  grade: Grade,
+  mode: Mode,
+  count: number,
+  random: Random,
+): Problem[] {
+  switch (mode) {
+    case 'mitori':
+      return composeLists(LADDER[mode][grade], count, random, LATEST_TECHNIQUE[grade]);
+    case 'mental_mitori':
+    case 'flash':
+      return composeLists(LADDER[mode][grade], count, random);
+    case 'mul':
+    case 'mental_mul':
+      return composeProducts('mul', LADDER[mode][grade], count, random);
+    case 'div':
+    case 'mental_div':
+      return composeProducts('div', LADDER[mode][grade], count, random);
+  }
+}

@@ -1,0 +1,33 @@
+import type { Size } from './use-size';
+
+/** The width of a digit or a sign in the bold typeface, in ems, with a little to spare. */
+export const FIGURE_EM = 0.68;
+export const LINE_EM = 1.2;
+const GUTTER_EM = 1;
+/** A list stays in one column, as on paper, until that would make it smaller than this. */
+const COMFORTABLE_SIZE = 22;
+
+/** The largest type at which `lines` lines of `characters` characters fit the box. */
+export function fitFigures(box: Size, lines: number, characters: number, maxSize: number): number {
+  return Math.floor(
+    Math.min(maxSize, box.height / (lines * LINE_EM), box.width / (characters * FIGURE_EM)),
+  );
+}
+
+/** Lays a list out in as few columns as keep it readable. */
+export function fitList(
+  box: Size,
+  terms: number,
+  characters: number,
+  maxSize: number,
+): { rows: number; size: number } {
+  const layouts = [1, 2, 3].map((columns) => {
+    const rows = Math.ceil(terms / columns);
+    const across = columns * (characters + GUTTER_EM / FIGURE_EM);
+    // A quarter of a line is kept for the rule under the list.
+    return { rows, size: fitFigures(box, rows + 0.25, across, maxSize) };
+  });
+  return layouts.reduce((best, layout) =>
+    best.size < COMFORTABLE_SIZE && layout.size > best.size ? layout : best,
+  );
+}

@@ -1,0 +1,21 @@
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/i18n';
+
+import { Button } from './button';
+import { goHome } from './navigation';
+import { Notice } from './notice';
+import { ScrollScreen } from './screen';
+
+/** Where a link that makes no sense lands. */
+export function LostScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen>
+      <Notice icon={Compass} title={t('common.lost.title')} message={t('common.lost.message')}>
+        <Button testID="home" label={t('common.home')} onPress={goHome} />
+      </Notice>
+    </ScrollScreen>
+  );
+}

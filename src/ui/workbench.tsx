@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from './tokens';
+import { useLayout } from './use-layout';
+
+interface WorkbenchProps {
+  /** What to read: the problem, or its review. */
+  panel: ReactNode;
+  /** What to touch: the abacus or the keypad. */
+  instrument?: ReactNode;
+  actions: ReactNode;
+}
+
+/**
+ * Puts the panel above the instrument in portrait and at its left in landscape. Only styles
+ * differ between the two, so a rotation unmounts nothing.
+ */
+export function Workbench({ panel, instrument, actions }: WorkbenchProps): ReactElement {
+  const { isLandscape, isShort, isTablet } = useLayout();
+  const phoneGap = isShort ? space.sm : space.md;
+  const gap = isTablet ? space.xl : phoneGap;
+  const isBeside = isLandscape && instrument !== undefined;
+  return (
+    <View style={[styles.bench, { gap }, isBeside && styles.row]}>
+      <View style={[{ gap }, isBeside ? { width: isTablet ? '32%' : '40%' } : styles.panelAbove]}>
+        {panel}
+      </View>
+      <View style={[{ gap }, isBeside ? styles.toolsBeside : styles.toolsBelow]}>
+        {instrument !== undefined && (
+          <View style={[styles.instrument, { gap }, isBeside && styles.fill]}>{instrument}</View>
+        )}
+        <View style={[styles.row, { gap: Math.min(gap, space.lg) }]}>{actions}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bench: { flex: 1 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  // The panel takes all that is left, and never less than its content: the instrument gives way.
+  panelAbove: { flexGrow: 1, flexShrink: 0, minHeight: '28%' },
+  toolsBelow: { flexShrink: 1 },
+  toolsBeside: { flex: 1 },
+  instrument: { flexShrink: 1, justifyContent: 'center' },
+});
