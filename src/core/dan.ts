@@ -23,7 +23,7 @@ export const FREE_FLASH_LIMITS = {
   intervalMs: { min: 200, max: 3000 },
 } as const;
 
-function evenRow(digits: number, terms: number, flashIntervalMs: number): FlashRow {
+export function freeFlashRow(digits: number, terms: number, flashIntervalMs: number): FlashRow {
   return { digitsMin: digits, digitsMax: digits, terms, flashIntervalMs };
 }
 
@@ -31,7 +31,7 @@ export function danRow(dan: number): FlashRow {
   const row = DAN_LADDER[dan - 1];
   if (!row) throw new RangeError(`There is no dan ${dan}`);
   const [digits, terms, seconds] = row;
-  return evenRow(digits, terms, Math.round((seconds * 1000) / terms));
+  return freeFlashRow(digits, terms, Math.round((seconds * 1000) / terms));
 }
 
 /** Undefined for an exercise that is not flashed. */
@@ -40,7 +40,7 @@ export function flashRowOf(exercise: Exercise): FlashRow | undefined {
     case 'dan':
       return danRow(exercise.dan);
     case 'free-flash':
-      return evenRow(exercise.digits, exercise.terms, exercise.intervalMs);
+      return freeFlashRow(exercise.digits, exercise.terms, exercise.intervalMs);
     case 'drill':
       return undefined;
     default:

@@ -33,14 +33,19 @@ export function readBeads(problem: Problem, beads: number): Reading {
   return { value: Math.floor(beads / 10 ** unitRod), unitRod, leftOver: beads % 10 ** unitRod };
 }
 
+/** What the whole abacus showed. */
+export function beadsOf({ value, unitRod, leftOver }: Reading): number {
+  return value * 10 ** unitRod + leftOver;
+}
+
 export function isRight(problem: Problem, { value, leftOver }: Reading): boolean {
   return value === answerOf(problem) && leftOver === 0;
 }
 
 /** Lines both answers up at their last digit and lists the rods that differ. */
-export function wrongDigits(problem: Problem, { value, unitRod, leftOver }: Reading): WrongDigit[] {
-  const given = value * 10 ** unitRod + leftOver;
-  const correct = answerOf(problem) * 10 ** unitRod;
+export function wrongDigits(problem: Problem, reading: Reading): WrongDigit[] {
+  const given = beadsOf(reading);
+  const correct = answerOf(problem) * 10 ** reading.unitRod;
   return Array.from({ length: digitCount(Math.max(given, correct)) }, (_, rod) => ({
     rod,
     correctDigit: digitAt(correct, rod),

@@ -1,1 +1,16 @@
-export const exam = {};
+export const exam = {
+  title: 'Grade {{grade}} · Mock exam',
+  ready: 'Ready?',
+  nextPaper: 'On to the next paper',
+  paper: '{{problems}} problems in {{minutes}} minutes',
+  flashPaper: '{{problems}} problems, {{seconds}} seconds to answer each',
+  passAt: '{{score}} right is a pass',
+  handedIn: 'Handed in',
+  marksAtEnd: 'The marks come at the end.',
+  notYet: 'Not this time',
+  notYetDetail: 'Look at the crosses, then try them again.',
+  interrupted: 'The exam has ended',
+  interruptedDetail: 'That was a long break. Your answers are kept.',
+  paperPassed: 'Passed',
+  line: '{{problem}}. Your answer: {{given}}. {{mark}}.',
+};

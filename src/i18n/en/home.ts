@@ -1,1 +1,25 @@
-export const home = {};
+export const home = {
+  grade: 'Grade',
+  gradeLocked: 'Grade {{grade}}, locked',
+  gradePassed: 'Grade {{grade}}, passed',
+  settings: 'Settings',
+  freePlay: 'Free Play',
+  tutorial: 'How to Use the Abacus',
+  progress: 'Progress',
+  today_one: '{{count}} problem today',
+  today_other: '{{count}} problems today',
+  select: {
+    subject: 'What to practise',
+    passed: '{{subject}}, passed',
+    flashPace: 'Each number comes after {{seconds}} s',
+    guided: 'Arrows show each move',
+    'own-soroban': 'Use real beads and type the answer',
+    'read-aloud': 'Listen to the numbers',
+    beads: 'Beads to help',
+    noBeads: 'No abacus',
+    drills: 'Drills',
+    drillsDetail: 'One bead move at a time',
+    flashPlus: 'Dan and my own flash',
+    flashPlusDetail: 'Go beyond grade 1, or set the speed',
+  },
+};

@@ -1,1 +1,42 @@
-export const practice = {};
+export const practice = {
+  counter: 'Problem {{number}} of {{total}}',
+  answerField: 'Your answer',
+  yourAnswer: 'Your answer',
+  correctAnswer: 'Correct answer',
+  leftOver: '{{beads}} left over',
+  noAnswer: 'No answer',
+  setBeadsFirst: 'Move the beads first.',
+  whatTotal: 'What is the total?',
+  skip: 'Skip',
+  timeLeft: 'Time left: {{time}}',
+  quit: {
+    title: 'Stop now?',
+    message: 'Your answers so far are kept.',
+    stay: 'Keep going',
+    leave: 'Stop',
+  },
+  handIn: {
+    title: 'That was the last one',
+    message: 'Not answered yet: {{open}}',
+    goBack: 'Go back to them',
+    confirm: 'Hand it in',
+  },
+  result: {
+    passed: 'Passed',
+    allRight: 'All right!',
+    finished: 'Well worked',
+    passAt: '{{score}} right is a pass',
+    ended: 'Welcome back',
+    endedDetail: 'That was a long break, so this round has ended.',
+    time: 'Time',
+    retry: 'Retry wrong ones',
+    again: 'Again',
+    tryFade: 'Try next: {{level}}',
+    noBeads: 'No abacus',
+  },
+  locked: {
+    title: 'This one needs Pro',
+    message: 'Grades 10 to 7 are always open.',
+    unlock: 'Ask a grown-up',
+  },
+};
