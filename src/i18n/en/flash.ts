@@ -1,1 +1,26 @@
-export const flash = {};
+export const flash = {
+  totals: 'The numbers, and the total so far',
+  makes: '{{term}} makes {{total}}',
+  replay: 'Replay',
+  stop: 'Stop',
+  plus: {
+    title: 'More flash',
+    tabs: 'Kind of flash',
+    dans: 'Dan 1 to 10',
+    shape: '{{digits}} digits × {{terms}}',
+    seconds: '{{seconds}} s',
+    digits: 'Digits',
+    terms: 'Numbers',
+    intervalMs: 'Seconds for each',
+    less: '{{name}}: less',
+    more: '{{name}}: more',
+    best: 'Best {{correct}}/{{total}}',
+    bests: 'My bests',
+    noBests: 'Finish ten problems, and your best score is kept here.',
+    setting: '{{digits}}-digit × {{terms}} · {{seconds}} s each',
+    locked: 'Needs Pro',
+    askParent: 'Ask a grown-up',
+    beyondFree: 'Longer or faster than grade {{grade}} needs Pro.',
+    fastWarning: 'The fastest levels flash up to five times a second. Rest your eyes often.',
+  },
+};

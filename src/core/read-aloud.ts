@@ -1,0 +1,31 @@
+export const PACES = ['slow', 'steady', 'fast'] as const;
+export type Pace = (typeof PACES)[number];
+
+/** `rate` is relative to the voice's own. The gap after each term is the time to move the beads. */
+export const PACING: Readonly<Record<Pace, { readonly rate: number; readonly gapMs: number }>> = {
+  slow: { rate: 0.8, gapMs: 3000 },
+  steady: { rate: 1, gapMs: 1500 },
+  fast: { rate: 1.25, gapMs: 400 },
+};
+
+/** One term as a reader calls it. */
+export interface Call {
+  /** A reader names the operation only where it changes. */
+  readonly lead: 'open' | 'add' | 'subtract' | 'none';
+  readonly amount: number;
+  readonly isLast: boolean;
+}
+
+export function callsOf(terms: readonly number[]): Call[] {
+  return terms.map((term, index) => ({
+    lead: leadOf(terms[index - 1], term),
+    amount: Math.abs(term),
+    isLast: index === terms.length - 1,
+  }));
+}
+
+function leadOf(previous: number | undefined, term: number): Call['lead'] {
+  if (previous === undefined) return 'open';
+  if (Math.sign(previous) === Math.sign(term)) return 'none';
+  return term < 0 ? 'subtract' : 'add';
+}

@@ -1,0 +1,59 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Square from 'lucide-react-native/icons/square';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+import { onForegroundChange } from '@/platform/foreground';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { SchemeOverride } from '@/ui/theme';
+import { palettes, space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+
+import { FlashStage } from './flash-stage';
+import { RunningTotals } from './running-totals';
+
+interface FlashReviewProps {
+  terms: readonly number[];
+  intervalMs: number;
+}
+
+/** The terms of a missed flash with their running totals, and a replay in their place. */
+export function FlashReview({ terms, intervalMs }: FlashReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { isLandscape } = useLayout();
+  const [isReplaying, setReplaying] = useState(false);
+  useEffect(() => onForegroundChange(() => setReplaying(false)), []);
+
+  return (
+    <View style={[styles.review, isLandscape && styles.row]}>
+      <Card style={[styles.card, isReplaying && styles.stage]}>
+        {isReplaying ? (
+          <SchemeOverride value="dark">
+            <FlashStage terms={terms} intervalMs={intervalMs} onDone={() => setReplaying(false)} />
+          </SchemeOverride>
+        ) : (
+          <RunningTotals terms={terms} />
+        )}
+      </Card>
+      <Button
+        guarded
+        testID="replay"
+        kind="secondary"
+        icon={isReplaying ? Square : RotateCcw}
+        label={t(isReplaying ? 'flash.stop' : 'flash.replay')}
+        onPress={() => setReplaying(!isReplaying)}
+        style={isLandscape && styles.beside}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  review: { flex: 1, gap: space.md },
+  row: { flexDirection: 'row' },
+  card: { flex: 1, padding: space.sm },
+  stage: { backgroundColor: palettes.dark.paper },
+  beside: { width: '22%', flexDirection: 'column' },
+});

@@ -1,0 +1,52 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { FlashCue } from '@/core/flash-schedule';
+import { useSize } from '@/ui/use-size';
+
+import { Projector } from './projector';
+import { termSize } from './term-size';
+
+interface FlashStageProps {
+  terms: readonly number[];
+  intervalMs: number;
+  /** Called as the first term appears. */
+  onShowing?: () => void;
+  onDone: () => void;
+}
+
+/** Counts down and flashes the terms, once. Mount it anew to start again. */
+export function FlashStage({
+  terms,
+  intervalMs,
+  onShowing,
+  onDone,
+}: FlashStageProps): ReactElement {
+  // A browser may refuse the wake lock, and then there is none to release.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const [stage, onLayout] = useSize(useWindowDimensions());
+
+  // The projector is given one lasting function, so that a render never disturbs its frames.
+  const latest = useRef({ onShowing, onDone });
+  useEffect(() => {
+    latest.current = { onShowing, onDone };
+  });
+  const onCue = useCallback((cue: FlashCue) => {
+    if (cue.kind === 'term' && cue.index === 0) latest.current.onShowing?.();
+    if (cue.kind === 'done') latest.current.onDone();
+  }, []);
+
+  return (
+    <View testID="flash-stage" style={styles.stage} onLayout={onLayout}>
+      <Projector
+        terms={terms}
+        intervalMs={intervalMs}
+        termSize={termSize(stage, terms, intervalMs)}
+        onCue={onCue}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flex: 1, alignSelf: 'stretch', userSelect: 'none' } });

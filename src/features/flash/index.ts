@@ -1,0 +1,2 @@
+export { FlashReview } from './flash-review';
+export { FlashStage } from './flash-stage';
