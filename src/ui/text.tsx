@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { usePalette } from './theme';
@@ -18,6 +18,7 @@ const variants = {
 const TABLET_SCALE = 1.2;
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof variants;
   color?: ColorName;
   centered?: boolean;
