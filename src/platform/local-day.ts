@@ -1,0 +1,25 @@
+import { DateTime } from 'luxon';
+import { useSyncExternalStore } from 'react';
+
+import { onForegroundChange } from './foreground';
+
+/** YYYY-MM-DD in the zone that the device is in now. */
+export function localDateOf(ms: number): string {
+  return DateTime.fromMillis(ms, { locale: 'en-US' }).toFormat('yyyy-MM-dd');
+}
+
+const CHECK_EVERY_MS = 20_000;
+
+function watchForNewDay(onChange: () => void): () => void {
+  const timer = setInterval(onChange, CHECK_EVERY_MS);
+  const stopWatching = onForegroundChange(onChange);
+  return () => {
+    clearInterval(timer);
+    stopWatching();
+  };
+}
+
+/** Follows midnight and travel. */
+export function useToday(): string {
+  return useSyncExternalStore(watchForNewDay, () => localDateOf(Date.now()));
+}

@@ -1,0 +1,26 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
+
+export type Database = SqliteRemoteDatabase;
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+/** drizzle over the asynchronous API, which is the one that behaves alike on every platform. */
+export function connect(sqlite: SQLiteDatabase): Database {
+  return drizzle(async (sql, params: SQLiteBindValue[], method) => {
+    // A full disk rolls back by itself, and a second rollback would hide that first error.
+    if (sql === 'rollback' && !(await sqlite.isInTransactionAsync())) return { rows: [] };
+    if (method === 'run' && params.length === 0) {
+      await sqlite.execAsync(sql);
+      return { rows: [] };
+    }
+    const statement = await sqlite.prepareAsync(sql);
+    try {
+      const result = await statement.executeForRawResultAsync(params);
+      const rows = await result.getAllAsync();
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    } finally {
+      // Finalizing a failed statement throws again, less clearly.
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  });
+}
