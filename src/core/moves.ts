@@ -10,6 +10,8 @@ export type Finger = 'thumb' | 'index';
 export interface BeadMove {
   readonly rod: number;
   readonly amount: number;
+  /** The digit on the rod before this move and its partner on the other side of the beam. */
+  readonly from: number;
   /** Made at the same moment as the move before it: the second half of a pinch. */
   readonly withPrevious?: boolean;
 }
@@ -33,14 +35,19 @@ export function valueAfter(value: number, { rod, amount }: BeadMove | DigitStep)
   return value + amount * 10 ** rod;
 }
 
+/** The move at `index`, with the other half of its pinch. */
+export function strokeAt(moves: readonly BeadMove[], index: number): BeadMove[] {
+  return moves.slice(index, index + (moves[index + 1]?.withPrevious ? 2 : 1));
+}
+
 export function isLaterThan(technique: Technique, other: Technique): boolean {
   return TECHNIQUES.indexOf(technique) > TECHNIQUES.indexOf(other);
 }
 
 /** Takes one rod from one digit to another, in the order a teacher moves the beads. */
 export function movesOnRod(rod: number, from: number, to: number): BeadMove[] {
-  const five = { rod, amount: 5 * (Number(isFiveDown(to)) - Number(isFiveDown(from))) };
-  const ones = { rod, amount: onesUp(to) - onesUp(from) };
+  const five = { rod, from, amount: 5 * (Number(isFiveDown(to)) - Number(isFiveDown(from))) };
+  const ones = { rod, from, amount: onesUp(to) - onesUp(from) };
   if (five.amount > 0 && ones.amount > 0) return [five, { ...ones, withPrevious: true }];
   const inOrder = five.amount > 0 ? [five, ones] : [ones, five];
   return inOrder.filter(({ amount }) => amount !== 0);

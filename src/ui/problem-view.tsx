@@ -21,11 +21,11 @@ interface ProblemViewProps {
 /** Writes a problem as large as its box allows: a list in a column, anything else on a line. */
 export function ProblemView({ problem, ...listProps }: ProblemViewProps): ReactElement {
   const { isTablet } = useLayout();
-  const [box, onLayout] = useSize({ width: 240, height: 160 });
+  const [box, measured] = useSize({ width: 240, height: 160 });
   const maxSize = isTablet ? 72 : 48;
   const line = writeProblem(problem);
   return (
-    <View style={styles.box} onLayout={onLayout}>
+    <View style={styles.box} {...measured}>
       <View style={styles.content}>
         {problem.op === 'list' ? (
           <List terms={problem.operands} box={box} maxSize={maxSize} {...listProps} />

@@ -1,1 +1,10 @@
-export const abacus = {};
+export const abacus = {
+  rod: {
+    ones: 'ones rod',
+    tens: 'tens rod',
+    hundreds: 'hundreds rod',
+    thousands: 'thousands rod',
+    numbered: '{{number}}th rod',
+  },
+  finger: { thumb: 'thumb', index: 'finger' },
+};

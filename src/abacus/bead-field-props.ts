@@ -1,0 +1,22 @@
+import type { Fade } from '@/core/exercise';
+
+import type { AbacusController } from './controller';
+import type { Geometry } from './geometry';
+
+/** The moving part of the abacus, which each platform binds to its own touch and animation. */
+export interface BeadFieldProps {
+  controller: AbacusController;
+  geometry: Geometry;
+  locked: boolean;
+  fade: Fade | undefined;
+}
+
+export function beadTestId(rod: number, bead: number): string {
+  return `bead-${rod}-${bead || 'five'}`;
+}
+
+export function beadOpacity(fade: Fade | undefined, isHeld: boolean): number {
+  'worklet';
+  if (fade === 'faint') return 0.25;
+  return Number(fade === undefined || (fade === 'touch' && isHeld));
+}

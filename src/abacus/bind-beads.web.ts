@@ -1,0 +1,100 @@
+import { digitAt } from '@/core/rods';
+
+import { beadOpacity, type BeadFieldProps } from './bead-field-props';
+import { beadTop } from './geometry';
+import { applyTouch, restingBoard, viewOf, type RodView, type TouchPhase } from './touches';
+
+const KEY_STEPS: Readonly<Record<string, number>> = {
+  ArrowUp: 1,
+  ArrowDown: -1,
+  PageUp: 5,
+  PageDown: -5,
+  Home: -9,
+  End: 9,
+};
+
+/** Ties the field's elements to pointers, keys and the controller. Returns the undoing. */
+export function bindBeads(
+  field: HTMLElement,
+  { controller, geometry, locked, fade }: BeadFieldProps,
+): () => void {
+  const rods = [...field.querySelectorAll<HTMLElement>('[role=slider]')].reverse();
+  const drawn: RodView[] = [];
+  let board = restingBoard(controller.rods());
+  let origin = { left: 0, top: 0 };
+
+  /** Writes only what changed, as every write costs a style pass. */
+  function draw(view: RodView): void {
+    const before = drawn[view.rod];
+    const element = rods[view.rod];
+    drawn[view.rod] = view;
+    if (view.digit !== before?.digit) element?.setAttribute('aria-valuenow', String(view.digit));
+    const opacity = beadOpacity(fade, view.isHeld);
+    const isFading = !before || opacity !== beadOpacity(fade, before.isHeld);
+    view.positions.forEach((position, bead) => {
+      const { style } = element?.children[bead] as HTMLElement;
+      if (isFading) style.opacity = String(opacity);
+      if (position === before?.positions[bead]) return;
+      // Under a finger a bead follows at once; on its own it glides.
+      style.transition = view.isHeld || !before ? 'none' : '';
+      style.transform = `translateY(${beadTop(geometry, bead, position)}px)`;
+    });
+  }
+
+  function rest(): void {
+    board = restingBoard(controller.rods());
+    rods.forEach((_, rod) => draw(viewOf(board, rod)));
+  }
+
+  function onPointer(phase: TouchPhase, event: PointerEvent): void {
+    if (phase === 'down') {
+      if (event.button !== 0) return;
+      origin = field.getBoundingClientRect();
+      if (event.pointerType === 'mouse') field.setPointerCapture(event.pointerId);
+    }
+    const touch = {
+      id: event.pointerId,
+      x: event.clientX - origin.left,
+      y: event.clientY - origin.top,
+    };
+    const view = applyTouch(board, geometry, phase, touch);
+    if (!view) return;
+    draw(view);
+    controller.commit(view.rod, view.digit);
+  }
+
+  function onKey(event: KeyboardEvent): void {
+    const rod = rods.indexOf(event.target as HTMLElement);
+    const step = KEY_STEPS[event.key];
+    const digit = step ? digitAt(controller.value(), rod) + step : Number.parseInt(event.key);
+    if (event.key === 'ArrowLeft') rods[rod + 1]?.focus();
+    if (event.key === 'ArrowRight') rods[rod - 1]?.focus();
+    if (Number.isNaN(digit) || event.ctrlKey || event.metaKey) return;
+    event.preventDefault();
+    controller.commit(rod, Math.min(9, Math.max(0, digit)));
+    rest();
+  }
+
+  const listening = new AbortController();
+  const options = { signal: listening.signal };
+  if (!locked) {
+    for (const phase of ['down', 'move', 'up', 'cancel'] as const) {
+      field.addEventListener(`pointer${phase}`, (event) => onPointer(phase, event), options);
+    }
+    field.addEventListener('lostpointercapture', (event) => onPointer('cancel', event), options);
+    field.addEventListener('keydown', onKey, options);
+    // No long-press menu, and no click or focus change after a touch.
+    field.addEventListener('contextmenu', (event) => event.preventDefault(), options);
+    field.addEventListener(
+      'touchend',
+      (event) => event.cancelable && event.preventDefault(),
+      options,
+    );
+  }
+  const unsubscribe = controller.subscribe(({ cause }) => cause === 'set' && rest());
+  rest();
+  return () => {
+    listening.abort();
+    unsubscribe();
+  };
+}

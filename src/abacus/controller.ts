@@ -1,0 +1,58 @@
+import { useState, useSyncExternalStore } from 'react';
+
+import { digitAt, rodsOf, type Rods } from '@/core/rods';
+
+/** `before` and `value` are what the whole abacus read, and now reads. */
+export type BeadChange = { readonly before: number; readonly value: number } & (
+  | { readonly cause: 'touch'; readonly rod: number; readonly digit: number }
+  | { readonly cause: 'set' }
+);
+
+/** The state of an abacus, kept outside React so that a bead move renders nothing. */
+export interface AbacusController {
+  readonly rodCount: number;
+  value(): number;
+  rods(): Rods;
+  /** Slides all the beads to a value. */
+  set(value: number): void;
+  /** Notes that the child has changed a rod. */
+  commit(rod: number, digit: number): void;
+  subscribe(listener: (change: BeadChange) => void): () => void;
+}
+
+function createController(rodCount: number, initialValue: number): AbacusController {
+  let value = initialValue;
+  const listeners = new Set<(change: BeadChange) => void>();
+
+  function announce(change: BeadChange): void {
+    value = change.value;
+    listeners.forEach((listener) => listener(change));
+  }
+
+  return {
+    rodCount,
+    value: () => value,
+    rods: () => rodsOf(value, rodCount),
+    set: (next) => announce({ cause: 'set', before: value, value: next }),
+    commit(rod, digit) {
+      const next = value + (digit - digitAt(value, rod)) * 10 ** rod;
+      if (next !== value) announce({ cause: 'touch', rod, digit, before: value, value: next });
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export function useAbacus(rodCount: number, initialValue = 0): AbacusController {
+  return useState(() => createController(rodCount, initialValue))[0];
+}
+
+export function useAbacusValue({ subscribe, value }: AbacusController): number {
+  return useSyncExternalStore(subscribe, value);
+}
+
+export function useRodDigit({ subscribe, value }: AbacusController, rod: number): number {
+  return useSyncExternalStore(subscribe, () => digitAt(value(), rod));
+}

@@ -1,0 +1,4 @@
+export { Abacus } from './abacus';
+export { ClearButton } from './clear-button';
+export { useAbacus, useAbacusValue, type AbacusController } from './controller';
+export { useMovePlayer, type MovePlayer } from './use-move-player';
