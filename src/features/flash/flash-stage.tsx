@@ -25,7 +25,7 @@ export function FlashStage({
 }: FlashStageProps): ReactElement {
   // A browser may refuse the wake lock, and then there is none to release.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const [stage, onLayout] = useSize(useWindowDimensions());
+  const [stage, measured] = useSize(useWindowDimensions());
 
   // The projector is given one lasting function, so that a render never disturbs its frames.
   const latest = useRef({ onShowing, onDone });
@@ -38,7 +38,7 @@ export function FlashStage({
   }, []);
 
   return (
-    <View testID="flash-stage" style={styles.stage} onLayout={onLayout}>
+    <View testID="flash-stage" style={styles.stage} {...measured}>
       <Projector
         terms={terms}
         intervalMs={intervalMs}

@@ -13,7 +13,7 @@ import { useSize } from '@/ui/use-size';
 export function RunningTotals({ terms }: { terms: readonly number[] }): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const [box, onLayout] = useSize({ width: 240, height: 160 });
+  const [box, measured] = useSize({ width: 240, height: 160 });
   const termWidth = Math.max(...terms.map(digitCount)) + 1;
   const totalWidth = digitCount(sum(terms));
   const { rows, size } = fitList(box, terms.length, termWidth + totalWidth + 2, isTablet ? 52 : 36);
@@ -46,7 +46,7 @@ export function RunningTotals({ terms }: { terms: readonly number[] }): ReactEle
   ));
 
   return (
-    <View style={styles.box} onLayout={onLayout}>
+    <View style={styles.box} {...measured}>
       <View style={styles.content}>
         <View role="list" aria-label={t('flash.totals')} style={[styles.columns, { gap: size }]}>
           {Array.from({ length: Math.ceil(terms.length / rows) }, (_, column) => (

@@ -1,0 +1,165 @@
+import { expect, test } from '@playwright/test';
+
+import { readBeads, setBeads } from './support/beads';
+import { setForeground } from './support/foreground';
+import { checkAndGoOn, enter, playSession, readProblem, shown, startSession } from './support/play';
+import { buyPro } from './support/pro';
+
+async function doubleTap(page, testId) {
+  await shown(page, testId).tap({ trial: true });
+  const { x, y, width, height } = await shown(page, testId).boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+}
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('a double tap on Check or Next acts once', async ({ page }) => {
+  await page.clock.install();
+  await startSession(page, 10, 'mitori');
+  await setBeads(page, (await readProblem(page)).answer + 1);
+  // With time held still, the second tap is a double tap however slow the machine is.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const { x, y, width, height } = await shown(page, 'check').boundingBox();
+  const tapThere = () => page.touchscreen.tap(x + width - 10, y + height / 2);
+  await tapThere();
+  await tapThere();
+  await expect(shown(page, 'next')).toBeDisabled();
+  await tapThere();
+  await page.clock.resume();
+  await expect(shown(page, 'counter')).toHaveText('1/10');
+
+  await doubleTap(page, 'next');
+  await expect(shown(page, 'nudge')).toBeVisible();
+  await expect(shown(page, 'counter')).toHaveText('2/10');
+  await expect(page.getByRole('img', { name: '0 right, 1 not right, 9 to go' })).toBeVisible();
+});
+
+test('a quotient counts at the marked rod, unless beads are left over', async ({ page }) => {
+  await startSession(page, 9, 'div');
+  await setBeads(page, (await readProblem(page)).answer * 100);
+  await checkAndGoOn(page);
+  const { answer } = await readProblem(page);
+  await setBeads(page, answer * 100 + 3);
+  await shown(page, 'check').tap();
+  await expect(shown(page, 'your-answer')).toHaveText(String(answer));
+  await expect(shown(page, 'left-over')).toHaveText('3 left over');
+  await expect(shown(page, /^correct-digit-/)).toHaveText(['0']);
+});
+
+test('Clear can be undone, and leaving asks first and keeps the answers', async ({ page }) => {
+  await startSession(page, 10, 'mitori');
+  await playSession(page, { count: 1 });
+  await setBeads(page, 27);
+  await shown(page, 'clear').tap();
+  expect(await readBeads(page)).toBe(0);
+  await shown(page, 'clear').tap();
+  await shown(page, 'quit').tap();
+  await shown(page, 'quit-stay').tap();
+  expect(await readBeads(page)).toBe(27);
+
+  await shown(page, 'quit').tap();
+  await shown(page, 'quit-confirm').tap();
+  await shown(page, 'back').tap();
+  await expect(shown(page, 'tile-progress')).toContainText('1 problem today');
+});
+
+test('screen sleep keeps the round, and more than five minutes ends it', async ({ page }) => {
+  await page.clock.install();
+  await startSession(page, 10, 'mitori');
+  await playSession(page, { count: 1 });
+  await setBeads(page, 8);
+  await setForeground(page, false);
+  await page.clock.fastForward('04:00');
+  await setForeground(page, true);
+  expect(await readBeads(page)).toBe(8);
+
+  await setForeground(page, false);
+  await page.clock.fastForward('05:01');
+  await setForeground(page, true);
+  await expect(shown(page, 'score')).toHaveText('1 / 10');
+  await expect(shown(page, 'time-taken')).toHaveText(/^[01]:\d\d$/);
+});
+
+test('a mental answer is right however it is typed', async ({ page }) => {
+  await startSession(page, 7, 'mental_mul');
+  const fullWidth = (text) => text.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
+  for (const spell of [fullWidth, (text) => ` ${text} `, (text) => `0,${text.padStart(3, '0')}`]) {
+    await shown(page, 'answer-input').fill(spell(String((await readProblem(page)).answer)));
+    await checkAndGoOn(page);
+  }
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Type a number first.')).toBeVisible();
+  await shown(page, 'key-9').tap();
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type(String((await readProblem(page)).answer));
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'counter')).toHaveText('5/10');
+
+  await page.keyboard.type('1234567890123');
+  await expect(page.getByText('That is more than 12 digits.')).toBeVisible();
+  await shown(page, 'check').tap();
+  await expect(shown(page, 'your-answer')).toHaveText('123456789012');
+  await expect(shown(page, 'abacus')).toHaveCount(0);
+});
+
+test('my own soroban passes an abacus grade from the keypad', async ({ page }) => {
+  await startSession(page, 10, 'mul', 'own-soroban');
+  await expect(shown(page, 'abacus')).toHaveCount(0);
+  await playSession(page);
+  await expect(shown(page, 'pass-mark')).toBeVisible();
+  await shown(page, 'home').tap();
+  await shown(page, 'tile-abacus').tap();
+  await expect(shown(page, 'mode-mul')).toHaveAccessibleName('Multiply, passed');
+});
+
+test('mastering faint beads suggests the next level and passes no grade', async ({ page }) => {
+  await startSession(page, 10, 'mental_mitori', 'faint');
+  await setBeads(page, 6);
+  await playSession(page);
+  await expect(shown(page, 'score')).toHaveText('10 / 10');
+  await expect(shown(page, 'pass-mark')).toHaveCount(0);
+  await expect(shown(page, 'next-fade')).toHaveText('Try next: Beads under my finger');
+  await shown(page, 'next-fade').tap();
+  await setBeads(page, 6);
+  expect(await readBeads(page)).toBe(6);
+});
+
+test('the longest problem, every rod and every key fit each screen', async ({ page }) => {
+  await buyPro(page);
+  const handles =
+    /^(term|problem|rod-\d+|key-\d|answer-input|check|clear|next|show-me|(your|correct)-answer)$/;
+  const offScreen = () =>
+    shown(page, handles).evaluateAll((elements) =>
+      elements
+        .filter((element) => {
+          const { left, top, right, bottom } = element.getBoundingClientRect();
+          return left < 0 || top < 0 || right > innerWidth || bottom > innerHeight;
+        })
+        .map((element) => element.dataset.testid),
+    );
+  async function expectToFit() {
+    for (const [width, height] of [
+      [320, 568],
+      [568, 320],
+      [844, 390],
+      [1366, 1024],
+      [390, 844],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await expect.poll(offScreen, { message: `at ${width}×${height}` }).toEqual([]);
+    }
+  }
+  for (const query of [
+    'mode=mitori',
+    'mode=mitori&style=own-soroban',
+    'mode=mental_mitori&style=faint',
+  ]) {
+    await page.goto(`/session?grade=1&${query}`);
+    await enter(page, 1);
+    await expectToFit();
+    await shown(page, 'check').tap();
+    await shown(page, 'next').waitFor();
+    await expectToFit();
+  }
+});

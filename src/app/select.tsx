@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { oneOf } from '@/core/exercise-params';
+import { DISCIPLINES } from '@/core/grades';
+import { SelectScreen } from '@/features/select';
+import { LostScreen } from '@/ui/lost-screen';
+
+export default function SelectRoute(): ReactElement {
+  const discipline = oneOf(DISCIPLINES, useLocalSearchParams().discipline);
+  return discipline ? <SelectScreen key={discipline} discipline={discipline} /> : <LostScreen />;
+}

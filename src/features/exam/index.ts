@@ -1,0 +1,1 @@
+export { ExamScreen } from './exam-screen';

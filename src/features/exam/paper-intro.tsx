@@ -1,0 +1,83 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EXAM, examPapers } from '@/core/exam';
+import type { Discipline, Grade } from '@/core/grades';
+import { QuitDialog } from '@/features/practice';
+import { useTranslation } from '@/i18n';
+import { modeName } from '@/i18n/exercise-names';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Header } from '@/ui/header';
+import { Mark } from '@/ui/mark';
+import { ScrollScreen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+interface PaperIntroProps {
+  grade: Grade;
+  discipline: Discipline;
+  /** How many papers are behind the child. */
+  handedIn: number;
+  onStart: () => void;
+}
+
+/** The breath before each paper. The clock does not run here. */
+export function PaperIntro({
+  grade,
+  discipline,
+  handedIn,
+  onStart,
+}: PaperIntroProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [exit, setExit] = useState<NavigationAction>();
+  usePreventRemove(handedIn > 0, ({ data }) => setExit(data.action));
+
+  const { problems, passScore, limitMs, answerLimitMs = 0 } = EXAM[discipline];
+  const terms = limitMs
+    ? t('exam.paper', { problems, minutes: limitMs / 60_000 })
+    : t('exam.flashPaper', { problems, seconds: answerLimitMs / 1000 });
+  return (
+    <ScrollScreen
+      header={<Header exit="quit" title={t('exam.title', { grade })} />}
+      footer={<Button guarded testID="start-paper" label={t('common.start')} onPress={onStart} />}
+    >
+      <View style={styles.centre}>
+        <Text variant="figure" color="accent" centered>
+          {t(handedIn === 0 ? 'exam.ready' : 'exam.nextPaper')}
+        </Text>
+        {examPapers(grade, discipline).map((mode, index) => {
+          const ahead = index === handedIn ? 'current' : 'waiting';
+          return (
+            <Card key={mode} style={styles.paper}>
+              <Mark kind={index < handedIn ? 'answered' : ahead} />
+              <View style={styles.words}>
+                <Text variant="heading">{modeName(t, mode, grade)}</Text>
+                <Text color="inkSoft">
+                  {index < handedIn
+                    ? t('exam.handedIn')
+                    : `${terms}\n${t('exam.passAt', { score: passScore })}`}
+                </Text>
+              </View>
+            </Card>
+          );
+        })}
+        <Text color="inkSoft" centered>
+          {t('exam.marksAtEnd')}
+        </Text>
+      </View>
+      {exit && (
+        <QuitDialog onStay={() => setExit(undefined)} onQuit={() => navigation.dispatch(exit)} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  paper: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.md },
+  words: { flex: 1 },
+});

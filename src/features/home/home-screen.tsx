@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Cloud from 'lucide-react-native/icons/cloud';
+import Pointer from 'lucide-react-native/icons/pointer';
+import Settings from 'lucide-react-native/icons/settings';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LearnerSwitcher } from '@/features/learners';
+import { useTranslation } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { ScrollScreen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+
+import { GradePicker } from './grade-picker';
+import { AbacusTile, ProgressTile, Tile } from './tiles';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isLandscape, isShort, isTablet } = useLayout();
+  const phoneGap = isShort ? space.sm : space.md;
+  const gap = { gap: isTablet ? space.xl : phoneGap };
+  const half = [gap, isLandscape ? styles.beside : styles.grow];
+  return (
+    <ScrollScreen
+      maxWidth={1400}
+      header={
+        <View style={styles.header}>
+          <Text role="heading" aria-level={1} variant="title" style={styles.beside}>
+            {t('common.appName')}
+          </Text>
+          <IconButton
+            testID="settings"
+            icon={Settings}
+            label={t('home.settings')}
+            onPress={() => router.navigate('/settings')}
+          />
+        </View>
+      }
+    >
+      <LearnerSwitcher />
+      <View style={[styles.grow, gap, isLandscape && styles.row]}>
+        <View style={half}>
+          <GradePicker />
+          <AbacusTile />
+        </View>
+        <View style={half}>
+          <View style={[styles.grow, styles.row, gap]}>
+            <Tile
+              testID="tile-mental"
+              label={t('common.discipline.mental')}
+              icon={Cloud}
+              color="pine"
+              href="/select?discipline=mental"
+            />
+            <Tile
+              testID="tile-flash"
+              label={t('common.discipline.flash')}
+              icon={Zap}
+              color="amber"
+              href="/select?discipline=flash"
+            />
+          </View>
+          <View style={[styles.grow, styles.row, gap]}>
+            <Tile
+              testID="tile-free-play"
+              label={t('home.freePlay')}
+              icon={Pointer}
+              color="vermilion"
+              href="/free-play"
+            />
+            <Tile
+              testID="tile-tutorial"
+              label={t('home.tutorial')}
+              icon={BookOpen}
+              color="accent"
+              href="/tutorial"
+            />
+          </View>
+          <ProgressTile />
+        </View>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  grow: { flexGrow: 1 },
+  beside: { flex: 1 },
+  row: { flexDirection: 'row' },
+});

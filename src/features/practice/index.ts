@@ -1,0 +1,14 @@
+export { Lock } from './lock';
+export { PracticeScreen } from './practice-screen';
+export { MistakeReview } from './review/mistake-review';
+export { SessionRunner } from './session-runner';
+export { planSession } from './session/plan-session';
+export {
+  givenAnswers,
+  isComplete,
+  isPassed,
+  outcomeOf,
+  type Round,
+  type SessionPlan,
+} from './session/round';
+export { QuitDialog } from './quit-dialog';

@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { exerciseOfParams, type LinkParams } from '@/core/exercise-params';
+import { loadSession, useLearner, useRecordsQuery } from '@/records';
+import { LostScreen } from '@/ui/lost-screen';
+
+import { PracticeFlow } from './practice-flow';
+import { planRetry, planSession } from './session/plan-session';
+
+export function PracticeScreen({ params }: { params: LinkParams }): ReactElement {
+  return (
+    <>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      {typeof params.retry === 'string' ? (
+        <StoredRetry key={params.retry} sessionId={params.retry} />
+      ) : (
+        <LinkedExercise key={JSON.stringify(params)} params={params} />
+      )}
+    </>
+  );
+}
+
+function LinkedExercise({ params }: { params: LinkParams }): ReactElement {
+  const learner = useLearner();
+  const exercise = exerciseOfParams(params);
+  if (!exercise) return <LostScreen />;
+  return <PracticeFlow planFirst={() => planSession(learner.id, exercise)} />;
+}
+
+function StoredRetry({ sessionId }: { sessionId: string }): ReactElement | null {
+  const { data: past, isPending } = useRecordsQuery(
+    ['retry', sessionId],
+    async (records) => (await loadSession(records, sessionId)) ?? null,
+  );
+  if (isPending) return null;
+  if (!past?.answers.some(({ isCorrect }) => !isCorrect)) return <LostScreen />;
+  return <PracticeFlow planFirst={() => planRetry(past.learnerId, past)} />;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
+
+export function QuitDialog({
+  onStay,
+  onQuit,
+}: {
+  onStay: () => void;
+  onQuit: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('practice.quit.title')}
+      message={t('practice.quit.message')}
+      onDismiss={onStay}
+    >
+      <Button testID="quit-stay" label={t('practice.quit.stay')} onPress={onStay} />
+      <Button
+        testID="quit-confirm"
+        kind="secondary"
+        label={t('practice.quit.leave')}
+        onPress={onQuit}
+      />
+    </Dialog>
+  );
+}

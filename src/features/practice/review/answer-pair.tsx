@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Answer } from '@/core/answer';
+import { answerOf } from '@/core/problem';
+import { useTranslation } from '@/i18n';
+import { Card } from '@/ui/card';
+import { fitFigures } from '@/ui/fit-figures';
+import { Text } from '@/ui/text';
+import { space, type ColorName } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+import { useSize } from '@/ui/use-size';
+
+/** "Your answer" beside "Correct answer", in one size of type. */
+export function AnswerPair({ answer: { problem, reading } }: { answer: Answer }): ReactElement {
+  const { t } = useTranslation();
+  const { isShort, isTablet } = useLayout();
+  const [{ width }, measured] = useSize({ width: 300, height: 0 });
+  const given = reading ? String(reading.value) : '—';
+  const correct = String(answerOf(problem));
+  const phoneSize = isShort ? 24 : 36;
+  const size = fitFigures(
+    { width: width / 2 - space.lg, height: Infinity },
+    1,
+    Math.max(given.length, correct.length),
+    isTablet ? 52 : phoneSize,
+  );
+
+  const side = (
+    testID: string,
+    label: string,
+    figure: string,
+    color: ColorName,
+    note?: string,
+  ): ReactElement => (
+    <Card style={[styles.side, { paddingVertical: isShort ? space.xs : space.md }]}>
+      <Text variant="caption" color="inkSoft" centered>
+        {label}
+      </Text>
+      <Text testID={testID} variant="figure" color={color} size={size}>
+        {figure}
+      </Text>
+      {note !== undefined && (
+        <Text testID="left-over" variant="caption" color="vermilion" centered>
+          {note}
+        </Text>
+      )}
+    </Card>
+  );
+
+  const leftOver = reading?.leftOver
+    ? t('practice.leftOver', { beads: reading.leftOver })
+    : undefined;
+  return (
+    <View style={styles.pair} {...measured}>
+      {side('your-answer', t('practice.yourAnswer'), given, 'ink', leftOver)}
+      {side('correct-answer', t('practice.correctAnswer'), correct, 'vermilion')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.sm },
+  side: { flex: 1, alignItems: 'center', gap: 0, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
+
+import { nextOpenIndex } from './session/round';
+import type { Session } from './session/use-session';
+
+/** Skips a problem. At the end of the paper it asks whether to go round again or hand in. */
+export function SkipButton({ state: { context: round }, send }: Session): ReactElement {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const isAtEnd = nextOpenIndex(round) <= round.index;
+  const open = round.answers.filter((answer) => !answer).length;
+
+  function skip(): void {
+    setAsking(false);
+    send({ type: 'SKIP' });
+  }
+
+  return (
+    <>
+      <Button
+        guarded
+        testID="skip"
+        kind="secondary"
+        label={t('practice.skip')}
+        onPress={isAtEnd ? () => setAsking(true) : skip}
+        style={{ flex: 1 }}
+      />
+      {isAsking && (
+        <Dialog
+          title={t('practice.handIn.title')}
+          message={t('practice.handIn.message', { open })}
+          onDismiss={() => setAsking(false)}
+        >
+          <Button guarded testID="go-round" label={t('practice.handIn.goBack')} onPress={skip} />
+          <Button
+            guarded
+            testID="hand-in"
+            kind="secondary"
+            label={t('practice.handIn.confirm')}
+            onPress={() => send({ type: 'HAND_IN' })}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

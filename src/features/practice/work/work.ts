@@ -1,0 +1,25 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+
+import type { Problem } from '@/core/problem';
+import type { Rules } from '@/core/rules';
+
+import type { Submission } from '../session/round';
+
+/** What the session hands to the screen on which one problem is worked. */
+export interface WorkProps {
+  problem: Problem;
+  rules: Rules;
+  /** `due` asks for whatever is there; from `submitted` on, nothing can be changed. */
+  phase: 'open' | 'due' | 'submitted' | 'right';
+  onSubmit: (submission: Submission) => void;
+  /** Stands beside Check in an examination. */
+  skipButton: ReactNode;
+}
+
+/** Hands in the unfinished answer when the time runs out, so that it is not lost. */
+export function useSubmitWhenDue(phase: WorkProps['phase'], submit: () => void): void {
+  const onDue = useEffectEvent(submit);
+  useEffect(() => {
+    if (phase === 'due') onDue();
+  }, [phase]);
+}

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { composeProblems } from '@/core/compose';
+import type { Grade, Mode } from '@/core/grades';
+import { LADDER } from '@/core/ladder';
+import { writeProblem } from '@/core/problem';
+import { seededRandom } from '@/core/random';
+import { useTranslation } from '@/i18n';
+import { subjectName } from '@/i18n/exercise-names';
+import { usePasses } from '@/records';
+import { Mark } from '@/ui/mark';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { usePalette } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+
+const SIGNS: Record<Mode, string> = {
+  mitori: '+',
+  mul: '×',
+  div: '÷',
+  mental_mitori: '+',
+  mental_mul: '×',
+  mental_div: '÷',
+  flash: '+',
+};
+
+interface ModeCardProps {
+  grade: Grade;
+  mode: Mode;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+/** Shows a mode by its sign and a sample problem, for a child who cannot read yet. */
+export function ModeCard({ grade, mode, isChosen, onPress }: ModeCardProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { isShort } = useLayout();
+  const isPassed = usePasses()?.some((pass) => pass.grade === grade && pass.mode === mode);
+  const subject = subjectName(t, mode, grade);
+  const sample = composeProblems(grade, mode, 1, seededRandom(grade)).map(writeProblem).join();
+  const color = isChosen ? 'onPrimary' : 'ink';
+  return (
+    <Tappable
+      testID={`mode-${mode}`}
+      role="radio"
+      aria-checked={isChosen}
+      label={isPassed ? t('home.select.passed', { subject }) : subject}
+      tone={isChosen ? 'primary' : 'card'}
+      onPress={onPress}
+      style={[styles.card, { paddingVertical: isShort ? space.sm : space.lg }]}
+    >
+      <View style={[styles.sign, { backgroundColor: palette.accentWash }]}>
+        <Text variant="figure" color="accent" size={32}>
+          {SIGNS[mode]}
+        </Text>
+      </View>
+      <View style={styles.words}>
+        <Text variant="heading" color={color}>
+          {subject}
+        </Text>
+        <Text color={isChosen ? color : 'inkSoft'} numberOfLines={1}>
+          {sample}
+        </Text>
+        {mode === 'flash' && (
+          <Text variant="caption" color={color}>
+            {t('home.select.flashPace', { seconds: LADDER.flash[grade].flashIntervalMs / 1000 })}
+          </Text>
+        )}
+      </View>
+      {isPassed && (
+        <View style={[styles.ring, { backgroundColor: palette.card }]}>
+          <Mark kind="right" size={24} />
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg },
+  sign: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  words: { flex: 1 },
+  ring: { padding: space.xs, borderRadius: radius.round },
+});

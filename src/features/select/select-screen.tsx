@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Style } from '@/core/exercise';
+import { stylesOf } from '@/core/exercise-params';
+import { MODES_OF, type Discipline } from '@/core/grades';
+import { useTranslation } from '@/i18n';
+import { useChosenGrade } from '@/purchases';
+import { Button } from '@/ui/button';
+import { Header } from '@/ui/header';
+import { LinkRow } from '@/ui/link-row';
+import { ScrollScreen } from '@/ui/screen';
+import { sessionHref } from '@/ui/session-links';
+import { Text } from '@/ui/text';
+import { COLUMN_WIDTH, space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+
+import { ModeCard } from './mode-card';
+import { StyleOptions } from './style-options';
+
+export function SelectScreen({ discipline }: { discipline: Discipline }): ReactElement {
+  const { t } = useTranslation();
+  const { isLandscape } = useLayout();
+  const grade = useChosenGrade();
+  const [mode, setMode] = useState(MODES_OF[discipline][0]);
+  const [wishedStyle, setStyle] = useState<Style>('plain');
+  const style = stylesOf(mode).includes(wishedStyle) ? wishedStyle : 'plain';
+  const half = [styles.stack, isLandscape && styles.minor];
+  return (
+    <ScrollScreen
+      maxWidth={isLandscape ? 1.6 * COLUMN_WIDTH : COLUMN_WIDTH}
+      header={
+        <Header
+          title={`${t('common.grade', { grade })} · ${t(`common.discipline.${discipline}`)}`}
+        />
+      }
+      footer={
+        <View style={styles.row}>
+          <Button
+            testID="start-exam"
+            kind="secondary"
+            label={t('common.exam')}
+            onPress={() => router.navigate({ pathname: '/exam', params: { grade, discipline } })}
+            style={styles.minor}
+          />
+          <Button
+            testID="start"
+            label={t('common.start')}
+            onPress={() => router.navigate(sessionHref({ kind: 'graded', grade, mode, style }))}
+            style={styles.main}
+          />
+        </View>
+      }
+    >
+      <View style={isLandscape ? styles.row : styles.apart}>
+        <View role="radiogroup" aria-label={t('home.select.subject')} style={half}>
+          {MODES_OF[discipline].map((option) => (
+            <ModeCard
+              key={option}
+              grade={grade}
+              mode={option}
+              isChosen={option === mode}
+              onPress={() => setMode(option)}
+            />
+          ))}
+        </View>
+        <View style={half}>
+          <StyleOptions mode={mode} style={style} onChange={setStyle} />
+          {discipline === 'abacus' && (
+            <LinkRow
+              testID="drills"
+              icon={Target}
+              label={t('home.select.drills')}
+              detail={t('home.select.drillsDetail')}
+              onPress={() => router.navigate('/drills')}
+            />
+          )}
+          {discipline === 'flash' && (
+            <LinkRow
+              testID="flash-plus"
+              icon={Gauge}
+              label={t('home.select.flashPlus')}
+              detail={t('home.select.flashPlusDetail')}
+              onPress={() => router.navigate('/flash-plus')}
+            />
+          )}
+        </View>
+      </View>
+      <Text variant="caption" color="inkSoft" centered>
+        {t('common.notOfficial')}
+      </Text>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  apart: { gap: space.xl },
+  stack: { gap: space.sm + 2 },
+  minor: { flex: 1 },
+  main: { flex: 1.6 },
+});
