@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { FlashCue } from '@/core/flash-schedule';
+import { useSound } from '@/platform/sound';
 import { useSize } from '@/ui/use-size';
 
 import { Projector } from './projector';
@@ -26,13 +27,15 @@ export function FlashStage({
   // A browser may refuse the wake lock, and then there is none to release.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [stage, measured] = useSize(useWindowDimensions());
+  const tick = useSound('tick');
 
   // The projector is given one lasting function, so that a render never disturbs its frames.
-  const latest = useRef({ onShowing, onDone });
+  const latest = useRef({ tick, onShowing, onDone });
   useEffect(() => {
-    latest.current = { onShowing, onDone };
+    latest.current = { tick, onShowing, onDone };
   });
   const onCue = useCallback((cue: FlashCue) => {
+    if (cue.kind === 'term') latest.current.tick();
     if (cue.kind === 'term' && cue.index === 0) latest.current.onShowing?.();
     if (cue.kind === 'done') latest.current.onDone();
   }, []);

@@ -1,0 +1,2 @@
+export { ReadAloudOptions } from './read-aloud-options';
+export { SpokenList } from './spoken-list';

@@ -1,0 +1,63 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PACES } from '@/core/read-aloud';
+import { LANGUAGES, useTranslation, type Language } from '@/i18n';
+import { findVoice } from '@/platform/speech';
+import { useChangeSettings } from '@/records';
+import { Choices } from '@/ui/choices';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { NoVoiceNote } from './no-voice-note';
+import { useReadingChoices } from './use-reading-choices';
+
+export function ReadAloudOptions(): ReactElement {
+  const { t } = useTranslation();
+  const { language, pace } = useReadingChoices();
+  const changeSettings = useChangeSettings();
+  const lacksVoice = useLacksVoice(language);
+  return (
+    <View style={styles.options}>
+      <Text variant="caption" color="inkSoft">
+        {t('readAloud.pace')}
+      </Text>
+      <Choices
+        label={t('readAloud.pace')}
+        options={PACES.map((value) => ({
+          value,
+          label: t(`readAloud.paces.${value}`),
+          testID: `pace-${value}`,
+        }))}
+        value={pace}
+        onChange={(readAloudPace) => changeSettings({ readAloudPace })}
+      />
+      <Text variant="caption" color="inkSoft">
+        {t('readAloud.language')}
+      </Text>
+      <Choices
+        label={t('readAloud.language')}
+        options={LANGUAGES.map((value) => ({
+          value,
+          label: t(`readAloud.languages.${value}`),
+          testID: `read-in-${value}`,
+        }))}
+        value={language}
+        onChange={(readAloudLanguage) => changeSettings({ readAloudLanguage })}
+      />
+      {lacksVoice && <NoVoiceNote language={language} />}
+    </View>
+  );
+}
+
+function useLacksVoice(language: Language): boolean {
+  const [lacking, setLacking] = useState<Partial<Record<Language, boolean>>>({});
+  useEffect(() => {
+    void findVoice(language)
+      .catch(() => undefined)
+      .then((voice) => setLacking((known) => ({ ...known, [language]: !voice })));
+  }, [language]);
+  return lacking[language] ?? false;
+}
+
+const styles = StyleSheet.create({ options: { gap: space.sm } });

@@ -1,0 +1,97 @@
+import Ear from 'lucide-react-native/icons/ear';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+import { Button } from '@/ui/button';
+import { ProblemView } from '@/ui/problem-view';
+import { Text } from '@/ui/text';
+import { usePalette } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+
+import { NoVoiceNote } from './no-voice-note';
+import { useReading } from './use-reading';
+import { useReadingChoices } from './use-reading-choices';
+
+interface SpokenListProps {
+  terms: readonly number[];
+}
+
+/** Stands where a written problem would, and reads its terms aloud. */
+export function SpokenList({ terms }: SpokenListProps): ReactElement {
+  const [hearing, setHearing] = useState(0);
+  return <Hearing key={hearing} terms={terms} onAgain={() => setHearing(hearing + 1)} />;
+}
+
+function Hearing({ terms, onAgain }: SpokenListProps & { onAgain: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { isShort } = useLayout();
+  const { language, pace } = useReadingChoices();
+  const { status, position } = useReading(terms, language, pace);
+  const [isWritten, setWritten] = useState(false);
+
+  if (status === 'noVoice' || isWritten) {
+    return (
+      <>
+        {status === 'noVoice' && <NoVoiceNote language={language} />}
+        <ProblemView problem={{ op: 'list', operands: terms }} />
+      </>
+    );
+  }
+  return (
+    <View style={[styles.panel, { gap: isShort ? space.sm : space.lg }]}>
+      {!isShort && (
+        <View style={[styles.disc, { backgroundColor: palette.accentWash }]}>
+          <Ear aria-hidden color={palette.accent} size={40} />
+        </View>
+      )}
+      <Text testID="reading-status" variant="heading" centered>
+        {t(`readAloud.status.${status}`)}
+      </Text>
+      <View
+        accessible
+        role="img"
+        aria-label={t('readAloud.position', { position, total: terms.length })}
+        style={styles.row}
+      >
+        {terms.map((_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.dot,
+              { borderColor: palette.accent },
+              index < position && { backgroundColor: palette.accent },
+            ]}
+          />
+        ))}
+      </View>
+      <View style={styles.row}>
+        <Button
+          testID="hear-again"
+          kind="quiet"
+          icon={RotateCcw}
+          label={t('readAloud.again')}
+          onPress={onAgain}
+        />
+        {status === 'stopped' && (
+          <Button
+            testID="show-list"
+            kind="quiet"
+            label={t('readAloud.showList')}
+            onPress={() => setWritten(true)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  disc: { padding: space.lg, borderRadius: radius.round },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.xs },
+  dot: { width: 12, height: 20, borderWidth: 2, borderRadius: radius.round },
+});
