@@ -14,7 +14,10 @@ export function readEntitlement(
   );
 }
 
-export function writeEntitlement(records: Records, row: EntitlementRow): Promise<void> {
+export function writeEntitlement(
+  records: Records,
+  row: typeof entitlementCache.$inferInsert,
+): Promise<void> {
   return records.write((tx) =>
     tx
       .insert(entitlementCache)

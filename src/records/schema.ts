@@ -45,9 +45,8 @@ export const settings = sqliteTable('settings', {
   readAloudPace: text({ enum: ['slow', 'steady', 'fast'] })
     .notNull()
     .default('steady'),
-  readAloudLanguage: text({ enum: ['app', 'en', 'ja'] })
-    .notNull()
-    .default('app'),
+  /** Null follows the language of the screen. */
+  readAloudLanguage: text({ enum: ['en', 'ja'] }),
 });
 
 export const sessions = sqliteTable(
@@ -135,6 +134,5 @@ export const entitlementCache = sqliteTable('entitlement_cache', {
   expiresAt: text(),
   checkedAt: text().notNull(),
   familyShared: flag(),
-  trialUsed: flag(),
-  pending: flag(),
+  trialUsed: flag().default(false),
 });

@@ -1,13 +1,15 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from './tappable';
 import { Text } from './text';
+import { usePalette } from './theme';
 import { radius, space } from './tokens';
 
 interface ChoicesProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string; testID?: string }[];
+  options: readonly { value: Value; label: string; icon?: LucideIcon; testID?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -19,10 +21,12 @@ export function Choices<Value extends string | number>({
   value,
   onChange,
 }: ChoicesProps<Value>): ReactElement {
+  const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => {
         const isChosen = option.value === value;
+        const color = isChosen ? 'onPrimary' : 'ink';
         return (
           <Tappable
             key={option.value}
@@ -34,7 +38,8 @@ export function Choices<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.option}
           >
-            <Text variant="label" color={isChosen ? 'onPrimary' : 'ink'} centered>
+            {option.icon && <option.icon aria-hidden color={palette[color]} size={24} />}
+            <Text variant="label" color={color} centered style={styles.label}>
               {option.label}
             </Text>
           </Tappable>
@@ -46,8 +51,13 @@ export function Choices<Value extends string | number>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  label: { flexShrink: 1 },
   option: {
     flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     justifyContent: 'center',
     paddingHorizontal: space.md,
     borderRadius: radius.md,

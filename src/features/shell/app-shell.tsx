@@ -1,23 +1,36 @@
 import bold from '@assets/fonts/MPLUS1p-Bold.ttf';
 import regular from '@assets/fonts/MPLUS1p-Medium.ttf';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
-import { usePalette } from '@/ui/theme';
+import { ShopProvider } from '@/purchases';
+import { RecordsProvider } from '@/records';
 import { fonts } from '@/ui/tokens';
 
+import { BlockedScreen } from './blocked-screen';
+import { Screens } from './screens';
+import { useStartup } from './use-startup';
+
+void SplashScreen.preventAutoHideAsync();
+
 export function AppShell(): ReactElement | null {
-  const palette = usePalette();
   const [hasFonts, fontError] = useFonts({ [fonts.regular]: regular, [fonts.bold]: bold });
-  if (!hasFonts && !fontError) return null;
+  const startup = useStartup();
+  const isLoading = startup.stage === 'opening' || (!hasFonts && !fontError);
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  if (startup.stage === 'blocked') return <BlockedScreen cause={startup.cause} />;
   return (
-    <>
-      <StatusBar />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.paper } }}
-      />
-    </>
+    <RecordsProvider open={startup.open}>
+      <ShopProvider shop={startup.shop}>
+        <StatusBar />
+        <Screens />
+      </ShopProvider>
+    </RecordsProvider>
   );
 }

@@ -40,6 +40,12 @@ export const common = {
     frame: 'Frame only',
   },
   exam: 'Mock exam',
+  date: {
+    long: '{{day}} {{month}} {{year}}',
+    short: '{{day}} {{month}}',
+    months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+  },
+  tryAgain: 'Try again',
   marks: '{{right}} right, {{wrong}} not right, {{left}} to go',
   lost: { title: 'Nothing here', message: 'That page is not in this app.' },
   freeFlash: 'My own flash',

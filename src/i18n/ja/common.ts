@@ -42,6 +42,12 @@ export const common: Catalogue['common'] = {
     frame: 'わくだけ',
   },
   exam: 'もぎけんてい',
+  date: {
+    long: '{{year}}年{{month}}月{{day}}日',
+    short: '{{month}}/{{day}}',
+    months: '1 2 3 4 5 6 7 8 9 10 11 12',
+  },
+  tryAgain: 'もういちど',
   marks: 'せいかい {{right}}、まちがい {{wrong}}、のこり {{left}}',
   lost: { title: 'みつかりません', message: 'その ページは ありません。' },
   freeFlash: 'じゆうフラッシュ',

@@ -1,3 +1,38 @@
 import type { Catalogue } from '../catalogue';
 
-export const learners: Catalogue['learners'] = {};
+export const learners: Catalogue['learners'] = {
+  title: 'お子さま',
+  detail: 'きょうだいを追加できます',
+  who: 'だれが れんしゅうする？',
+  unnamed: 'こども{{number}}',
+  add: 'お子さまを追加',
+  edit: '名前と絵',
+  name: '名前',
+  picture: '絵',
+  save: '保存',
+  nameMissing: '名前を入力してください。',
+  nameTooLong: '{{max}}文字以内で入力してください。',
+  pictures: {
+    cat: 'ねこ',
+    rabbit: 'うさぎ',
+    turtle: 'かめ',
+    bird: 'とり',
+    fish: 'さかな',
+    squirrel: 'りす',
+  },
+  remove: 'このお子さまを削除',
+  removeWarning: '{{name}}とそのすべての記録を削除します。元には戻せません。',
+  reset: '記録を消去',
+  resetOne: '{{name}}の記録を消去',
+  resetAll: '全員の記録を消去',
+  thisDevice: 'この端末のお子さま',
+  resetWarning:
+    '{{names}}の練習・解答・合格の記録をすべて削除します。設定、使い方の進み具合、Proは残ります。元には戻せません。',
+  resetDone: '記録を消去しました。',
+  separator: '、',
+  word: 'さくじょ',
+  wordAlso: '削除',
+  typeWord: '確認のため「{{word}}」と入力してください',
+  wrongWord: '「{{word}}」と入力してください。',
+  move: 'この練習をしたのは',
+};

@@ -29,8 +29,7 @@ CREATE TABLE `entitlement_cache` (
 	`expiresAt` text,
 	`checkedAt` text NOT NULL,
 	`familyShared` integer NOT NULL,
-	`trialUsed` integer NOT NULL,
-	`pending` integer NOT NULL
+	`trialUsed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `grade_passes` (
@@ -82,5 +81,5 @@ CREATE TABLE `settings` (
 	`sound` integer DEFAULT true NOT NULL,
 	`language` text DEFAULT 'device' NOT NULL,
 	`readAloudPace` text DEFAULT 'steady' NOT NULL,
-	`readAloudLanguage` text DEFAULT 'app' NOT NULL
+	`readAloudLanguage` text
 );

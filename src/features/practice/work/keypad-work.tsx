@@ -5,11 +5,10 @@ import { Abacus, ClearButton, useAbacus } from '@/abacus';
 import { readTyped } from '@/core/marking';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
-import { Keypad } from '@/ui/keypad';
+import { FittedKeypad, Keypad } from '@/ui/keypad';
 import { NumberField } from '@/ui/number-field';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
 import { useNumberEntry, type NumberEntry } from '@/ui/use-number-entry';
 import { Workbench } from '@/ui/workbench';
 
@@ -57,9 +56,7 @@ function useTypedAnswer({ phase, onSubmit }: WorkProps): TypedAnswer {
 export function KeypadWork(props: WorkProps): ReactElement {
   const { problem, rules, phase, skipButton } = props;
   const { t } = useTranslation();
-  const { isShort, isTablet, isLandscape } = useLayout();
   const { entry, field, checkButton } = useTypedAnswer(props);
-  const phoneHeight = isShort ? 216 : 280;
   return (
     <Workbench
       panel={
@@ -78,14 +75,7 @@ export function KeypadWork(props: WorkProps): ReactElement {
           {field}
         </>
       }
-      instrument={
-        <Keypad
-          onDigit={entry.pressDigit}
-          onErase={entry.erase}
-          flat={isShort && isLandscape}
-          style={isLandscape ? styles.fill : { height: isTablet ? 400 : phoneHeight }}
-        />
-      }
+      instrument={<FittedKeypad entry={entry} />}
       actions={
         <>
           {skipButton}
@@ -126,7 +116,6 @@ export function FadedWork(props: WorkProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   main: { flex: 2 },
   wide: { flex: 3 },
   centre: { flexGrow: 1, justifyContent: 'center' },

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { seededRandom } from '@/core/random';
+import { currentLanguage, useTranslation } from '@/i18n';
+import { numberWords } from '@/i18n/number-words';
+import { newSeed } from '@/platform/ids';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Header } from '@/ui/header';
+import { FittedKeypad } from '@/ui/keypad';
+import { goBack } from '@/ui/navigation';
+import { NumberField } from '@/ui/number-field';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { useNumberEntry } from '@/ui/use-number-entry';
+import { Workbench } from '@/ui/workbench';
+
+const TRIES = 3;
+
+/** Three different three-digit numbers. */
+function drawNumbers(): number[] {
+  const random = seededRandom(newSeed());
+  const numbers = new Set<number>();
+  while (numbers.size < TRIES) numbers.add(random.int(101, 999));
+  return [...numbers];
+}
+
+export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [[number = 0, ...spare], setNumbers] = useState(drawNumbers);
+  const entry = useNumberEntry();
+  const hasMissed = spare.length < TRIES - 1;
+
+  function submit(): void {
+    const typed = entry.read();
+    if (typed === undefined) return;
+    entry.setText('');
+    if (typed === number) onPass();
+    else if (spare.length === 0) goBack();
+    else setNumbers(spare);
+  }
+
+  return (
+    <Screen header={<Header exit="quit" title={t('pro.gate.title')} />}>
+      <Workbench
+        panel={
+          <>
+            <Card style={styles.card}>
+              <Text role="status" color={hasMissed ? 'vermilion' : 'inkSoft'} centered>
+                {t(hasMissed ? 'pro.gate.wrong' : 'pro.gate.ask')}
+              </Text>
+              <Text testID="gate-words" variant="title" centered>
+                {numberWords(number, currentLanguage())}
+              </Text>
+            </Card>
+            <NumberField
+              testID="gate-input"
+              label={t('pro.gate.field')}
+              entry={entry}
+              onSubmit={submit}
+            />
+          </>
+        }
+        instrument={<FittedKeypad entry={entry} />}
+        actions={
+          <Button
+            testID="gate-submit"
+            label={t('pro.gate.submit')}
+            onPress={submit}
+            style={styles.fill}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center', padding: space.sm },
+  fill: { flex: 1 },
+});

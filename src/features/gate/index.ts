@@ -1,0 +1,1 @@
+export { ParentalGate } from './parental-gate';

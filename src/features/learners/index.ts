@@ -1,0 +1,4 @@
+export { LearnerSwitcher } from './learner-switcher';
+export { LearnersScreen } from './learners-screen';
+export { MoveSession } from './move-session';
+export { ResetScreen } from './reset-screen';

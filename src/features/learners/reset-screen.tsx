@@ -1,0 +1,75 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+
+import { ParentalGate } from '@/features/gate';
+import { useTranslation } from '@/i18n';
+import { useResetRecords } from '@/records';
+import { Button } from '@/ui/button';
+import { ConfirmByWord } from '@/ui/confirm-by-word';
+import { Header } from '@/ui/header';
+import { Notice } from '@/ui/notice';
+import { ScrollScreen } from '@/ui/screen';
+
+import { useNamedLearners } from './identity';
+
+export function ResetScreen(): ReactElement {
+  return (
+    <ParentalGate>
+      <ResetChoices />
+    </ParentalGate>
+  );
+}
+
+function ResetChoices(): ReactElement {
+  const { t } = useTranslation();
+  const learners = useNamedLearners();
+  const resetRecords = useResetRecords();
+  const [chosen, setChosen] = useState<typeof learners>();
+  const [isDone, setDone] = useState(false);
+  const hasSiblings = learners.length > 1;
+  const names = chosen?.map(({ learner, name }) =>
+    hasSiblings || learner.name ? name : t('learners.thisDevice'),
+  );
+
+  function reset(ids: string[]): void {
+    setChosen(undefined);
+    void resetRecords(ids).then(() => setDone(true));
+  }
+
+  return (
+    <ScrollScreen header={<Header title={t('settings.forParents')} />}>
+      <Notice
+        icon={Trash}
+        title={t('learners.reset')}
+        message={isDone ? t('learners.resetDone') : undefined}
+      >
+        {hasSiblings &&
+          learners.map((one, index) => (
+            <Button
+              key={one.learner.id}
+              testID={`reset-${index + 1}`}
+              kind="danger"
+              icon={one.icon}
+              label={t('learners.resetOne', { name: one.name })}
+              onPress={() => setChosen([one])}
+            />
+          ))}
+        <Button
+          guarded
+          testID="reset-all"
+          kind="danger"
+          label={t(hasSiblings ? 'learners.resetAll' : 'learners.reset')}
+          onPress={() => setChosen(learners)}
+        />
+      </Notice>
+      {chosen && (
+        <ConfirmByWord
+          title={t('learners.reset')}
+          warning={t('learners.resetWarning', { names: names?.join(t('learners.separator')) })}
+          onConfirm={() => reset(chosen.map(({ learner }) => learner.id))}
+          onCancel={() => setChosen(undefined)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export { ProScreen } from './pro-screen';
+export { proDetail } from './pro-detail';

@@ -1,0 +1,72 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/i18n';
+import type { Offering } from '@/purchases';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { usePalette } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+
+interface PlanCardProps {
+  offering: Offering;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+export function PlanCard({
+  offering: { plan, price, hasTrial },
+  isChosen,
+  onPress,
+}: PlanCardProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const Tick = isChosen ? CircleCheck : Circle;
+  const billed = t(`pro.billed.${plan}`, { price });
+  return (
+    <Tappable
+      testID={`plan-${plan}`}
+      role="radio"
+      aria-checked={isChosen}
+      label={[t(`pro.${plan}`), billed, hasTrial && t('pro.trial')].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.card, { borderColor: isChosen ? palette.accent : palette.card }]}
+    >
+      <Tick aria-hidden color={palette.accent} size={24} />
+      <View style={styles.words}>
+        <Text color="inkSoft">{t(`pro.${plan}`)}</Text>
+        <Text variant="heading">{billed}</Text>
+      </View>
+      {hasTrial && (
+        <Text
+          testID="trial-badge"
+          variant="caption"
+          color="vermilion"
+          style={[styles.badge, { backgroundColor: palette.vermilionWash }]}
+        >
+          {t('pro.trial')}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderWidth: 2,
+  },
+  words: { flexGrow: 1 },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
+});

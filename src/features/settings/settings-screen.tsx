@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Printer from 'lucide-react-native/icons/printer';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+
+import { proDetail } from '@/features/pro';
+import { LANGUAGES, useTranslation } from '@/i18n';
+import { useShopState } from '@/purchases';
+import { useChangeSettings, useSettings } from '@/records';
+import { Choices } from '@/ui/choices';
+import { Header } from '@/ui/header';
+import { LinkRow } from '@/ui/link-row';
+import { ScrollScreen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { SwitchRow } from '@/ui/switch-row';
+import { Text } from '@/ui/text';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const change = useChangeSettings();
+  const { pro } = useShopState();
+  const open = (path: string) => () => router.navigate(path);
+  return (
+    <ScrollScreen header={<Header title={t('settings.title')} />}>
+      <SwitchRow
+        testID="vibration"
+        label={t('settings.vibration')}
+        value={settings.vibration}
+        onChange={(vibration) => change({ vibration })}
+      />
+      <SwitchRow
+        testID="sound"
+        label={t('settings.sound')}
+        value={settings.sound}
+        onChange={(sound) => change({ sound })}
+      />
+      <Section title={t('settings.language')}>
+        <Choices
+          label={t('settings.language')}
+          options={(['device', ...LANGUAGES] as const).map((value) => ({
+            value,
+            label: t(`settings.languages.${value}`),
+            testID: `language-${value}`,
+          }))}
+          value={settings.language}
+          onChange={(language) => change({ language })}
+        />
+      </Section>
+      <Section title={t('pro.title')}>
+        <LinkRow
+          testID="pro-status"
+          icon={KeyRound}
+          label={t(pro.active ? 'pro.active' : 'pro.inactive')}
+          detail={pro.active ? proDetail(t, pro) : t('pro.pitch')}
+          onPress={open('/pro')}
+        />
+        <LinkRow
+          testID="restore-purchases"
+          icon={RotateCcw}
+          label={t('settings.restore')}
+          onPress={open('/pro')}
+        />
+      </Section>
+      <Section title={t('settings.forParents')}>
+        <LinkRow
+          testID="learners"
+          icon={Users}
+          label={t('learners.title')}
+          detail={t('learners.detail')}
+          onPress={open('/learners')}
+        />
+        <LinkRow
+          testID="worksheets"
+          icon={Printer}
+          label={t('print.worksheets')}
+          onPress={open('/worksheets')}
+        />
+        <LinkRow
+          testID="reset-records"
+          icon={Trash}
+          label={t('learners.reset')}
+          onPress={open('/reset')}
+        />
+        <LinkRow
+          testID="about"
+          icon={Info}
+          label={t('settings.about.title')}
+          onPress={open('/about')}
+        />
+      </Section>
+      <Text variant="caption" color="inkSoft">
+        {t('settings.recordsStay')}
+      </Text>
+    </ScrollScreen>
+  );
+}

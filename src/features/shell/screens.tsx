@@ -1,0 +1,41 @@
+import { Stack } from 'expo-router';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { FeedbackSettingsContext } from '@/platform/feedback-settings';
+import { useSettings } from '@/records';
+import { goHome } from '@/ui/navigation';
+import { usePalette } from '@/ui/theme';
+
+import { CrashScreen } from './crash-screen';
+import { applyLanguage } from './language';
+import { UnsavedBanner } from './unsaved-banner';
+
+/** Each screen fails alone, so the records and their unsaved answers outlive a render error. */
+function guardScreen({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <ErrorBoundary
+      onReset={goHome}
+      fallbackRender={({ resetErrorBoundary }) => <CrashScreen onHome={resetErrorBoundary} />}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+/** The stack of screens, under the family's settings. */
+export function Screens(): ReactElement {
+  const palette = usePalette();
+  const { vibration, sound, language } = useSettings();
+  const feedback = useMemo(() => ({ vibration, sound }), [vibration, sound]);
+  useEffect(() => applyLanguage(language), [language]);
+  return (
+    <FeedbackSettingsContext value={feedback}>
+      <Stack
+        screenLayout={guardScreen}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.paper } }}
+      />
+      <UnsavedBanner />
+    </FeedbackSettingsContext>
+  );
+}

@@ -1,0 +1,12 @@
+import type { TFunction } from 'i18next';
+import { DateTime } from 'luxon';
+
+/** Takes a local date or an ISO time. Month names come from the catalogue: Hermes gets them wrong. */
+export function dateName(t: TFunction, iso: string, length: 'long' | 'short' = 'long'): string {
+  const { year, month, day } = DateTime.fromISO(iso);
+  return t(`common.date.${length}`, {
+    year,
+    day,
+    month: t('common.date.months').split(' ')[month - 1],
+  });
+}

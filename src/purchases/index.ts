@@ -1,0 +1,10 @@
+export type { Offering, Plan, Pro } from './entitlement-service';
+export {
+  ShopProvider,
+  startShop,
+  useChosenGrade,
+  useIsPro,
+  useShop,
+  useShopState,
+} from './provider';
+export type { Shop } from './shop';

@@ -1,0 +1,45 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+const HIDDEN_TOO = { includeHiddenElements: true };
+/** Shorter than the blank between two terms at the fastest speed. */
+const GLANCE_MS = 40;
+const LONGEST_FLASH_MS = 70_000;
+
+export interface Glance {
+  readonly count?: number;
+  readonly term?: number;
+}
+
+/** Returns the function that tells what the mounted stage shows at the moment. */
+function eyeOnStage(): () => Glance {
+  const slides = screen.getAllByTestId('flash-slide', HIDDEN_TOO).map((slide) => {
+    const { testID, children } = within(slide).getByTestId(
+      /^flash-(term|countdown)$/,
+      HIDDEN_TOO,
+    ).props;
+    return { slide, shows: testID === 'flash-term' ? { term: children } : { count: children } };
+  });
+  return () => slides.find(({ slide }) => getAnimatedStyle(slide).opacity === 1)?.shows ?? {};
+}
+
+/**
+ * Runs the fake clock until the mounted stage goes, or for `forMs`, and returns each thing that
+ * it showed in turn. A blank is `{}`.
+ */
+export async function recordFlash(forMs = LONGEST_FLASH_MS): Promise<Glance[]> {
+  const glance = eyeOnStage();
+  const seen: Glance[] = [];
+  for (let ms = 0; ms < forMs && screen.queryByTestId('flash-stage'); ms += GLANCE_MS) {
+    const now = glance();
+    const last = seen.at(-1) ?? {};
+    if (now.term !== last.term || now.count !== last.count) seen.push(now);
+    await act(async () => jest.advanceTimersByTime(GLANCE_MS));
+  }
+  return seen;
+}
+
+/** Watches the mounted stage under fake timers, and returns the terms that it showed. */
+export async function watchFlash(forMs?: number): Promise<number[]> {
+  return (await recordFlash(forMs)).flatMap(({ term }) => term ?? []);
+}
