@@ -9,12 +9,12 @@ const SUBTRACTION_SHARE = 0.4;
 /** Reordering keeps the deal even, so it is tried this often before the terms are dealt anew. */
 const ARRANGEMENTS_PER_DEAL = 60;
 
-/** Lists of the row's shape that need no technique later than `latest`, where that is given. */
+/** Lists of the row's shape, kept to those whose hardest technique `suits`, where that is given. */
 export function composeLists(
   row: ListRow,
   count: number,
   random: Random,
-  latest?: Technique,
+  suits?: (hardest: Technique) => boolean,
 ): Problem[] {
   const dealer = createDealer(random);
   const minusCounts = Array.from({ length: count }, (_, index) =>
@@ -24,7 +24,7 @@ export function composeLists(
     const dealt = termLengths(row, random).map(dealer.number);
     for (let tries = 0; tries < ARRANGEMENTS_PER_DEAL; tries++) {
       const operands = arrange(dealt, minusCount, random);
-      if (isWorkable(operands) && (!latest || staysWithin(operands, latest))) {
+      if (isWorkable(operands) && (!suits || suits(hardestTechnique(operands)))) {
         return { op: 'list', operands };
       }
     }
@@ -57,10 +57,9 @@ function isWorkable(terms: readonly number[]): boolean {
   );
 }
 
-function staysWithin(terms: readonly number[], latest: Technique): boolean {
-  return terms.every((term, index) =>
-    termSteps(sum(terms.slice(0, index)), term).every(
-      ({ technique }) => !isLaterThan(technique, latest),
-    ),
-  );
+function hardestTechnique(terms: readonly number[]): Technique {
+  return terms
+    .flatMap((term, index) => termSteps(sum(terms.slice(0, index)), term))
+    .map(({ technique }) => technique)
+    .reduce((hardest, technique) => (isLaterThan(technique, hardest) ? technique : hardest));
 }

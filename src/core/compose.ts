@@ -2,7 +2,7 @@ import { composeLists } from './compose-lists';
 import { composeProducts } from './compose-products';
 import type { Grade, Mode } from './grades';
 import { LADDER } from './ladder';
-import type { Technique } from './moves';
+import { isLaterThan, type Technique } from './moves';
 import type { Problem } from './problem';
 import type { Random } from './random';
 
@@ -16,8 +16,15 @@ export function composeProblems(
   random: Random,
 ): Problem[] {
   switch (mode) {
-    case 'mitori':
-      return composeLists(LADDER[mode][grade], count, random, LATEST_TECHNIQUE[grade]);
+    case 'mitori': {
+      const latest = LATEST_TECHNIQUE[grade];
+      return composeLists(
+        LADDER[mode][grade],
+        count,
+        random,
+        latest && ((hardest) => !isLaterThan(hardest, latest)),
+      );
+    }
     case 'mental_mitori':
     case 'flash':
       return composeLists(LADDER[mode][grade], count, random);

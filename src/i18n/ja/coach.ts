@@ -1,3 +1,81 @@
 import type { Catalogue } from '../catalogue';
 
-export const coach: Catalogue['coach'] = {};
+export const coach: Catalogue['coach'] = {
+  showMe: 'おてほん',
+  play: 'さいせい',
+  pause: 'とめる',
+  step: 'すすむ',
+  stepBack: 'ひとつ もどる',
+  done: 'こたえは {{answer}}。',
+  doneCheck: 'できた！ こたえあわせを おそう。',
+  offTrack: 'その たまじゃ ないよ。もどして みよう。',
+  unsure: '「おてほん」で いっしょに やってみよう。',
+  purpose: {
+    dividend: '{{amount}}を おく。',
+    product: '{{left}} × {{right}} = {{amount}}。',
+    estimate: '{{into}}に {{by}}は いくつ？ {{amount}}を たてる。',
+    lower: 'おおきすぎたね。1 へらす。',
+    giveBack: '{{amount}}を もどす。',
+  },
+  add: {
+    direct: '{{digit}}を たす。',
+    five: '{{digit}}を たす：5を いれて {{friend}}を とる。',
+    ten: '{{digit}}を たす：{{friend}}を とって くりあげる。',
+  },
+  subtract: {
+    direct: '{{digit}}を ひく。',
+    five: '{{digit}}を ひく：{{friend}}を いれて 5を とる。',
+    ten: '{{digit}}を ひく：くりさげて {{friend}}を いれる。',
+  },
+  stroke: {
+    onesUp: '{{rod}}で、おやゆびで {{beads}}こ あげる。',
+    onesDown: '{{rod}}で、ひとさしゆびで {{beads}}こ さげる。',
+    fiveDown: '{{rod}}で、ひとさしゆびで ごだまを さげる。',
+    fiveUp: '{{rod}}で、ひとさしゆびで ごだまを あげる。',
+    pinch: '{{rod}}で、5と {{beads}}を いっしょに つまむ。',
+  },
+  rightUpTo: '{{total}}までは あっていたよ。',
+  rightUntil: '{{what}}の まえまでは あっていたよ。',
+  atStart: 'いちばん はじめを みてみよう。',
+  maybe: '{{what}}を みてみよう。',
+  slip: {
+    skipped: '{{what}}を とばしたみたい。',
+    twice: '{{what}}を 2かい いれたみたい。',
+    added: '{{what}}を ひかずに たしたみたい。',
+    subtracted: '{{what}}を たさずに ひいたみたい。',
+    carryMissed: 'くりあげを わすれたみたい。',
+    borrowMissed: 'くりさげを わすれたみたい。',
+    carryDoubled: '2かい くりあげたみたい。',
+    borrowDoubled: '2かい くりさげたみたい。',
+    five: 'ごだまの ばしょが ちがったよ。',
+    misread: '{{what}}の すうじが いれかわったよ。',
+    wrongRod: '{{what}}の けたが ずれたよ。',
+    table: '{{what}}は {{product}}だよ。',
+    complement: 'うごかす たまの かずが ちがったよ。',
+    other: '{{what}}で たまが ずれたよ。',
+  },
+  drills: {
+    title: 'とっくん',
+    suggest: 'とっくん：{{technique}}',
+    report: '珠の技',
+    pace: '正答率{{percent}}%・1手 {{seconds}}秒',
+    none: 'そろばんの練習がまだ少ないため、判断できません。',
+    standing: {
+      solid: 'ばっちり',
+      slow: 'ゆっくり',
+      needsWork: 'もうすこし',
+      tooLittle: 'これから',
+    },
+  },
+  lessons: {
+    title: 'つぎの レッスン',
+    mul: 'かけ算の しかた',
+    div: 'わり算の しかた',
+    watch: 'みる',
+    try: 'やってみる',
+    mulIntro:
+      'かずは おかないよ。ひだりから 1けたずつ かけて、こたえを その くらいに たしていこう。',
+    divIntro:
+      'わられる かずを おくよ。こたえを よそうして ひだりに たて、かけた ぶんを ひこう。ひけないときは 1 へらすよ。こたえは あおい しるしで おわるよ。',
+  },
+};

@@ -75,7 +75,7 @@ export function ResultScreen({ round, onRetry, onStart }: ResultScreenProps): Re
           onPress={() => onStart(fainter)}
         />
       ) : (
-        <DrillSuggestion answers={answers} />
+        <DrillSuggestion answers={answers} onStart={onStart} />
       )}
     </ScrollScreen>
   );

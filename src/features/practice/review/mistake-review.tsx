@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Abacus, useAbacus } from '@/abacus';
 import type { Answer } from '@/core/answer';
+import { diagnose } from '@/core/coach/diagnosis';
 import { beadsOf, quotientRod, readTyped, wrongDigits } from '@/core/marking';
 import type { Rules } from '@/core/rules';
-import { useCoachReview } from '@/features/coach';
+import { Demonstration, SlipCard } from '@/features/coach';
 import { FlashReview } from '@/features/flash';
+import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Workbench } from '@/ui/workbench';
 
@@ -25,54 +27,52 @@ export function MistakeReview({
   nextLabel,
   onNext,
 }: MistakeReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { problem } = answer;
+  const { rodCount, flashIntervalMs } = rules;
+  const diagnosis = useMemo(() => diagnose(answer), [answer]);
+  const [isShowing, setShowing] = useState(false);
+  const pair = <AnswerPair answer={answer} />;
   const next = (
-    <Button guarded testID="next" label={nextLabel} onPress={onNext} style={styles.next} />
+    <Button guarded testID="next" label={nextLabel} onPress={onNext} style={styles.main} />
   );
-  if (rules.input === 'abacus')
-    return <BeadReview answer={answer} rodCount={rules.rodCount} next={next} />;
-  if (rules.flashIntervalMs === undefined) return <TypedReview answer={answer} next={next} />;
+
+  if (isShowing) {
+    return (
+      <Demonstration
+        problem={problem}
+        rodCount={rodCount}
+        fromStage={diagnosis?.stage}
+        heading={pair}
+        action={next}
+      />
+    );
+  }
   return (
     <Workbench
       panel={
         <>
-          <AnswerPair answer={answer} />
-          <FlashReview terms={answer.problem.operands} intervalMs={rules.flashIntervalMs} />
-        </>
-      }
-      actions={next}
-    />
-  );
-}
-
-interface ReviewProps {
-  answer: Answer;
-  next: ReactElement;
-}
-
-function BeadReview({ answer, rodCount, next }: ReviewProps & { rodCount: number }): ReactElement {
-  const reading = answer.reading ?? readTyped(0);
-  const abacus = useAbacus(rodCount, beadsOf(reading));
-  const coach = useCoachReview(answer, abacus);
-  return (
-    <Workbench
-      panel={
-        <>
-          <AnswerPair answer={answer} />
-          {coach.panel}
+          {pair}
+          {flashIntervalMs === undefined ? (
+            <SlipCard answer={answer} diagnosis={diagnosis} />
+          ) : (
+            <FlashReview terms={problem.operands} intervalMs={flashIntervalMs} />
+          )}
         </>
       }
       instrument={
-        <Abacus
-          locked
-          controller={abacus}
-          markedRod={quotientRod(answer.problem)}
-          wrongDigits={coach.isShowing ? [] : wrongDigits(answer.problem, reading)}
-          cues={coach.cues}
-        />
+        rules.input === 'abacus' ? <MarkedBeads answer={answer} rodCount={rodCount} /> : undefined
       }
       actions={
         <>
-          {coach.actions}
+          <Button
+            guarded
+            testID="show-me"
+            kind="secondary"
+            label={t('coach.showMe')}
+            onPress={() => setShowing(true)}
+            style={styles.minor}
+          />
           {next}
         </>
       }
@@ -80,24 +80,24 @@ function BeadReview({ answer, rodCount, next }: ReviewProps & { rodCount: number
   );
 }
 
-function TypedReview({ answer, next }: ReviewProps): ReactElement {
-  const coach = useCoachReview(answer);
+/** The beads as the child left them, with the wrong rods marked. */
+function MarkedBeads({
+  answer: { problem, reading },
+  rodCount,
+}: {
+  answer: Answer;
+  rodCount: number;
+}): ReactElement {
+  const given = reading ?? readTyped(0);
+  const abacus = useAbacus(rodCount, beadsOf(given));
   return (
-    <Workbench
-      panel={
-        <>
-          <AnswerPair answer={answer} />
-          {coach.panel}
-        </>
-      }
-      actions={
-        <>
-          {coach.actions}
-          {next}
-        </>
-      }
+    <Abacus
+      locked
+      controller={abacus}
+      markedRod={quotientRod(problem)}
+      wrongDigits={wrongDigits(problem, given)}
     />
   );
 }
 
-const styles = StyleSheet.create({ next: { flex: 2 } });
+const styles = StyleSheet.create({ minor: { flex: 1 }, main: { flex: 2 } });

@@ -1,6 +1,6 @@
 import { and, assign, fromPromise, not, setup, type SnapshotFrom } from 'xstate';
 
-import { talliesOf } from '@/core/technique-tally';
+import { talliesOf } from '@/core/coach/tally';
 import type { SessionLog } from '@/records';
 
 import {
@@ -44,7 +44,16 @@ export const sessionMachine = setup({
       const session = recordOf(round, round.now());
       const writes = round.unwritten.map((order) => {
         const answer = round.answers[order];
-        return answer && round.log.saveAnswer(session, order, answer, talliesOf(answer));
+        // Following arrows says nothing about what a child can do.
+        return (
+          answer &&
+          round.log.saveAnswer(
+            session,
+            order,
+            answer,
+            round.rules.isGuided ? [] : talliesOf(answer),
+          )
+        );
       });
       await Promise.all(writes);
     }),

@@ -1,0 +1,4 @@
+export { Demonstration } from './demonstration';
+export { SlipCard } from './slip-card';
+export { useGuide } from './use-guide';
+export { strokeWords } from './words';

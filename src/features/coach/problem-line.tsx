@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { signOf, writeProblem, type Problem } from '@/core/problem';
+import { Text } from '@/ui/text';
+import { usePalette } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+
+interface ProblemLineProps {
+  problem: Problem;
+  /** The stage to single out, from 0. */
+  stage: number | undefined;
+  isSlip?: boolean;
+}
+
+const LONG_LINE = 32;
+
+/** The problem on a line or two, with one term boxed. */
+export function ProblemLine({ problem, stage, isSlip = false }: ProblemLineProps): ReactElement {
+  const palette = usePalette();
+  const { isShort, isTablet } = useLayout();
+  const line = writeProblem(problem);
+  const phoneSize = isShort ? 18 : 24;
+  const size = Math.round((isTablet ? 30 : phoneSize) * (line.length > LONG_LINE ? 0.74 : 1));
+  const slipId = isSlip && stage !== undefined ? `slip-at-${stage + 1}` : undefined;
+  if (problem.op !== 'list') {
+    return (
+      <Text testID={slipId} variant="heading" size={size}>
+        {line}
+      </Text>
+    );
+  }
+  const box = isSlip
+    ? { backgroundColor: palette.vermilionWash, borderColor: palette.vermilion }
+    : { backgroundColor: palette.accentWash, borderColor: palette.accent };
+  return (
+    <View style={styles.line}>
+      {problem.operands.map((term, index) => (
+        <View
+          key={index}
+          testID={index === stage ? slipId : undefined}
+          style={[styles.term, index === stage && box]}
+        >
+          <Text variant="heading" size={size}>
+            {index === 0 ? term : `${signOf(term)} ${Math.abs(term)}`}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap' },
+  term: {
+    paddingHorizontal: space.xs - 1,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.sm,
+  },
+});

@@ -1,0 +1,88 @@
+import { startTransition, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { AbacusController } from '@/abacus';
+import {
+  arrowDelayMs,
+  followBeads,
+  GUIDE_START,
+  nextStroke,
+  type GuidePosition,
+} from '@/core/coach/guide';
+import { solve } from '@/core/coach/solution';
+import type { BeadMove } from '@/core/moves';
+import type { Problem } from '@/core/problem';
+import { useTranslation } from '@/i18n';
+import { Button } from '@/ui/button';
+import { space } from '@/ui/tokens';
+
+import { Advice } from './advice';
+import { reasonWords, strokeWords } from './words';
+
+interface Guide {
+  readonly activeTerm: number | undefined;
+  readonly cues: readonly BeadMove[];
+  readonly panel: ReactElement;
+}
+
+/** Walks the child through a problem, move by move. */
+export function useGuide(problem: Problem, abacus: AbacusController, problemsRight: number): Guide {
+  const { t } = useTranslation();
+  const script = useMemo(
+    () => solve(problem).flatMap((part) => part.steps.map((step) => ({ part, step }))),
+    [problem],
+  );
+  const [position, setPosition] = useState(GUIDE_START);
+  const [waitedAt, setWaitedAt] = useState<GuidePosition>();
+
+  useEffect(() => {
+    const steps = script.map(({ step }) => step);
+    // As a transition, so that the bead is drawn before the words are.
+    return abacus.subscribe(({ cause, value }) =>
+      startTransition(() =>
+        setPosition((old) =>
+          cause === 'set' && value === 0
+            ? GUIDE_START
+            : followBeads(steps, old, value, cause === 'set'),
+        ),
+      ),
+    );
+  }, [abacus, script]);
+
+  const delayMs = arrowDelayMs(problemsRight);
+  useEffect(() => {
+    if (delayMs === 0) return;
+    const timer = setTimeout(() => setWaitedAt(position), delayMs);
+    return () => clearTimeout(timer);
+  }, [position, delayMs]);
+
+  const now = script[position.index];
+  const showsArrow = now && !position.isOff && (delayMs === 0 || waitedAt === position);
+  const cues = showsArrow ? nextStroke(now.step, position.goodValue) : [];
+  return {
+    activeTerm: now?.part.stage,
+    cues,
+    panel: (
+      <View style={styles.panel}>
+        <View style={styles.words}>
+          <Advice
+            lead={now ? reasonWords(t, now.part, now.step) : t('coach.doneCheck')}
+            detail={position.isOff ? t('coach.offTrack') : strokeWords(t, cues)}
+          />
+        </View>
+        {position.isOff && (
+          <Button
+            testID="undo-move"
+            label={t('common.undo')}
+            onPress={() => abacus.set(position.goodValue)}
+          />
+        )}
+      </View>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },
+  words: { flex: 1 },
+});

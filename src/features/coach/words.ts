@@ -1,0 +1,76 @@
+import type { Diagnosis } from '@/core/coach/diagnosis';
+import type { Slip } from '@/core/coach/slips';
+import type { Part } from '@/core/coach/solution';
+import type { BeadMove, DigitStep } from '@/core/moves';
+import type { Problem } from '@/core/problem';
+import type { TFunction } from '@/i18n';
+import { rodName } from '@/i18n/rod-names';
+
+/** Which beads, on which rod, with which finger. */
+export function strokeWords(t: TFunction, [move, pinched]: readonly BeadMove[]): string {
+  if (!move) return '';
+  const values = { rod: rodName(t, move.rod), beads: Math.abs((pinched ?? move).amount) };
+  if (pinched) return t('coach.stroke.pinch', values);
+  if (Math.abs(move.amount) === 5)
+    return t(`coach.stroke.${move.amount > 0 ? 'fiveDown' : 'fiveUp'}`, values);
+  return t(`coach.stroke.${move.amount > 0 ? 'onesUp' : 'onesDown'}`, values);
+}
+
+/** "Add 7: take 3 away, carry 1." */
+function stepWords(t: TFunction, { amount, technique }: DigitStep): string {
+  const digit = Math.abs(amount);
+  const way = technique === 'direct' || technique === 'five' ? technique : 'ten';
+  return t(`coach.${amount > 0 ? 'add' : 'subtract'}.${way}`, {
+    digit,
+    friend: (way === 'five' ? 5 : 10) - digit,
+  });
+}
+
+/** Why this step is made. */
+export function reasonWords(t: TFunction, { purpose, amount }: Part, step: DigitStep): string {
+  if (purpose.kind === 'term') return stepWords(t, step);
+  const why = t(`coach.purpose.${purpose.kind}`, { ...purpose, amount: Math.abs(amount) });
+  return purpose.kind === 'product' || purpose.kind === 'giveBack'
+    ? `${why} ${stepWords(t, step)}`
+    : why;
+}
+
+function nameOf({ purpose, amount }: Part): string {
+  return purpose.kind === 'product'
+    ? `${purpose.left} × ${purpose.right}`
+    : String(Math.abs(amount));
+}
+
+function slipWords(t: TFunction, { kind, part, step }: Slip): string {
+  const isMinus = part.amount < 0;
+  const renamed = {
+    sign: isMinus ? 'added' : 'subtracted',
+    carryMissed: isMinus ? 'borrowMissed' : 'carryMissed',
+    carryDoubled: isMinus ? 'borrowDoubled' : 'carryDoubled',
+  } as const;
+  const key =
+    kind === 'sign' || kind === 'carryMissed' || kind === 'carryDoubled' ? renamed[kind] : kind;
+  const sentence = t(`coach.slip.${key}`, { what: nameOf(part), product: Math.abs(part.amount) });
+  return step ? `${stepWords(t, step)} ${sentence}` : sentence;
+}
+
+/** What went right, then what went wrong. Without beads to go by, the coach only points. */
+export function diagnosisWords(
+  t: TFunction,
+  problem: Problem,
+  { stage, parts, slip }: Diagnosis,
+  sawBeads: boolean,
+): [string, string] {
+  const part = slip?.part ?? parts[0];
+  if (!part) return ['', ''];
+  const what = nameOf(part);
+  const cause = slip ? slipWords(t, slip) : t('coach.slip.other', { what });
+  if (!sawBeads) return [t('coach.maybe', { what }), cause];
+  if (stage === 0) return [t('coach.atStart'), cause];
+  return [
+    problem.op === 'list'
+      ? t('coach.rightUpTo', { total: part.before })
+      : t('coach.rightUntil', { what }),
+    cause,
+  ];
+}

@@ -1,0 +1,3 @@
+export { DrillSuggestion } from './drill-suggestion';
+export { DrillsScreen } from './drills-screen';
+export { TechniqueReport } from './technique-report';

@@ -1,0 +1,7 @@
+import type { TechniqueTally } from '@/core/answer';
+import { techniqueRecord, useLearner, useRecordsQuery } from '@/records';
+
+export function useTechniqueRecord(): TechniqueTally[] | undefined {
+  const { id } = useLearner();
+  return useRecordsQuery(['techniques', id], (records) => techniqueRecord(records, id)).data;
+}

@@ -1,0 +1,1 @@
+export { LESSONS, LessonScreen } from './lesson-screen';

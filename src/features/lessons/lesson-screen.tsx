@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import Divide from 'lucide-react-native/icons/divide';
+import Times from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+
+import type { Grade } from '@/core/grades';
+import type { Problem } from '@/core/problem';
+import { Demonstration } from '@/features/coach';
+import { useTranslation } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Header } from '@/ui/header';
+import { Notice } from '@/ui/notice';
+import { Screen, ScrollScreen } from '@/ui/screen';
+import { sessionHref } from '@/ui/session-links';
+
+export const LESSONS = ['mul', 'div'] as const;
+type Lesson = (typeof LESSONS)[number];
+
+const EXAMPLES: Record<Lesson, readonly Problem[]> = {
+  mul: [
+    { op: 'mul', operands: [34, 6] },
+    { op: 'mul', operands: [27, 43] },
+  ],
+  // In the second, the first guess is too big and has to be corrected.
+  div: [
+    { op: 'div', operands: [84, 2] },
+    { op: 'div', operands: [864, 27] },
+  ],
+};
+const ROD_COUNT = 7;
+const FIRST_GRADE_TO_TRY: Grade = 9;
+
+/** The idea in a few words, two worked examples, and then guided practice. */
+export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
+  const { t } = useTranslation();
+  const [index, setIndex] = useState(-1);
+  const problem = EXAMPLES[lesson][index];
+  const title = t(`coach.lessons.${lesson}`);
+  if (!problem) {
+    return (
+      <ScrollScreen header={<Header title={t('home.tutorial')} />}>
+        <Notice
+          icon={lesson === 'mul' ? Times : Divide}
+          title={title}
+          message={t(`coach.lessons.${lesson}Intro`)}
+        >
+          <Button testID="watch" label={t('coach.lessons.watch')} onPress={() => setIndex(0)} />
+        </Notice>
+      </ScrollScreen>
+    );
+  }
+  const isLast = index === EXAMPLES[lesson].length - 1;
+  const practise = (): void =>
+    router.replace(
+      sessionHref({ kind: 'graded', grade: FIRST_GRADE_TO_TRY, mode: lesson, style: 'guided' }),
+    );
+  return (
+    <Screen header={<Header title={title} />}>
+      <Demonstration
+        key={index}
+        problem={problem}
+        rodCount={ROD_COUNT}
+        action={
+          <Button
+            guarded
+            testID="next"
+            label={t(isLast ? 'coach.lessons.try' : 'common.next')}
+            onPress={isLast ? practise : () => setIndex(index + 1)}
+            style={{ flex: 2 }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
