@@ -6,4 +6,17 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
 
+const CHART = '@wuba/react-native-echarts/svgChart';
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const resolve = (target) => context.resolveRequest(context, target, platform);
+  // Chosen here, not by an inlined variable, because Metro caches those between exports.
+  if (name === './local-service' && process.env.ABACUS_STORE === '1')
+    return resolve('./store-service');
+  // The chart's export map hides its web twin, and tslib's default entry breaks under Metro.
+  if (name === CHART && platform === 'web')
+    return resolve(resolve(name).filePath.replace(/\.js$/, '.web.js'));
+  return resolve(name === 'tslib' ? 'tslib/tslib.es6.js' : name);
+};
+
 module.exports = config;

@@ -29,7 +29,7 @@ test('3. setting 34 for 43 shows both answers, tints both rods and shows 4 and 3
   await expect(shown(page, 'correct-digit-1')).toHaveText('4');
   await expect(shown(page, 'correct-digit-0')).toHaveText('3');
   await expect(shown(page, 'correct-digit-0')).toHaveCSS('color', 'rgb(185, 44, 27)');
-  await expect(shown(page, /^__TINT__/)).toHaveCount(2);
+  await expect(shown(page, /^wrong-rod-/)).toHaveCount(2);
   expect(await readBeads(page)).toBe(34);
 });
 

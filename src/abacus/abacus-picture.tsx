@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { rodsOf } from '@/core/rods';
-import { Drawing } from '@/ui/drawing';
+import { Drawing, type DrawingProps } from '@/ui/drawing';
 
 import { stillAbacusSvg } from './art';
 import { fitGeometry } from './geometry';
 
-interface AbacusPictureProps {
+export function abacusPictureSvg(value: number, rodCount: number, width: number): DrawingProps {
+  const geometry = fitGeometry({ width, height: Infinity }, rodCount);
+  return { svg: stillAbacusSvg(geometry, rodsOf(value, rodCount)), width, height: geometry.height };
+}
+
+/** A still abacus, which brings none of the touch handling with it. */
+export function AbacusPicture({
+  value,
+  rodCount,
+  width,
+}: {
   value: number;
   rodCount: number;
   width: number;
-}
-
-export function AbacusPicture({ value, rodCount, width }: AbacusPictureProps): ReactElement {
-  const geometry = fitGeometry({ width, height: Infinity }, rodCount);
-  return (
-    <Drawing
-      svg={stillAbacusSvg(geometry, rodsOf(value, rodCount))}
-      width={width}
-      height={geometry.height}
-    />
-  );
+}): ReactElement {
+  return <Drawing {...abacusPictureSvg(value, rodCount, width)} />;
 }

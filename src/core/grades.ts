@@ -39,3 +39,8 @@ export function rodCountOf(grade: Grade): number {
   if (grade === 1) return 9;
   return grade === 2 ? 8 : 7;
 }
+
+export function signOfMode(mode: Mode): '+' | '×' | '÷' {
+  if (mode.endsWith('mul')) return '×';
+  return mode.endsWith('div') ? '÷' : '+';
+}

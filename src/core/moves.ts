@@ -90,3 +90,10 @@ export function termSteps(before: number, term: number, unitRod = 0): DigitStep[
       return step;
     });
 }
+
+/** The plainest way from one reading to another, rod by rod from the left. */
+export function movesBetween(from: number, to: number): BeadMove[] {
+  return placesOf(Math.max(from, to)).flatMap((rod) =>
+    movesOnRod(rod, digitAt(from, rod), digitAt(to, rod)),
+  );
+}

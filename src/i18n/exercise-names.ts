@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import { EXAM } from '@/core/exam';
 import type { Exercise } from '@/core/exercise';
-import { disciplineOf, type Grade, type Mode } from '@/core/grades';
+import { disciplineOf, type Discipline, type Grade, type Mode } from '@/core/grades';
 import { LADDER } from '@/core/ladder';
 
 /** "Multiply". A list is called "Add" at the grades that never subtract. */
@@ -34,4 +35,15 @@ export function exerciseName(t: TFunction, exercise: Exercise): string {
     case 'free-flash':
       return t('common.freeFlash');
   }
+}
+
+/** "15 problems in 7 minutes" and "10 right is a pass". */
+export function paperTerms(t: TFunction, discipline: Discipline): [string, string] {
+  const { problems, passScore, limitMs, answerLimitMs = 0 } = EXAM[discipline];
+  return [
+    limitMs
+      ? t('exam.paper', { problems, minutes: limitMs / 60_000 })
+      : t('exam.flashPaper', { problems, seconds: answerLimitMs / 1000 }),
+    t('exam.passAt', { score: passScore }),
+  ];
 }

@@ -14,3 +14,5 @@ export { RecordsProvider, startRecords, type OpenRecords } from './provider';
 export * from './record-hooks';
 export type { SessionLog, SessionState } from './session-log';
 export { troubleOf, type Trouble } from './trouble';
+export { flashBests, type FlashBest } from './flash-bests';
+export { recentSittings, type Sitting } from './sittings';

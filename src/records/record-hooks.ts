@@ -6,7 +6,7 @@ import { useToday } from '@/platform/local-day';
 
 import { dailyStats } from './daily-stats';
 import type { Records } from './database';
-import { passesOf, type GradePass } from './history';
+import { loadSession, passesOf, type GradePass } from './history';
 import { useLearner } from './household-hooks';
 import { useStore } from './provider';
 import { createSessionLog, type SessionLog } from './session-log';
@@ -36,6 +36,15 @@ export function useTodayCount(): number | undefined {
   return useRecordsQuery(['days', id, today, today], (records) =>
     dailyStats(records, id, today, today),
   ).data?.[0]?.problems;
+}
+
+/** Undefined while it loads, and null if there is no such session. */
+export function useStoredSession(id: string): Awaited<ReturnType<typeof loadSession>> | null {
+  const { data, isError } = useRecordsQuery(
+    ['session', id],
+    async (records) => (await loadSession(records, id)) ?? null,
+  );
+  return isError ? null : data;
 }
 
 export function useSessionLog(): SessionLog {

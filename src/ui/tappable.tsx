@@ -60,7 +60,7 @@ export function Tappable({
         surface(palette, tone),
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && tone !== 'sunken' && styles.disabled,
       ]}
     />
   );

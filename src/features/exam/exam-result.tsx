@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Answer } from '@/core/answer';
-import type { Discipline, Grade } from '@/core/grades';
+import type { Grade } from '@/core/grades';
 import type { Rules } from '@/core/rules';
 import { isComplete, isPassed, MistakeReview, type Round } from '@/features/practice';
-import { CertificateButton } from '@/features/print';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
+import { CertificateButton } from '@/ui/certificate-button';
 import { Header } from '@/ui/header';
 import { goHome } from '@/ui/navigation';
 import { Screen, ScrollScreen } from '@/ui/screen';
@@ -21,14 +21,13 @@ import { MarkedPaper } from './marked-paper';
 
 interface ExamResultProps {
   grade: Grade;
-  discipline: Discipline;
+  sitting: string;
   papers: readonly Round[];
 }
 
-export function ExamResult({ grade, discipline, papers }: ExamResultProps): ReactElement {
+export function ExamResult({ grade, sitting, papers }: ExamResultProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [date] = useState(() => new Date().toISOString());
   const [reviewed, setReviewed] = useState<{ answer: Answer; rules: Rules }>();
   const closeReview = (): void => setReviewed(undefined);
   usePreventRemove(reviewed !== undefined, closeReview);
@@ -56,7 +55,7 @@ export function ExamResult({ grade, discipline, papers }: ExamResultProps): Reac
               <View style={styles.verdict}>
                 <Stamp testID="pass-mark" label={t('practice.result.passed')} size={160} />
               </View>
-              <CertificateButton grade={grade} discipline={discipline} date={date} />
+              <CertificateButton sitting={sitting} />
             </>
           ) : (
             <View style={styles.verdict}>

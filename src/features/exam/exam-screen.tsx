@@ -50,7 +50,7 @@ function Sitting({ grade, discipline }: ExamProps): ReactElement {
   }
   const mode = examPapers(grade, discipline)[papers.length];
   if (!mode || !papers.every(isComplete)) {
-    return <ExamResult grade={grade} discipline={discipline} papers={papers} />;
+    return <ExamResult grade={grade} sitting={sitting} papers={papers} />;
   }
   return (
     <PaperIntro

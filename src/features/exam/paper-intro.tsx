@@ -3,11 +3,11 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EXAM, examPapers } from '@/core/exam';
+import { examPapers } from '@/core/exam';
 import type { Discipline, Grade } from '@/core/grades';
 import { QuitDialog } from '@/features/practice';
 import { useTranslation } from '@/i18n';
-import { modeName } from '@/i18n/exercise-names';
+import { modeName, paperTerms } from '@/i18n/exercise-names';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Header } from '@/ui/header';
@@ -36,10 +36,6 @@ export function PaperIntro({
   const [exit, setExit] = useState<NavigationAction>();
   usePreventRemove(handedIn > 0, ({ data }) => setExit(data.action));
 
-  const { problems, passScore, limitMs, answerLimitMs = 0 } = EXAM[discipline];
-  const terms = limitMs
-    ? t('exam.paper', { problems, minutes: limitMs / 60_000 })
-    : t('exam.flashPaper', { problems, seconds: answerLimitMs / 1000 });
   return (
     <ScrollScreen
       header={<Header exit="quit" title={t('exam.title', { grade })} />}
@@ -57,9 +53,7 @@ export function PaperIntro({
               <View style={styles.words}>
                 <Text variant="heading">{modeName(t, mode, grade)}</Text>
                 <Text color="inkSoft">
-                  {index < handedIn
-                    ? t('exam.handedIn')
-                    : `${terms}\n${t('exam.passAt', { score: passScore })}`}
+                  {index < handedIn ? t('exam.handedIn') : paperTerms(t, discipline).join('\n')}
                 </Text>
               </View>
             </Card>

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { exerciseOfParams, type LinkParams } from '@/core/exercise-params';
-import { loadSession, useLearner, useRecordsQuery } from '@/records';
+import { useLearner, useStoredSession } from '@/records';
 import { LostScreen } from '@/ui/lost-screen';
 
 import { PracticeFlow } from './practice-flow';
@@ -29,11 +29,8 @@ function LinkedExercise({ params }: { params: LinkParams }): ReactElement {
 }
 
 function StoredRetry({ sessionId }: { sessionId: string }): ReactElement | null {
-  const { data: past, isPending } = useRecordsQuery(
-    ['retry', sessionId],
-    async (records) => (await loadSession(records, sessionId)) ?? null,
-  );
-  if (isPending) return null;
+  const past = useStoredSession(sessionId);
+  if (past === undefined) return null;
   if (!past?.answers.some(({ isCorrect }) => !isCorrect)) return <LostScreen />;
   return <PracticeFlow planFirst={() => planRetry(past.learnerId, past)} />;
 }

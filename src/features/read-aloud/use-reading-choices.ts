@@ -5,6 +5,6 @@ import { useSettings } from '@/records';
 /** Until a reading language is chosen, it is the language of the screen. */
 export function useReadingChoices(): { language: Language; pace: Pace } {
   const { readAloudLanguage, readAloudPace } = useSettings();
-  const language = readAloudLanguage === 'app' ? currentLanguage() : readAloudLanguage;
+  const language = readAloudLanguage ?? currentLanguage();
   return { language, pace: readAloudPace };
 }

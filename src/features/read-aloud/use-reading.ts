@@ -34,7 +34,7 @@ export function useReading(terms: readonly number[], language: Language, pace: P
     const read = async (): Promise<Reading['status']> => {
       const voice = await findVoice(language);
       if (!voice) return 'noVoice';
-      for (const [index, line] of (await scriptOf(terms, language)).entries()) {
+      for (const [index, line] of scriptOf(terms, language).entries()) {
         await pause(index === 0 ? LEAD_IN_MS : gapMs);
         if (signal.aborted) return 'stopped';
         setPosition(index + 1);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { composeProblems } from '@/core/compose';
-import type { Grade, Mode } from '@/core/grades';
+import { signOfMode, type Grade, type Mode } from '@/core/grades';
 import { LADDER } from '@/core/ladder';
 import { writeProblem } from '@/core/problem';
 import { seededRandom } from '@/core/random';
@@ -15,16 +15,6 @@ import { Text } from '@/ui/text';
 import { usePalette } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
-
-const SIGNS: Record<Mode, string> = {
-  mitori: '+',
-  mul: '×',
-  div: '÷',
-  mental_mitori: '+',
-  mental_mul: '×',
-  mental_div: '÷',
-  flash: '+',
-};
 
 interface ModeCardProps {
   grade: Grade;
@@ -54,7 +44,7 @@ export function ModeCard({ grade, mode, isChosen, onPress }: ModeCardProps): Rea
     >
       <View style={[styles.sign, { backgroundColor: palette.accentWash }]}>
         <Text variant="figure" color="accent" size={32}>
-          {SIGNS[mode]}
+          {signOfMode(mode)}
         </Text>
       </View>
       <View style={styles.words}>

@@ -1,1 +1,3 @@
-export const freePlay = {};
+export const freePlay = {
+  readout: 'Show the number',
+};

@@ -1,3 +1,5 @@
 import type { Catalogue } from '../catalogue';
 
-export const freePlay: Catalogue['freePlay'] = {};
+export const freePlay: Catalogue['freePlay'] = {
+  readout: 'かずを みせる',
+};

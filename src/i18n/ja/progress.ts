@@ -1,3 +1,29 @@
 import type { Catalogue } from '../catalogue';
 
-export const progress: Catalogue['progress'] = {};
+export const progress: Catalogue['progress'] = {
+  title: '学習の記録',
+  empty: 'まだ練習していません',
+  emptyDetail: 'ホームで級を選び、10問やってみましょう。',
+  failed: '記録を読み込めませんでした。',
+  practisedToday: '今日は練習しました',
+  notToday: '今日はまだ練習していません',
+  lastPractice: '前回の練習：{{date}}',
+  firstTry: '1回目の正答率 {{percent}}%',
+  problems: '問題数',
+  accuracy: '正答率',
+  minutes: '時間（分）',
+  chart: '日ごとの記録',
+  days: '{{days}}日間',
+  summary: '{{span}}日のうち{{days}}日、計{{problems}}問',
+  day: '{{date}}：{{problems}}問、{{percent}}%',
+  passed: '合格した級',
+  nonePassed: '10問中7問正解で合格です。',
+  map: '合格した級と種目に丸がつきます',
+  showAll: 'すべて表示',
+  exams: '模擬検定',
+  examPassed: '合格',
+  examNotYet: '不合格',
+  unfinished: '途中まで',
+  sessions: '最近の練習',
+  retry: 'やり直し',
+};

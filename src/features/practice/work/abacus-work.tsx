@@ -9,10 +9,10 @@ import { SpokenList } from '@/features/read-aloud';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { ProblemView } from '@/ui/problem-view';
+import { ProblemCard } from '@/ui/problem-card';
 import { Text } from '@/ui/text';
 import { Workbench } from '@/ui/workbench';
 
-import { ProblemCard } from './problem-card';
 import { useTrace } from './use-trace';
 import { useSubmitWhenDue, type WorkProps } from './work';
 import { WrittenProblem } from './written-problem';

@@ -7,12 +7,12 @@ import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { FittedKeypad, Keypad } from '@/ui/keypad';
 import { NumberField } from '@/ui/number-field';
+import { ProblemCard } from '@/ui/problem-card';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { useNumberEntry, type NumberEntry } from '@/ui/use-number-entry';
 import { Workbench } from '@/ui/workbench';
 
-import { ProblemCard } from './problem-card';
 import { useSubmitWhenDue, type WorkProps } from './work';
 import { WrittenProblem } from './written-problem';
 

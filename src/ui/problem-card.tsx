@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTranslation } from '@/i18n';
-import { Card } from '@/ui/card';
-import { usePalette } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { Card } from './card';
+import { usePalette } from './theme';
+import { space } from './tokens';
 
 // One stroke of the pen, which overshoots its start as a hand-drawn ring does.
 const RING = 'M44 88C22 86 9 69 10 49 11 27 29 11 51 11c23 0 40 17 39 40-1 20-15 33-33 34';

@@ -1,0 +1,60 @@
+import { expect, type Page } from '@playwright/test';
+
+export interface Finger {
+  id: number;
+  x: number;
+  y: number;
+}
+
+const sessions = new WeakMap();
+
+/** Real touch events. A start or move lists every finger that is down; an end lists those lifted. */
+export async function touch(
+  page: Page,
+  phase: 'Start' | 'Move' | 'End' | 'Cancel',
+  ...touchPoints: Finger[]
+) {
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
+  await sessions.get(page).send('Input.dispatchTouchEvent', { type: `touch${phase}`, touchPoints });
+}
+
+const visible = (page: Page, testId: string | RegExp) =>
+  page.getByTestId(testId).filter({ visible: true });
+
+/** A finger on the middle of a bead, once the beads have stopped gliding. */
+export async function fingerOn(page: Page, rod: number, bead: number | 'five', id = 0) {
+  return visible(page, `bead-${rod}-${bead}`).evaluate((element, id) => {
+    element.getAnimations().forEach((animation) => animation.finish());
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { id, x: x + width / 2, y: y + height / 2, width, height };
+  }, id);
+}
+
+export async function tapBead(page: Page, rod: number, bead: number | 'five') {
+  const { id, x, y } = await fingerOn(page, rod, bead);
+  await touch(page, 'Start', { id, x, y });
+  await touch(page, 'End');
+}
+
+async function readDigits(page: Page): Promise<number[]> {
+  await visible(page, 'rod-0').waitFor();
+  return visible(page, /^rod-\d+$/).evaluateAll((rods) =>
+    rods.map((rod) => Number(rod.ariaValueNow)),
+  );
+}
+
+export async function readBeads(page: Page): Promise<number> {
+  return Number((await readDigits(page)).join(''));
+}
+
+/** Taps the beads, from the left, until they show the value. */
+export async function setBeads(page: Page, value: number) {
+  const digits = await readDigits(page);
+  for (const [column, from] of digits.entries()) {
+    const rod = digits.length - 1 - column;
+    const to = Math.floor(value / 10 ** rod) % 10;
+    if (from >= 5 !== to >= 5) await tapBead(page, rod, 'five');
+    if (from % 5 !== to % 5) await tapBead(page, rod, (to % 5) + Number(to % 5 < from % 5));
+  }
+  expect(await readBeads(page)).toBe(value);
+}

@@ -1,0 +1,1 @@
+export { FlashPlusScreen as default } from '@/features/flash-plus';

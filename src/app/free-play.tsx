@@ -1,0 +1,1 @@
+export { FreePlayScreen as default } from '@/features/free-play';

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TUTORIAL_STEPS } from '@/core/tutorial';
+import { StepScreen } from '@/features/tutorial';
+import { LostScreen } from '@/ui/lost-screen';
+
+export default function TutorialStepRoute(): ReactElement {
+  const step = TUTORIAL_STEPS[Number(useLocalSearchParams().step) - 1];
+  return step ? <StepScreen key={step.index} step={step} /> : <LostScreen />;
+}

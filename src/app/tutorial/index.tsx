@@ -1,0 +1,1 @@
+export { StepListScreen as default } from '@/features/tutorial';

@@ -1,0 +1,1 @@
+export { FlashPlusScreen } from './flash-plus-screen';

@@ -1,0 +1,53 @@
+import { Stack } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Abacus, ClearButton, Readout, useAbacus } from '@/abacus';
+import { useTranslation } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Header } from '@/ui/header';
+import { Screen } from '@/ui/screen';
+import { space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+
+const ROD_COUNT = 13;
+
+export function FreePlayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet, isShort } = useLayout();
+  const abacus = useAbacus(ROD_COUNT);
+  const [showsValue, setShowsValue] = useState(true);
+  const size = isTablet ? 64 : 27;
+  return (
+    <Screen
+      header={
+        <Header title={t('home.freePlay')}>
+          <IconButton
+            testID="readout-toggle"
+            role="switch"
+            aria-checked={showsValue}
+            icon={showsValue ? Eye : EyeOff}
+            label={t('freePlay.readout')}
+            onPress={() => setShowsValue(!showsValue)}
+          />
+        </Header>
+      }
+    >
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <View style={[styles.table, { gap: isShort ? space.xs : space.xl }]}>
+        <View style={{ height: size * 1.2 }}>
+          {showsValue && <Readout controller={abacus} size={size} />}
+        </View>
+        <Abacus controller={abacus} />
+        <ClearButton controller={abacus} style={styles.clear} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flex: 1, justifyContent: 'center' },
+  clear: { alignSelf: 'center', minWidth: 200 },
+});

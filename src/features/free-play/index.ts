@@ -1,0 +1,1 @@
+export { FreePlayScreen } from './free-play-screen';

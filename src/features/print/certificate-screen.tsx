@@ -1,0 +1,33 @@
+import Award from 'lucide-react-native/icons/award';
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/i18n';
+import { recentSittings, useLearner, useRecordsQuery } from '@/records';
+import { LostScreen } from '@/ui/lost-screen';
+import { Notice } from '@/ui/notice';
+
+import { certificateOf } from './certificate';
+import { PrintPage } from './print-page';
+
+/** Made from the stored sitting, so that no link can award one. */
+export function CertificateScreen({ sittingId }: { sittingId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { id, name } = useLearner();
+  const { data, isFetching } = useRecordsQuery(['sittings', id], (records) =>
+    recentSittings(records, id),
+  );
+  const sitting = data?.find((candidate) => candidate.id === sittingId && candidate.isPassed);
+  if (!sitting) return isFetching ? null : <LostScreen />;
+  return (
+    <PrintPage
+      title={t('print.certificate.title')}
+      compose={(paper) => certificateOf(t, sitting, name, paper)}
+    >
+      <Notice
+        icon={Award}
+        title={t('exam.title', { grade: sitting.grade })}
+        message={t('print.certificate.notOfficial')}
+      />
+    </PrintPage>
+  );
+}

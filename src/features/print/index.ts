@@ -1,0 +1,2 @@
+export { CertificateScreen } from './certificate-screen';
+export { WorksheetScreen } from './worksheet-screen';

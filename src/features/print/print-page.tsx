@@ -1,0 +1,74 @@
+import { getLocales } from 'expo-localization';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { ParentalGate } from '@/features/gate';
+import { useTranslation } from '@/i18n';
+import { print, type Printout } from '@/platform/printer';
+import { Button } from '@/ui/button';
+import { Choices } from '@/ui/choices';
+import { Header } from '@/ui/header';
+import { ScrollScreen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+
+import type { Paper } from './html';
+
+const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH'];
+
+interface PrintPageProps {
+  title: string;
+  compose: (paper: Paper) => Printout;
+  children: ReactNode;
+}
+
+/** The print sheet leads out of the app, so it stands behind the gate. */
+export function PrintPage({ title, compose, children }: PrintPageProps): ReactElement {
+  const { t } = useTranslation();
+  const [paper, setPaper] = useState<Paper>(() =>
+    LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'Letter' : 'A4',
+  );
+  const [hasFailed, setFailed] = useState(false);
+  const start = (): void =>
+    void print(compose(paper)).then(
+      () => setFailed(false),
+      () => setFailed(true),
+    );
+  return (
+    <ParentalGate>
+      <ScrollScreen
+        header={<Header title={title} />}
+        footer={
+          <>
+            {hasFailed && (
+              <Text role="alert" color="vermilion" centered>
+                {t('print.failed')}
+              </Text>
+            )}
+            <Button
+              guarded
+              testID="print"
+              icon={Printer}
+              label={t('print.print')}
+              onPress={start}
+            />
+          </>
+        }
+      >
+        {children}
+        <Section title={t('print.paper')}>
+          <Choices
+            label={t('print.paper')}
+            options={(['A4', 'Letter'] as const).map((value) => ({
+              value,
+              label: t(`print.sizes.${value}`),
+              testID: `paper-${value}`,
+            }))}
+            value={paper}
+            onChange={setPaper}
+          />
+        </Section>
+      </ScrollScreen>
+    </ParentalGate>
+  );
+}

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState, type ReactElement } from 'react';
+
+import {
+  gradeNeedsPro,
+  GRADES,
+  HARDEST_FREE_GRADE,
+  MODES_OF,
+  type Grade,
+  type Mode,
+} from '@/core/grades';
+import { seededRandom } from '@/core/random';
+import { useTranslation } from '@/i18n';
+import { modeName } from '@/i18n/exercise-names';
+import { newSeed } from '@/platform/ids';
+import { useChosenGrade, useIsPro } from '@/purchases';
+import { Choices } from '@/ui/choices';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+
+import { PrintPage } from './print-page';
+import { worksheetOf } from './worksheet';
+
+const PRINTED_MODES = [...MODES_OF.abacus, ...MODES_OF.mental];
+
+export function WorksheetScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const isLocked = (option: Grade): boolean => !isPro && gradeNeedsPro(option);
+  const [wishedGrade, setGrade] = useState(useChosenGrade());
+  const [mode, setMode] = useState<Mode>('mitori');
+  const grade = isLocked(wishedGrade) ? HARDEST_FREE_GRADE : wishedGrade;
+  return (
+    <PrintPage
+      title={t('print.worksheets')}
+      compose={(paper) => worksheetOf(t, { grade, mode, paper }, seededRandom(newSeed()))}
+    >
+      <Text color="inkSoft">{t('print.hint')}</Text>
+      <Section title={t('print.grade')}>
+        <Choices
+          label={t('print.grade')}
+          options={GRADES.map((value) => ({
+            value,
+            label: t('common.grade', { grade: value }),
+            icon: isLocked(value) ? LockKeyhole : undefined,
+            testID: `sheet-grade-${value}`,
+          }))}
+          value={grade}
+          onChange={(option) => (isLocked(option) ? router.navigate('/pro') : setGrade(option))}
+        />
+      </Section>
+      <Section title={t('print.subject')}>
+        <Choices
+          label={t('print.subject')}
+          options={PRINTED_MODES.map((value) => ({
+            value,
+            label: modeName(t, value, grade),
+            testID: `sheet-${value}`,
+          }))}
+          value={mode}
+          onChange={setMode}
+        />
+      </Section>
+    </PrintPage>
+  );
+}

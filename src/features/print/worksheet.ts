@@ -1,0 +1,61 @@
+import { composeProblems } from '@/core/compose';
+import { EXAM } from '@/core/exam';
+import { disciplineOf, type Grade, type Mode } from '@/core/grades';
+import { answerOf, writeProblem, type Problem } from '@/core/problem';
+import type { Random } from '@/core/random';
+import type { TFunction } from '@/i18n';
+import { exerciseName, paperTerms } from '@/i18n/exercise-names';
+import type { Printout } from '@/platform/printer';
+
+import { markup, printoutOf, type Markup, type Paper } from './html';
+
+const STYLE = markup`
+  header { display: flex; justify-content: space-between; align-items: baseline; padding-bottom: 2mm; border-bottom: 1.5pt solid }
+  h1 { font-size: 16pt }
+  .blanks { display: flex; gap: 6mm; margin: 6mm 0 5mm; font-size: 9pt }
+  .blanks span { flex: 1; border-bottom: .5pt solid } .blanks span:first-child { flex: 2.4 }
+  .lists { display: grid; grid-template-columns: repeat(5, 1fr); row-gap: 4mm; font-size: 12.5pt; line-height: 1.25 }
+  .lists > div { border: .75pt solid; margin-right: -.75pt; text-align: right }
+  .lists b { display: block; margin-bottom: 1mm; background: #EEE5D1; font-size: 9pt; line-height: 5mm; text-align: center }
+  .lists p { padding: 0 4mm; letter-spacing: .06em }
+  .lists i { display: block; height: 10mm; margin-top: 1mm; border-top: .75pt solid }
+  table { width: 100%; border-collapse: collapse; font-size: 13pt }
+  td, th { height: 10.2mm; padding: 0 4mm; border: .75pt solid }
+  th { width: 12mm; background: #EEE5D1; font-size: 9pt } td:last-child { width: 36%; text-align: right }
+  .key { margin-top: 5mm; font-size: 9pt } .key td:last-child { width: 24%; color: #B92C1B; font-size: 13pt; font-weight: bold }
+  footer { margin-top: 3mm; color: #62554A; font-size: 8pt }`;
+
+const grouped = (value: number): string => String(Math.abs(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+
+function listGrid(problems: readonly Problem[]): Markup {
+  const line = (term: number): Markup => markup`<p>${term < 0 ? '−' : ''}${grouped(term)}</p>`;
+  return markup`<div class="lists">${problems.map(({ operands }, index) => markup`<div><b>${index + 1}</b>${operands.map(line)}<i></i></div>`)}</div>`;
+}
+
+function lineTable(problems: readonly Problem[], isKey: boolean): Markup {
+  const row = (problem: Problem, index: number): Markup =>
+    markup`<tr><th>${index + 1}</th><td>${writeProblem(problem)} =</td><td>${isKey ? grouped(answerOf(problem)) : ''}</td></tr>`;
+  return markup`<table class="${isKey ? 'key' : 'paper'}">${problems.map(row)}</table>`;
+}
+
+/** One examination paper, and its answers on a second page. */
+export function worksheetOf(
+  t: TFunction,
+  { grade, mode, paper }: { grade: Grade; mode: Mode; paper: Paper },
+  random: Random,
+): Printout {
+  const discipline = disciplineOf(mode);
+  const problems = composeProblems(grade, mode, EXAM[discipline].problems, random);
+  const title = exerciseName(t, { kind: 'graded', grade, mode, style: 'plain' });
+  const header = (note: string): Markup =>
+    markup`<header><h1>${title}</h1><span>${note}</span></header>`;
+  const footer = markup`<footer>${t('common.appName')} · ${t('common.notOfficial')}</footer>`;
+  const blanks = (['name', 'date', 'score'] as const).map(
+    (blank) => markup`<span>${t(`print.${blank}`)}</span>`,
+  );
+  const body = problems[0]?.op === 'list' ? listGrid(problems) : lineTable(problems, false);
+  return printoutOf(paper, title, STYLE, [
+    markup`${header(paperTerms(t, discipline).join(' · '))}<div class="blanks">${blanks}</div>${body}${footer}`,
+    markup`${header(t('print.answers'))}${lineTable(problems, true)}${footer}`,
+  ]);
+}

@@ -1,0 +1,2 @@
+export { ProgressScreen } from './progress-screen';
+export { SessionDetailScreen } from './session-detail-screen';

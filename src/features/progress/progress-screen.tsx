@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TechniqueReport } from '@/features/drills';
+import { LearnerSwitcher } from '@/features/learners';
+import { useTranslation } from '@/i18n';
+import { useToday } from '@/platform/local-day';
+import { useLearner, usePasses, useRecordsQuery } from '@/records';
+import { Button } from '@/ui/button';
+import { Header } from '@/ui/header';
+import { ScrollScreen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { COLUMN_WIDTH, space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
+
+import { idleDay, loadOverview } from './overview';
+import { Passes } from './passes';
+import { SessionRow } from './session-row';
+import { Sittings } from './sittings';
+import { Today } from './today';
+import { Trend } from './trend';
+
+export function ProgressScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet, isLandscape } = useLayout();
+  const { id } = useLearner();
+  const today = useToday();
+  const {
+    data: overview,
+    isError,
+    refetch,
+  } = useRecordsQuery(['overview', id, today], (records) => loadOverview(records, id, today));
+  const passes = usePasses();
+  const latest = overview?.sessions[0];
+  const isWide = (isTablet || isLandscape) && latest !== undefined;
+  const column = [styles.column, isWide && styles.half];
+  return (
+    <ScrollScreen
+      maxWidth={isWide ? 2 * COLUMN_WIDTH : COLUMN_WIDTH}
+      header={<Header title={t('progress.title')} />}
+    >
+      <LearnerSwitcher />
+      {isError && (
+        <>
+          <Text role="alert">{t('progress.failed')}</Text>
+          <Button label={t('common.tryAgain')} onPress={refetch} />
+        </>
+      )}
+      {overview && passes && (
+        <View style={isWide ? styles.columns : styles.column}>
+          <View style={column}>
+            <Today
+              day={overview.days.at(-1) ?? idleDay(today)}
+              lastPracticeDate={latest?.localDate}
+            />
+            {latest && <Trend days={overview.days} />}
+            <Passes passes={passes} />
+          </View>
+          {latest && (
+            <View style={column}>
+              <TechniqueReport />
+              <Sittings sittings={overview.sittings} />
+              <Section title={t('progress.sessions')}>
+                {overview.sessions.map((session) => (
+                  <SessionRow key={session.id} testID="recent-session" session={session} />
+                ))}
+              </Section>
+            </View>
+          )}
+        </View>
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: space.xl },
+  column: { gap: space.md },
+  half: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { MoveSession } from '@/features/learners';
+import { useTranslation } from '@/i18n';
+import { exerciseName } from '@/i18n/exercise-names';
+import { useStoredSession } from '@/records';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Header } from '@/ui/header';
+import { LostScreen } from '@/ui/lost-screen';
+import { MarkedLine } from '@/ui/marked-line';
+import { ScrollScreen } from '@/ui/screen';
+import { retryHref } from '@/ui/session-links';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { sessionDetails } from './session-row';
+
+export function SessionDetailScreen({ sessionId }: { sessionId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const session = useStoredSession(sessionId);
+  if (session === undefined) return null;
+  if (session === null) return <LostScreen />;
+  const { answers, correct, total } = session;
+  return (
+    <ScrollScreen
+      header={<Header title={exerciseName(t, session.exercise)} />}
+      footer={
+        correct < answers.length && (
+          <Button
+            testID="retry"
+            label={t('practice.result.retry')}
+            onPress={() => router.navigate(retryHref(sessionId))}
+          />
+        )
+      }
+    >
+      <Card style={{ gap: 0 }}>
+        <Text testID="score" variant="figure">{`${correct} / ${total}`}</Text>
+        <Text color="inkSoft" style={{ marginBottom: space.md }}>
+          {sessionDetails(t, session)}
+          {answers.length < total && ` · ${t('progress.unfinished')}`}
+        </Text>
+        {answers.map((answer, index) => (
+          <MarkedLine key={index} answer={answer} />
+        ))}
+      </Card>
+      <MoveSession session={session} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useTranslation, type TFunction } from '@/i18n';
+import { dateName } from '@/i18n/dates';
+import { clockTime } from '@/i18n/durations';
+import { exerciseName } from '@/i18n/exercise-names';
+import type { StoredSession } from '@/records';
+import { LinkRow } from '@/ui/link-row';
+import { Text } from '@/ui/text';
+
+export function sessionDetails(
+  t: TFunction,
+  { exercise, localDate, activeMs, isRetry, passed }: StoredSession,
+): string {
+  return [
+    dateName(t, localDate, 'short'),
+    clockTime(activeMs),
+    exercise.kind === 'graded' && exercise.style !== 'plain' && t(`common.style.${exercise.style}`),
+    exercise.kind === 'exam' && t('common.exam'),
+    isRetry && t('progress.retry'),
+    passed && t('progress.examPassed'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function SessionRow({
+  session,
+  testID,
+}: {
+  session: StoredSession;
+  testID: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LinkRow
+      testID={testID}
+      label={exerciseName(t, session.exercise)}
+      detail={sessionDetails(t, session)}
+      onPress={() => router.navigate(`/progress/${session.id}`)}
+    >
+      <Text
+        variant="label"
+        color={session.passed ? 'vermilion' : 'ink'}
+      >{`${session.correct}/${session.total}`}</Text>
+    </LinkRow>
+  );
+}

@@ -1,0 +1,88 @@
+import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { accuracyPercent } from '@/core/marking';
+import { sum } from '@/core/problem';
+import { useTranslation } from '@/i18n';
+import { dateName } from '@/i18n/dates';
+import type { DailyStat } from '@/records';
+import { Card } from '@/ui/card';
+import { Choices } from '@/ui/choices';
+import { Mark } from '@/ui/mark';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { usePalette } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { useSize } from '@/ui/use-size';
+
+import { SPANS } from './overview';
+
+const Chart = lazy(() => import('./chart'));
+const CHART_HEIGHT = 180;
+
+export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [span, setSpan] = useState<number>(SPANS[0]);
+  const [{ width }, measured] = useSize({ width: 280, height: CHART_HEIGHT });
+  const shown = useMemo(() => days.slice(-span), [days, span]);
+  const practised = shown.filter(({ problems }) => problems > 0);
+  const total = (field: 'problems' | 'firstTries' | 'firstTryCorrect'): number =>
+    sum(shown.map((day) => day[field]));
+  const firstTry = accuracyPercent(total('firstTryCorrect'), total('firstTries'));
+  const inWords = practised.map(({ date, problems, correct }) =>
+    t('progress.day', {
+      date: dateName(t, date, 'short'),
+      problems,
+      percent: accuracyPercent(correct, problems),
+    }),
+  );
+  return (
+    <Section title={t('progress.chart')}>
+      <Choices
+        label={t('progress.chart')}
+        options={SPANS.map((value) => ({
+          value,
+          label: t('progress.days', { days: value }),
+          testID: `days-${value}`,
+        }))}
+        value={span}
+        onChange={setSpan}
+      />
+      <Card>
+        <Text testID="trend-summary" variant="label">
+          {t('progress.summary', { problems: total('problems'), days: practised.length, span })}
+        </Text>
+        <View
+          {...measured}
+          testID="chart"
+          accessible
+          role="img"
+          aria-label={[t('progress.chart'), ...inWords].join('. ')}
+          style={styles.chart}
+        >
+          <Suspense>
+            <Chart days={shown} width={width} height={CHART_HEIGHT} />
+          </Suspense>
+        </View>
+        <View style={styles.legend}>
+          <View style={[styles.swatch, { backgroundColor: palette.primary }]} />
+          <Text variant="caption">{t('progress.problems')}</Text>
+          <Mark kind="right" size={12} />
+          <Text variant="caption">{t('progress.accuracy')}</Text>
+          {firstTry !== undefined && (
+            <Text variant="caption" color="inkSoft">
+              {t('progress.firstTry', { percent: firstTry })}
+            </Text>
+          )}
+        </View>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT, overflow: 'hidden' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  swatch: { width: 10, height: 14, borderRadius: 2 },
+});

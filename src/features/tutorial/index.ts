@@ -1,0 +1,2 @@
+export { StepListScreen } from './step-list-screen';
+export { StepScreen } from './step-screen';

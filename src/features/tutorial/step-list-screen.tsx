@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Divide from 'lucide-react-native/icons/divide';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Target from 'lucide-react-native/icons/target';
+import Times from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TUTORIAL_STEPS, type TutorialStep } from '@/core/tutorial';
+import { useTranslation } from '@/i18n';
+import { useLearner } from '@/records';
+import { Header } from '@/ui/header';
+import { LinkRow } from '@/ui/link-row';
+import { ScrollScreen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { usePalette } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+
+import { stepWords } from './words';
+
+export function StepListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isFinished = useLearner().lastTutorialStep === TUTORIAL_STEPS.length;
+  return (
+    <ScrollScreen header={<Header title={t('home.tutorial')} />}>
+      {isFinished && (
+        <LinkRow
+          testID="to-drills"
+          icon={Target}
+          label={t('tutorial.finished')}
+          detail={t('tutorial.finishedDetail')}
+          onPress={() => router.navigate('/drills')}
+        />
+      )}
+      {TUTORIAL_STEPS.map((step) => (
+        <StepRow key={step.index} step={step} />
+      ))}
+      <Section title={t('coach.lessons.title')}>
+        <LinkRow
+          testID="lesson-mul"
+          icon={Times}
+          label={t('coach.lessons.mul')}
+          onPress={() => router.navigate('/lesson/mul')}
+        />
+        <LinkRow
+          testID="lesson-div"
+          icon={Divide}
+          label={t('coach.lessons.div')}
+          onPress={() => router.navigate('/lesson/div')}
+        />
+      </Section>
+    </ScrollScreen>
+  );
+}
+
+function StepRow({ step }: { step: TutorialStep }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const ahead = step.index - useLearner().lastTutorialStep;
+  const { title, task } = stepWords(t, step);
+  const look = (
+    {
+      done: { tone: 'card', color: 'ink', label: t('tutorial.ticked', { title }) },
+      next: { tone: 'primary', color: 'onPrimary', label: title },
+      locked: { tone: 'sunken', color: 'inkSoft', label: t('tutorial.locked', { title }) },
+    } as const
+  )[ahead === 1 ? 'next' : ahead < 1 ? 'done' : 'locked'];
+  return (
+    <Tappable
+      testID={`step-${step.index}`}
+      tone={look.tone}
+      label={look.label}
+      disabled={ahead > 1}
+      onPress={() => router.navigate(`/tutorial/${step.index}`)}
+      style={styles.row}
+    >
+      <Text variant="title" color={look.color} centered style={styles.number}>
+        {step.index}
+      </Text>
+      <View style={styles.words}>
+        <Text variant="label" color={look.color}>
+          {title}
+        </Text>
+        <Text variant="caption" color={look.color}>
+          {task}
+        </Text>
+      </View>
+      {ahead < 1 && <Check aria-hidden color={palette.vermilion} size={26} strokeWidth={3} />}
+      {ahead > 1 && <LockKeyhole aria-hidden color={palette.inkSoft} size={18} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: space.lg,
+  },
+  number: { minWidth: 40 },
+  words: { flex: 1 },
+});

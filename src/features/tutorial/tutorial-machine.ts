@@ -1,0 +1,40 @@
+import { assign, setup } from 'xstate';
+
+import type { TutorialStep } from '@/core/tutorial';
+
+const RING_MS = 900;
+
+interface Context {
+  readonly step: TutorialStep;
+  /** What the beads read at the last wrong Check. */
+  readonly missedWith: number | undefined;
+}
+
+type TutorialEvent = { type: 'WATCH' | 'TRY' } | { type: 'CHECK'; value: number };
+
+/** One step of the tutorial. Its screen provides the two actions. */
+export const tutorialMachine = setup({
+  types: {} as { context: Context; events: TutorialEvent; input: TutorialStep },
+  actions: { tick: () => undefined, moveOn: () => undefined },
+}).createMachine({
+  id: 'tutorial',
+  context: ({ input }) => ({ step: input, missedWith: undefined }),
+  initial: 'trying',
+  states: {
+    trying: {
+      on: {
+        WATCH: { target: 'watching', actions: assign({ missedWith: undefined }) },
+        CHECK: [
+          {
+            guard: ({ context, event }) => event.value === context.step.targetValue,
+            target: 'ringed',
+          },
+          { actions: assign({ missedWith: ({ event }) => event.value }) },
+        ],
+      },
+    },
+    watching: { on: { TRY: 'trying' } },
+    ringed: { entry: ['tick', assign({ missedWith: undefined })], after: { [RING_MS]: 'done' } },
+    done: { entry: 'moveOn' },
+  },
+});
