@@ -32,6 +32,8 @@ function project(platform, testMatch) {
       '^@test/(.*)$': '<rootDir>/test/$1',
     },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // The database's queue steps on microtasks, which take no time on a device either.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
   };
 }
 

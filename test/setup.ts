@@ -5,3 +5,10 @@ Object.assign(globalThis, { self: globalThis, navigator: { product: 'ReactNative
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
 }));
+
+jest.mock('expo-sqlite', () => require('./stand-ins/sqlite'));
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async () => {},
+  createAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
+}));
