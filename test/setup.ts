@@ -12,3 +12,9 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
   createAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
 }));
+
+// The preset's views lack this method of the real ones. With no layout, estimated sizes stand.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.getBoundingClientRect = () => ({
+  width: 0,
+  height: 0,
+});
