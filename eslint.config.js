@@ -38,6 +38,18 @@ const zones = [
   })),
 ];
 
+const BROWSER_GLOBALS = [
+  'crypto',
+  'document',
+  'window',
+  'navigator',
+  'location',
+  'localStorage',
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+];
+
 const tests = ['**/*.test.ts', '**/*.test.tsx', 'test/**', 'e2e/**'];
 
 module.exports = defineConfig([
@@ -77,6 +89,27 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    // What a browser and Jest forgive, and Hermes does not.
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}', ...tests],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        ...['PluralRules', 'Locale', 'RelativeTimeFormat'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it.',
+        })),
+        ...['setZone', 'monthLong', 'monthShort', 'toRelative'].map((property) => ({
+          property,
+          message: 'luxon is unreliable here on Hermes.',
+        })),
       ],
     },
   },

@@ -3,5 +3,7 @@ import { toCardinal as japanese } from 'n2words/ja-JP';
 
 /** Reads the gate's number as a parent would, in either language. */
 export function numberOfWords(words: string): number {
-  return [...Array(1000).keys()].findIndex((number) => [english(number), japanese(number)].includes(words));
+  return [...Array(1000).keys()].findIndex((number) =>
+    [english(number), japanese(number)].includes(words),
+  );
 }

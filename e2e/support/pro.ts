@@ -4,7 +4,9 @@ import { numberOfWords } from '../../test/gate-words';
 import { shown } from './play';
 
 export async function passGate(page: Page) {
-  await shown(page, 'gate-input').fill(String(numberOfWords(await shown(page, 'gate-words').textContent())));
+  await shown(page, 'gate-input').fill(
+    String(numberOfWords(await shown(page, 'gate-words').textContent())),
+  );
   await shown(page, 'gate-submit').tap();
 }
 

@@ -9,6 +9,9 @@ import { IconButton } from './button';
 import { goBack } from './navigation';
 import { Text } from './text';
 import { TOUCH_SIZE } from './tokens';
+import { useLayout } from './use-layout';
+
+const LONG_TITLE = 28;
 
 interface HeaderProps {
   title: string;
@@ -26,6 +29,7 @@ export function Header({
   children,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort, isTablet } = useLayout();
   const isPage = exit === 'back';
   return (
     <View style={styles.row}>
@@ -38,7 +42,8 @@ export function Header({
       <Text
         role="heading"
         aria-level={1}
-        variant={isPage ? 'heading' : 'label'}
+        variant={isPage && !isShort ? 'heading' : 'label'}
+        size={!isPage && !isTablet && (isShort || title.length > LONG_TITLE) ? 14 : undefined}
         color={isPage ? 'ink' : 'inkSoft'}
         centered
         numberOfLines={2}

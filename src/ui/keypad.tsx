@@ -37,6 +37,7 @@ export const Keypad = memo(function Keypad({
   style,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const key = (digit: number): ReactElement => (
     <Tappable
       key={digit}
@@ -45,7 +46,7 @@ export const Keypad = memo(function Keypad({
       onPress={() => onDigit(digit)}
       style={[styles.key, digit === 0 && !flat && styles.wide]}
     >
-      <Text variant="title">{digit}</Text>
+      <Text variant={isTablet ? 'figure' : 'title'}>{digit}</Text>
     </Tappable>
   );
   const gap = flat ? space.xs / 2 : space.sm;
@@ -77,13 +78,18 @@ export const Keypad = memo(function Keypad({
 /** The keypad as the instrument of a `Workbench`. */
 export function FittedKeypad({ entry }: { entry: NumberEntry }): ReactElement {
   const { isShort, isTablet, isLandscape } = useLayout();
+  const flat = isShort && isLandscape;
   const phoneHeight = isShort ? 216 : 280;
   return (
     <Keypad
       onDigit={entry.pressDigit}
       onErase={entry.erase}
-      flat={isShort && isLandscape}
-      style={isLandscape ? { flex: 1 } : { height: isTablet ? 400 : phoneHeight }}
+      flat={flat}
+      style={
+        isLandscape
+          ? { flex: 1, maxHeight: flat ? 150 : 520 }
+          : { height: isTablet ? 400 : phoneHeight }
+      }
     />
   );
 }

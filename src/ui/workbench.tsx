@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from './tokens';
+import { COLUMN_WIDTH, space } from './tokens';
 import { useLayout } from './use-layout';
 
 interface WorkbenchProps {
@@ -22,7 +22,7 @@ export function Workbench({ panel, instrument, actions }: WorkbenchProps): React
   const gap = isTablet ? space.xl : phoneGap;
   const isBeside = isLandscape && instrument !== undefined;
   return (
-    <View style={[styles.bench, { gap }, isBeside && styles.row]}>
+    <View style={[styles.bench, { gap }, isBeside && styles.row, !instrument && styles.narrow]}>
       <View style={[{ gap }, isBeside ? { width: isTablet ? '32%' : '40%' } : styles.panelAbove]}>
         {panel}
       </View>
@@ -38,6 +38,7 @@ export function Workbench({ panel, instrument, actions }: WorkbenchProps): React
 
 const styles = StyleSheet.create({
   bench: { flex: 1 },
+  narrow: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   // The panel takes all that is left, and never less than its content: the instrument gives way.

@@ -21,8 +21,8 @@ export function ProblemLine({ problem, stage, isSlip = false }: ProblemLineProps
   const palette = usePalette();
   const { isShort, isTablet } = useLayout();
   const line = writeProblem(problem);
-  const phoneSize = isShort ? 18 : 24;
-  const size = Math.round((isTablet ? 30 : phoneSize) * (line.length > LONG_LINE ? 0.74 : 1));
+  const phoneSize = isShort ? 20 : 28;
+  const size = Math.round((isTablet ? 36 : phoneSize) * (line.length > LONG_LINE ? 0.68 : 1));
   const slipId = isSlip && stage !== undefined ? `slip-at-${stage + 1}` : undefined;
   if (problem.op !== 'list') {
     return (

@@ -16,7 +16,7 @@ import { useLayout } from '@/ui/use-layout';
 export function AbacusTile(): ReactElement {
   const { t } = useTranslation();
   const { isShort, isTablet } = useLayout();
-  const phoneWidth = isShort ? 78 : 144;
+  const phoneWidth = isShort ? 96 : 160;
   return (
     <Tappable
       testID="tile-abacus"
@@ -25,7 +25,7 @@ export function AbacusTile(): ReactElement {
       onPress={() => router.navigate('/select?discipline=abacus')}
       style={[styles.hero, { padding: isShort ? space.sm : space.md }]}
     >
-      <AbacusPicture value={2570} rodCount={4} width={isTablet ? 250 : phoneWidth} />
+      <AbacusPicture value={2570} rodCount={4} width={isTablet ? 270 : phoneWidth} />
       <View style={styles.words}>
         <Text variant="title" color="onPrimary">
           {t('common.discipline.abacus')}

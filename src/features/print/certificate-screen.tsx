@@ -6,7 +6,6 @@ import { recentSittings, useLearner, useRecordsQuery } from '@/records';
 import { LostScreen } from '@/ui/lost-screen';
 import { Notice } from '@/ui/notice';
 
-import { certificateOf } from './certificate';
 import { PrintPage } from './print-page';
 
 /** Made from the stored sitting, so that no link can award one. */
@@ -21,7 +20,7 @@ export function CertificateScreen({ sittingId }: { sittingId: string }): ReactEl
   return (
     <PrintPage
       title={t('print.certificate.title')}
-      compose={(paper) => certificateOf(t, sitting, name, paper)}
+      compose={async (paper) => (await import('./layouts')).certificateOf(t, sitting, name, paper)}
     >
       <Notice
         icon={Award}

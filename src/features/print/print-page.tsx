@@ -18,7 +18,8 @@ const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH'];
 
 interface PrintPageProps {
   title: string;
-  compose: (paper: Paper) => Printout;
+  /** Loads its layout on demand. */
+  compose: (paper: Paper) => Promise<Printout>;
   children: ReactNode;
 }
 
@@ -30,10 +31,12 @@ export function PrintPage({ title, compose, children }: PrintPageProps): ReactEl
   );
   const [hasFailed, setFailed] = useState(false);
   const start = (): void =>
-    void print(compose(paper)).then(
-      () => setFailed(false),
-      () => setFailed(true),
-    );
+    void compose(paper)
+      .then(print)
+      .then(
+        () => setFailed(false),
+        () => setFailed(true),
+      );
   return (
     <ParentalGate>
       <ScrollScreen

@@ -20,7 +20,6 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
 import { PrintPage } from './print-page';
-import { worksheetOf } from './worksheet';
 
 const PRINTED_MODES = [...MODES_OF.abacus, ...MODES_OF.mental];
 
@@ -34,7 +33,9 @@ export function WorksheetScreen(): ReactElement {
   return (
     <PrintPage
       title={t('print.worksheets')}
-      compose={(paper) => worksheetOf(t, { grade, mode, paper }, seededRandom(newSeed()))}
+      compose={async (paper) =>
+        (await import('./layouts')).worksheetOf(t, { grade, mode, paper }, seededRandom(newSeed()))
+      }
     >
       <Text color="inkSoft">{t('print.hint')}</Text>
       <Section title={t('print.grade')}>

@@ -27,7 +27,7 @@ interface ModeCardProps {
 export function ModeCard({ grade, mode, isChosen, onPress }: ModeCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { isShort } = useLayout();
+  const { isShort, isTablet } = useLayout();
   const isPassed = usePasses()?.some((pass) => pass.grade === grade && pass.mode === mode);
   const subject = subjectName(t, mode, grade);
   const sample = composeProblems(grade, mode, 1, seededRandom(grade)).map(writeProblem).join();
@@ -40,7 +40,11 @@ export function ModeCard({ grade, mode, isChosen, onPress }: ModeCardProps): Rea
       label={isPassed ? t('home.select.passed', { subject }) : subject}
       tone={isChosen ? 'primary' : 'card'}
       onPress={onPress}
-      style={[styles.card, { paddingVertical: isShort ? space.sm : space.lg }]}
+      style={[
+        styles.card,
+        { paddingVertical: isShort ? space.sm : space.lg },
+        isTablet && styles.tall,
+      ]}
     >
       <View style={[styles.sign, { backgroundColor: palette.accentWash }]}>
         <Text variant="figure" color="accent" size={32}>
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.md,
   },
+  tall: { minHeight: 140 },
   words: { flex: 1 },
   ring: { padding: space.xs, borderRadius: radius.round },
 });

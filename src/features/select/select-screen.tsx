@@ -23,7 +23,7 @@ import { StyleOptions } from './style-options';
 
 export function SelectScreen({ discipline }: { discipline: Discipline }): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
   const grade = useChosenGrade();
   const [mode, setMode] = useState(MODES_OF[discipline][0]);
   const [wishedStyle, setStyle] = useState<Style>('plain');
@@ -55,7 +55,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
         </View>
       }
     >
-      <View style={isLandscape ? styles.row : styles.apart}>
+      <View style={[isLandscape ? styles.row : styles.apart, isTablet && styles.centred]}>
         <View role="radiogroup" aria-label={t('home.select.subject')} style={half}>
           {MODES_OF[discipline].map((option) => (
             <ModeCard
@@ -98,6 +98,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
+  centred: { marginVertical: 'auto' },
   apart: { gap: space.xl },
   stack: { gap: space.sm + 2 },
   minor: { flex: 1 },

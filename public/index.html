@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#FAF3E3" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#11182B" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.json" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      /* The splash: drawn before any script runs, and covered by the first screen. */
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        touch-action: manipulation;
+        background: #faf3e3 url('/splash.svg') center / 160px no-repeat;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          color-scheme: dark;
+          background-color: #11182b;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Abacus Practice needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

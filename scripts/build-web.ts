@@ -1,0 +1,49 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+
+import { expo } from './expo';
+import { filesIn } from './files';
+
+/** What Home needs but the browser would only learn of after running the main script. */
+function preloads(): string[] {
+  return filesIn('dist').flatMap((path) => {
+    if (/MPLUS.*\.ttf$/.test(path))
+      return `<link rel="preload" href="/${path}" as="font" crossorigin>`;
+    return /\.wasm$|\/worker-.*\.js$/.test(path) ? `<link rel="prefetch" href="/${path}">` : [];
+  });
+}
+
+const REGISTER = `<script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))</script>`;
+
+async function main(): Promise<void> {
+  expo(['export', '--platform', 'web', ...process.argv.slice(2)], { ABACUS_STORE: '0' });
+  const page = readFileSync('dist/index.html', 'utf8');
+  writeFileSync(
+    'dist/index.html',
+    page.replace('</head>', `${preloads().join('')}${REGISTER}</head>`),
+  );
+
+  // Without skipWaiting, a new version takes over only once every window of the old one is closed.
+  const { warnings } = await generateSW({
+    globDirectory: 'dist',
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
+    navigateFallback: '/index.html',
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    swDest: 'dist/sw.js',
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  for (const path of filesIn('dist').filter((name) =>
+    /^(_expo|assets)\/.*\.(js|wasm|ttf)$/.test(name),
+  )) {
+    writeFileSync(`dist/${path}.gz`, gzipSync(readFileSync(`dist/${path}`), { level: 9 }));
+  }
+}
+
+void main();

@@ -1,0 +1,15 @@
+import { execFileSync } from 'node:child_process';
+import { resolve } from 'node:path';
+
+/** Runs Expo's command line with no telemetry and no call to Expo's servers. */
+export function expo(
+  args: readonly string[],
+  env: Record<string, string> = {},
+  cwd?: string,
+): void {
+  execFileSync(process.execPath, [resolve('node_modules/expo/bin/cli'), ...args], {
+    cwd,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+}

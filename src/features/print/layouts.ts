@@ -1,0 +1,2 @@
+export { certificateOf } from './certificate';
+export { worksheetOf } from './worksheet';
