@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 // React Native defines these two globals, and the chart library reads them.
 Object.assign(globalThis, { self: globalThis, navigator: { product: 'ReactNative' } });
 

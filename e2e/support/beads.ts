@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { tapsBetween } from '../../test/bead-taps';
+
 export interface Finger {
   id: number;
   x: number;
@@ -14,8 +16,10 @@ export async function touch(
   phase: 'Start' | 'Move' | 'End' | 'Cancel',
   ...touchPoints: Finger[]
 ) {
-  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
-  await sessions.get(page).send('Input.dispatchTouchEvent', { type: `touch${phase}`, touchPoints });
+  if (!sessions.has(page)) sessions.set(page, page.context().newCDPSession(page));
+  await (
+    await sessions.get(page)
+  ).send('Input.dispatchTouchEvent', { type: `touch${phase}`, touchPoints });
 }
 
 const visible = (page: Page, testId: string | RegExp) =>
@@ -49,12 +53,16 @@ export async function readBeads(page: Page): Promise<number> {
 
 /** Taps the beads, from the left, until they show the value. */
 export async function setBeads(page: Page, value: number) {
-  const digits = await readDigits(page);
-  for (const [column, from] of digits.entries()) {
-    const rod = digits.length - 1 - column;
-    const to = Math.floor(value / 10 ** rod) % 10;
-    if (from >= 5 !== to >= 5) await tapBead(page, rod, 'five');
-    if (from % 5 !== to % 5) await tapBead(page, rod, (to % 5) + Number(to % 5 < from % 5));
-  }
+  for (const [rod, bead] of tapsBetween(await readBeads(page), value))
+    await tapBead(page, rod, bead);
   expect(await readBeads(page)).toBe(value);
+}
+
+/** Drags a bead down by that many bead heights, or up if negative, and leaves the finger on it. */
+export async function dragBead(page: Page, rod: number, bead: number | 'five', heights: number) {
+  const { id, x, y, height } = await fingerOn(page, rod, bead);
+  const finger = { id, x, y: y + heights * height };
+  await touch(page, 'Start', { id, x, y });
+  await touch(page, 'Move', finger);
+  return { finger, lift: () => touch(page, 'End') };
 }
