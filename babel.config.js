@@ -1,4 +1,6 @@
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: [['inline-import', { extensions: ['.sql'] }]],
+  // Jest cannot run import(), which loads the chart and the printouts.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
