@@ -9,32 +9,41 @@ import type { Printout } from '@/platform/printer';
 
 import { markup, printoutOf, type Markup, type Paper } from './html';
 
+const LIST_COLUMNS = 5;
+
 const STYLE = markup`
   header { display: flex; justify-content: space-between; align-items: baseline; padding-bottom: 2mm; border-bottom: 1.5pt solid }
   h1 { font-size: 16pt }
   .blanks { display: flex; gap: 6mm; margin: 6mm 0 5mm; font-size: 9pt }
   .blanks span { flex: 1; border-bottom: .5pt solid } .blanks span:first-child { flex: 2.4 }
-  .lists { display: grid; grid-template-columns: repeat(5, 1fr); row-gap: 4mm; font-size: 12.5pt; line-height: 1.25 }
+  .lists { display: grid; grid-template-columns: repeat(${LIST_COLUMNS}, 1fr); row-gap: 4mm; line-height: 1.25 }
   .lists > div { border: .75pt solid; margin-right: -.75pt; text-align: right }
   .lists b { display: block; margin-bottom: 1mm; background: #EEE5D1; font-size: 9pt; line-height: 5mm; text-align: center }
   .lists p { padding: 0 4mm; letter-spacing: .06em }
-  .lists i { display: block; height: 10mm; margin-top: 1mm; border-top: .75pt solid }
-  table { width: 100%; border-collapse: collapse; font-size: 13pt }
-  td, th { height: 10.2mm; padding: 0 4mm; border: .75pt solid }
+  .lists i { display: block; height: 2.2em; margin-top: 1mm; border-top: .75pt solid }
+  table { width: 100%; height: 205mm; border-collapse: collapse; font-size: 15pt }
+  td, th { padding: 0 4mm; border: .75pt solid #2A1F1A }
   th { width: 12mm; background: #EEE5D1; font-size: 9pt } td:last-child { width: 36%; text-align: right }
   .key { margin-top: 5mm; font-size: 9pt } .key td:last-child { width: 24%; color: #B92C1B; font-size: 13pt; font-weight: bold }
   footer { margin-top: 3mm; color: #62554A; font-size: 8pt }`;
 
-const grouped = (value: number): string => String(Math.abs(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+/** The height that the terms and answer boxes share on Letter, the shorter sheet. */
+const LISTS_HEIGHT_PT = 490;
+
+const grouped = (text: number | string): string => String(text).replace(/\B(?=(\d{3})+\b)/g, ',');
 
 function listGrid(problems: readonly Problem[]): Markup {
-  const line = (term: number): Markup => markup`<p>${term < 0 ? '−' : ''}${grouped(term)}</p>`;
-  return markup`<div class="lists">${problems.map(({ operands }, index) => markup`<div><b>${index + 1}</b>${operands.map(line)}<i></i></div>`)}</div>`;
+  const line = (term: number): Markup =>
+    markup`<p>${term < 0 ? '−' : ''}${grouped(Math.abs(term))}</p>`;
+  // Short lists are for the youngest, and get the largest figures that fill the page.
+  const lineHeights = (problems[0]?.operands.length ?? 0) * 1.25 + 2.2;
+  const sizePt = Math.min(22, LISTS_HEIGHT_PT / (problems.length / LIST_COLUMNS) / lineHeights);
+  return markup`<div class="lists" style="font-size: ${Math.floor(sizePt)}pt">${problems.map(({ operands }, index) => markup`<div><b>${index + 1}</b>${operands.map(line)}<i></i></div>`)}</div>`;
 }
 
 function lineTable(problems: readonly Problem[], isKey: boolean): Markup {
   const row = (problem: Problem, index: number): Markup =>
-    markup`<tr><th>${index + 1}</th><td>${writeProblem(problem)} =</td><td>${isKey ? grouped(answerOf(problem)) : ''}</td></tr>`;
+    markup`<tr><th>${index + 1}</th><td>${grouped(writeProblem(problem))} =</td><td>${isKey ? grouped(answerOf(problem)) : ''}</td></tr>`;
   return markup`<table class="${isKey ? 'key' : 'paper'}">${problems.map(row)}</table>`;
 }
 
