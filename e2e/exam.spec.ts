@@ -2,6 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { setForeground } from './support/foreground';
 import { enter, playSession, readProblem, shown } from './support/play';
+import { pdfPages, printOut, SIZES } from './support/print';
+import { passGate } from './support/pro';
 
 async function startExam(page, grade, tile) {
   await page.clock.install();
@@ -56,7 +58,11 @@ test('a passed mental examination earns a certificate and is listed in Progress'
   await expect(shown(page, 'certificate')).toBeVisible();
   await shown(page, 'home').tap();
   await shown(page, 'tile-progress').tap();
-  await expect(shown(page, 'certificate')).toBeVisible();
+  await shown(page, 'certificate').tap();
+  await passGate(page);
+  const certificate = await printOut(page);
+  await expect(certificate.getByRole('main')).toContainText(/Grade 10 · Mental.*not official/s);
+  expect(await pdfPages(certificate)).toEqual([SIZES.Letter]);
 });
 
 test('a reload in mid-examination loses no answer', async ({ page }) => {
