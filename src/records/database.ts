@@ -44,7 +44,12 @@ export async function openRecords(onDamage: () => void): Promise<Records> {
   }
   const db = connect(sqlite);
   const queue = new PQueue({ concurrency: 1 });
-  queue.on('error', (error) => troubleOf(error) === 'damaged' && onDamage());
+  queue.on('error', (error) => {
+    if (troubleOf(error) !== 'damaged') return;
+    // Writing on could only spread the damage.
+    queue.pause();
+    onDamage();
+  });
   return {
     read: (query) => queue.add(() => query(db)),
     write: async (change) => {

@@ -1,4 +1,4 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { Answer, TechniqueTally } from '@/core/answer';
 import type { Exercise } from '@/core/exercise';
@@ -6,7 +6,7 @@ import { TECHNIQUES } from '@/core/moves';
 import { sum } from '@/core/problem';
 
 import type { Records } from './database';
-import { attempts, gradePasses, sessions } from './schema';
+import { attempts, gradePasses, hasTallies, sessions } from './schema';
 
 export type StoredSession = typeof sessions.$inferSelect;
 export type GradePass = typeof gradePasses.$inferSelect;
@@ -74,7 +74,7 @@ export async function techniqueRecord(
     db
       .select({ tallies: attempts.tallies })
       .from(attempts)
-      .where(and(eq(attempts.learnerId, learnerId), ne(attempts.tallies, [])))
+      .where(and(eq(attempts.learnerId, learnerId), hasTallies))
       .orderBy(desc(attempts.answeredAt))
       .limit(RECENT_ATTEMPTS),
   );

@@ -6,6 +6,17 @@ import { NewerDatabaseError } from './trouble';
 
 type Migrations = Parameters<typeof runMigrations>[1];
 
+/** Fails inside the migrator's transaction, while what broke a reference can still be undone. */
+const REFERENCE_CHECK = `--> statement-breakpoint
+  create temp table orphans (count constraint "broken references" check (count = 0));
+  insert into orphans select count(*) from pragma_foreign_key_check;
+  drop table orphans;`;
+
+function withReferenceCheck({ journal, migrations }: Migrations): Migrations {
+  const checked = Object.entries(migrations).map(([key, sql]) => [key, sql + REFERENCE_CHECK]);
+  return { journal, migrations: Object.fromEntries(checked) };
+}
+
 async function appliedVersion(sqlite: SQLiteDatabase): Promise<number> {
   if (
     !(await sqlite.getFirstAsync(`select 1 from sqlite_master where name = '__drizzle_migrations'`))
@@ -29,11 +40,8 @@ export async function migrate(sqlite: SQLiteDatabase, migrations: Migrations): P
     // The migrator is typed for the synchronous driver, but uses only what both drivers share.
     await runMigrations(
       connect(sqlite) as unknown as Parameters<typeof runMigrations>[0],
-      migrations,
+      withReferenceCheck(migrations),
     );
-    if (await sqlite.getFirstAsync('pragma foreign_key_check')) {
-      throw new Error('The migration left broken references');
-    }
   }
   await sqlite.execAsync('pragma foreign_keys = on');
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -78,6 +79,9 @@ export const sessions = sqliteTable(
   ],
 );
 
+/** SQLite uses a partial index only for a query that repeats its condition literally. */
+export const hasTallies = sql`tallies != '[]'`;
+
 export const attempts = sqliteTable(
   'attempts',
   {
@@ -110,7 +114,8 @@ export const attempts = sqliteTable(
       table.isCorrect,
       table.activeMs,
     ),
-    index('attempts_by_time').on(table.learnerId, table.answeredAt),
+    // Partial, so that years of mental practice need not be read past to find work on the beads.
+    index('attempts_with_tallies').on(table.learnerId, table.answeredAt).where(hasTallies),
   ],
 );
 

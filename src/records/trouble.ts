@@ -3,7 +3,7 @@ export type Trouble = 'damaged' | 'newer' | 'unavailable';
 
 export class NewerDatabaseError extends Error {}
 
-const DAMAGE = /malformed|not a database|broken references/i;
+const DAMAGE = /malformed|not a database/i;
 
 export function troubleOf(error: unknown): Trouble {
   if (error instanceof NewerDatabaseError) return 'newer';

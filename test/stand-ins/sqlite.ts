@@ -15,15 +15,18 @@ async function fileNamed(name: string) {
   return files.get(name);
 }
 
-/** Exporting reopens the file, which drops an open transaction and the connection's pragmas. */
-const disconnect = (file) => file.export();
+/** Drops an open transaction and the connection's one setting. */
+function disconnect(file) {
+  if (isInTransaction(file)) file.exec('rollback');
+  file.exec('pragma foreign_keys = off');
+}
 
 function isInTransaction(file): boolean {
   try {
     file.exec('begin; rollback');
     return false;
-  } catch {
-    return true;
+  } catch (error) {
+    return error.message.includes('within a transaction');
   }
 }
 
@@ -42,7 +45,7 @@ function select(file, sql: string, params: unknown[], read: 'get' | 'getAsObject
 export const disk = {
   ready: engine,
   /** Every statement that the app has run since the last wipe. */
-  log: [] as { sql: string; params: unknown[] }[],
+  log: [] as { name: string; sql: string; params: unknown[] }[],
   wipe() {
     disk.kill();
     files.forEach((file) => file.close());
@@ -63,8 +66,8 @@ export const disk = {
   setFull(full: boolean) {
     isFull = full;
   },
-  /** Only for when the app is not running. */
-  read: (name = RECORDS_FILE): Buffer => Buffer.from(disconnect(files.get(name))),
+  /** A sound file's committed pages. */
+  read: (name = RECORDS_FILE): Buffer => Buffer.from(files.get(name).export()),
   async write(bytes: Uint8Array, name = RECORDS_FILE) {
     files.set(name, new (await engine).Database(Uint8Array.from(bytes)));
   },
@@ -80,7 +83,7 @@ export async function openDatabaseAsync(name: string) {
   function run(sql: string, params: unknown[], task) {
     if (ownLaunch === launch && statementsToLive-- <= 0) disk.kill();
     return whileAlive(() => {
-      disk.log.push({ sql, params });
+      disk.log.push({ name, sql, params });
       if (!isFull || sql !== 'commit') return task();
       file.exec('rollback');
       throw new Error('database or disk is full');
@@ -91,7 +94,7 @@ export async function openDatabaseAsync(name: string) {
     execAsync: (sql) => run(sql, [], () => void file.exec(sql)),
     getFirstAsync: (sql) => run(sql, [], () => select(file, sql, [], 'getAsObject')[0] ?? null),
     isInTransactionAsync: () => whileAlive(() => isInTransaction(file)),
-    closeAsync: () => whileAlive(() => void disconnect(file)),
+    closeAsync: () => whileAlive(() => disconnect(file)),
     prepareAsync: async (sql) => ({
       async executeForRawResultAsync(params) {
         const rows = await run(sql, params, () => select(file, sql, params, 'get'));

@@ -21,7 +21,7 @@ CREATE TABLE `attempts` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `attempts_by_session` ON `attempts` (`sessionId`,`order`);--> statement-breakpoint
 CREATE INDEX `attempts_by_day` ON `attempts` (`learnerId`,`localDate`,`isRetry`,`isCorrect`,`activeMs`);--> statement-breakpoint
-CREATE INDEX `attempts_by_time` ON `attempts` (`learnerId`,`answeredAt`);--> statement-breakpoint
+CREATE INDEX `attempts_with_tallies` ON `attempts` (`learnerId`,`answeredAt`) WHERE tallies != '[]';--> statement-breakpoint
 CREATE TABLE `entitlement_cache` (
 	`source` text PRIMARY KEY NOT NULL,
 	`proActive` integer NOT NULL,
