@@ -31,7 +31,7 @@ export function ConfirmByWord({
       .normalize('NFKC')
       .replace(/[\s.。"“”「」]/g, '')
       .toLowerCase();
-    if ([word, t('learners.wordAlso')].includes(plain)) onConfirm();
+    if (t('learners.spellings').split(' ').includes(plain)) onConfirm();
     else setRefused(true);
   }
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ParentalGate } from '@/features/gate';
 import { useTranslation } from '@/i18n';
-import { useResetRecords } from '@/records';
+import { useResetRecords, useUnsavedCount } from '@/records';
 import { Button } from '@/ui/button';
 import { ConfirmByWord } from '@/ui/confirm-by-word';
 import { Header } from '@/ui/header';
@@ -26,6 +26,7 @@ function ResetChoices(): ReactElement {
   const resetRecords = useResetRecords();
   const [chosen, setChosen] = useState<typeof learners>();
   const [isDone, setDone] = useState(false);
+  const isSaved = useUnsavedCount() === 0;
   const hasSiblings = learners.length > 1;
   const names = chosen?.map(({ learner, name }) =>
     hasSiblings || learner.name ? name : t('learners.thisDevice'),
@@ -41,7 +42,7 @@ function ResetChoices(): ReactElement {
       <Notice
         icon={Trash}
         title={t('learners.reset')}
-        message={isDone ? t('learners.resetDone') : undefined}
+        message={isDone && isSaved ? t('learners.resetDone') : undefined}
       >
         {hasSiblings &&
           learners.map((one, index) => (

@@ -29,7 +29,8 @@ export const learners = {
   resetDone: 'The records were deleted.',
   separator: ', ',
   word: 'delete',
-  wordAlso: 'delete',
+  /** Every accepted way to type the word, with spaces between. */
+  spellings: 'delete',
   typeWord: 'Type “{{word}}” to confirm',
   wrongWord: 'That is not the word “{{word}}”.',
   move: 'Who did this session?',

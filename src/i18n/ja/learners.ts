@@ -31,7 +31,7 @@ export const learners: Catalogue['learners'] = {
   resetDone: '記録を消去しました。',
   separator: '、',
   word: 'さくじょ',
-  wordAlso: '削除',
+  spellings: 'さくじょ 削除 サクジョ sakujo sakuzyo delete',
   typeWord: '確認のため「{{word}}」と入力してください',
   wrongWord: '「{{word}}」と入力してください。',
   move: 'この練習をしたのは',
