@@ -1,6 +1,6 @@
 /** Works out a problem from its text on screen, without the app's own rules. */
 export function solve(lines: string[]): number {
-  const [left, sign, right] = lines[0].split(' ');
+  const [left, sign, right] = lines.join(' ').split(' ');
   if (sign === '×') return Number(left) * Number(right);
   if (sign === '÷') return Number(left) / Number(right);
   return lines.reduce((total, term) => total + Number(term.replace('−', '-')), 0);

@@ -5,7 +5,7 @@ import { shown } from './play';
 
 export async function passGate(page: Page) {
   await shown(page, 'gate-input').fill(
-    String(numberOfWords(await shown(page, 'gate-words').textContent())),
+    String(numberOfWords(await shown(page, 'gate-words').innerText())),
   );
   await shown(page, 'gate-submit').tap();
 }
