@@ -76,6 +76,15 @@ test('a pinch sets a digit without zooming or scrolling the page', async ({ page
   expect(await page.evaluate(() => [visualViewport.scale, scrollY])).toEqual([1, 0]);
 });
 
+test('a button answers straight after a fast flick', async ({ page }) => {
+  const finger = await fingerOn(page, 0, 4);
+  await touch(page, 'Start', finger);
+  await Promise.all([30, 60].map((up) => touch(page, 'Move', { ...finger, y: finger.y - up })));
+  await touch(page, 'End');
+  await shown(page, 'clear').tap();
+  await expect(shown(page, 'clear')).toHaveText('Undo');
+});
+
 test('a mouse and a keyboard work the beads', async ({ page }) => {
   const [five, third] = [await fingerOn(page, 0, 'five'), await fingerOn(page, 1, 3)];
   await page.mouse.click(five.x, five.y);

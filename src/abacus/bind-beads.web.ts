@@ -83,10 +83,10 @@ export function bindBeads(
     }
     field.addEventListener('lostpointercapture', (event) => onPointer('cancel', event), options);
     field.addEventListener('keydown', onKey, options);
-    // No long-press menu, and no click or focus change after a touch.
-    field.addEventListener('contextmenu', (event) => event.preventDefault(), options);
+    // No long-press menu, click or focus change. Nor does a flick start an unseen fling, which in
+    // Chromium would swallow the next tap on a button.
     field.addEventListener(
-      'touchend',
+      'touchstart',
       (event) => event.cancelable && event.preventDefault(),
       options,
     );
