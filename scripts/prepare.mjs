@@ -2,7 +2,8 @@
 // install in the checkout itself, which does not.
 import { execSync } from 'node:child_process';
 
-const { INIT_CWD, npm_command: command } = process.env;
-const isOwnInstall = INIT_CWD === process.cwd() && command !== 'pack' && command !== 'publish';
+const command = process.env.npm_command;
+const isOwnInstall =
+  process.env.INIT_CWD === process.cwd() && command !== 'pack' && command !== 'publish';
 
 if (!isOwnInstall) execSync('npm run build:web', { stdio: ['ignore', 2, 2] });

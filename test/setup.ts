@@ -8,7 +8,7 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
 }));
 
-jest.mock('expo-sqlite', () => require('./stand-ins/sqlite'));
+jest.mock('expo-sqlite', () => jest.requireActual('./stand-ins/sqlite'));
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
@@ -16,7 +16,19 @@ jest.mock('expo-audio', () => ({
 }));
 
 // The preset's views lack this method of the real ones. With no layout, estimated sizes stand.
-require('@react-native/jest-preset/jest/MockNativeMethods').default.getBoundingClientRect = () => ({
+jest.requireActual(
+  '@react-native/jest-preset/jest/MockNativeMethods',
+).default.getBoundingClientRect = () => ({
   width: 0,
   height: 0,
+});
+
+jest.mock('expo-iap/build/ExpoIapModule', () => {
+  const { nativeModule } = jest.requireActual('./stand-ins/app-store');
+  return {
+    __esModule: true,
+    default: nativeModule,
+    getNativeModule: () => nativeModule,
+    NATIVE_ERROR_CODES: {},
+  };
 });

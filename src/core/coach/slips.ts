@@ -1,4 +1,4 @@
-import type { DigitStep } from '../moves';
+import { digitStep, valueAfter, type DigitStep } from '../moves';
 import { digitAt, placesOf } from '../rods';
 import type { Part } from './solution';
 
@@ -32,7 +32,10 @@ type Possibility = Omit<Slip, 'part'>;
 export function slipsIn(parts: readonly Part[]): Slip[] {
   return parts
     .flatMap((part) =>
-      [...slipsOfNumber(part), ...part.steps.flatMap(slipsOfStep)].map((slip) => ({
+      [
+        ...slipsOfNumber(part),
+        ...[...part.steps, ...stepsFromRight(part)].flatMap(slipsOfStep),
+      ].map((slip) => ({
         ...slip,
         part,
       })),
@@ -67,6 +70,16 @@ function slipsOfNumber({ purpose, amount, rod }: Part): Possibility[] {
   ];
 }
 
+/** A child who works from the right meets other carries and complements. */
+function stepsFromRight({ before, steps }: Part): DigitStep[] {
+  let value = before;
+  return [...steps].reverse().map(({ rod, amount }) => {
+    const step = digitStep(value, rod, amount);
+    value = valueAfter(value, step);
+    return step;
+  });
+}
+
 function swapsOf(value: number): number[] {
   return placesOf(value)
     .slice(1)
@@ -78,11 +91,15 @@ function slipsOfStep(step: DigitStep): Possibility[] {
   const off = (kind: SlipKind, rod: number, ...amounts: number[]): Possibility[] =>
     amounts.map((amount) => ({ kind, error: amount * 10 ** rod, step }));
   const sign = Math.sign(step.amount);
+  const needsComplement = (rod: number): boolean =>
+    step.moves.some((move) => move.rod === rod && move.amount * sign < 0);
   return [
     ...rods
       .filter((rod) => rod > step.rod)
       .flatMap((rod) => [...off('carryMissed', rod, -sign), ...off('carryDoubled', rod, sign)]),
     ...rods.flatMap((rod) => off('five', rod, 5, -5)),
-    ...(step.technique === 'direct' ? [] : off('complement', step.rod, 1, -1, 2, -2, 3, -3, 4, -4)),
+    ...rods
+      .filter(needsComplement)
+      .flatMap((rod) => off('complement', rod, 1, -1, 2, -2, 3, -3, 4, -4)),
   ];
 }

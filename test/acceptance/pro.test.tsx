@@ -1,0 +1,142 @@
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { openApp, restartApp, setForeground, tap, wait } from '../app';
+import { playSession, startSession } from '../play';
+import { passGate } from '../pro';
+import { appStore } from '../stand-ins/app-store';
+import { disk } from '../stand-ins/sqlite';
+
+let mockVersion;
+// The swap that the store build makes in Metro.
+jest.mock('@/purchases/local-service', () => ({
+  createService: (records) =>
+    jest.requireActual(`@/purchases/${mockVersion}-service`).createService(records),
+}));
+
+const locks = () => screen.queryAllByTestId(/^lock-\d+$/).length;
+
+async function buyYearly() {
+  await tap('grade-5');
+  await passGate();
+  for (const handle of ['plan-yearly', 'buy']) await tap(handle);
+}
+
+beforeEach(() => {
+  mockVersion = 'store';
+  appStore.reset();
+});
+
+test('2. three wrong entries close the gate, and grade 5 stays locked', async () => {
+  await openApp();
+  await tap('grade-5');
+  const asked = new Set();
+  for (let tries = 0; tries < 3; tries++) {
+    asked.add(screen.getByTestId('gate-words').children.join(''));
+    await tap('key-1');
+    await tap('gate-submit');
+  }
+  expect(asked.size).toBe(3);
+  expect(screen.queryByTestId('gate-words')).toBeNull();
+  expect(screen.getByTestId('grade-5').props.accessibilityLabel).toBe('Grade 5, locked');
+});
+
+test('9. offline, a fresh install has only the free grades and a cached Pro opens them all', async () => {
+  appStore.isOffline = true;
+  await openApp();
+  expect(locks()).toBe(6);
+  await startSession(7, 'mul');
+  expect(screen.getByTestId('counter')).toHaveTextContent('1/10');
+
+  Object.assign(appStore, { isOffline: false }).own('pro_monthly');
+  await restartApp();
+  appStore.isOffline = true;
+  await restartApp();
+  expect(locks()).toBe(0);
+  await startSession(1, 'mul');
+  expect(screen.getByText('Grade 1 · Multiply')).toBeTruthy();
+});
+
+test.each(['local', 'store'])(
+  '10. a yearly purchase lifts the locks, and so does Restore on a second device (%s)',
+  async (version) => {
+    mockVersion = version;
+    await openApp();
+    await buyYearly();
+    await tap('pro-done');
+    expect(locks()).toBe(0);
+
+    disk.wipe();
+    appStore.reset();
+    await restartApp();
+    expect(locks()).toBe(6);
+    await tap('grade-5');
+    await passGate();
+    if (version === 'local') await tap('rehearse-family');
+    // Google Play shares nothing within a family: there, the second device has the same account.
+    else if (Platform.OS === 'android') appStore.own('pro_yearly');
+    else appStore.share('pro_yearly');
+    await tap('restore');
+    await tap('pro-done');
+    expect(locks()).toBe(0);
+  },
+);
+
+test('a cancelled purchase says nothing, and a failed or pending one says so and keeps the lock', async () => {
+  appStore.ending = 'cancelled';
+  await openApp();
+  await buyYearly();
+  expect(screen.getByTestId('trial-badge')).toBeTruthy();
+  expect(screen.queryByTestId('purchase-status')).toBeNull();
+  for (const [ending, message] of [
+    ['failed', "Purchase couldn't be completed. Try again later."],
+    ['pending', 'Waiting for approval'],
+  ]) {
+    appStore.ending = ending;
+    await tap('buy');
+    expect(screen.getByTestId('purchase-status')).toHaveTextContent(message);
+  }
+  await tap('back');
+  expect(locks()).toBe(6);
+  await act(async () => appStore.approve());
+  await wait();
+  expect(locks()).toBe(0);
+});
+
+test('a link meets the gate, whose pass ends in the background unless a purchase is in flight', async () => {
+  appStore.ending = 'undecided';
+  await openApp('/pro');
+  await passGate();
+  await setForeground(false);
+  await setForeground(true);
+  expect(screen.queryByTestId('buy')).toBeNull();
+
+  await passGate();
+  await tap('buy');
+  await setForeground(false);
+  await wait(60_000);
+  await setForeground(true);
+  await act(async () => appStore.approve());
+  await wait();
+  expect(screen.getByText('Pro is active')).toBeTruthy();
+});
+
+test('when Pro lapses the session finishes, but neither Again nor a link starts another', async () => {
+  appStore.own('pro_monthly');
+  await openApp();
+  await startSession(6, 'mental_mul');
+  appStore.owned = [];
+  await setForeground(false);
+  await setForeground(true);
+  await playSession();
+  await tap('again');
+  expect(screen.getByText('This one needs Pro')).toBeTruthy();
+  for (const link of [
+    '/session?grade=6&mode=mul',
+    '/session?kind=dan&dan=1',
+    '/exam?grade=6&discipline=flash',
+  ]) {
+    await restartApp(link);
+    expect(screen.getByText('This one needs Pro')).toBeTruthy();
+  }
+});
