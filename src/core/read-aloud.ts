@@ -10,8 +10,8 @@ export const PACING: Readonly<Record<Pace, { readonly rate: number; readonly gap
 
 /** One term as a reader calls it. */
 export interface Call {
-  /** A reader names the operation only where it changes. */
-  readonly lead: 'open' | 'add' | 'subtract' | 'none';
+  /** A Japanese reader names the operation only where it changes. */
+  readonly lead: 'open' | 'add' | 'addMore' | 'subtract' | 'subtractMore';
   readonly amount: number;
   readonly isLast: boolean;
 }
@@ -26,6 +26,6 @@ export function callsOf(terms: readonly number[]): Call[] {
 
 function leadOf(previous: number | undefined, term: number): Call['lead'] {
   if (previous === undefined) return 'open';
-  if (Math.sign(previous) === Math.sign(term)) return 'none';
-  return term < 0 ? 'subtract' : 'add';
+  if (term < 0) return previous < 0 ? 'subtractMore' : 'subtract';
+  return previous < 0 ? 'add' : 'addMore';
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, max, sql } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 
 import type { Exercise } from '@/core/exercise';
 
@@ -10,8 +10,12 @@ export interface FlashBest {
   readonly correct: number | null;
 }
 
-/** The best first-try score at each dan and each free setting, the most recently played first. */
-export function flashBests(records: Records, learnerId: string): Promise<FlashBest[]> {
+/** The best first-try score at each dan or each free setting, the most recently played first. */
+export function flashBests(
+  records: Records,
+  learnerId: string,
+  { kind, limit }: { kind: 'dan' | 'free-flash'; limit: number },
+): Promise<FlashBest[]> {
   return records.read((db) =>
     db
       .select({ exercise: sessions.exercise, correct: max(sessions.correct) })
@@ -19,11 +23,12 @@ export function flashBests(records: Records, learnerId: string): Promise<FlashBe
       .where(
         and(
           eq(sessions.learnerId, learnerId),
-          inArray(sessions.kind, ['dan', 'free-flash']),
+          eq(sessions.kind, kind),
           eq(sessions.isRetry, false),
         ),
       )
       .groupBy(sessions.exercise)
-      .orderBy(sql`max(${sessions.startedAt}) desc`),
+      .orderBy(sql`max(${sessions.startedAt}) desc`)
+      .limit(limit),
   );
 }

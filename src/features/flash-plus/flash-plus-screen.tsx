@@ -16,19 +16,19 @@ const BESTS_SHOWN = 5;
 export function FlashPlusScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLearner();
-  const { data: bests = [] } = useRecordsQuery(['flash-bests', id], (records) =>
-    flashBests(records, id),
+  const { data: danBests = [] } = useRecordsQuery(['dan-bests', id], (records) =>
+    flashBests(records, id, { kind: 'dan', limit: DANS.length }),
+  );
+  const { data: ownBests = [] } = useRecordsQuery(['free-flash-bests', id], (records) =>
+    flashBests(records, id, { kind: 'free-flash', limit: BESTS_SHOWN }),
   );
   return (
     <ScrollScreen header={<Header title={t('flash.plus.title')} />}>
       <Section title={t('common.freeFlash')}>
         <FreeSetting />
-        {bests
-          .filter(({ exercise }) => exercise.kind === 'free-flash')
-          .slice(0, BESTS_SHOWN)
-          .map(({ exercise, correct }) => (
-            <FlashRow key={JSON.stringify(exercise)} exercise={exercise} best={correct} />
-          ))}
+        {ownBests.map(({ exercise, correct }) => (
+          <FlashRow key={JSON.stringify(exercise)} exercise={exercise} best={correct} />
+        ))}
       </Section>
       <Section title={t('flash.plus.dans')}>
         {DANS.map((dan) => (
@@ -36,7 +36,8 @@ export function FlashPlusScreen(): ReactElement {
             key={dan}
             exercise={{ kind: 'dan', dan }}
             best={
-              bests.find(({ exercise }) => exercise.kind === 'dan' && exercise.dan === dan)?.correct
+              danBests.find(({ exercise }) => exercise.kind === 'dan' && exercise.dan === dan)
+                ?.correct
             }
           />
         ))}

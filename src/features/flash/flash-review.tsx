@@ -22,12 +22,13 @@ interface FlashReviewProps {
 /** The terms of a missed flash with their running totals, and a replay in their place. */
 export function FlashReview({ terms, intervalMs }: FlashReviewProps): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
+  const isBeside = isLandscape && !isTablet;
   const [isReplaying, setReplaying] = useState(false);
   useEffect(() => onForegroundChange(() => setReplaying(false)), []);
 
   return (
-    <View style={[styles.review, isLandscape && styles.row]}>
+    <View style={[styles.review, isBeside && styles.row]}>
       <Card style={[styles.card, isReplaying && styles.stage]}>
         {isReplaying ? (
           <SchemeOverride value="dark">
@@ -44,7 +45,7 @@ export function FlashReview({ terms, intervalMs }: FlashReviewProps): ReactEleme
         icon={isReplaying ? Square : RotateCcw}
         label={t(isReplaying ? 'flash.stop' : 'flash.replay')}
         onPress={() => setReplaying(!isReplaying)}
-        style={isLandscape && styles.beside}
+        style={isBeside && styles.beside}
       />
     </View>
   );

@@ -61,7 +61,7 @@ function Hearing({ terms, onAgain }: SpokenListProps & { onAgain: () => void }):
           <View
             key={index}
             style={[
-              styles.dot,
+              styles.step,
               { borderColor: palette.accent },
               index < position && { backgroundColor: palette.accent },
             ]}
@@ -93,5 +93,11 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   disc: { padding: space.lg, borderRadius: radius.round },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.xs },
-  dot: { width: 12, height: 20, borderWidth: 2, borderRadius: radius.round },
+  step: {
+    width: 18,
+    height: 8,
+    marginVertical: space.xs,
+    borderWidth: 1.5,
+    borderRadius: radius.round,
+  },
 });
