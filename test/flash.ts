@@ -1,10 +1,19 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, cleanup, screen, within } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
 /** Shorter than the blank between two terms at the fastest speed. */
 const GLANCE_MS = 40;
 const LONGEST_FLASH_MS = 70_000;
+
+// Reanimated prepares its frame callbacks in a real timer, which must run before the clock is faked.
+beforeAll(() => new Promise((resolve) => setTimeout(resolve, 10)));
+
+// Its queue sticks if a test's clock is thrown away with work still waiting on it.
+afterEach(() => {
+  cleanup();
+  jest.advanceTimersByTime(GLANCE_MS);
+});
 
 export interface Glance {
   readonly count?: number;
