@@ -28,6 +28,6 @@ test('a beginner watches, is given a hint, and finishes all twelve steps', async
     await shown(page, 'check').tap();
     await page.clock.fastForward(1000);
   }
-  await expect(shown(page, 'step-12')).toHaveAccessibleName('Borrowing ten, done');
+  await expect(shown(page, 'step-12')).toHaveAccessibleName(/^12 Borrowing ten, .*, done$/);
   await expect(shown(page, 'to-drills')).toBeVisible();
 });

@@ -14,7 +14,7 @@ test('6. setting 3 in tutorial step 1 unlocks step 2, also after a restart', asy
   await expect(shown(page, 'target')).toHaveText('Set 5');
 
   await page.goto('/tutorial');
-  await expect(shown(page, 'step-1')).toHaveAccessibleName('One-beads, done');
+  await expect(shown(page, 'step-1')).toHaveAccessibleName('1 One-beads, Set 3, done');
   await expect(shown(page, 'step-2')).toBeEnabled();
   await expect(shown(page, 'step-3')).toBeDisabled();
 });

@@ -6,24 +6,30 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { usePalette } from './theme';
-import { space } from './tokens';
+import { space, type ColorName } from './tokens';
 
-interface LinkRowProps extends TappableProps {
+interface LinkRowProps extends Omit<TappableProps, 'children'> {
   icon?: LucideIcon;
   detail?: string;
+  /** A score or a verdict, before the chevron. */
+  badge?: { text: string; color: ColorName };
 }
 
-/** A row that leads somewhere. Its children, if any, stand before the chevron. */
+/** A row that leads somewhere. */
 export function LinkRow({
   icon: Icon,
   detail,
-  children,
+  badge,
   style,
   ...props
 }: LinkRowProps): ReactElement {
   const palette = usePalette();
   return (
-    <Tappable accessibilityHint={detail} {...props} style={[styles.row, style]}>
+    <Tappable
+      {...props}
+      label={[props.label, detail, badge?.text].filter(Boolean).join(', ')}
+      style={[styles.row, style]}
+    >
       {Icon && <Icon aria-hidden color={palette.accent} size={24} />}
       <View style={styles.words}>
         <Text variant="label">{props.label}</Text>
@@ -33,7 +39,11 @@ export function LinkRow({
           </Text>
         )}
       </View>
-      {children}
+      {badge && (
+        <Text variant="label" color={badge.color}>
+          {badge.text}
+        </Text>
+      )}
       <ChevronRight aria-hidden color={palette.inkSoft} size={20} />
     </Tappable>
   );

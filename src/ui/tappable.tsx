@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { spaceKeyProps } from '@/platform/space-key';
+
 import { surface, type Tone } from './surface';
 import { usePalette } from './theme';
 import { TOUCH_SIZE } from './tokens';
@@ -50,6 +52,7 @@ export function Tappable({
       role="button"
       aria-label={label}
       {...props}
+      {...(props.role && spaceKeyProps(onPress))}
       disabled={disabled || isResting}
       onPress={() => {
         setResting(guarded);

@@ -29,8 +29,8 @@ test('6. setting 3 in tutorial step 1 unlocks step 2, also after a restart', asy
   expect(readBeads()).toBe(0);
 
   await restartApp('/tutorial');
-  expect(screen.getByTestId('step-1')).toHaveAccessibleName('One-beads, done');
-  expect(screen.getByTestId('step-2')).toHaveAccessibleName('The five-bead');
+  expect(screen.getByTestId('step-1')).toHaveAccessibleName('1 One-beads, Set 3, done');
+  expect(screen.getByTestId('step-2')).toHaveAccessibleName('2 The five-bead, Set 5');
   expect(screen.getByTestId('step-2')).toBeEnabled();
   expect(screen.getByTestId('step-3')).toBeDisabled();
 });

@@ -9,7 +9,7 @@ import { LinkRow } from '@/ui/link-row';
 import { ScrollScreen } from '@/ui/screen';
 import { sessionHref } from '@/ui/session-links';
 
-import { StandingBadge } from './standing-badge';
+import { badgeOf } from './standing-badge';
 import { useTechniqueRecord } from './use-technique-record';
 
 const EXAMPLES: Record<Technique, string> = {
@@ -35,9 +35,8 @@ export function DrillsScreen(): ReactElement {
             label={t(`common.technique.${technique}`)}
             detail={EXAMPLES[technique]}
             onPress={() => router.navigate(sessionHref({ kind: 'drill', technique }))}
-          >
-            {standing !== 'tooLittle' && <StandingBadge standing={standing} />}
-          </LinkRow>
+            badge={standing === 'tooLittle' ? undefined : badgeOf(t, standing)}
+          />
         );
       })}
     </ScrollScreen>

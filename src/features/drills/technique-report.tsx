@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { TechniqueTally } from '@/core/answer';
 import { secondsPerStep, standingOf } from '@/core/coach/tally';
 import { accuracyPercent } from '@/core/marking';
 import { useTranslation } from '@/i18n';
@@ -9,7 +10,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { StandingBadge } from './standing-badge';
+import { badgeOf } from './standing-badge';
 import { useTechniqueRecord } from './use-technique-record';
 
 /** For a parent: which bead techniques are solid, and which need work. */
@@ -22,25 +23,35 @@ export function TechniqueReport(): ReactElement | null {
     <Section title={t('coach.drills.report')}>
       <Card testID="technique-report">
         {!hasEnough && <Text color="inkSoft">{t('coach.drills.none')}</Text>}
-        {hasEnough &&
-          record.map((tally) => (
-            <View key={tally.technique} testID={`technique-${tally.technique}`} style={styles.row}>
-              <View style={styles.words}>
-                <Text>{t(`common.technique.${tally.technique}`)}</Text>
-                {standingOf(tally) !== 'tooLittle' && (
-                  <Text variant="caption" color="inkSoft">
-                    {t('coach.drills.pace', {
-                      percent: accuracyPercent(tally.tries - tally.slips, tally.tries),
-                      seconds: secondsPerStep(tally),
-                    })}
-                  </Text>
-                )}
-              </View>
-              <StandingBadge standing={standingOf(tally)} />
-            </View>
-          ))}
+        {hasEnough && record.map((tally) => <TechniqueRow key={tally.technique} tally={tally} />)}
       </Card>
     </Section>
+  );
+}
+
+function TechniqueRow({ tally }: { tally: TechniqueTally }): ReactElement {
+  const { t } = useTranslation();
+  const { technique, tries, slips } = tally;
+  const standing = standingOf(tally);
+  const isKnown = standing !== 'tooLittle';
+  const { text, color } = badgeOf(t, standing);
+  return (
+    <View testID={`technique-${technique}`} style={styles.row}>
+      <View style={styles.words}>
+        <Text>{t(`common.technique.${technique}`)}</Text>
+        {isKnown && (
+          <Text variant="caption" color="inkSoft">
+            {t('coach.drills.pace', {
+              percent: accuracyPercent(tries - slips, tries),
+              seconds: secondsPerStep(tally),
+            })}
+          </Text>
+        )}
+      </View>
+      <Text variant={isKnown ? 'label' : 'caption'} color={color}>
+        {text}
+      </Text>
+    </View>
   );
 }
 

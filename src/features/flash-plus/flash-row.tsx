@@ -11,7 +11,6 @@ import { useTranslation } from '@/i18n';
 import { useIsPro } from '@/purchases';
 import { LinkRow } from '@/ui/link-row';
 import { sessionHref } from '@/ui/session-links';
-import { Text } from '@/ui/text';
 
 export function useFlashStart(exercise: Exercise): { isLocked: boolean; start: () => void } {
   const isLocked = !useIsPro() && needsPro(exercise);
@@ -45,12 +44,14 @@ export function FlashRow({
         undefined
       }
       onPress={start}
-    >
-      {typeof best === 'number' && (
-        <Text variant="label" color="vermilion">
-          {t('flash.plus.best', { correct: best, total: PROBLEMS_PER_SESSION })}
-        </Text>
-      )}
-    </LinkRow>
+      badge={
+        typeof best === 'number'
+          ? {
+              text: t('flash.plus.best', { correct: best, total: PROBLEMS_PER_SESSION }),
+              color: 'vermilion',
+            }
+          : undefined
+      }
+    />
   );
 }

@@ -7,7 +7,6 @@ import { clockTime } from '@/i18n/durations';
 import { exerciseName } from '@/i18n/exercise-names';
 import type { StoredSession } from '@/records';
 import { LinkRow } from '@/ui/link-row';
-import { Text } from '@/ui/text';
 
 export function sessionDetails(
   t: TFunction,
@@ -39,11 +38,10 @@ export function SessionRow({
       label={exerciseName(t, session.exercise)}
       detail={sessionDetails(t, session)}
       onPress={() => router.navigate(`/progress/${session.id}`)}
-    >
-      <Text
-        variant="label"
-        color={session.passed ? 'vermilion' : 'ink'}
-      >{`${session.correct}/${session.total}`}</Text>
-    </LinkRow>
+      badge={{
+        text: `${session.correct}/${session.total}`,
+        color: session.passed ? 'vermilion' : 'ink',
+      }}
+    />
   );
 }

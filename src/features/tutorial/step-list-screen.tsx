@@ -56,23 +56,30 @@ export function StepListScreen(): ReactElement {
   );
 }
 
+const LOOKS = {
+  ticked: { tone: 'card', color: 'ink' },
+  next: { tone: 'primary', color: 'onPrimary' },
+  locked: { tone: 'sunken', color: 'inkSoft' },
+} as const;
+
+function statusOf(stepsAhead: number): keyof typeof LOOKS {
+  if (stepsAhead === 1) return 'next';
+  return stepsAhead < 1 ? 'ticked' : 'locked';
+}
+
 function StepRow({ step }: { step: TutorialStep }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const ahead = step.index - useLearner().lastTutorialStep;
   const { title, task } = stepWords(t, step);
-  const look = (
-    {
-      done: { tone: 'card', color: 'ink', label: t('tutorial.ticked', { title }) },
-      next: { tone: 'primary', color: 'onPrimary', label: title },
-      locked: { tone: 'sunken', color: 'inkSoft', label: t('tutorial.locked', { title }) },
-    } as const
-  )[ahead === 1 ? 'next' : ahead < 1 ? 'done' : 'locked'];
+  const status = statusOf(ahead);
+  const look = LOOKS[status];
+  const wording = `${step.index} ${title}, ${task}`;
   return (
     <Tappable
       testID={`step-${step.index}`}
       tone={look.tone}
-      label={look.label}
+      label={status === 'next' ? wording : t(`tutorial.${status}`, { title: wording })}
       disabled={ahead > 1}
       onPress={() => router.navigate(`/tutorial/${step.index}`)}
       style={styles.row}

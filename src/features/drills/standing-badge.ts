@@ -1,0 +1,14 @@
+import type { Standing } from '@/core/coach/tally';
+import type { TFunction } from '@/i18n';
+import type { ColorName } from '@/ui/tokens';
+
+const COLORS: Record<Standing, ColorName> = {
+  solid: 'pine',
+  slow: 'amber',
+  needsWork: 'vermilion',
+  tooLittle: 'inkSoft',
+};
+
+export function badgeOf(t: TFunction, standing: Standing): { text: string; color: ColorName } {
+  return { text: t(`coach.drills.standing.${standing}`), color: COLORS[standing] };
+}
