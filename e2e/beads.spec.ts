@@ -106,7 +106,9 @@ test('a tapped bead glides, unless motion is reduced', async ({ page }) => {
   await shown(page, 'rod-0').waitFor();
   await page.evaluate(() => {
     window.glides = [];
-    addEventListener('transitionrun', ({ target }) => window.glides.push(target.dataset.testid));
+    addEventListener('transitionrun', ({ target }) => window.glides.push(target.dataset.testid), {
+      capture: true,
+    });
   });
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await tapBead(page, 0, 1);

@@ -2,6 +2,7 @@ import { digitAt } from '@/core/rods';
 
 import { beadOpacity, type BeadFieldProps } from './bead-field-props';
 import { beadTop } from './geometry';
+import { interceptorFor } from './intercept.web';
 import { applyTouch, restingBoard, viewOf, type RodView, type TouchPhase } from './touches';
 
 const KEY_STEPS: Readonly<Record<string, number>> = {
@@ -78,18 +79,12 @@ export function bindBeads(
   const listening = new AbortController();
   const options = { signal: listening.signal };
   if (!locked) {
+    const intercept = interceptorFor(field, listening.signal);
     for (const phase of ['down', 'move', 'up', 'cancel'] as const) {
-      field.addEventListener(`pointer${phase}`, (event) => onPointer(phase, event), options);
+      intercept(`pointer${phase}`, (event) => onPointer(phase, event));
     }
-    field.addEventListener('lostpointercapture', (event) => onPointer('cancel', event), options);
+    intercept('lostpointercapture', (event) => onPointer('cancel', event));
     field.addEventListener('keydown', onKey, options);
-    // No long-press menu, click or focus change. Nor does a flick start an unseen fling, which in
-    // Chromium would swallow the next tap on a button.
-    field.addEventListener(
-      'touchstart',
-      (event) => event.cancelable && event.preventDefault(),
-      options,
-    );
   }
   const unsubscribe = controller.subscribe(({ cause }) => cause === 'set' && rest());
   rest();
