@@ -4,10 +4,13 @@ import { dateName } from '@/i18n/dates';
 import type { Printout } from '@/platform/printer';
 import type { Sitting } from '@/records';
 
-import { markup, Markup, printoutOf, type Paper } from './html';
+import { markup, Markup, PAPERS, printoutOf, type Paper } from './html';
+
+/** The page's own, above and below, and a little for a printer that rounds up. */
+const MARGINS_PT = 88;
 
 const STYLE = markup`
-  main { height: 248mm; display: flex; flex-direction: column; align-items: center; justify-content: space-evenly; padding: 12mm; border: 7pt double #27457B; outline: .75pt solid #B92C1B; outline-offset: -5mm; text-align: center }
+  main { display: flex; flex-direction: column; align-items: center; justify-content: space-evenly; padding: 12mm; border: 7pt double #27457B; outline: .75pt solid #B92C1B; outline-offset: -5mm; text-align: center }
   h1 { color: #27457B; font-size: 32pt; letter-spacing: .04em }
   h2 { margin-top: 3mm; font-size: 24pt }
   svg { width: 96mm }
@@ -24,7 +27,7 @@ export function certificateOf(
 ): Printout {
   const title = t('print.certificate.title');
   return printoutOf(paper, title, STYLE, [
-    markup`<main>
+    markup`<main style="height: ${PAPERS[paper].height - MARGINS_PT}pt">
       <h1>${title}</h1>
       ${new Markup(abacusPictureSvg(grade, 9, 900).svg)}
       <div>${t('print.certificate.awardedTo')}<p class="name" dir="auto">${name}</p></div>

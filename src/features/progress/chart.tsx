@@ -67,7 +67,13 @@ export default function Chart({
           type: 'bar',
           silent: true,
           barMaxWidth: 26,
-          itemStyle: { color: palette.primary, borderRadius: [4, 4, 0, 0] },
+          // Pale, so that the line stays clear where it crosses them.
+          itemStyle: {
+            color: palette.accentWash,
+            borderColor: palette.accent,
+            borderWidth: 1,
+            borderRadius: [4, 4, 0, 0],
+          },
           data: days.map(({ problems }) => problems),
         },
         {

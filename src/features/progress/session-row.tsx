@@ -14,7 +14,7 @@ export function sessionDetails(
 ): string {
   return [
     dateName(t, localDate, 'short'),
-    clockTime(activeMs),
+    t('progress.took', { time: clockTime(activeMs) }),
     exercise.kind === 'graded' && exercise.style !== 'plain' && t(`common.style.${exercise.style}`),
     exercise.kind === 'exam' && t('common.exam'),
     isRetry && t('progress.retry'),

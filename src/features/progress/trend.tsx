@@ -33,7 +33,7 @@ export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
   const inWords = practised.map(({ date, problems, correct }) =>
     t('progress.day', {
       date: dateName(t, date, 'short'),
-      problems,
+      count: problems,
       percent: accuracyPercent(correct, problems),
     }),
   );
@@ -51,7 +51,7 @@ export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
       />
       <Card>
         <Text testID="trend-summary" variant="label">
-          {t('progress.summary', { problems: total('problems'), days: practised.length, span })}
+          {t('progress.summary', { count: total('problems'), days: practised.length, span })}
         </Text>
         <View
           {...measured}
@@ -66,7 +66,12 @@ export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
           </Suspense>
         </View>
         <View style={styles.legend}>
-          <View style={[styles.swatch, { backgroundColor: palette.primary }]} />
+          <View
+            style={[
+              styles.swatch,
+              { backgroundColor: palette.accentWash, borderColor: palette.accent },
+            ]}
+          />
           <Text variant="caption">{t('progress.problems')}</Text>
           <Mark kind="right" size={12} />
           <Text variant="caption">{t('progress.accuracy')}</Text>
@@ -84,5 +89,5 @@ export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, overflow: 'hidden' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  swatch: { width: 10, height: 14, borderRadius: 2 },
+  swatch: { width: 10, height: 14, borderWidth: 1, borderRadius: 2 },
 });
