@@ -61,7 +61,7 @@ test.each([
 });
 
 test('personal bests read only the sessions that can hold one', async () => {
-  await flashBests((await launchRecords()).records, 'a');
+  await flashBests((await launchRecords()).records, 'a', { kind: 'dan', limit: 10 });
   expect(plannedSteps()).toContainEqual(
     expect.stringContaining('sessions_by_kind (learnerId=? AND kind=?)'),
   );

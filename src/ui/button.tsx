@@ -35,7 +35,7 @@ export function Button({
       {...props}
       style={[styles.button, !isShort && { minHeight: isTablet ? 68 : 58 }, style]}
     >
-      {Icon && <Icon aria-hidden color={palette[color]} size={22} />}
+      {Icon && <Icon aria-hidden color={palette[color]} size={22} style={styles.icon} />}
       <Text variant={variant} color={color} centered style={styles.text}>
         {props.label}
       </Text>
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.md,
   },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });
