@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { ROW, RowWords } from './row';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { usePalette } from './theme';
-import { space, type ColorName } from './tokens';
+import type { ColorName } from './tokens';
 
 interface LinkRowProps extends Omit<TappableProps, 'children'> {
   icon?: LucideIcon;
@@ -28,17 +28,10 @@ export function LinkRow({
     <Tappable
       {...props}
       label={[props.label, detail, badge?.text].filter(Boolean).join(', ')}
-      style={[styles.row, style]}
+      style={[ROW, style]}
     >
       {Icon && <Icon aria-hidden color={palette.accent} size={24} />}
-      <View style={styles.words}>
-        <Text variant="label">{props.label}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="inkSoft">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowWords label={props.label} detail={detail} />
       {badge && (
         <Text variant="label" color={badge.color}>
           {badge.text}
@@ -48,14 +41,3 @@ export function LinkRow({
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  words: { flex: 1 },
-});

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ROW, RowWords } from './row';
 import { Tappable } from './tappable';
-import { Text } from './text';
 import { usePalette } from './theme';
-import { radius, space } from './tokens';
+import { radius } from './tokens';
 
 interface SwitchRowProps {
   label: string;
@@ -30,16 +30,9 @@ export function SwitchRow({
       label={label}
       testID={testID}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={ROW}
     >
-      <View style={styles.words}>
-        <Text variant="label">{label}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="inkSoft">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowWords label={label} detail={detail} />
       <View
         style={[
           styles.track,
@@ -61,14 +54,6 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  words: { flex: 1 },
   track: { width: 52, padding: 3, borderWidth: 2, borderRadius: radius.round },
   knob: { width: 20, height: 20, borderRadius: radius.round },
 });

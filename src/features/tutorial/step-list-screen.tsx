@@ -5,19 +5,18 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Target from 'lucide-react-native/icons/target';
 import Times from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { TUTORIAL_STEPS, type TutorialStep } from '@/core/tutorial';
 import { useTranslation } from '@/i18n';
 import { useLearner } from '@/records';
 import { Header } from '@/ui/header';
 import { LinkRow } from '@/ui/link-row';
+import { ROW, RowWords } from '@/ui/row';
 import { ScrollScreen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { usePalette } from '@/ui/theme';
-import { space } from '@/ui/tokens';
 
 import { stepWords } from './words';
 
@@ -82,33 +81,14 @@ function StepRow({ step }: { step: TutorialStep }): ReactElement {
       label={status === 'next' ? wording : t(`tutorial.${status}`, { title: wording })}
       disabled={ahead > 1}
       onPress={() => router.navigate(`/tutorial/${step.index}`)}
-      style={styles.row}
+      style={ROW}
     >
-      <Text variant="title" color={look.color} centered style={styles.number}>
+      <Text variant="title" color={look.color} centered style={{ minWidth: 32 }}>
         {step.index}
       </Text>
-      <View style={styles.words}>
-        <Text variant="label" color={look.color}>
-          {title}
-        </Text>
-        <Text variant="caption" color={look.color}>
-          {task}
-        </Text>
-      </View>
+      <RowWords label={title} detail={task} color={look.color} />
       {ahead < 1 && <Check aria-hidden color={palette.vermilion} size={26} strokeWidth={3} />}
       {ahead > 1 && <LockKeyhole aria-hidden color={palette.inkSoft} size={18} />}
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    paddingRight: space.lg,
-  },
-  number: { minWidth: 40 },
-  words: { flex: 1 },
-});
