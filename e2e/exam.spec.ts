@@ -60,9 +60,13 @@ test('a passed mental examination earns a certificate and is listed in Progress'
   await shown(page, 'tile-progress').tap();
   await shown(page, 'certificate').tap();
   await passGate(page);
-  const certificate = await printOut(page);
-  await expect(certificate.getByRole('main')).toContainText(/Grade 10 · Mental.*not official/s);
-  expect(await pdfPages(certificate)).toEqual([SIZES.Letter]);
+  for (const [paper, size] of Object.entries(SIZES)) {
+    await shown(page, `paper-${paper}`).tap();
+    const certificate = await printOut(page);
+    await expect(certificate.getByRole('main')).toContainText(/Grade 10 · Mental.*not official/s);
+    expect(await pdfPages(certificate)).toEqual([size]);
+    await certificate.close();
+  }
 });
 
 test('a reload in mid-examination loses no answer', async ({ page }) => {

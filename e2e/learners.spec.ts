@@ -29,6 +29,14 @@ async function answerSome(page: Page, learner: number, count: number) {
   await page.goto('/');
 }
 
+/** The first learner has answered one problem today, and Sister, the current one, two. */
+async function startFamily(page: Page) {
+  await page.goto('/');
+  await addSibling(page, 'Sister');
+  await answerSome(page, 1, 1);
+  await answerSome(page, 2, 2);
+}
+
 async function confirmWith(page: Page, word: string) {
   await shown(page, 'confirm-word').fill(word);
   await shown(page, 'confirm').tap();
@@ -92,10 +100,7 @@ test('a session done under the wrong name moves with its pass', async ({ page })
 test('a reset needs the typed word, and deletes only the records that it names', async ({
   page,
 }) => {
-  await page.goto('/');
-  await addSibling(page, 'Sister');
-  await answerSome(page, 1, 1);
-  await answerSome(page, 2, 2);
+  await startFamily(page);
 
   await openParentPage(page, 'reset-records');
   await shown(page, 'reset-1').tap();
@@ -119,10 +124,7 @@ test('a reset needs the typed word, and deletes only the records that it names',
 test('removing the current learner leaves the other, renamed, with their records', async ({
   page,
 }) => {
-  await page.goto('/');
-  await addSibling(page, 'Sister');
-  await answerSome(page, 1, 1);
-  await answerSome(page, 2, 2);
+  await startFamily(page);
 
   await openParentPage(page, 'learners');
   await tapAll(page, 'edit-learner-1', 'save');

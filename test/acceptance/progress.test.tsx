@@ -1,6 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { printAsync } from 'expo-print';
 
+// Compiled here, since on a cold cache that takes most of a test's time limit.
+import '@/features/progress/chart';
+
 import { openApp, restartApp, tap, wait } from '../app';
 import { playSession, readProblem, startSession } from '../play';
 import { passGate } from '../pro';
@@ -89,6 +92,10 @@ test('at midnight the open screen starts a new day, and the chart keeps the old 
   expect(todaysFigures()).toEqual(['0', '—', '0']);
   expect(screen.getByTestId('today-detail')).toHaveTextContent('Last practice: 4 Mar 2027');
   expect(screen.getByTestId('chart')).toHaveAccessibleName('Day by day. 4 Mar: 2 problems, 50%');
+  const labels = screen.getByTestId('chart').findAllByType('RNSVGTSpan');
+  expect(labels.map(({ props }) => props.content)).toEqual(
+    expect.arrayContaining(['5 Mar', '100%']),
+  );
 
   jest.setSystemTime(Date.now() + 7 * 24 * HOUR_MS);
   await wait(60_000);
