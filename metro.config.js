@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
 
+// A module runs when it is first used, so that Home does not wait for the rest of the app.
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 const CHART = '@wuba/react-native-echarts/svgChart';
 
 config.resolver.resolveRequest = (context, name, platform) => {
