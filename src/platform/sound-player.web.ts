@@ -5,7 +5,6 @@ let context: AudioContext | undefined;
 /** Web Audio, because an audio element lags behind the finger. */
 export function loadSound(asset: number): () => void {
   let buffer: AudioBuffer | undefined;
-  // Starting the audio device is slow, so it waits until the screen has been drawn.
   void fetch(Asset.fromModule(asset).uri)
     .then((response) => response.arrayBuffer())
     .then((bytes) => (context ??= new AudioContext()).decodeAudioData(bytes))

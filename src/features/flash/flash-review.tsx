@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n';
 import { onForegroundChange } from '@/platform/foreground';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { SchemeOverride } from '@/ui/theme';
+import { SchemeContext } from '@/ui/theme';
 import { palettes, space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 
@@ -31,9 +31,9 @@ export function FlashReview({ terms, intervalMs }: FlashReviewProps): ReactEleme
     <View style={[styles.review, isBeside && styles.row]}>
       <Card style={[styles.card, isReplaying && styles.stage]}>
         {isReplaying ? (
-          <SchemeOverride value="dark">
+          <SchemeContext value="dark">
             <FlashStage terms={terms} intervalMs={intervalMs} onDone={() => setReplaying(false)} />
-          </SchemeOverride>
+          </SchemeContext>
         ) : (
           <RunningTotals terms={terms} />
         )}

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useContext, useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { Screen } from '@/ui/screen';
-import { SchemeOverride } from '@/ui/theme';
+import { SchemeContext } from '@/ui/theme';
 
 import { QuitDialog } from './quit-dialog';
 import { SessionHeader } from './session-header';
@@ -25,16 +25,17 @@ export function SessionRunner({ plan, onEnd }: SessionRunnerProps): ReactElement
     if (hasEnded) reportEnd();
   }, [hasEnded]);
 
+  const scheme = useContext(SchemeContext);
   const isRunning = state.matches('running');
   const isDark = state.matches({ running: 'flashing' }) || state.matches({ running: 'held' });
   return (
     <>
-      <SchemeOverride value={isDark ? 'dark' : undefined}>
+      <SchemeContext value={isDark ? 'dark' : scheme}>
         <Screen header={isRunning && <SessionHeader {...session} />}>
           {/* A fresh stage for each problem: clear beads, an empty field, no finger held over. */}
           {isRunning && <SessionStage key={state.context.index} {...session} />}
         </Screen>
-      </SchemeOverride>
+      </SchemeContext>
       {isRunning && state.context.isAskingToQuit && (
         <QuitDialog onStay={() => send({ type: 'STAY' })} onQuit={() => send({ type: 'QUIT' })} />
       )}

@@ -4,9 +4,11 @@ import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 
 import { ShopProvider } from '@/purchases';
 import { RecordsProvider } from '@/records';
+import { SchemeContext } from '@/ui/theme';
 import { fonts } from '@/ui/tokens';
 
 import { BlockedScreen } from './blocked-screen';
@@ -17,6 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function AppShell(): ReactElement | null {
   const [hasFonts, fontError] = useFonts({ [fonts.regular]: regular, [fonts.bold]: bold });
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const startup = useStartup();
   const isLoading = startup.stage === 'opening' || (!hasFonts && !fontError);
   useEffect(() => {
@@ -24,13 +27,18 @@ export function AppShell(): ReactElement | null {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (startup.stage === 'blocked') return <BlockedScreen cause={startup.cause} />;
   return (
-    <RecordsProvider open={startup.open}>
-      <ShopProvider shop={startup.shop}>
-        <StatusBar />
-        <Screens />
-      </ShopProvider>
-    </RecordsProvider>
+    <SchemeContext value={scheme}>
+      <StatusBar />
+      {startup.stage === 'blocked' ? (
+        <BlockedScreen cause={startup.cause} />
+      ) : (
+        <RecordsProvider open={startup.open}>
+          <ShopProvider shop={startup.shop}>
+            <Screens />
+          </ShopProvider>
+        </RecordsProvider>
+      )}
+    </SchemeContext>
   );
 }

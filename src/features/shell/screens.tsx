@@ -3,6 +3,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { FeedbackSettingsContext } from '@/platform/feedback-settings';
+import { usePreloadedSounds } from '@/platform/sound';
 import { useSettings } from '@/records';
 import { goHome } from '@/ui/navigation';
 import { usePalette } from '@/ui/theme';
@@ -28,6 +29,7 @@ export function Screens(): ReactElement {
   const palette = usePalette();
   const { vibration, sound, language } = useSettings();
   const feedback = useMemo(() => ({ vibration, sound }), [vibration, sound]);
+  usePreloadedSounds(sound);
   useEffect(() => applyLanguage(language), [language]);
   return (
     <FeedbackSettingsContext value={feedback}>
