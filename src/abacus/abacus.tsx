@@ -17,6 +17,8 @@ import type { AbacusController } from './controller';
 import { Cue } from './cue';
 import { fitGeometry, naturalAspectRatio, rodLeft } from './geometry';
 
+const ESTIMATE = { width: 360, height: 280 };
+
 interface AbacusProps {
   controller: AbacusController;
   locked?: boolean;
@@ -40,7 +42,7 @@ export function Abacus({
 }: AbacusProps): ReactElement {
   const { rodCount } = controller;
   const { isTablet, isShort } = useLayout();
-  const [{ width, height }, measured] = useSize({ width: 360, height: 280 });
+  const [{ width, height }, measured] = useSize(ESTIMATE);
   const geometry = useMemo(
     () => fitGeometry({ width, height }, rodCount),
     [width, height, rodCount],

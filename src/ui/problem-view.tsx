@@ -11,6 +11,8 @@ import { radius } from './tokens';
 import { useLayout } from './use-layout';
 import { useSize, type Size } from './use-size';
 
+const ESTIMATE = { width: 240, height: 160 };
+
 interface ProblemViewProps {
   problem: Problem;
   /** The highlighted line of a list. */
@@ -21,7 +23,7 @@ interface ProblemViewProps {
 /** Writes a problem as large as its box allows: a list in a column, anything else on a line. */
 export function ProblemView({ problem, ...listProps }: ProblemViewProps): ReactElement {
   const { isTablet } = useLayout();
-  const [box, measured] = useSize({ width: 240, height: 160 });
+  const [box, measured] = useSize(ESTIMATE);
   const maxSize = isTablet ? 72 : 48;
   const line = writeProblem(problem);
   return (

@@ -11,11 +11,13 @@ import { space, type ColorName } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 import { useSize } from '@/ui/use-size';
 
+const ESTIMATE = { width: 300, height: 0 };
+
 /** "Your answer" beside "Correct answer", in one size of type. */
 export function AnswerPair({ answer: { problem, reading } }: { answer: Answer }): ReactElement {
   const { t } = useTranslation();
   const { isShort, isTablet } = useLayout();
-  const [{ width }, measured] = useSize({ width: 300, height: 0 });
+  const [{ width }, measured] = useSize(ESTIMATE);
   const given = reading ? String(reading.value) : '—';
   const correct = String(answerOf(problem));
   const phoneSize = isShort ? 24 : 36;
