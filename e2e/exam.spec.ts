@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { watchFlash } from './support/flash';
 import { setForeground } from './support/foreground';
 import { enter, playSession, readProblem, shown } from './support/play';
 import { pdfPages, printOut, SIZES } from './support/print';
@@ -75,4 +76,13 @@ test('a reload in mid-examination loses no answer', async ({ page }) => {
   await page.goto('/progress');
   await expect(shown(page, 'today-problems')).toHaveText('3');
   await expect(shown(page, 'today-accuracy')).toContainText('67');
+});
+
+test('a flash examination keeps a typed answer when its ten seconds run out', async ({ page }) => {
+  await startExam(page, 10, 'flash');
+  const terms = await watchFlash(page);
+  await shown(page, 'answer-input').fill(String(terms.reduce((total, term) => total + term)));
+  while ((await shown(page, 'score').count()) === 0) await page.clock.runFor(9000);
+  await expect(shown(page, 'score')).toHaveText('1 / 15');
+  await expect(shown(page, 'line-wrong')).toHaveCount(14);
 });

@@ -52,19 +52,21 @@ async function choose(page: Page, ...handles: string[]) {
   for (const handle of ['style-read-aloud', ...handles]) await shown(page, handle).tap();
 }
 
-test('a list is worked by ear alone, and never read by a remote voice', async ({ page }) => {
+test('a session is worked by ear alone, and never read by a remote voice', async ({ page }) => {
   await installVoices(page, [...REMOTE, ...LOCAL]);
   await choose(page, 'pace-fast', 'start');
-  let total = 0;
-  for (let line = ''; !line.endsWith('That is all.');) {
-    line = await finishLine(page);
-    const [, lead, words] = /^(Starting with|Plus|Minus) (.+?)\./.exec(line);
-    total += numberOfWords(words) * (lead === 'Minus' ? -1 : 1);
+  for (let problem = 0; problem < 10; problem++) {
+    let total = 0;
+    for (let line = ''; !line.endsWith('That is all.');) {
+      line = await finishLine(page);
+      const [, lead, words] = /^(Starting with|Plus|Minus) (.+?)\./.exec(line);
+      total += numberOfWords(words) * (lead === 'Minus' ? -1 : 1);
+    }
+    await expect(shown(page, 'term')).toHaveCount(0);
+    await enter(page, total);
+    await checkAndGoOn(page);
   }
-  await expect(shown(page, 'term')).toHaveCount(0);
-  await enter(page, total);
-  await checkAndGoOn(page);
-  expect(await finishLine(page)).toMatch(/^Starting with/);
+  await expect(shown(page, 'score')).toHaveText('10 / 10');
   for (const line of await spoken(page)) expect(line).toMatchObject({ ...LOCAL[0], rate: 1.25 });
 });
 

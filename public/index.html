@@ -26,6 +26,10 @@
       #root {
         display: flex;
       }
+      /* Kana is spaced for children, so a line breaks at a space and not inside a word. */
+      :lang(ja) {
+        word-break: keep-all;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           color-scheme: dark;

@@ -16,7 +16,7 @@ const characters = [
   range(0xa0, 0xff),
   range(0x3041, 0x30ff),
   range(0xff10, 0xff19),
-  '−–—’…→€￥年月日時分秒',
+  '−–—’…→€￥一二三四五六七八九十百',
   JSON.stringify([en, ja]),
 ].join('');
 

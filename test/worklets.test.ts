@@ -11,7 +11,7 @@ import { compileWorklets, missingNames, toUi, workletsRun } from './ui-runtime';
 
 jest.mock('react-native-worklets', () => {
   const actual = jest.requireActual('react-native-worklets');
-  const { isLibraryWorklet, shared, toUi } = require('./ui-runtime');
+  const { isLibraryWorklet, shared, toUi } = jest.requireActual('./ui-runtime');
   const scheduleOnRN = (fn, ...args) => (fn.onJsThread ?? fn)(...args);
   shared.add(scheduleOnRN);
   const scheduleOnUI = (worklet, ...args) =>
@@ -24,7 +24,7 @@ jest.mock('react-native-worklets', () => {
 const mockFrames = { draw: undefined };
 
 jest.mock('react-native-reanimated', () => {
-  const { toUi } = require('./ui-runtime');
+  const { toUi } = jest.requireActual('./ui-runtime');
   return {
     ...jest.requireActual('react-native-reanimated'),
     __esModule: true,

@@ -33,7 +33,7 @@ export function Button({
     <Tappable
       tone={tone}
       {...props}
-      style={[styles.button, !isShort && { minHeight: isTablet ? 68 : 58 }, style]}
+      style={[styles.button, isShort ? styles.tight : { minHeight: isTablet ? 68 : 58 }, style]}
     >
       {Icon && <Icon aria-hidden color={palette[color]} size={22} style={styles.icon} />}
       <Text variant={variant} color={color} centered style={styles.text}>
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   icon: { flexShrink: 0 },
+  tight: { paddingHorizontal: space.xs },
   text: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -46,7 +46,7 @@ export const Keypad = memo(function Keypad({
       onPress={() => onDigit(digit)}
       style={[styles.key, digit === 0 && !flat && styles.wide]}
     >
-      <Text variant={isTablet ? 'figure' : 'title'}>{digit}</Text>
+      <Text variant={isTablet && !flat ? 'figure' : 'title'}>{digit}</Text>
     </Tappable>
   );
   const gap = flat ? space.xs / 2 : space.sm;

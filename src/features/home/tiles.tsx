@@ -58,7 +58,14 @@ export function Tile({ testID, label, icon: Icon, color, href }: TileProps): Rea
       onPress={() => router.navigate(href)}
       style={[styles.tile, isFlat && styles.flatTile, isTablet && { padding: space.xl }]}
     >
-      <Icon aria-hidden color={palette[color]} size={isTablet ? 60 : phoneSize} strokeWidth={1.9} />
+      <View>
+        <Icon
+          aria-hidden
+          color={palette[color]}
+          size={isTablet ? 60 : phoneSize}
+          strokeWidth={1.9}
+        />
+      </View>
       <Text variant={isTablet ? 'heading' : 'label'} style={styles.shrink}>
         {label}
       </Text>

@@ -106,7 +106,7 @@ export function FadedWork(props: WorkProps): ReactElement {
       }
       actions={
         <View style={styles.answerRow}>
-          <ClearButton controller={abacus} />
+          <ClearButton controller={abacus} style={styles.clear} />
           <View style={styles.wide}>{field}</View>
           {checkButton}
         </View>
@@ -117,6 +117,7 @@ export function FadedWork(props: WorkProps): ReactElement {
 
 const styles = StyleSheet.create({
   main: { flex: 2 },
+  clear: { minWidth: 72 },
   wide: { flex: 3 },
   centre: { flexGrow: 1, justifyContent: 'center' },
   answerRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
