@@ -75,3 +75,23 @@ test.each([
   expect([...statuses]).toEqual(['busy', 'slow', 'idle']);
   expect([service[call].mock.calls.length, shop.state().pro.active]).toEqual([1, true]);
 });
+
+test.each([
+  [NO_PRO, 'nothingToRestore'],
+  [undefined, 'failed'],
+])('a restore whose check gives %j ends as %s', async (pro, status) => {
+  const { service, shop } = await launch(pro);
+  service.restore.mockResolvedValue('done');
+  await shop.restore();
+  expect(shop.state().status).toBe(status);
+});
+
+test('the end of an abandoned purchase does not hide how a later one stands', async () => {
+  const { service, shop } = await launch(NO_PRO);
+  service.purchase.mockReturnValueOnce(after(30_000, 'cancelled')).mockResolvedValue('pending');
+  void shop.buy('pro_yearly');
+  await wait(PATIENCE_MS);
+  await shop.buy('pro_monthly');
+  await wait(30_000);
+  expect(shop.state().status).toBe('pending');
+});

@@ -7,6 +7,8 @@ import type { EntitlementService, Offering, Outcome, Pro } from './entitlement-s
 
 export const PATIENCE_MS = 10_000;
 
+const STATUS_OF = { pending: 'pending', cancelled: 'idle' } as const;
+
 export interface ShopState {
   readonly pro: Pro;
   /** How the last Buy or Restore stands. It is `slow` once it has been `busy` for ten seconds. */
@@ -18,8 +20,8 @@ export interface Shop {
   readonly service: EntitlementService;
   state(): ShopState;
   subscribe(listener: () => void): () => void;
-  /** Asks the service. An error or no answer leaves the cached value; a late answer still counts. */
-  refresh(): Promise<void>;
+  /** False for an error or no answer, which leave the cached value. A late answer still counts. */
+  refresh(): Promise<boolean>;
   offerings(): Promise<Offering[]>;
   buy(id: string): Promise<void>;
   restore(): Promise<void>;
@@ -33,6 +35,7 @@ export async function openShop(service: EntitlementService, records: Records): P
   const listeners = new Set<() => void>();
   let checksAsked = 0;
   let newestAnswered = 0;
+  let transactions = 0;
 
   function update(patch: Partial<ShopState>): void {
     state = { ...state, ...patch };
@@ -49,30 +52,31 @@ export async function openShop(service: EntitlementService, records: Records): P
     await writeEntitlement(records, rowOfPro(service.source, pro));
   }
 
-  const refresh = (): Promise<void> =>
-    pTimeout(check(), { milliseconds: PATIENCE_MS }).catch(() => undefined);
+  const isAnswered = (): Promise<boolean> =>
+    pTimeout(check(), { milliseconds: PATIENCE_MS }).then(
+      () => true,
+      () => false,
+    );
 
   /** A parent may stay in the store's sheet for minutes, so slowness is never called a failure. */
   async function transact(
     call: () => Promise<Outcome>,
-    ifStillLocked: ShopState['status'],
+    ifStillLocked: (wasAnswered: boolean) => ShopState['status'],
   ): Promise<void> {
     if (state.status === 'busy') return;
+    const turn = ++transactions;
     update({ status: 'busy' });
     const timer = setTimeout(
       () => state.status === 'busy' && update({ status: 'slow' }),
       PATIENCE_MS,
     );
-    try {
-      const outcome = await call();
-      if (outcome === 'done') await refresh();
-      const locked = { done: ifStillLocked, pending: 'pending', cancelled: 'idle' } as const;
-      update({ status: state.pro.active ? 'idle' : locked[outcome] });
-    } catch {
-      update({ status: state.pro.active ? 'idle' : 'failed' });
-    } finally {
-      clearTimeout(timer);
-    }
+    const status = await call().then(
+      async (outcome) =>
+        outcome === 'done' ? ifStillLocked(await isAnswered()) : STATUS_OF[outcome],
+      () => 'failed' as const,
+    );
+    clearTimeout(timer);
+    if (turn === transactions) update({ status: state.pro.active ? 'idle' : status });
   }
 
   return {
@@ -82,9 +86,17 @@ export async function openShop(service: EntitlementService, records: Records): P
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    refresh,
+    refresh: isAnswered,
     offerings: () => pTimeout(service.offerings(), { milliseconds: PATIENCE_MS }),
-    buy: (id) => transact(() => service.purchase(id), 'slow'),
-    restore: () => transact(() => service.restore(), 'nothingToRestore'),
+    buy: (id) =>
+      transact(
+        () => service.purchase(id),
+        () => 'slow',
+      ),
+    restore: () =>
+      transact(
+        () => service.restore(),
+        (wasAnswered) => (wasAnswered ? 'nothingToRestore' : 'failed'),
+      ),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { writeProblem, type Problem } from '@/core/problem';
@@ -21,7 +21,10 @@ interface ProblemViewProps {
 }
 
 /** Writes a problem as large as its box allows: a list in a column, anything else on a line. */
-export function ProblemView({ problem, ...listProps }: ProblemViewProps): ReactElement {
+export const ProblemView = memo(function ProblemView({
+  problem,
+  ...listProps
+}: ProblemViewProps): ReactElement {
   const { isTablet } = useLayout();
   const [box, measured] = useSize(ESTIMATE);
   const maxSize = isTablet ? 72 : 48;
@@ -43,7 +46,7 @@ export function ProblemView({ problem, ...listProps }: ProblemViewProps): ReactE
       </View>
     </View>
   );
-}
+});
 
 interface ListProps extends Omit<ProblemViewProps, 'problem'> {
   terms: readonly number[];

@@ -140,3 +140,15 @@ test('when Pro lapses the session finishes, but neither Again nor a link starts 
     expect(screen.getByText('This one needs Pro')).toBeTruthy();
   }
 });
+
+test('a purchase that ends long before the parent is back leaves the gate closed', async () => {
+  appStore.ending = 'undecided';
+  await openApp();
+  await buyYearly();
+  await setForeground(false);
+  await act(async () => appStore.approve());
+  await wait();
+  await wait(5000);
+  await setForeground(true);
+  expect(screen.getByTestId('gate-words')).toBeTruthy();
+});

@@ -41,7 +41,7 @@ export function followBeads(
     (later, at) => at > index && value === valueAfter(later.before, later) && value !== goodValue,
   );
   if (isJump && reached !== -1) return { index: reached + 1, goodValue: value, isOff: false };
-  return { ...position, isOff: true };
+  return position.isOff ? position : { ...position, isOff: true };
 }
 
 /** The next stroke of a step, from beads that are on the way. */

@@ -5,6 +5,9 @@ import { onForegroundChange } from '@/platform/foreground';
 
 import { Challenge } from './challenge';
 
+/** A purchase can end a moment before its sheet uncovers the app. A later return is a new visit. */
+const SHEET_CLOSING_MS = 3000;
+
 interface ParentalGateProps {
   /** Keeps the pass while the store's sheet covers the app. */
   holdOpen?: boolean;
@@ -22,7 +25,10 @@ export function ParentalGate({
 
   useEffect(() => {
     if (holdOpen) return;
-    return onForegroundChange((inForeground) => inForeground || setPassed(false));
+    const releasedAtMs = Date.now();
+    return onForegroundChange((inForeground) => {
+      if (!inForeground || Date.now() - releasedAtMs > SHEET_CLOSING_MS) setPassed(false);
+    });
   }, [holdOpen]);
 
   if (!isFocused) return null;
