@@ -31,6 +31,9 @@ export function followBeads(
   isJump = false,
 ): GuidePosition {
   const { index, goodValue } = position;
+  // Clear starts again. Undo can land on 0 too, halfway through a carry such as 6 + 4.
+  const isUndo = position.isOff && value === goodValue;
+  if (isJump && value === 0 && !isUndo) return GUIDE_START;
   const step = steps[index];
   if (step && value === valueAfter(step.before, step))
     return { index: index + 1, goodValue: value, isOff: false };

@@ -107,4 +107,12 @@ describe('the guide', () => {
     expect(follow([8, 9], [5, 8, 9])).toEqual({ index: 1, goodValue: 8, isOff: true });
     expect(follow([8, 9], [5, 8, 9, 8]).isOff).toBe(false);
   });
+
+  test('Undo back to an empty rod keeps the step, while Clear starts again', () => {
+    const steps = stepsOf({ op: 'list', operands: [6, 4] });
+    const setToZero = (values) => followBeads(steps, follow([6, 4], values), 0, true);
+    expect(setToZero([6, 0, 100])).toEqual({ index: 1, goodValue: 0, isOff: false });
+    expect(setToZero([6])).toEqual(GUIDE_START);
+    expect(setToZero([6, 106])).toEqual(GUIDE_START);
+  });
 });

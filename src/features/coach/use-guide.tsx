@@ -39,13 +39,7 @@ export function useGuide(problem: Problem, abacus: AbacusController, problemsRig
     const steps = script.map(({ step }) => step);
     // As a transition, so that the bead is drawn before the words are.
     return abacus.subscribe(({ cause, value }) =>
-      startTransition(() =>
-        setPosition((old) =>
-          cause === 'set' && value === 0
-            ? GUIDE_START
-            : followBeads(steps, old, value, cause === 'set'),
-        ),
-      ),
+      startTransition(() => setPosition((old) => followBeads(steps, old, value, cause === 'set'))),
     );
   }, [abacus, script]);
 
