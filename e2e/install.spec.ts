@@ -17,7 +17,7 @@ test('the browser finds the app installable', async ({ page }) => {
   expect(JSON.parse((await cdp.send('Page.getAppManifest')).data).display).toBe('standalone');
 });
 
-test('an update waits for the session, and all of the app works with its server gone', async ({
+test('an update waits for the session, and Progress works with its server gone', async ({
   page,
 }) => {
   let release = 1;
