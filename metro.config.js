@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { dirname, join } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,12 +13,17 @@ config.transformer.getTransformOptions = async (_, { platform }) => ({
 });
 
 const CHART = '@wuba/react-native-echarts/svgChart';
+const SQLITE_WEB = join(dirname(require.resolve('expo-sqlite/package.json')), 'web');
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const resolve = (target) => context.resolveRequest(context, target, platform);
   // Chosen here, not by an inlined variable, because Metro caches those between exports.
   if (name === './local-service' && process.env.ABACUS_STORE === '1')
     return resolve('./store-service');
+  // The app's SQLite worker wraps expo-sqlite's.
+  if (name === './worker' && context.originModulePath.startsWith(SQLITE_WEB))
+    return resolve(join(__dirname, 'src/records/worker.web.ts'));
+  if (name === 'expo-sqlite/web/worker') return resolve(join(SQLITE_WEB, 'worker.ts'));
   // The chart's export map hides its web twin, and tslib's default entry breaks under Metro.
   if (name === CHART && platform === 'web')
     return resolve(resolve(name).filePath.replace(/\.js$/, '.web.js'));

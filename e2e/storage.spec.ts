@@ -28,6 +28,29 @@ test('a reload at the moment of the mark loses no answer', async ({ page }) => {
   await expect(shown(page, 'recent-session')).toHaveCount(1);
 });
 
+test('a reload waits for a database that is still busy for the last page', async ({ page }) => {
+  await practise(page, 1);
+  await page.workers()[0].evaluate(() => {
+    setTimeout(() => {
+      for (const end = Date.now() + 10_000; Date.now() < end;);
+    });
+  });
+  await page.goto('/');
+  await expectToday(page, 1);
+});
+
+test('a first launch that was cut off while it made its files is finished', async ({ page }) => {
+  await page.goto('/metadata.json');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await folder.getFileHandle('the-only-one', { create: true });
+  });
+  await practise(page, 1);
+  await page.goto('/');
+  await expectToday(page, 1);
+});
+
 test('a second tab says that the app is open elsewhere, and goes on when it closes', async ({
   page,
   context,

@@ -13,3 +13,6 @@ declare module '*.sql' {
   const text: string;
   export default text;
 }
+
+// Outside the package's export map; see metro.config.js.
+declare module 'expo-sqlite/web/worker';
