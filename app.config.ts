@@ -52,6 +52,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single' },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

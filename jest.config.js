@@ -18,13 +18,22 @@ const publishedAsModules = [
 function project(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const { '\\.[jt]sx?$': babel, ...assets } = preset.transform;
+  // The app ships through the React Compiler, so it is tested through it.
+  const compiled = [
+    babel[0],
+    { ...babel[1], caller: { ...babel[1].caller, supportsReactCompiler: true } },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.m?[jt]sx?$': babel, ...assets },
+    transform: {
+      '^<rootDir>/src/.*(?<!\\.test)\\.tsx?$': compiled,
+      '\\.m?[jt]sx?$': babel,
+      ...assets,
+    },
     transformIgnorePatterns: [`node_modules/(?!${publishedAsModules.join('|')})`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

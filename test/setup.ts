@@ -15,12 +15,12 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
 }));
 
-// The preset's views lack this method of the real ones. With no layout, estimated sizes stand.
+// The preset's views lack this method of the real ones. With no layout, all have one size.
 jest.requireActual(
   '@react-native/jest-preset/jest/MockNativeMethods',
 ).default.getBoundingClientRect = () => ({
-  width: 0,
-  height: 0,
+  width: 360,
+  height: 280,
 });
 
 jest.mock('expo-iap/build/ExpoIapModule', () => {

@@ -2,7 +2,7 @@ import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
-import { Drawing } from '@/ui/drawing';
+import { svgUrl } from '@/ui/drawing.web';
 
 import { BEAD_SVG } from './art';
 import { beadTestId, type BeadFieldProps } from './bead-field-props';
@@ -10,12 +10,14 @@ import { bindBeads } from './bind-beads.web';
 import { BEADS, rodLeft } from './geometry';
 import { SETTLE_MS } from './touches';
 
+const BEAD_URL = svgUrl(BEAD_SVG);
+
 const STYLE = `
 .beads { position: absolute; inset: 0; touch-action: none; user-select: none; -webkit-user-select: none; contain: strict; }
 .beads > div { position: absolute; top: 0; bottom: 0; outline-offset: -3px; cursor: pointer; }
 .beads > div:focus-visible { outline: 3px solid #A9C3F7; }
-.beads > div > div { position: absolute; pointer-events: none; }
-@media (prefers-reduced-motion: no-preference) { .beads > div > div { transition: transform ${SETTLE_MS}ms ease-out; } }`;
+.beads img { position: absolute; width: 100%; pointer-events: none; }
+@media (prefers-reduced-motion: no-preference) { .beads img { transition: transform ${SETTLE_MS}ms ease-out; } }`;
 
 /** React draws the beads once; from then on `bindBeads` moves them. */
 export const BeadField = memo(function BeadField({
@@ -46,9 +48,14 @@ export const BeadField = memo(function BeadField({
       style={{ left: rodLeft(geometry, rod), width: geometry.pitch }}
     >
       {BEADS.map((bead) => (
-        <div key={bead} data-testid={beadTestId(rod, bead)}>
-          <Drawing svg={BEAD_SVG} width={geometry.pitch} height={geometry.beadHeight} />
-        </div>
+        <img
+          key={bead}
+          data-testid={beadTestId(rod, bead)}
+          alt=""
+          src={BEAD_URL}
+          decoding="sync"
+          height={geometry.beadHeight}
+        />
       ))}
     </div>
   ));

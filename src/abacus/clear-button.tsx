@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
+import { useStateFor } from '@/ui/use-state-for';
 
 import type { AbacusController } from './controller';
 
@@ -15,16 +16,16 @@ export function ClearButton({
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
   const { t } = useTranslation();
-  const [cleared, setCleared] = useState(0);
+  const [cleared, setCleared] = useStateFor(controller, () => 0);
   useEffect(
-    () => (cleared === 0 ? undefined : controller.subscribe(() => setCleared(0))),
-    [controller, cleared],
+    () => (cleared === 0 ? undefined : controller.subscribe(() => setCleared(() => 0))),
+    [controller, cleared, setCleared],
   );
 
   function clear(): void {
     const before = controller.value();
     controller.set(0);
-    setCleared(before);
+    setCleared(() => before);
   }
 
   return cleared === 0 ? (

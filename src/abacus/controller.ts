@@ -1,6 +1,7 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { digitAt, rodsOf, type Rods } from '@/core/rods';
+import { useStateFor } from '@/ui/use-state-for';
 
 /** `before` and `value` are what the whole abacus read, and now reads. */
 export type BeadChange = { readonly before: number; readonly value: number } & (
@@ -45,8 +46,9 @@ function createController(rodCount: number, initialValue: number): AbacusControl
   };
 }
 
-export function useAbacus(rodCount: number, initialValue = 0): AbacusController {
-  return useState(() => createController(rodCount, initialValue))[0];
+/** A new `task` gets fresh beads, which an `Abacus` shows without being drawn again from nothing. */
+export function useAbacus(rodCount: number, initialValue = 0, task?: unknown): AbacusController {
+  return useStateFor(task, () => createController(rodCount, initialValue))[0];
 }
 
 export function useAbacusValue({ subscribe, value }: AbacusController): number {

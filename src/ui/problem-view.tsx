@@ -1,17 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { writeProblem, type Problem } from '@/core/problem';
 import { digitCount } from '@/core/rods';
 
 import { FIGURE_EM, fitFigures, fitList } from './fit-figures';
+import { Fitted } from './fitted';
 import { Text } from './text';
 import { usePalette } from './theme';
 import { radius } from './tokens';
 import { useLayout } from './use-layout';
-import { useSize, type Size } from './use-size';
-
-const ESTIMATE = { width: 240, height: 160 };
+import type { Size } from './use-size';
 
 interface ProblemViewProps {
   problem: Problem;
@@ -21,18 +20,14 @@ interface ProblemViewProps {
 }
 
 /** Writes a problem as large as its box allows: a list in a column, anything else on a line. */
-export const ProblemView = memo(function ProblemView({
-  problem,
-  ...listProps
-}: ProblemViewProps): ReactElement {
+export function ProblemView({ problem, ...listProps }: ProblemViewProps): ReactElement {
   const { isTablet } = useLayout();
-  const [box, measured] = useSize(ESTIMATE);
   const maxSize = isTablet ? 72 : 48;
   const line = writeProblem(problem);
   return (
-    <View style={styles.box} {...measured}>
-      <View style={styles.content}>
-        {problem.op === 'list' ? (
+    <Fitted style={styles.box}>
+      {(box) =>
+        problem.op === 'list' ? (
           <List terms={problem.operands} box={box} maxSize={maxSize} {...listProps} />
         ) : (
           <Text
@@ -42,11 +37,11 @@ export const ProblemView = memo(function ProblemView({
           >
             {line}
           </Text>
-        )}
-      </View>
-    </View>
+        )
+      }
+    </Fitted>
   );
-});
+}
 
 interface ListProps extends Omit<ProblemViewProps, 'problem'> {
   terms: readonly number[];
@@ -98,8 +93,6 @@ function List({ terms, box, maxSize, activeTerm, onTermPress }: ListProps): Reac
 
 const styles = StyleSheet.create({
   box: { flex: 1, alignSelf: 'stretch', minHeight: 44 },
-  // Out of the flow, so that the figures follow the box and never push it.
-  content: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   columns: { flexDirection: 'row' },
   term: { alignItems: 'flex-end', borderRadius: radius.sm, userSelect: 'none' },
   bookmark: { position: 'absolute', left: 0, top: '20%', bottom: '20%', width: 3, borderRadius: 2 },

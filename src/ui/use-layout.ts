@@ -1,4 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+
+import type { Size } from './use-size';
 
 export interface Layout {
   readonly isLandscape: boolean;
@@ -7,11 +9,17 @@ export interface Layout {
   readonly isShort: boolean;
 }
 
-export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
+export function layoutOf({ width, height }: Size): Layout {
   return {
     isLandscape: width > height,
     isTablet: Math.min(width, height) >= 600,
     isShort: height < 680,
   };
+}
+
+/** Set at the root, so that the window has one listener and not one for each word on the screen. */
+export const LayoutContext = createContext(layoutOf({ width: 390, height: 844 }));
+
+export function useLayout(): Layout {
+  return useContext(LayoutContext);
 }

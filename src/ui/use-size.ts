@@ -11,21 +11,18 @@ interface MeasuredProps {
   readonly onLayout: (event: LayoutChangeEvent) => void;
 }
 
-const lastSizes = new WeakMap<Size, Size>();
-
 /**
- * The size of the view that is given the returned props, known before the first paint. Given a
- * constant `estimate`, a remount starts from the last size, which usually saves a second render.
+ * The size of the view that is given the returned props: unknown at first, but never at a paint.
+ * A layout event comes a frame late, so a change of `arrangement` measures again before the paint.
  */
-export function useSize(estimate: Size): [Size, MeasuredProps] {
+export function useSize(arrangement?: unknown): [Size | undefined, MeasuredProps] {
   const ref = useRef<View>(null);
-  const [size, setSize] = useState(lastSizes.get(estimate) ?? estimate);
+  const [size, setSize] = useState<Size>();
 
   function resize({ width, height }: Size): void {
     // A screen that is covered by another measures zero on the web.
     if (width === 0) return;
-    lastSizes.set(estimate, { width, height });
-    if (Math.abs(size.width - width) >= 1 || Math.abs(size.height - height) >= 1)
+    if (!size || Math.abs(size.width - width) >= 1 || Math.abs(size.height - height) >= 1)
       setSize({ width, height });
   }
 
@@ -33,7 +30,7 @@ export function useSize(estimate: Size): [Size, MeasuredProps] {
     const box = ref.current?.getBoundingClientRect();
     if (box) resize(box);
   });
-  useLayoutEffect(() => measure(), []);
+  useLayoutEffect(() => measure(), [arrangement]);
 
   return [size, { ref, onLayout: ({ nativeEvent }) => resize(nativeEvent.layout) }];
 }

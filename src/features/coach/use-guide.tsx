@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AbacusController } from '@/abacus';
@@ -15,6 +15,7 @@ import type { Problem } from '@/core/problem';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { space } from '@/ui/tokens';
+import { useStateFor } from '@/ui/use-state-for';
 
 import { Advice } from './advice';
 import { reasonWords, strokeWords } from './words';
@@ -32,8 +33,8 @@ export function useGuide(problem: Problem, abacus: AbacusController, problemsRig
     () => solve(problem).flatMap((part) => part.steps.map((step) => ({ part, step }))),
     [problem],
   );
-  const [position, setPosition] = useState(GUIDE_START);
-  const [waitedAt, setWaitedAt] = useState<GuidePosition>();
+  const [position, setPosition] = useStateFor(abacus, () => GUIDE_START);
+  const [waitedAt, setWaitedAt] = useStateFor<GuidePosition | undefined>(abacus, () => undefined);
 
   useEffect(() => {
     const steps = script.map(({ step }) => step);
@@ -41,14 +42,14 @@ export function useGuide(problem: Problem, abacus: AbacusController, problemsRig
     return abacus.subscribe(({ cause, value }) =>
       startTransition(() => setPosition((old) => followBeads(steps, old, value, cause === 'set'))),
     );
-  }, [abacus, script]);
+  }, [abacus, script, setPosition]);
 
   const delayMs = arrowDelayMs(problemsRight);
   useEffect(() => {
     if (delayMs === 0) return;
-    const timer = setTimeout(() => setWaitedAt(position), delayMs);
+    const timer = setTimeout(() => setWaitedAt(() => position), delayMs);
     return () => clearTimeout(timer);
-  }, [position, delayMs]);
+  }, [position, delayMs, setWaitedAt]);
 
   const now = script[position.index];
   const showsArrow = now && !position.isOff && (delayMs === 0 || waitedAt === position);

@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { FlashCue } from '@/core/flash-schedule';
 import { useSound } from '@/platform/sound';
@@ -26,7 +26,7 @@ export function FlashStage({
 }: FlashStageProps): ReactElement {
   // A browser may refuse the wake lock, and then there is none to release.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const [stage, measured] = useSize(useWindowDimensions());
+  const [stage, measured] = useSize();
   const tick = useSound('tick');
 
   // The projector is given one lasting function, so that a render never disturbs its frames.
@@ -42,12 +42,14 @@ export function FlashStage({
 
   return (
     <View testID="flash-stage" style={styles.stage} {...measured}>
-      <Projector
-        terms={terms}
-        intervalMs={intervalMs}
-        termSize={termSize(stage, terms, intervalMs)}
-        onCue={onCue}
-      />
+      {stage && (
+        <Projector
+          terms={terms}
+          intervalMs={intervalMs}
+          termSize={termSize(stage, terms, intervalMs)}
+          onCue={onCue}
+        />
+      )}
     </View>
   );
 }

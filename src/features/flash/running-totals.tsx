@@ -5,15 +5,19 @@ import { runningTotals, sum } from '@/core/problem';
 import { digitCount } from '@/core/rods';
 import { useTranslation } from '@/i18n';
 import { FIGURE_EM, fitList } from '@/ui/fit-figures';
+import { Fitted } from '@/ui/fitted';
 import { Text } from '@/ui/text';
 import { useLayout } from '@/ui/use-layout';
-import { useSize } from '@/ui/use-size';
+import type { Size } from '@/ui/use-size';
 
 /** Each term beside the total so far, as large as the box allows. */
 export function RunningTotals({ terms }: { terms: readonly number[] }): ReactElement {
+  return <Fitted style={styles.box}>{(box) => <Totals terms={terms} box={box} />}</Fitted>;
+}
+
+function Totals({ terms, box }: { terms: readonly number[]; box: Size }): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const [box, measured] = useSize({ width: 240, height: 160 });
   const termWidth = Math.max(...terms.map(digitCount)) + 1;
   const totalWidth = digitCount(sum(terms));
   const { rows, size } = fitList(box, terms.length, termWidth + totalWidth + 2, isTablet ? 52 : 36);
@@ -46,21 +50,16 @@ export function RunningTotals({ terms }: { terms: readonly number[] }): ReactEle
   ));
 
   return (
-    <View style={styles.box} {...measured}>
-      <View style={styles.content}>
-        <View role="list" aria-label={t('flash.totals')} style={[styles.columns, { gap: size }]}>
-          {Array.from({ length: Math.ceil(terms.length / rows) }, (_, column) => (
-            <View key={column}>{lines.slice(column * rows, (column + 1) * rows)}</View>
-          ))}
-        </View>
-      </View>
+    <View role="list" aria-label={t('flash.totals')} style={[styles.columns, { gap: size }]}>
+      {Array.from({ length: Math.ceil(terms.length / rows) }, (_, column) => (
+        <View key={column}>{lines.slice(column * rows, (column + 1) * rows)}</View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   box: { flex: 1 },
-  content: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   columns: { flexDirection: 'row' },
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { textAlign: 'right' },

@@ -19,6 +19,11 @@ const ROWS = [GRADES.slice(0, 5), GRADES.slice(5)];
 export function GradePicker(): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useLayout();
+  const passes = usePasses();
+  const isPassed = (grade: Grade): boolean =>
+    MODES_OF.abacus.every((mode) =>
+      passes?.some((pass) => pass.grade === grade && pass.mode === mode),
+    );
   const gap = isShort ? space.xs + 2 : space.sm;
   return (
     <View role="radiogroup" aria-label={t('home.grade')} style={{ gap }}>
@@ -30,7 +35,7 @@ export function GradePicker(): ReactElement {
       {ROWS.map((grades, row) => (
         <View key={row} style={[styles.row, { gap }]}>
           {grades.map((grade) => (
-            <GradeButton key={grade} grade={grade} />
+            <GradeButton key={grade} grade={grade} isPassed={isPassed(grade)} />
           ))}
         </View>
       ))}
@@ -38,17 +43,13 @@ export function GradePicker(): ReactElement {
   );
 }
 
-function GradeButton({ grade }: { grade: Grade }): ReactElement {
+function GradeButton({ grade, isPassed }: { grade: Grade; isPassed: boolean }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { isShort, isTablet } = useLayout();
   const changeLearner = useChangeLearner();
-  const passes = usePasses();
   const isChosen = useChosenGrade() === grade;
   const isLocked = !useIsPro() && gradeNeedsPro(grade);
-  const isPassed = MODES_OF.abacus.every((mode) =>
-    passes?.some((pass) => pass.grade === grade && pass.mode === mode),
-  );
   const openLabel = isPassed ? 'home.gradePassed' : 'common.grade';
   const openTone = isChosen ? 'primary' : 'card';
   const openColor = isChosen ? 'onPrimary' : 'ink';

@@ -32,8 +32,7 @@ export function SessionRunner({ plan, onEnd }: SessionRunnerProps): ReactElement
     <>
       <SchemeContext value={isDark ? 'dark' : scheme}>
         <Screen header={isRunning && <SessionHeader {...session} />}>
-          {/* A fresh stage for each problem: clear beads, an empty field, no finger held over. */}
-          {isRunning && <SessionStage key={state.context.index} {...session} />}
+          {isRunning && <SessionStage {...session} />}
         </Screen>
       </SchemeContext>
       {isRunning && state.context.isAskingToQuit && (

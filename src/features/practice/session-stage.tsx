@@ -16,9 +16,9 @@ import type { WorkProps } from './work/work';
 export function SessionStage({ state, send }: Session): ReactElement | null {
   const { t } = useTranslation();
   const round = state.context;
-  const { rules } = round;
+  const { rules, index } = round;
   const problem = currentProblem(round);
-  const answer = round.answers[round.index];
+  const answer = round.answers[index];
 
   if (state.matches({ running: 'held' })) return null;
   if (state.matches({ running: 'flashing' }) && rules.flashIntervalMs !== undefined) {
@@ -31,27 +31,23 @@ export function SessionStage({ state, send }: Session): ReactElement | null {
       />
     );
   }
-  if (state.matches({ running: 'review' }) && answer) {
-    return (
-      <MistakeReview
-        answer={answer}
-        rules={rules}
-        nextLabel={t('common.next')}
-        onNext={() => send({ type: 'NEXT' })}
-      />
-    );
-  }
 
+  const mistake =
+    state.matches({ running: 'review' }) && answer
+      ? { answer, nextLabel: t('common.next'), onNext: () => send({ type: 'NEXT' }) }
+      : undefined;
   const work: WorkProps = {
     problem,
     rules,
     phase: phaseOf(state),
     onSubmit: (submission) => send({ type: 'ANSWER', ...submission }),
-    skipButton: rules.limitMs !== undefined && <SkipButton state={state} send={send} />,
+    skipButton: rules.limitMs !== undefined && <SkipButton key={index} state={state} send={send} />,
   };
-  if (rules.isGuided) return <GuidedWork {...work} streak={outcomeOf(round).correct} />;
-  if (rules.input === 'abacus') return <AbacusWork {...work} />;
-  return rules.fade ? <FadedWork {...work} /> : <KeypadWork {...work} />;
+  if (rules.isGuided)
+    return <GuidedWork {...work} mistake={mistake} streak={outcomeOf(round).correct} />;
+  if (rules.input === 'abacus') return <AbacusWork {...work} mistake={mistake} />;
+  if (mistake) return <MistakeReview {...mistake} rules={rules} />;
+  return rules.fade ? <FadedWork key={index} {...work} /> : <KeypadWork key={index} {...work} />;
 }
 
 function phaseOf(state: SessionSnapshot): WorkProps['phase'] {

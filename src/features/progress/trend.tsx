@@ -8,12 +8,12 @@ import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';
 import { Card } from '@/ui/card';
 import { Choices } from '@/ui/choices';
+import { Fitted } from '@/ui/fitted';
 import { Mark } from '@/ui/mark';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { usePalette } from '@/ui/theme';
 import { space } from '@/ui/tokens';
-import { useSize } from '@/ui/use-size';
 
 import { SPANS } from './overview';
 
@@ -24,7 +24,6 @@ export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [span, setSpan] = useState<number>(SPANS[0]);
-  const [{ width }, measured] = useSize({ width: 280, height: CHART_HEIGHT });
   const shown = useMemo(() => days.slice(-span), [days, span]);
   const practised = shown.filter(({ problems }) => problems > 0);
   const total = (field: 'problems' | 'firstTries' | 'firstTryCorrect'): number =>
@@ -53,18 +52,19 @@ export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
         <Text testID="trend-summary" variant="label">
           {t('progress.summary', { count: total('problems'), days: practised.length, span })}
         </Text>
-        <View
-          {...measured}
+        <Fitted
           testID="chart"
           accessible
           role="img"
           aria-label={[t('progress.chart'), ...inWords].join('. ')}
           style={styles.chart}
         >
-          <Suspense>
-            <Chart days={shown} width={width} height={CHART_HEIGHT} />
-          </Suspense>
-        </View>
+          {(box) => (
+            <Suspense>
+              <Chart days={shown} {...box} />
+            </Suspense>
+          )}
+        </Fitted>
         <View style={styles.legend}>
           <View
             style={[

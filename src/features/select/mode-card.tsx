@@ -8,7 +8,6 @@ import { writeProblem } from '@/core/problem';
 import { seededRandom } from '@/core/random';
 import { useTranslation } from '@/i18n';
 import { subjectName } from '@/i18n/exercise-names';
-import { usePasses } from '@/records';
 import { Mark } from '@/ui/mark';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -20,15 +19,21 @@ interface ModeCardProps {
   grade: Grade;
   mode: Mode;
   isChosen: boolean;
+  isPassed: boolean;
   onPress: () => void;
 }
 
 /** Shows a mode by its sign and a sample problem, for a child who cannot read yet. */
-export function ModeCard({ grade, mode, isChosen, onPress }: ModeCardProps): ReactElement {
+export function ModeCard({
+  grade,
+  mode,
+  isChosen,
+  isPassed,
+  onPress,
+}: ModeCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { isShort, isTablet } = useLayout();
-  const isPassed = usePasses()?.some((pass) => pass.grade === grade && pass.mode === mode);
   const subject = subjectName(t, mode, grade);
   const sample = composeProblems(grade, mode, 1, seededRandom(grade)).map(writeProblem).join();
   const color = isChosen ? 'onPrimary' : 'ink';

@@ -9,6 +9,7 @@ import { stylesOf } from '@/core/exercise-params';
 import { MODES_OF, type Discipline } from '@/core/grades';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade } from '@/purchases';
+import { usePasses } from '@/records';
 import { Button } from '@/ui/button';
 import { Header } from '@/ui/header';
 import { LinkRow } from '@/ui/link-row';
@@ -25,6 +26,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
   const { t } = useTranslation();
   const { isLandscape, isTablet } = useLayout();
   const grade = useChosenGrade();
+  const passes = usePasses() ?? [];
   const [mode, setMode] = useState(MODES_OF[discipline][0]);
   const [wishedStyle, setStyle] = useState<Style>('plain');
   const style = stylesOf(mode).includes(wishedStyle) ? wishedStyle : 'plain';
@@ -63,6 +65,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
               grade={grade}
               mode={option}
               isChosen={option === mode}
+              isPassed={passes.some((pass) => pass.grade === grade && pass.mode === option)}
               onPress={() => setMode(option)}
             />
           ))}

@@ -4,12 +4,13 @@ import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { ShopProvider } from '@/purchases';
 import { RecordsProvider } from '@/records';
 import { SchemeContext } from '@/ui/theme';
 import { fonts } from '@/ui/tokens';
+import { LayoutContext, layoutOf } from '@/ui/use-layout';
 
 import { BlockedScreen } from './blocked-screen';
 import { Screens } from './screens';
@@ -20,6 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 export function AppShell(): ReactElement | null {
   const [hasFonts, fontError] = useFonts({ [fonts.regular]: regular, [fonts.bold]: bold });
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const layout = layoutOf(useWindowDimensions());
   const startup = useStartup();
   const isLoading = startup.stage === 'opening' || (!hasFonts && !fontError);
   useEffect(() => {
@@ -30,15 +32,17 @@ export function AppShell(): ReactElement | null {
   return (
     <SchemeContext value={scheme}>
       <StatusBar />
-      {startup.stage === 'blocked' ? (
-        <BlockedScreen cause={startup.cause} />
-      ) : (
-        <RecordsProvider open={startup.open}>
-          <ShopProvider shop={startup.shop}>
-            <Screens />
-          </ShopProvider>
-        </RecordsProvider>
-      )}
+      <LayoutContext value={layout}>
+        {startup.stage === 'blocked' ? (
+          <BlockedScreen cause={startup.cause} />
+        ) : (
+          <RecordsProvider open={startup.open}>
+            <ShopProvider shop={startup.shop}>
+              <Screens />
+            </ShopProvider>
+          </RecordsProvider>
+        )}
+      </LayoutContext>
     </SchemeContext>
   );
 }

@@ -5,28 +5,25 @@ import type { Answer } from '@/core/answer';
 import { answerOf } from '@/core/problem';
 import { useTranslation } from '@/i18n';
 import { Card } from '@/ui/card';
-import { fitFigures } from '@/ui/fit-figures';
+import { fitFigures, LINE_EM } from '@/ui/fit-figures';
 import { Text } from '@/ui/text';
 import { space, type ColorName } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 import { useSize } from '@/ui/use-size';
 
-const ESTIMATE = { width: 300, height: 0 };
-
 /** "Your answer" beside "Correct answer", in one size of type. */
 export function AnswerPair({ answer: { problem, reading } }: { answer: Answer }): ReactElement {
   const { t } = useTranslation();
   const { isShort, isTablet } = useLayout();
-  const [{ width }, measured] = useSize(ESTIMATE);
+  const [box, measured] = useSize();
   const given = reading ? String(reading.value) : '—';
   const correct = String(answerOf(problem));
   const phoneSize = isShort ? 24 : 36;
-  const size = fitFigures(
-    { width: width / 2 - space.lg, height: Infinity },
-    1,
-    Math.max(given.length, correct.length),
-    isTablet ? 52 : phoneSize,
-  );
+  const maxSize = isTablet ? 52 : phoneSize;
+  const room = { width: box ? box.width / 2 - space.lg : Infinity, height: Infinity };
+  const size = fitFigures(room, 1, Math.max(given.length, correct.length), maxSize);
+  // One height at any size, so that the fitting moves nothing below.
+  const line = { lineHeight: Math.round(maxSize * LINE_EM) };
 
   const side = (
     testID: string,
@@ -39,7 +36,14 @@ export function AnswerPair({ answer: { problem, reading } }: { answer: Answer })
       <Text variant="caption" color="inkSoft" centered>
         {label}
       </Text>
-      <Text testID={testID} variant="figure" color={color} size={size}>
+      <Text
+        testID={testID}
+        variant="figure"
+        color={color}
+        size={size}
+        numberOfLines={1}
+        style={line}
+      >
         {figure}
       </Text>
       {note !== undefined && (

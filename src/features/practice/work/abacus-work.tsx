@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Abacus, ClearButton, useAbacus, type AbacusController } from '@/abacus';
 import { quotientRod, readBeads } from '@/core/marking';
 import type { BeadMove } from '@/core/moves';
+import { writeProblem } from '@/core/problem';
 import { useGuide } from '@/features/coach';
 import { SpokenList } from '@/features/read-aloud';
 import { useTranslation } from '@/i18n';
@@ -11,19 +12,27 @@ import { Button } from '@/ui/button';
 import { ProblemView } from '@/ui/problem-view';
 import { ProblemCard } from '@/ui/problem-card';
 import { Text } from '@/ui/text';
+import { useStateFor } from '@/ui/use-state-for';
 import { Workbench } from '@/ui/workbench';
 
+import { useReview, type Mistake } from '../review/use-review';
 import { useTrace } from './use-trace';
 import { useSubmitWhenDue, type WorkProps } from './work';
 import { WrittenProblem } from './written-problem';
 
-export function AbacusWork(props: WorkProps): ReactElement {
+interface BeadWorkProps extends WorkProps {
+  /** Set while the answer that stands on the beads is under review. */
+  mistake: Mistake | undefined;
+}
+
+/** One abacus stays in place through every problem and review of the session. */
+export function AbacusWork(props: BeadWorkProps): ReactElement {
   const { problem, rules } = props;
-  const abacus = useAbacus(rules.rodCount);
+  const abacus = useAbacus(rules.rodCount, 0, problem);
   return (
     <BeadBench {...props} abacus={abacus}>
       {rules.isReadAloud ? (
-        <SpokenList terms={problem.operands} />
+        <SpokenList key={writeProblem(problem)} terms={problem.operands} />
       ) : (
         <WrittenProblem problem={problem} />
       )}
@@ -31,8 +40,8 @@ export function AbacusWork(props: WorkProps): ReactElement {
   );
 }
 
-export function GuidedWork({ streak, ...props }: WorkProps & { streak: number }): ReactElement {
-  const abacus = useAbacus(props.rules.rodCount);
+export function GuidedWork({ streak, ...props }: BeadWorkProps & { streak: number }): ReactElement {
+  const abacus = useAbacus(props.rules.rodCount, 0, props.problem);
   const guide = useGuide(props.problem, abacus, streak);
   return (
     <BeadBench {...props} abacus={abacus} cues={guide.cues}>
@@ -42,7 +51,7 @@ export function GuidedWork({ streak, ...props }: WorkProps & { streak: number })
   );
 }
 
-interface BeadBenchProps extends WorkProps {
+interface BeadBenchProps extends BeadWorkProps {
   abacus: AbacusController;
   cues?: readonly BeadMove[];
   children: ReactNode;
@@ -50,6 +59,8 @@ interface BeadBenchProps extends WorkProps {
 
 function BeadBench({
   problem,
+  rules,
+  mistake,
   phase,
   onSubmit,
   skipButton,
@@ -58,11 +69,12 @@ function BeadBench({
   children,
 }: BeadBenchProps): ReactElement {
   const { t } = useTranslation();
+  const review = useReview(mistake, rules);
   const readTrace = useTrace(abacus);
-  const [isNudging, setNudging] = useState(false);
+  const [isNudging, setNudging] = useStateFor(abacus, () => false);
   useEffect(
-    () => (isNudging ? abacus.subscribe(() => setNudging(false)) : undefined),
-    [abacus, isNudging],
+    () => (isNudging ? abacus.subscribe(() => setNudging(() => false)) : undefined),
+    [abacus, isNudging, setNudging],
   );
 
   function submit(): void {
@@ -72,34 +84,40 @@ function BeadBench({
   useSubmitWhenDue(phase, submit);
 
   // No answer is 0, so a clear abacus is not one: a stray second tap can never mark a problem.
-  const check = (): void => (abacus.value() === 0 ? setNudging(true) : submit());
+  const check = (): void => (abacus.value() === 0 ? setNudging(() => true) : submit());
 
+  if (review?.demonstration) return review.demonstration;
   return (
     <Workbench
       panel={
-        <ProblemCard isRight={phase === 'right'}>
-          {children}
-          {isNudging && (
-            <Text testID="nudge" role="alert" variant="label" color="accent" centered>
-              {t('practice.setBeadsFirst')}
-            </Text>
-          )}
-        </ProblemCard>
+        review?.panel ?? (
+          <ProblemCard isRight={phase === 'right'}>
+            {children}
+            {isNudging && (
+              <Text testID="nudge" role="alert" variant="label" color="accent" centered>
+                {t('practice.setBeadsFirst')}
+              </Text>
+            )}
+          </ProblemCard>
+        )
       }
       instrument={
         <Abacus
           controller={abacus}
           locked={phase !== 'open'}
           markedRod={quotientRod(problem)}
-          cues={cues}
+          cues={review ? undefined : cues}
+          wrongDigits={review?.wrongDigits}
         />
       }
       actions={
-        <>
-          <ClearButton controller={abacus} style={styles.minor} />
-          {skipButton}
-          <Button testID="check" label={t('common.check')} onPress={check} style={styles.main} />
-        </>
+        review?.actions ?? (
+          <>
+            <ClearButton controller={abacus} style={styles.minor} />
+            {skipButton}
+            <Button testID="check" label={t('common.check')} onPress={check} style={styles.main} />
+          </>
+        )
       }
     />
   );

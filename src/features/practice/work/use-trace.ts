@@ -11,6 +11,7 @@ export function useTrace(abacus: AbacusController): () => Trace {
   const trace = useRef<Trace>([]);
 
   useEffect(() => {
+    trace.current = [];
     let stopwatch = startedStopwatch(Date.now());
     const stopTiming = onForegroundChange((inForeground) => {
       stopwatch = withRunning(stopwatch, inForeground, Date.now());

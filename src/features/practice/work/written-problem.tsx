@@ -1,16 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Problem } from '@/core/problem';
 import { ProblemView } from '@/ui/problem-view';
+import { useStateFor } from '@/ui/use-state-for';
 
 /** The problem, where a tap on a term keeps the child's place. */
 export function WrittenProblem({ problem }: { problem: Problem }): ReactElement {
-  const [place, setPlace] = useState<number>();
+  const [place, setPlace] = useStateFor<number | undefined>(problem, () => undefined);
   return (
     <ProblemView
       problem={problem}
       activeTerm={place}
-      onTermPress={(term) => setPlace(term === place ? undefined : term)}
+      onTermPress={(term) => setPlace((old) => (term === old ? undefined : term))}
     />
   );
 }
