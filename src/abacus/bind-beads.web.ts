@@ -23,6 +23,7 @@ export function bindBeads(
   const drawn: RodView[] = [];
   let board = restingBoard(controller.rods());
   let origin = { left: 0, top: 0 };
+  let readied: HTMLElement | undefined;
 
   /** Writes only what changed, as every write costs a style pass. */
   function draw(view: RodView): void {
@@ -40,6 +41,13 @@ export function bindBeads(
       style.transition = view.isHeld || !before ? 'none' : '';
       style.transform = `translateY(${beadTop(geometry, bead, position)}px)`;
     });
+  }
+
+  /** Gives a bead its own layer while the finger rests, so that the move needs no painting. */
+  function ready(rod: number, bead: number): void {
+    readied?.style.removeProperty('will-change');
+    readied = rods[rod]?.children[bead] as HTMLElement;
+    readied.style.willChange = 'transform';
   }
 
   function rest(): void {
@@ -60,6 +68,8 @@ export function bindBeads(
     };
     const view = applyTouch(board, geometry, phase, touch);
     if (!view) return;
+    const grip = board.grips.at(-1);
+    if (phase === 'down' && grip) ready(grip.rod, grip.bead);
     draw(view);
     controller.commit(view.rod, view.digit);
   }
@@ -89,6 +99,7 @@ export function bindBeads(
   const unsubscribe = controller.subscribe(({ cause }) => cause === 'set' && rest());
   rest();
   return () => {
+    readied?.style.removeProperty('will-change');
     listening.abort();
     unsubscribe();
   };
