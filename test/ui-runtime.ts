@@ -12,7 +12,12 @@ export function compileWorklets(): Map<string, string> {
     .filter((file) => /(?<!\.(web|test|d))\.tsx?$/.test(file))
     .filter((file) => /worklet|reanimated|gesture-handler/.test(readFileSync(file, 'utf8')));
   for (const file of files) {
-    const caller = { name: 'metro', bundler: 'metro', platform: 'ios', supportsReactCompiler: true };
+    const caller = {
+      name: 'metro',
+      bundler: 'metro',
+      platform: 'ios',
+      supportsReactCompiler: true,
+    };
     traverse(transformFileSync(file, { caller, ast: true, code: false }).ast, {
       ObjectProperty({ node: { key, value } }) {
         if (key.name === 'code' && /^function /.test(value.value))

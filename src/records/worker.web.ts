@@ -19,9 +19,8 @@ function outliveLastWorker(): Promise<void> {
 async function completePool(): Promise<void> {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle(FOLDER, { create: true });
-  let count = 0;
-  for await (const _name of folder.keys()) count++;
-  for (; count > 0 && count < POOL_SIZE; count++)
+  const names = await Array.fromAsync(folder.keys());
+  for (let count = names.length; count > 0 && count < POOL_SIZE; count++)
     await folder.getFileHandle(`spare-${count}`, { create: true });
 }
 
