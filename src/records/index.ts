@@ -9,4 +9,4 @@ export * from './record-hooks';
 export type { SessionLog, SessionState } from './session-log';
 export { troubleOf, type Trouble } from './trouble';
 export { flashBests } from './flash-bests';
-export { recentSittings, type Sitting } from './sittings';
+export { loadSitting, recentSittings, type Sitting } from './sittings';

@@ -5,7 +5,7 @@ import { dailyStats } from './daily-stats';
 import { flashBests } from './flash-bests';
 import { loadSession, recentSessions, techniqueRecord } from './history';
 import { closeOpenSessions } from './session-log';
-import { recentSittings } from './sittings';
+import { loadSitting, recentSittings } from './sittings';
 
 // The app never gathers statistics, so SQLite plans alike for an empty database and a full one.
 function plannedSteps(): string[] {
@@ -32,7 +32,12 @@ test.each([
   ],
   [
     'examinations',
-    ({ records }) => recentSittings(records, 'a'),
+    ({ records }) => recentSittings(records, 'a', 3),
+    'sessions_by_kind (learnerId=? AND kind=?)',
+  ],
+  [
+    'a certificate',
+    ({ records }) => loadSitting(records, 'a', 'b'),
     'sessions_by_kind (learnerId=? AND kind=?)',
   ],
   ['one session', ({ records }) => loadSession(records, 'a'), 'attempts_by_session (sessionId=?)'],

@@ -1,4 +1,9 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useSyncExternalStore } from 'react';
 
@@ -20,9 +25,15 @@ export function useRecords(): Records {
 export function useRecordsQuery<T>(
   queryKey: QueryKey,
   query: (records: Records) => Promise<T>,
+  options?: Pick<UseQueryOptions<T>, 'placeholderData'>,
 ): UseQueryResult<T> {
   const records = useRecords();
-  return useQuery({ queryKey, queryFn: () => query(records), subscribed: useIsFocused() });
+  return useQuery({
+    ...options,
+    queryKey,
+    queryFn: () => query(records),
+    subscribed: useIsFocused(),
+  });
 }
 
 export function usePasses(): GradePass[] | undefined {

@@ -1,8 +1,11 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+
 import { examPapers } from '@/core/exam';
-import { disciplineOf, type Discipline, type Grade } from '@/core/grades';
+import { disciplineOf, MODES_OF, type Discipline, type Grade } from '@/core/grades';
 
 import type { Records } from './database';
 import { recentSessions, type StoredSession } from './history';
+import { sessions } from './schema';
 
 /** One go at a mock examination. */
 export interface Sitting {
@@ -15,13 +18,43 @@ export interface Sitting {
   readonly isPassed: boolean;
 }
 
-const PAPERS_READ = 30;
+const MOST_PAPERS = MODES_OF.abacus.length;
 
-/** Newest first. */
-export async function recentSittings(records: Records, learnerId: string): Promise<Sitting[]> {
-  const stored = await recentSessions(records, learnerId, { kind: 'exam', limit: PAPERS_READ });
+/** Newest first. Enough papers are read that none of the sittings is cut short. */
+export async function recentSittings(
+  records: Records,
+  learnerId: string,
+  count: number,
+): Promise<Sitting[]> {
+  const limit = count * MOST_PAPERS;
+  const papers = await recentSessions(records, learnerId, { kind: 'exam', limit });
+  return sittingsOf(papers).slice(0, count);
+}
+
+export async function loadSitting(
+  records: Records,
+  learnerId: string,
+  id: string,
+): Promise<Sitting | null> {
+  const papers = await records.read((db) =>
+    db
+      .select()
+      .from(sessions)
+      .where(
+        and(
+          eq(sessions.learnerId, learnerId),
+          eq(sessions.kind, 'exam'),
+          eq(sql`${sessions.exercise} ->> 'sitting'`, id),
+        ),
+      )
+      .orderBy(desc(sessions.startedAt)),
+  );
+  return sittingsOf(papers)[0] ?? null;
+}
+
+function sittingsOf(newestFirst: readonly StoredSession[]): Sitting[] {
   const sittings = new Map<string, Sitting>();
-  for (const paper of stored) {
+  for (const paper of newestFirst) {
     if (paper.exercise.kind !== 'exam') continue;
     const { sitting: id, grade, mode } = paper.exercise;
     const discipline = disciplineOf(mode);
@@ -38,6 +71,5 @@ export async function recentSittings(records: Records, learnerId: string): Promi
       isPassed,
     });
   }
-  // The limit may have cut the oldest sitting short.
-  return [...sittings.values()].slice(0, stored.length === PAPERS_READ ? -1 : undefined);
+  return [...sittings.values()];
 }

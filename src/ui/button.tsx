@@ -33,7 +33,12 @@ export function Button({
     <Tappable
       tone={tone}
       {...props}
-      style={[styles.button, isShort ? styles.tight : { minHeight: isTablet ? 68 : 58 }, style]}
+      style={[
+        styles.button,
+        !isShort && { minHeight: isTablet ? 68 : 58 },
+        isShort && !Icon && styles.tight,
+        style,
+      ]}
     >
       {Icon && <Icon aria-hidden color={palette[color]} size={22} style={styles.icon} />}
       <Text variant={variant} color={color} centered style={styles.text}>

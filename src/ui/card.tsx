@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { surface } from './surface';
 import { usePalette } from './theme';
@@ -7,10 +7,8 @@ import { space } from './tokens';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   const palette = usePalette();
-  return (
-    <View
-      {...props}
-      style={[surface(palette, 'card'), { padding: space.lg, gap: space.sm }, style]}
-    />
-  );
+  return <View {...props} style={[surface(palette, 'card'), styles.card, style]} />;
 }
+
+// In a sheet, since on the web an inline `padding` would beat a caller's `paddingHorizontal`.
+const styles = StyleSheet.create({ card: { padding: space.lg, gap: space.sm } });

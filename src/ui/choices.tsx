@@ -12,6 +12,8 @@ interface ChoicesProps<Value> {
   options: readonly { value: Value; label: string; icon?: LucideIcon; testID?: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sets the options in two even columns. */
+  paired?: boolean;
 }
 
 /** One choice from a few, as a row that wraps. */
@@ -20,6 +22,7 @@ export function Choices<Value extends string | number>({
   options,
   value,
   onChange,
+  paired = false,
 }: ChoicesProps<Value>): ReactElement {
   const palette = usePalette();
   return (
@@ -36,7 +39,7 @@ export function Choices<Value extends string | number>({
             testID={option.testID}
             tone={isChosen ? 'primary' : 'card'}
             onPress={() => onChange(option.value)}
-            style={styles.option}
+            style={[styles.option, paired && styles.half]}
           >
             {option.icon && <option.icon aria-hidden color={palette[color]} size={24} />}
             <Text variant="label" color={color} centered style={styles.label}>
@@ -52,6 +55,7 @@ export function Choices<Value extends string | number>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   label: { flexShrink: 1 },
+  half: { flexBasis: '40%', paddingHorizontal: space.xs },
   option: {
     flexGrow: 1,
     flexShrink: 1,

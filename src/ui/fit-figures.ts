@@ -6,6 +6,8 @@ export const LINE_EM = 1.2;
 const GUTTER_EM = 1;
 /** A list stays in one column, as on paper, until that would make it smaller than this. */
 const COMFORTABLE_SIZE = 22;
+/** So few terms in two columns would read as two problems. */
+const SHORT_LIST = { terms: 5, comfortableSize: 17 };
 
 /** The largest type at which `lines` lines of `characters` characters fit the box. */
 export function fitFigures(box: Size, lines: number, characters: number, maxSize: number): number {
@@ -27,7 +29,8 @@ export function fitList(
     // A quarter of a line is kept for the rule under the list.
     return { rows, size: fitFigures(box, rows + 0.25, across, maxSize) };
   });
+  const comfortable = terms <= SHORT_LIST.terms ? SHORT_LIST.comfortableSize : COMFORTABLE_SIZE;
   return layouts.reduce((best, layout) =>
-    best.size < COMFORTABLE_SIZE && layout.size > best.size ? layout : best,
+    best.size < comfortable && layout.size > best.size ? layout : best,
   );
 }

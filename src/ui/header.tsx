@@ -9,9 +9,9 @@ import { IconButton } from './button';
 import { goBack } from './navigation';
 import { Text } from './text';
 import { TOUCH_SIZE } from './tokens';
-import { useLayout } from './use-layout';
+import { useLayout, type Layout } from './use-layout';
 
-const LONG_TITLE = 28;
+const LONG_TITLE = 24;
 
 interface HeaderProps {
   title: string;
@@ -22,6 +22,19 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+/** On a phone, a long title shrinks before it wraps or runs into the counter. */
+function titleSize(
+  title: string,
+  isPage: boolean,
+  { isShort, isTablet }: Layout,
+): number | undefined {
+  const isLong = title.length > LONG_TITLE;
+  if (isTablet) return undefined;
+  if (isPage) return isShort && isLong ? 15 : undefined;
+  if (isShort) return isLong ? 13 : 14;
+  return isLong ? 15 : undefined;
+}
+
 export function Header({
   title,
   exit = 'back',
@@ -29,7 +42,7 @@ export function Header({
   children,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isTablet } = useLayout();
+  const layout = useLayout();
   const isPage = exit === 'back';
   return (
     <View style={styles.row}>
@@ -42,8 +55,8 @@ export function Header({
       <Text
         role="heading"
         aria-level={1}
-        variant={isPage && !isShort ? 'heading' : 'label'}
-        size={!isPage && !isTablet && (isShort || title.length > LONG_TITLE) ? 14 : undefined}
+        variant={isPage && !layout.isShort ? 'heading' : 'label'}
+        size={titleSize(title, isPage, layout)}
         color={isPage ? 'ink' : 'inkSoft'}
         centered
         numberOfLines={2}

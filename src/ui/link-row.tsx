@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ROW, RowWords } from './row';
 import { Tappable, type TappableProps } from './tappable';
@@ -10,6 +10,8 @@ import type { ColorName } from './tokens';
 
 interface LinkRowProps extends Omit<TappableProps, 'children'> {
   icon?: LucideIcon;
+  /** Stands where the icon would. */
+  picture?: ReactNode;
   detail?: string;
   /** A score or a verdict, before the chevron. */
   badge?: { text: string; color: ColorName };
@@ -18,6 +20,7 @@ interface LinkRowProps extends Omit<TappableProps, 'children'> {
 /** A row that leads somewhere. */
 export function LinkRow({
   icon: Icon,
+  picture,
   detail,
   badge,
   style,
@@ -31,6 +34,7 @@ export function LinkRow({
       style={[ROW, style]}
     >
       {Icon && <Icon aria-hidden color={palette.accent} size={24} />}
+      {picture}
       <RowWords label={props.label} detail={detail} />
       {badge && (
         <Text variant="label" color={badge.color}>

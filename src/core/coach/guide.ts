@@ -8,6 +8,8 @@ export interface GuidePosition {
   /** The last reading that was on the way, which Undo goes back to. */
   readonly goodValue: number;
   readonly isOff: boolean;
+  /** Where the child stood before Clear, until the next move. */
+  readonly cleared?: GuidePosition;
 }
 
 export const GUIDE_START: GuidePosition = { index: 0, goodValue: 0, isOff: false };
@@ -30,21 +32,17 @@ export function followBeads(
   value: number,
   isJump = false,
 ): GuidePosition {
-  const { index, goodValue } = position;
+  const { index, goodValue, cleared } = position;
+  if (isJump && cleared) return value === 0 ? position : cleared;
   // Clear starts again. Undo can land on 0 too, halfway through a carry such as 6 + 4.
   const isUndo = position.isOff && value === goodValue;
-  if (isJump && value === 0 && !isUndo) return GUIDE_START;
+  if (isJump && value === 0 && !isUndo) return { ...GUIDE_START, cleared: position };
   const step = steps[index];
   if (step && value === valueAfter(step.before, step))
     return { index: index + 1, goodValue: value, isOff: false };
   if (step ? isOnTheWay(value, step) : value === goodValue)
     return { index, goodValue: value, isOff: false };
-  // Undoing a Clear comes back from the start in one jump.
-  const reached = steps.findIndex(
-    (later, at) => at > index && value === valueAfter(later.before, later) && value !== goodValue,
-  );
-  if (isJump && reached !== -1) return { index: reached + 1, goodValue: value, isOff: false };
-  return position.isOff ? position : { ...position, isOff: true };
+  return position.isOff ? position : { index, goodValue, isOff: true };
 }
 
 /** The next stroke of a step, from beads that are on the way. */

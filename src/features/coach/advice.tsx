@@ -4,14 +4,20 @@ import { View } from 'react-native';
 import { Text } from '@/ui/text';
 import { useLayout } from '@/ui/use-layout';
 
+export interface AdviceProps {
+  lead?: string;
+  detail: string;
+}
+
 /** A bold line and a plain one. Its room is fixed, so that the beads stay put as the words change. */
-export function Advice({ lead, detail }: { lead: string; detail: string }): ReactElement {
-  const { isShort, isTablet } = useLayout();
+export function Advice({ lead, detail }: AdviceProps): ReactElement {
+  const { isShort, isTablet, isLandscape } = useLayout();
   const phoneSize = isShort ? 14 : 18;
-  const size = isTablet ? 22 : phoneSize;
+  const tabletSize = isLandscape ? 22 : 26;
+  const size = isTablet ? tabletSize : phoneSize;
   return (
     <View testID="advice" role="status" style={{ minHeight: size * 4.4 }}>
-      {lead !== '' && (
+      {Boolean(lead) && (
         <Text variant="label" size={size}>
           {lead}
         </Text>

@@ -1,16 +1,45 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/ui/card';
 import { space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 
-export function CoachCard({ children }: { children: ReactNode }): ReactElement {
-  const { isShort } = useLayout();
+import { Advice, type AdviceProps } from './advice';
+import { ProblemLine, type ProblemLineProps } from './problem-line';
+
+interface CoachCardProps extends ProblemLineProps, AdviceProps {
+  /** Stands under the words, or beside them on a phone that lies on its side. */
+  children?: ReactNode;
+}
+
+/** A problem, and what the coach says about it. */
+export function CoachCard({ lead, detail, children, ...line }: CoachCardProps): ReactElement {
+  const { isShort, isTablet, isLandscape } = useLayout();
+  const isBeside = Boolean(children) && isLandscape && !isTablet;
   return (
     <Card
-      style={[{ flexGrow: 1, justifyContent: 'center' }, isShort && { padding: space.sm, gap: 0 }]}
+      style={[
+        styles.card,
+        isShort && styles.tight,
+        isTablet && !isLandscape && styles.roomy,
+        isBeside && styles.row,
+      ]}
     >
+      <View style={[!isShort && styles.apart, isBeside && styles.half]}>
+        <ProblemLine {...line} />
+        <Advice lead={lead} detail={detail} />
+      </View>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+  tight: { padding: space.sm },
+  roomy: { paddingHorizontal: space.xxl },
+  row: { flexDirection: 'row' },
+  apart: { gap: space.sm },
+  half: { flex: 1, justifyContent: 'center' },
+});

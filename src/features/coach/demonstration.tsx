@@ -13,9 +13,7 @@ import { useTranslation } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Workbench } from '@/ui/workbench';
 
-import { Advice } from './advice';
 import { CoachCard } from './coach-card';
-import { ProblemLine } from './problem-line';
 import { reasonWords, strokeWords } from './words';
 
 interface DemonstrationProps {
@@ -60,17 +58,16 @@ export function Demonstration({
       panel={
         <>
           {heading}
-          <CoachCard>
-            <ProblemLine problem={problem} stage={now?.part.stage} />
-            <Advice
-              lead={
-                now
-                  ? reasonWords(t, now.part, now.step)
-                  : t('coach.done', { answer: answerOf(problem) })
-              }
-              detail={strokeWords(t, player.cues)}
-            />
-          </CoachCard>
+          <CoachCard
+            problem={problem}
+            stage={now?.part.stage}
+            lead={
+              now
+                ? reasonWords(t, now.part, now.step)
+                : t('coach.done', { answer: answerOf(problem) })
+            }
+            detail={strokeWords(t, player.cues)}
+          />
         </>
       }
       instrument={

@@ -7,10 +7,10 @@ import { usePalette } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 
-interface ProblemLineProps {
+export interface ProblemLineProps {
   problem: Problem;
   /** The stage to single out, from 0. */
-  stage: number | undefined;
+  stage?: number;
   isSlip?: boolean;
 }
 
@@ -52,7 +52,8 @@ export function ProblemLine({ problem, stage, isSlip = false }: ProblemLineProps
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Hangs the first term's box in the margin, so that the figures line up with the words below.
+  line: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.xs },
   term: {
     paddingHorizontal: space.xs - 1,
     borderWidth: 1,

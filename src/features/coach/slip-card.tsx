@@ -3,27 +3,29 @@ import type { ReactElement } from 'react';
 import type { Answer } from '@/core/answer';
 import type { Diagnosis } from '@/core/coach/diagnosis';
 import { useTranslation } from '@/i18n';
+import { Working } from '@/ui/working';
 
-import { Advice } from './advice';
 import { CoachCard } from './coach-card';
-import { ProblemLine } from './problem-line';
 import { diagnosisWords } from './words';
 
-export function SlipCard({
-  answer,
-  diagnosis,
-}: {
+const SMALLEST_WORKING = 13;
+
+interface SlipCardProps {
   answer: Answer;
   diagnosis: Diagnosis | undefined;
-}): ReactElement {
+  /** A typed answer has no beads to look at, so the problem is worked on paper. */
+  isTyped: boolean;
+}
+
+export function SlipCard({ answer, diagnosis, isTyped }: SlipCardProps): ReactElement {
   const { t } = useTranslation();
+  const { problem } = answer;
   const [lead, detail] = diagnosis
-    ? diagnosisWords(t, answer.problem, diagnosis, answer.trace !== null)
+    ? diagnosisWords(t, problem, diagnosis, answer.trace !== null)
     : ['', t('coach.unsure')];
   return (
-    <CoachCard>
-      <ProblemLine isSlip problem={answer.problem} stage={diagnosis?.stage} />
-      <Advice lead={lead} detail={detail} />
+    <CoachCard isSlip problem={problem} stage={diagnosis?.stage} lead={lead} detail={detail}>
+      {isTyped && <Working problem={problem} minSize={SMALLEST_WORKING} />}
     </CoachCard>
   );
 }

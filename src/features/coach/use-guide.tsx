@@ -70,6 +70,7 @@ export function useGuide(problem: Problem, abacus: AbacusController, problemsRig
             testID="undo-move"
             label={t('common.undo')}
             onPress={() => abacus.set(position.goodValue)}
+            style={styles.undo}
           />
         )}
       </View>
@@ -80,4 +81,5 @@ export function useGuide(problem: Problem, abacus: AbacusController, problemsRig
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },
   words: { flex: 1 },
+  undo: { minWidth: 72 },
 });

@@ -16,22 +16,31 @@ export function strokeWords(t: TFunction, [move, pinched]: readonly BeadMove[]):
   return t(`coach.stroke.${move.amount > 0 ? 'onesUp' : 'onesDown'}`, values);
 }
 
-/** "Add 7: take 3 away, carry 1." */
-function stepWords(t: TFunction, { amount, technique }: DigitStep): string {
-  const digit = Math.abs(amount);
+/** Longer terms, and table products, are said digit by digit. */
+const LONGEST_TERM_SAID_BY_VALUE = 999;
+
+/** "Add 70: take 30 away, carry 100." */
+function stepWords(t: TFunction, part: Part, { rod, amount, technique }: DigitStep): string {
+  const isByValue =
+    part.purpose.kind === 'term' && Math.abs(part.amount) <= LONGEST_TERM_SAID_BY_VALUE;
+  const unit = isByValue ? 10 ** rod : 1;
+  const [digit, five, ten] = [Math.abs(amount) * unit, 5 * unit, 10 * unit];
   const way = technique === 'direct' || technique === 'five' ? technique : 'ten';
   return t(`coach.${amount > 0 ? 'add' : 'subtract'}.${way}`, {
     digit,
-    friend: (way === 'five' ? 5 : 10) - digit,
+    five,
+    ten,
+    friend: (way === 'five' ? five : ten) - digit,
   });
 }
 
 /** Why this step is made. */
-export function reasonWords(t: TFunction, { purpose, amount }: Part, step: DigitStep): string {
-  if (purpose.kind === 'term') return stepWords(t, step);
+export function reasonWords(t: TFunction, part: Part, step: DigitStep): string {
+  const { purpose, amount } = part;
+  if (purpose.kind === 'term') return stepWords(t, part, step);
   const why = t(`coach.purpose.${purpose.kind}`, { ...purpose, amount: Math.abs(amount) });
   return purpose.kind === 'product' || purpose.kind === 'giveBack'
-    ? `${why} ${stepWords(t, step)}`
+    ? `${why} ${stepWords(t, part, step)}`
     : why;
 }
 
@@ -51,7 +60,7 @@ function slipWords(t: TFunction, { kind, part, step }: Slip): string {
   const key =
     kind === 'sign' || kind === 'carryMissed' || kind === 'carryDoubled' ? renamed[kind] : kind;
   const sentence = t(`coach.slip.${key}`, { what: nameOf(part), product: Math.abs(part.amount) });
-  return step ? `${stepWords(t, step)} ${sentence}` : sentence;
+  return step ? `${stepWords(t, part, step)} ${sentence}` : sentence;
 }
 
 /** What went right, then what went wrong. Without beads to go by, the coach only points. */

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AbacusPicture } from '@/abacus/abacus-picture';
 import { standingOf } from '@/core/coach/tally';
 import { TECHNIQUES, type Technique } from '@/core/moves';
 import { useTranslation } from '@/i18n';
@@ -8,32 +9,37 @@ import { Header } from '@/ui/header';
 import { LinkRow } from '@/ui/link-row';
 import { ScrollScreen } from '@/ui/screen';
 import { sessionHref } from '@/ui/session-links';
+import { useLayout } from '@/ui/use-layout';
 
 import { badgeOf } from './standing-badge';
 import { useTechniqueRecord } from './use-technique-record';
 
-const EXAMPLES: Record<Technique, string> = {
-  direct: '1 + 7,  9 − 6',
-  five: '4 + 3,  7 − 3',
-  ten: '8 + 9,  12 − 9',
-  combined: '6 + 7,  13 − 7',
-  across50: '49 + 1,  50 − 1',
-  across100: '99 + 1,  100 − 1',
+/** The beads are those that the first sum starts from. */
+const EXAMPLES: Record<Technique, { beads: number; sums: string }> = {
+  direct: { beads: 1, sums: '1 + 7,  9 − 6' },
+  five: { beads: 4, sums: '4 + 3,  7 − 3' },
+  ten: { beads: 8, sums: '8 + 9,  12 − 9' },
+  combined: { beads: 6, sums: '6 + 7,  13 − 7' },
+  across50: { beads: 49, sums: '49 + 1,  50 − 1' },
+  across100: { beads: 99, sums: '99 + 1,  100 − 1' },
 };
 
 export function DrillsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const standings = useTechniqueRecord()?.map(standingOf);
   return (
     <ScrollScreen header={<Header title={t('coach.drills.title')} />}>
       {TECHNIQUES.map((technique, index) => {
         const standing = standings?.[index] ?? 'tooLittle';
+        const { beads, sums } = EXAMPLES[technique];
         return (
           <LinkRow
             key={technique}
             testID={`drill-${technique}`}
             label={t(`common.technique.${technique}`)}
-            detail={EXAMPLES[technique]}
+            detail={sums}
+            picture={<AbacusPicture value={beads} rodCount={3} width={isTablet ? 60 : 44} />}
             onPress={() => router.navigate(sessionHref({ kind: 'drill', technique }))}
             badge={standing === 'tooLittle' ? undefined : badgeOf(t, standing)}
           />

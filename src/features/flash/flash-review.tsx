@@ -10,9 +10,9 @@ import { Card } from '@/ui/card';
 import { SchemeContext } from '@/ui/theme';
 import { palettes, space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
+import { Working } from '@/ui/working';
 
 import { FlashStage } from './flash-stage';
-import { RunningTotals } from './running-totals';
 
 interface FlashReviewProps {
   terms: readonly number[];
@@ -35,7 +35,7 @@ export function FlashReview({ terms, intervalMs }: FlashReviewProps): ReactEleme
             <FlashStage terms={terms} intervalMs={intervalMs} onDone={() => setReplaying(false)} />
           </SchemeContext>
         ) : (
-          <RunningTotals terms={terms} />
+          <Working problem={{ op: 'list', operands: terms }} />
         )}
       </Card>
       <Button

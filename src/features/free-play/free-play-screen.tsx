@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,8 @@ import { useTranslation } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { usePalette } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 
@@ -16,10 +19,12 @@ const ROD_COUNT = 13;
 
 export function FreePlayScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isShort } = useLayout();
+  const { isTablet, isShort, isLandscape } = useLayout();
   const abacus = useAbacus(ROD_COUNT);
   const [showsValue, setShowsValue] = useState(true);
-  const size = isTablet ? 64 : 27;
+  const palette = usePalette();
+  const phoneSize = isLandscape ? 27 : 32;
+  const size = isTablet ? 64 : phoneSize;
   return (
     <Screen
       header={
@@ -36,13 +41,21 @@ export function FreePlayScreen(): ReactElement {
       }
     >
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <View style={[styles.table, { gap: isShort ? space.xs : space.xl }]}>
+      <View style={[styles.table, { gap: isShort && isLandscape ? space.xs : space.xl }]}>
         <View style={{ height: size * 1.2 }}>
           {showsValue && <Readout controller={abacus} size={size} />}
         </View>
         <Abacus controller={abacus} />
         <ClearButton controller={abacus} style={styles.clear} />
       </View>
+      {!isTablet && !isLandscape && (
+        <View style={styles.tip}>
+          <RotateCwSquare aria-hidden color={palette.inkSoft} size={22} />
+          <Text variant="caption" color="inkSoft" style={styles.tipWords}>
+            {t('freePlay.turn')}
+          </Text>
+        </View>
+      )}
     </Screen>
   );
 }
@@ -50,4 +63,12 @@ export function FreePlayScreen(): ReactElement {
 const styles = StyleSheet.create({
   table: { flex: 1, justifyContent: 'center' },
   clear: { alignSelf: 'center', minWidth: 200 },
+  tip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.sm,
+  },
+  tipWords: { flexShrink: 1 },
 });

@@ -27,10 +27,10 @@ export function AbacusTile(): ReactElement {
     >
       <AbacusPicture value={2570} rodCount={4} width={isTablet ? 270 : phoneWidth} />
       <View style={styles.words}>
-        <Text variant="title" color="onPrimary">
+        <Text variant={isTablet ? 'figure' : 'title'} color="onPrimary">
           {t('common.discipline.abacus')}
         </Text>
-        <Text aria-hidden variant="heading" color="onPrimary">
+        <Text aria-hidden variant={isTablet ? 'title' : 'heading'} color="onPrimary">
           + − × ÷
         </Text>
       </View>
@@ -56,7 +56,7 @@ export function Tile({ testID, label, icon: Icon, color, href }: TileProps): Rea
       testID={testID}
       label={label}
       onPress={() => router.navigate(href)}
-      style={[styles.tile, isFlat && styles.flatTile, isTablet && { padding: space.xl }]}
+      style={[styles.tile, isFlat && styles.flatTile, isTablet && styles.wideTile]}
     >
       <View>
         <Icon
@@ -83,9 +83,14 @@ export function ProgressTile(): ReactElement {
       testID="tile-progress"
       label={t('home.progress')}
       onPress={() => router.navigate('/progress')}
-      style={[styles.progress, !isShort && { minHeight: isTablet ? 92 : 68 }]}
+      style={[styles.progress, !isShort && { minHeight: 68 }, isTablet && styles.wideProgress]}
     >
-      <ChartColumn aria-hidden color={palette.inkSoft} size={30} strokeWidth={3.4} />
+      <ChartColumn
+        aria-hidden
+        color={palette.inkSoft}
+        size={isTablet ? 48 : 30}
+        strokeWidth={3.4}
+      />
       <Text variant={isTablet ? 'heading' : 'label'} style={styles.grow}>
         {t('home.progress')}
       </Text>
@@ -116,6 +121,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  wideTile: { paddingHorizontal: space.xl, paddingVertical: space.xl },
   flatTile: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -123,6 +129,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.sm + 2,
   },
+  wideProgress: { minHeight: 92, paddingHorizontal: space.xl },
   progress: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -49,6 +49,7 @@ export function LearnerForm({
         onSubmitEditing={save}
       />
       <Choices
+        paired
         label={t('learners.picture')}
         options={PICTURES.map((value) => ({
           value,

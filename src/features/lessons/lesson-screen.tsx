@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
-import Divide from 'lucide-react-native/icons/divide';
-import Times from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
+import { Abacus, useAbacus } from '@/abacus';
 import type { Grade } from '@/core/grades';
+import { quotientRod } from '@/core/marking';
 import type { Problem } from '@/core/problem';
-import { Demonstration } from '@/features/coach';
+import { CoachCard, Demonstration } from '@/features/coach';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Header } from '@/ui/header';
-import { Notice } from '@/ui/notice';
-import { Screen, ScrollScreen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { sessionHref } from '@/ui/session-links';
+import { Workbench } from '@/ui/workbench';
 
 export const LESSONS = ['mul', 'div'] as const;
 type Lesson = (typeof LESSONS)[number];
 
-const EXAMPLES: Record<Lesson, readonly Problem[]> = {
+const EXAMPLES: Record<Lesson, readonly [Problem, Problem]> = {
   mul: [
     { op: 'mul', operands: [34, 6] },
     { op: 'mul', operands: [27, 43] },
@@ -38,15 +38,9 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
   const title = t(`coach.lessons.${lesson}`);
   if (!problem) {
     return (
-      <ScrollScreen header={<Header title={t('home.tutorial')} />}>
-        <Notice
-          icon={lesson === 'mul' ? Times : Divide}
-          title={title}
-          message={t(`coach.lessons.${lesson}Intro`)}
-        >
-          <Button testID="watch" label={t('coach.lessons.watch')} onPress={() => setIndex(0)} />
-        </Notice>
-      </ScrollScreen>
+      <Screen header={<Header title={title} />}>
+        <Idea lesson={lesson} onWatch={() => setIndex(0)} />
+      </Screen>
     );
   }
   const isLast = index === EXAMPLES[lesson].length - 1;
@@ -71,5 +65,25 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
         }
       />
     </Screen>
+  );
+}
+
+function Idea({ lesson, onWatch }: { lesson: Lesson; onWatch: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [example] = EXAMPLES[lesson];
+  const abacus = useAbacus(ROD_COUNT);
+  return (
+    <Workbench
+      panel={<CoachCard problem={example} detail={t(`coach.lessons.${lesson}Intro`)} />}
+      instrument={<Abacus locked controller={abacus} markedRod={quotientRod(example)} />}
+      actions={
+        <Button
+          testID="watch"
+          label={t('coach.lessons.watch')}
+          onPress={onWatch}
+          style={{ flex: 1 }}
+        />
+      }
+    />
   );
 }

@@ -2,7 +2,7 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { recentSittings, useLearner, useRecordsQuery } from '@/records';
+import { loadSitting, useLearner, useRecordsQuery } from '@/records';
 import { LostScreen } from '@/ui/lost-screen';
 import { Notice } from '@/ui/notice';
 
@@ -12,11 +12,10 @@ import { PrintPage } from './print-page';
 export function CertificateScreen({ sittingId }: { sittingId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { id, name } = useLearner();
-  const { data, isFetching } = useRecordsQuery(['sittings', id], (records) =>
-    recentSittings(records, id),
+  const { data: sitting, isFetching } = useRecordsQuery(['sitting', id, sittingId], (records) =>
+    loadSitting(records, id, sittingId),
   );
-  const sitting = data?.find((candidate) => candidate.id === sittingId && candidate.isPassed);
-  if (!sitting) return isFetching ? null : <LostScreen />;
+  if (!sitting?.isPassed) return isFetching ? null : <LostScreen />;
   return (
     <PrintPage
       title={t('print.certificate.title')}

@@ -1,21 +1,14 @@
 import { router } from 'expo-router';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 
-import {
-  gradeNeedsPro,
-  GRADES,
-  HARDEST_FREE_GRADE,
-  MODES_OF,
-  type Grade,
-  type Mode,
-} from '@/core/grades';
+import { gradeNeedsPro, HARDEST_FREE_GRADE, MODES_OF, type Grade, type Mode } from '@/core/grades';
 import { seededRandom } from '@/core/random';
 import { useTranslation } from '@/i18n';
 import { modeName } from '@/i18n/exercise-names';
 import { newSeed } from '@/platform/ids';
 import { useChosenGrade, useIsPro } from '@/purchases';
 import { Choices } from '@/ui/choices';
+import { GradeGrid } from '@/ui/grade-grid';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
@@ -39,20 +32,16 @@ export function WorksheetScreen(): ReactElement {
     >
       <Text color="inkSoft">{t('print.hint')}</Text>
       <Section title={t('print.grade')}>
-        <Choices
-          label={t('print.grade')}
-          options={GRADES.map((value) => ({
-            value,
-            label: t('common.grade', { grade: value }),
-            icon: isLocked(value) ? LockKeyhole : undefined,
-            testID: `sheet-grade-${value}`,
-          }))}
-          value={grade}
-          onChange={(option) => (isLocked(option) ? router.navigate('/pro') : setGrade(option))}
+        <GradeGrid
+          testID="sheet-grade"
+          chosen={grade}
+          isLocked={isLocked}
+          onPress={(option) => (isLocked(option) ? router.navigate('/pro') : setGrade(option))}
         />
       </Section>
       <Section title={t('print.subject')}>
         <Choices
+          paired
           label={t('print.subject')}
           options={PRINTED_MODES.map((value) => ({
             value,

@@ -3,10 +3,8 @@ import { DateTime } from 'luxon';
 import {
   dailyStats,
   recentSessions,
-  recentSittings,
   type DailyStat,
   type Records,
-  type Sitting,
   type StoredSession,
 } from '@/records';
 
@@ -17,7 +15,6 @@ export interface Overview {
   /** The last thirty days, today last, with the idle ones as zeros. */
   readonly days: readonly DailyStat[];
   readonly sessions: readonly StoredSession[];
-  readonly sittings: readonly Sitting[];
 }
 
 /** Counted on the calendar, where daylight saving cannot add or lose a day. */
@@ -39,14 +36,12 @@ export async function loadOverview(
   today: string,
 ): Promise<Overview> {
   const dates = datesUpTo(today, Math.max(...SPANS));
-  const [stats, sessions, sittings] = await Promise.all([
+  const [stats, sessions] = await Promise.all([
     dailyStats(records, learnerId, dates[0] ?? today, today),
     recentSessions(records, learnerId, { limit: SESSIONS_SHOWN }),
-    recentSittings(records, learnerId),
   ]);
   return {
     days: dates.map((date) => stats.find((stat) => stat.date === date) ?? idleDay(date)),
     sessions,
-    sittings,
   };
 }

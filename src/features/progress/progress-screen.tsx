@@ -60,7 +60,7 @@ export function ProgressScreen(): ReactElement {
           {latest && (
             <View style={column}>
               <TechniqueReport />
-              <Sittings sittings={overview.sittings} />
+              <Sittings key={id} learnerId={id} />
               <Section title={t('progress.sessions')}>
                 {overview.sessions.map((session) => (
                   <SessionRow key={session.id} testID="recent-session" session={session} />

@@ -1,7 +1,8 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import type { Sitting } from '@/records';
+import { recentSittings, useRecordsQuery } from '@/records';
 import { Button } from '@/ui/button';
 import { CertificateButton } from '@/ui/certificate-button';
 import { Section } from '@/ui/section';
@@ -9,12 +10,19 @@ import { Text } from '@/ui/text';
 
 import { SessionRow } from './session-row';
 
-const LATEST_SHOWN = 2;
+const FIRST_SHOWN = 2;
+const MORE_SHOWN = 10;
 
-export function Sittings({ sittings }: { sittings: readonly Sitting[] }): ReactElement | null {
+export function Sittings({ learnerId }: { learnerId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? sittings : sittings.slice(0, LATEST_SHOWN);
+  const [count, setCount] = useState(FIRST_SHOWN);
+  // One more than is shown tells whether there are more.
+  const { data: sittings = [] } = useRecordsQuery(
+    ['sittings', learnerId, count],
+    (records) => recentSittings(records, learnerId, count + 1),
+    { placeholderData: keepPreviousData },
+  );
+  const shown = sittings.slice(0, count);
   if (sittings.length === 0) return null;
   return (
     <Section title={t('progress.exams')}>
@@ -34,7 +42,12 @@ export function Sittings({ sittings }: { sittings: readonly Sitting[] }): ReactE
         </Fragment>
       ))}
       {shown.length < sittings.length && (
-        <Button kind="quiet" label={t('progress.showAll')} onPress={() => setShowsAll(true)} />
+        <Button
+          kind="quiet"
+          testID="more-sittings"
+          label={t('progress.showMore')}
+          onPress={() => setCount(count + MORE_SHOWN)}
+        />
       )}
     </Section>
   );

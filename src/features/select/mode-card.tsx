@@ -33,7 +33,7 @@ export function ModeCard({
 }: ModeCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { isShort, isTablet } = useLayout();
+  const { isShort, isTablet, isLandscape } = useLayout();
   const subject = subjectName(t, mode, grade);
   const sample = composeProblems(grade, mode, 1, seededRandom(grade)).map(writeProblem).join();
   const color = isChosen ? 'onPrimary' : 'ink';
@@ -48,7 +48,7 @@ export function ModeCard({
       style={[
         styles.card,
         { paddingVertical: isShort ? space.sm : space.lg },
-        isTablet && styles.tall,
+        isTablet && { minHeight: isLandscape ? 112 : 140 },
       ]}
     >
       <View style={[styles.sign, { backgroundColor: palette.accentWash }]}>
@@ -87,7 +87,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.md,
   },
-  tall: { minHeight: 140 },
   words: { flex: 1 },
   ring: { padding: space.xs, borderRadius: radius.round },
 });

@@ -30,10 +30,12 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
   const [mode, setMode] = useState(MODES_OF[discipline][0]);
   const [wishedStyle, setStyle] = useState<Style>('plain');
   const style = stylesOf(mode).includes(wishedStyle) ? wishedStyle : 'plain';
-  const half = [styles.stack, isLandscape && styles.minor];
+  // A tablet on its side has the height for one column, unless there are many options.
+  const isSplit = isLandscape && (!isTablet || discipline === 'abacus');
+  const half = [styles.stack, isSplit && styles.minor];
   return (
     <ScrollScreen
-      maxWidth={isLandscape ? 1.6 * COLUMN_WIDTH : COLUMN_WIDTH}
+      maxWidth={isSplit ? 1.6 * COLUMN_WIDTH : COLUMN_WIDTH}
       header={
         <Header
           title={`${t('common.grade', { grade })} · ${t(`common.discipline.${discipline}`)}`}
@@ -57,7 +59,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
         </View>
       }
     >
-      <View style={[isLandscape ? styles.row : styles.apart, isTablet && styles.centred]}>
+      <View style={[isSplit ? styles.row : styles.apart, isTablet && styles.centred]}>
         <View role="radiogroup" aria-label={t('home.select.subject')} style={half}>
           {MODES_OF[discipline].map((option) => (
             <ModeCard

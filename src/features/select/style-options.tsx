@@ -27,6 +27,7 @@ export function StyleOptions({ mode, style, onChange }: StyleOptionsProps): Reac
           {t('home.select.beads')}
         </Text>
         <Choices<Style>
+          paired
           label={t('home.select.beads')}
           value={style}
           onChange={onChange}

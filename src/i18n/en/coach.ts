@@ -8,6 +8,8 @@ export const coach = {
   doneCheck: 'All done. Tap Check.',
   offTrack: 'Not that bead. Undo it and try again.',
   unsure: 'Tap Show me, and we will do it together.',
+  working: 'Each step, and the answer so far',
+  makes: '{{step}} makes {{total}}',
   purpose: {
     dividend: 'Set {{amount}}.',
     product: '{{left}} × {{right}} = {{amount}}.',
@@ -17,13 +19,13 @@ export const coach = {
   },
   add: {
     direct: 'Add {{digit}}.',
-    five: 'Add {{digit}}: put in 5, take {{friend}} away.',
-    ten: 'Add {{digit}}: take {{friend}} away, carry 1.',
+    five: 'Add {{digit}}: put in {{five}}, take {{friend}} away.',
+    ten: 'Add {{digit}}: take {{friend}} away, carry {{ten}}.',
   },
   subtract: {
     direct: 'Take {{digit}} away.',
-    five: 'Take {{digit}} away: put in {{friend}}, take 5 away.',
-    ten: 'Take {{digit}} away: borrow 1, put in {{friend}}.',
+    five: 'Take {{digit}} away: put in {{friend}}, take {{five}} away.',
+    ten: 'Take {{digit}} away: borrow {{ten}}, put in {{friend}}.',
   },
   stroke: {
     onesUp: 'Push {{beads}} up on the {{rod}} with your thumb.',

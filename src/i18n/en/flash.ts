@@ -1,6 +1,4 @@
 export const flash = {
-  totals: 'The numbers, and the total so far',
-  makes: '{{term}} makes {{total}}',
   replay: 'Replay',
   stop: 'Stop',
   plus: {

@@ -1,3 +1,4 @@
 export const freePlay = {
   readout: 'Show the number',
+  turn: 'Turn sideways for bigger beads',
 };

@@ -20,6 +20,7 @@ export const progress = {
   nonePassed: 'Seven right out of ten passes a grade.',
   map: 'A ring marks each grade and mode passed',
   showAll: 'Show all',
+  showMore: 'Show more',
   exams: 'Mock exams',
   examPassed: 'Passed',
   examNotYet: 'Not passed yet',

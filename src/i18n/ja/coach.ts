@@ -10,6 +10,8 @@ export const coach: Catalogue['coach'] = {
   doneCheck: 'できた！ こたえあわせを おそう。',
   offTrack: 'その たまじゃ ないよ。もどして みよう。',
   unsure: '「おてほん」で いっしょに やってみよう。',
+  working: 'じゅんばんと、そこまでの こたえ',
+  makes: '{{step}}で {{total}}',
   purpose: {
     dividend: '{{amount}}を おく。',
     product: '{{left}} × {{right}} = {{amount}}。',
@@ -19,13 +21,13 @@ export const coach: Catalogue['coach'] = {
   },
   add: {
     direct: '{{digit}}を たす。',
-    five: '{{digit}}を たす：5を いれて {{friend}}を とる。',
-    ten: '{{digit}}を たす：{{friend}}を とって くりあげる。',
+    five: '{{digit}}を たす：{{five}}を いれて {{friend}}を とる。',
+    ten: '{{digit}}を たす：{{friend}}を とって {{ten}}を いれる。',
   },
   subtract: {
     direct: '{{digit}}を ひく。',
-    five: '{{digit}}を ひく：{{friend}}を いれて 5を とる。',
-    ten: '{{digit}}を ひく：くりさげて {{friend}}を いれる。',
+    five: '{{digit}}を ひく：{{friend}}を いれて {{five}}を とる。',
+    ten: '{{digit}}を ひく：{{ten}}を とって {{friend}}を いれる。',
   },
   stroke: {
     onesUp: '{{rod}}で、おやゆびで {{beads}}こ あげる。',

@@ -1,8 +1,6 @@
 import type { Catalogue } from '../catalogue';
 
 export const flash: Catalogue['flash'] = {
-  totals: 'でた かずと、そこまでの ごうけい',
-  makes: '{{term}}で {{total}}',
   replay: 'もういちど みる',
   stop: 'とめる',
   plus: {

@@ -2,4 +2,5 @@ import type { Catalogue } from '../catalogue';
 
 export const freePlay: Catalogue['freePlay'] = {
   readout: 'かずを みせる',
+  turn: 'よこに すると たまが おおきく なるよ',
 };

@@ -22,7 +22,7 @@ export const pro: Catalogue['pro'] = {
     monthly: '{{price}}／月',
     yearly: '{{price}}／年',
   },
-  trial: '最初の1週間は無料',
+  trial: '1週間無料',
   buy: '購入する',
   restore: '購入を復元',
   noPlans: 'プランを読み込めませんでした。',

@@ -22,6 +22,7 @@ export const progress: Catalogue['progress'] = {
   nonePassed: '10問中7問正解で合格です。',
   map: '合格した級と種目に丸がつきます',
   showAll: 'すべて表示',
+  showMore: 'さらに表示',
   exams: '模擬検定',
   examPassed: '合格',
   examNotYet: '不合格',

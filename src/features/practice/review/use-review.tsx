@@ -54,7 +54,7 @@ export function useReview(mistake: Mistake | undefined, rules: Rules): Review | 
       <>
         {pair}
         {flashIntervalMs === undefined ? (
-          <SlipCard answer={answer} diagnosis={diagnosis} />
+          <SlipCard answer={answer} diagnosis={diagnosis} isTyped={rules.input !== 'abacus'} />
         ) : (
           <FlashReview terms={problem.operands} intervalMs={flashIntervalMs} />
         )}

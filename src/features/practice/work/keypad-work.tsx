@@ -19,7 +19,7 @@ import { WrittenProblem } from './written-problem';
 interface TypedAnswer {
   readonly entry: NumberEntry;
   readonly field: ReactElement;
-  readonly checkButton: ReactElement;
+  readonly check: () => void;
 }
 
 function useTypedAnswer({ phase, onSubmit }: WorkProps): TypedAnswer {
@@ -46,9 +46,7 @@ function useTypedAnswer({ phase, onSubmit }: WorkProps): TypedAnswer {
         onSubmit={check}
       />
     ),
-    checkButton: (
-      <Button testID="check" label={t('common.check')} onPress={check} style={styles.main} />
-    ),
+    check,
   };
 }
 
@@ -56,7 +54,7 @@ function useTypedAnswer({ phase, onSubmit }: WorkProps): TypedAnswer {
 export function KeypadWork(props: WorkProps): ReactElement {
   const { problem, rules, phase, skipButton } = props;
   const { t } = useTranslation();
-  const { entry, field, checkButton } = useTypedAnswer(props);
+  const { entry, field, check } = useTypedAnswer(props);
   return (
     <Workbench
       panel={
@@ -79,7 +77,7 @@ export function KeypadWork(props: WorkProps): ReactElement {
       actions={
         <>
           {skipButton}
-          {checkButton}
+          <Button testID="check" label={t('common.check')} onPress={check} style={styles.main} />
         </>
       }
     />
@@ -89,7 +87,8 @@ export function KeypadWork(props: WorkProps): ReactElement {
 /** Mental calculation with a fading abacus to lean on. The answer is still typed. */
 export function FadedWork(props: WorkProps): ReactElement {
   const { problem, rules, phase } = props;
-  const { entry, field, checkButton } = useTypedAnswer(props);
+  const { t } = useTranslation();
+  const { entry, field, check } = useTypedAnswer(props);
   const abacus = useAbacus(rules.rodCount);
   return (
     <Workbench
@@ -108,7 +107,7 @@ export function FadedWork(props: WorkProps): ReactElement {
         <View style={styles.answerRow}>
           <ClearButton controller={abacus} style={styles.clear} />
           <View style={styles.wide}>{field}</View>
-          {checkButton}
+          <Button testID="check" label={t('common.check')} onPress={check} style={styles.snug} />
         </View>
       }
     />
@@ -118,7 +117,8 @@ export function FadedWork(props: WorkProps): ReactElement {
 const styles = StyleSheet.create({
   main: { flex: 2 },
   clear: { minWidth: 72 },
-  wide: { flex: 3 },
+  wide: { flex: 1 },
+  snug: { minWidth: '28%' },
   centre: { flexGrow: 1, justifyContent: 'center' },
   answerRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
