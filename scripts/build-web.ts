@@ -35,7 +35,7 @@ async function main(): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: 'dist',
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', '**/*.map'],
     maximumFileSizeToCacheInBytes: 8_000_000,
     dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
     navigateFallback: '/index.html',

@@ -7,7 +7,7 @@ const CHUNK_BYTES = 8 * 2 ** 20;
 
 /** Leaves the app for a plain file of its origin, since a running app locks its database. */
 async function findRecordsFile(page: Page): Promise<JSHandle<FileSystemFileHandle>> {
-  const blank = new URL('/metadata.json', page.url()).href;
+  const blank = new URL('/manifest.json', page.url()).href;
   if (page.url() !== blank) await page.goto(blank);
   await Promise.all(page.workers().map((worker) => worker.waitForEvent('close')));
   return page.evaluateHandle(async () => {
