@@ -10,14 +10,12 @@ import { bindBeads } from './bind-beads.web';
 import { BEADS, rodLeft } from './geometry';
 import { SETTLE_MS } from './touches';
 
-const BEAD_URL = svgUrl(BEAD_SVG);
-
 const STYLE = `
 .beads { position: absolute; inset: 0; touch-action: none; user-select: none; -webkit-user-select: none; contain: strict; }
 .beads > div { position: absolute; top: 0; bottom: 0; outline-offset: -3px; cursor: pointer; }
 .beads > div:focus-visible { outline: 3px solid #A9C3F7; }
-.beads img { position: absolute; width: 100%; pointer-events: none; }
-@media (prefers-reduced-motion: no-preference) { .beads img { transition: transform ${SETTLE_MS}ms ease-out; } }`;
+.beads i { position: absolute; width: 100%; background: url("${svgUrl(BEAD_SVG)}") 0 0 / 100% 100% no-repeat; pointer-events: none; }
+@media (prefers-reduced-motion: no-preference) { .beads i { transition: transform ${SETTLE_MS}ms ease-out; } }`;
 
 /** React draws the beads once; from then on `bindBeads` moves them. */
 export const BeadField = memo(function BeadField({
@@ -26,7 +24,6 @@ export const BeadField = memo(function BeadField({
   locked,
   fade,
 }: BeadFieldProps): ReactElement {
-  const { t } = useTranslation();
   const field = useRef<HTMLDivElement>(null);
   useLayoutEffect(
     () =>
@@ -34,9 +31,27 @@ export const BeadField = memo(function BeadField({
     [controller, geometry, locked, fade],
   );
 
-  const rods = controller.rods().map((_, rod) => (
+  const rods = controller
+    .rods()
+    .map((_, rod) => <Rod key={rod} rod={rod} geometry={geometry} locked={locked} />);
+  return (
+    <div ref={field} className="beads">
+      <style href="beads" precedence="default">
+        {STYLE}
+      </style>
+      {rods.reverse()}
+    </div>
+  );
+});
+
+interface RodProps extends Pick<BeadFieldProps, 'geometry' | 'locked'> {
+  rod: number;
+}
+
+function Rod({ rod, geometry, locked }: RodProps): ReactElement {
+  const { t } = useTranslation();
+  return (
     <div
-      key={rod}
       data-testid={`rod-${rod}`}
       role="slider"
       tabIndex={locked ? -1 : 0}
@@ -48,23 +63,8 @@ export const BeadField = memo(function BeadField({
       style={{ left: rodLeft(geometry, rod), width: geometry.pitch }}
     >
       {BEADS.map((bead) => (
-        <img
-          key={bead}
-          data-testid={beadTestId(rod, bead)}
-          alt=""
-          src={BEAD_URL}
-          decoding="sync"
-          height={geometry.beadHeight}
-        />
+        <i key={bead} data-testid={beadTestId(rod, bead)} style={{ height: geometry.beadHeight }} />
       ))}
     </div>
-  ));
-  return (
-    <div ref={field} className="beads">
-      <style href="beads" precedence="default">
-        {STYLE}
-      </style>
-      {rods.reverse()}
-    </div>
   );
-});
+}

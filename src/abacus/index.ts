@@ -1,5 +1,5 @@
 export { Abacus } from './abacus';
 export { ClearButton } from './clear-button';
 export { useAbacus, type AbacusController } from './controller';
-export { useMovePlayer } from './use-move-player';
+export { useMovePlayer, type MovePlayer } from './use-move-player';
 export { Readout } from './readout';

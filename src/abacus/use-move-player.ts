@@ -1,10 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
 import { strokeAt, valueAfter, type BeadMove } from '@/core/moves';
+import { useStateFor } from '@/ui/use-state-for';
 
 import type { AbacusController } from './controller';
 
 const STROKE_MS = 1400;
+
+export interface MoveScript {
+  /** What the beads read before the first move. */
+  readonly startValue: number;
+  readonly moves: readonly BeadMove[];
+  /** The move to begin playing at. */
+  readonly startIndex?: number;
+}
 
 export interface MovePlayer {
   /** How many moves have been made. */
@@ -19,40 +28,34 @@ export interface MovePlayer {
   back(): void;
 }
 
-/** Plays moves on the beads for as long as it is mounted. */
-export function useMovePlayer(
-  controller: AbacusController,
-  startValue: number,
-  moves: readonly BeadMove[],
-  startIndex = 0,
-): MovePlayer {
-  const [{ index, isPlaying }, setState] = useState({ index: startIndex, isPlaying: true });
+/** Plays a script on the beads. A new one starts afresh, and without one the beads are left alone. */
+export function useMovePlayer(controller: AbacusController, script?: MoveScript): MovePlayer {
+  const { startValue = 0, moves = [], startIndex = 0 } = script ?? {};
+  const [{ index, isPlaying }, setPlace] = useStateFor(script, () => ({
+    index: startIndex,
+    isPlaying: script !== undefined,
+  }));
   const cues = strokeAt(moves, index);
   const next = index + cues.length;
   const value = moves.slice(0, index).reduce(valueAfter, startValue);
 
-  useEffect(() => controller.set(value), [controller, value]);
+  useLayoutEffect(() => script && controller.set(value), [controller, script, value]);
 
   useEffect(() => {
     if (!isPlaying) return;
-    const timer = setTimeout(
-      () => setState({ index: next, isPlaying: next < moves.length }),
-      STROKE_MS,
-    );
+    const advance = (): void => setPlace(() => ({ index: next, isPlaying: next < moves.length }));
+    const timer = setTimeout(advance, STROKE_MS);
     return () => clearTimeout(timer);
-  }, [isPlaying, next, moves.length]);
+  }, [isPlaying, next, moves.length, setPlace]);
 
+  const stopAt = (place: number): void => setPlace(() => ({ index: place, isPlaying: false }));
   return {
     index,
     cues,
     isPlaying,
-    play: () => setState({ index: index === moves.length ? 0 : index, isPlaying: true }),
-    pause: () => setState({ index, isPlaying: false }),
-    step: () => setState({ index: next, isPlaying: false }),
-    back: () =>
-      setState({
-        index: Math.max(0, index - (moves[index - 1]?.withPrevious ? 2 : 1)),
-        isPlaying: false,
-      }),
+    play: () => setPlace(() => ({ index: index === moves.length ? 0 : index, isPlaying: true })),
+    pause: () => stopAt(index),
+    step: () => stopAt(next),
+    back: () => stopAt(Math.max(0, index - (moves[index - 1]?.withPrevious ? 2 : 1))),
   };
 }

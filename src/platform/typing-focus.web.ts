@@ -1,20 +1,19 @@
 import { useEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
-/** Sends typing to the field even after a click has moved the focus to a button. */
+/** Keeps typing going to the field, through taps on buttons and after Tab has left it. */
 export function useTypingFocus(field: RefObject<TextInput | null>): void {
   useEffect(() => {
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
     const focusOnTyping = ({ key }: KeyboardEvent): void => {
       if (/^(\d|Backspace|Process)$/.test(key)) field.current?.focus();
     };
-    const focusAfterPointer = ({ detail }: MouseEvent): void => {
-      if (detail > 0) field.current?.focus();
+    const keepFocus = (event: MouseEvent): void => {
+      if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
     };
-    document.addEventListener('keydown', focusOnTyping, { capture: true });
-    document.addEventListener('click', focusAfterPointer, { capture: true });
-    return () => {
-      document.removeEventListener('keydown', focusOnTyping, { capture: true });
-      document.removeEventListener('click', focusAfterPointer, { capture: true });
-    };
+    document.addEventListener('keydown', focusOnTyping, options);
+    document.addEventListener('mousedown', keepFocus, options);
+    return () => listening.abort();
   }, [field]);
 }

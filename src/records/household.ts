@@ -30,9 +30,11 @@ export function newLearner(name: string, picture: Learner['picture']): Learner {
 
 /** Creates the first learner on a new install. */
 export async function loadHousehold(records: Records): Promise<Household> {
-  const stored = await records.read((db) => db.select().from(settings).get());
-  const [first, ...others] = await records.read((db) =>
-    db.select().from(learners).orderBy(learners.createdAt),
+  const [stored, [first, ...others]] = await records.read((db) =>
+    Promise.all([
+      db.select().from(settings).get(),
+      db.select().from(learners).orderBy(learners.createdAt),
+    ]),
   );
   if (stored && first) return { settings: stored, learners: [first, ...others] };
 

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, space } from './tokens';
 import { useLayout } from './use-layout';
 
-interface WorkbenchProps {
+/** How the buttons under a bench share its width. */
+export const ACTION = StyleSheet.create({ main: { flex: 2 }, minor: { flex: 1 } });
+
+export interface WorkbenchProps {
   /** What to read: the problem, or its review. */
   panel: ReactNode;
   /** What to touch: the abacus or the keypad. */

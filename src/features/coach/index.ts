@@ -1,5 +1,5 @@
 export { CoachCard } from './coach-card';
-export { Demonstration } from './demonstration';
 export { SlipCard } from './slip-card';
+export { useDemonstration } from './use-demonstration';
 export { useGuide } from './use-guide';
 export { strokeWords } from './words';

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { examPapers } from '@/core/exam';
@@ -25,7 +24,6 @@ interface ExamProps {
 export function ExamScreen({ grade, discipline }: ExamProps): ReactElement {
   return (
     <Lock key={`${grade} ${discipline}`} needsPro={gradeNeedsPro(grade)}>
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <Sitting grade={grade} discipline={discipline} />
     </Lock>
   );

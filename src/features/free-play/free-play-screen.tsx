@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
@@ -40,7 +39,6 @@ export function FreePlayScreen(): ReactElement {
         </Header>
       }
     >
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <View style={[styles.table, { gap: isShort && isLandscape ? space.xs : space.xl }]}>
         <View style={{ height: size * 1.2 }}>
           {showsValue && <Readout controller={abacus} size={size} />}

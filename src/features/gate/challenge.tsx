@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { seededRandom } from '@/core/random';
-import { currentLanguage, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
 import { numberWords } from '@/i18n/number-words';
 import { newSeed } from '@/platform/ids';
 import { Button } from '@/ui/button';
@@ -28,7 +28,7 @@ function drawNumbers(): number[] {
 }
 
 export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const [[number = 0, ...spare], setNumbers] = useState(drawNumbers);
   const entry = useNumberEntry();
   const hasMissed = spare.length < TRIES - 1;
@@ -52,7 +52,7 @@ export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
                 {t(hasMissed ? 'pro.gate.wrong' : 'pro.gate.ask')}
               </Text>
               <Text testID="gate-words" variant="title" centered>
-                {numberWords(number, currentLanguage())}
+                {numberWords(number, language)}
               </Text>
             </Card>
             <NumberField

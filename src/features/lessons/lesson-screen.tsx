@@ -5,13 +5,13 @@ import { Abacus, useAbacus } from '@/abacus';
 import type { Grade } from '@/core/grades';
 import { quotientRod } from '@/core/marking';
 import type { Problem } from '@/core/problem';
-import { CoachCard, Demonstration } from '@/features/coach';
+import { CoachCard, useDemonstration } from '@/features/coach';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { sessionHref } from '@/ui/session-links';
-import { Workbench } from '@/ui/workbench';
+import { ACTION, Workbench } from '@/ui/workbench';
 
 export const LESSONS = ['mul', 'div'] as const;
 type Lesson = (typeof LESSONS)[number];
@@ -34,56 +34,54 @@ const FIRST_GRADE_TO_TRY: Grade = 9;
 export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
   const [index, setIndex] = useState(-1);
-  const problem = EXAMPLES[lesson][index];
-  const title = t(`coach.lessons.${lesson}`);
-  if (!problem) {
-    return (
-      <Screen header={<Header title={title} />}>
-        <Idea lesson={lesson} onWatch={() => setIndex(0)} />
-      </Screen>
-    );
-  }
-  const isLast = index === EXAMPLES[lesson].length - 1;
+  const examples = EXAMPLES[lesson];
+  const abacus = useAbacus(ROD_COUNT);
+  const demonstration = useDemonstration(abacus, examples[index]);
+  const problem = examples[index] ?? examples[0];
+  const isLast = index === examples.length - 1;
+  const advance = (): void => setIndex(index + 1);
   const practise = (): void =>
     router.replace(
       sessionHref({ kind: 'graded', grade: FIRST_GRADE_TO_TRY, mode: lesson, style: 'guided' }),
     );
   return (
-    <Screen header={<Header title={title} />}>
-      <Demonstration
-        key={index}
-        problem={problem}
-        rodCount={ROD_COUNT}
-        action={
-          <Button
-            guarded
-            testID="next"
-            label={t(isLast ? 'coach.lessons.try' : 'common.next')}
-            onPress={isLast ? practise : () => setIndex(index + 1)}
-            style={{ flex: 2 }}
+    <Screen header={<Header title={t(`coach.lessons.${lesson}`)} />}>
+      <Workbench
+        panel={
+          demonstration?.card ?? (
+            <CoachCard problem={problem} detail={t(`coach.lessons.${lesson}Intro`)} />
+          )
+        }
+        instrument={
+          <Abacus
+            locked
+            controller={abacus}
+            markedRod={quotientRod(problem)}
+            cues={demonstration?.cues}
           />
+        }
+        actions={
+          demonstration ? (
+            <>
+              {demonstration.controls}
+              <Button
+                guarded
+                testID="next"
+                label={t(isLast ? 'coach.lessons.try' : 'common.next')}
+                onPress={isLast ? practise : advance}
+                style={ACTION.main}
+              />
+            </>
+          ) : (
+            <Button
+              testID="watch"
+              label={t('coach.lessons.watch')}
+              onPress={advance}
+              style={ACTION.main}
+            />
+          )
         }
       />
     </Screen>
-  );
-}
-
-function Idea({ lesson, onWatch }: { lesson: Lesson; onWatch: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const [example] = EXAMPLES[lesson];
-  const abacus = useAbacus(ROD_COUNT);
-  return (
-    <Workbench
-      panel={<CoachCard problem={example} detail={t(`coach.lessons.${lesson}Intro`)} />}
-      instrument={<Abacus locked controller={abacus} markedRod={quotientRod(example)} />}
-      actions={
-        <Button
-          testID="watch"
-          label={t('coach.lessons.watch')}
-          onPress={onWatch}
-          style={{ flex: 1 }}
-        />
-      }
-    />
   );
 }

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { exerciseOfParams, type LinkParams } from '@/core/exercise-params';
@@ -9,15 +8,10 @@ import { PracticeFlow } from './practice-flow';
 import { planRetry, planSession } from './session/plan-session';
 
 export function PracticeScreen({ params }: { params: LinkParams }): ReactElement {
-  return (
-    <>
-      <Stack.Screen options={{ gestureEnabled: false }} />
-      {typeof params.retry === 'string' ? (
-        <StoredRetry key={params.retry} sessionId={params.retry} />
-      ) : (
-        <LinkedExercise key={JSON.stringify(params)} params={params} />
-      )}
-    </>
+  return typeof params.retry === 'string' ? (
+    <StoredRetry key={params.retry} sessionId={params.retry} />
+  ) : (
+    <LinkedExercise key={JSON.stringify(params)} params={params} />
   );
 }
 

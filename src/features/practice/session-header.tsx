@@ -23,14 +23,7 @@ export function SessionHeader({ state, send }: Session): ReactElement {
   const hasClock =
     round.rules.limitMs !== undefined ||
     (round.dueAtMs !== undefined && state.matches({ running: 'answering' }));
-  // A mark appears only once its answer is written.
-  const written = state.matches({ running: 'writing' })
-    ? {
-        ...round,
-        answers: round.answers.map((answer, index) => (index === round.index ? undefined : answer)),
-      }
-    : round;
-  const marks = !isFlashing && <MarksRow marks={marksOf(written, round.index)} />;
+  const marks = !isFlashing && <MarksRow marks={marksOf(round, round.index)} />;
   return (
     <>
       <Header

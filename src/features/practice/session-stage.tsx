@@ -52,6 +52,5 @@ export function SessionStage({ state, send }: Session): ReactElement | null {
 
 function phaseOf(state: SessionSnapshot): WorkProps['phase'] {
   if (state.matches({ running: { answering: 'due' } })) return 'due';
-  if (state.matches({ running: 'answering' })) return 'open';
-  return state.matches({ running: 'ringed' }) ? 'right' : 'submitted';
+  return state.matches({ running: 'ringed' }) ? 'right' : 'open';
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
+import { ACTION } from '@/ui/workbench';
 
 import { nextOpenIndex } from './session/round';
 import type { Session } from './session/use-session';
@@ -27,7 +28,7 @@ export function SkipButton({ state: { context: round }, send }: Session): ReactE
         kind="secondary"
         label={t('practice.skip')}
         onPress={isAtEnd ? () => setAsking(true) : skip}
-        style={{ flex: 1 }}
+        style={ACTION.minor}
       />
       {isAsking && (
         <Dialog

@@ -1,15 +1,12 @@
-import bold from '@assets/fonts/MPLUS1p-Bold.ttf';
-import regular from '@assets/fonts/MPLUS1p-Medium.ttf';
-import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
+import { keepForOffline } from '@/platform/offline';
 import { ShopProvider } from '@/purchases';
 import { RecordsProvider } from '@/records';
 import { SchemeContext } from '@/ui/theme';
-import { fonts } from '@/ui/tokens';
 import { LayoutContext, layoutOf } from '@/ui/use-layout';
 
 import { BlockedScreen } from './blocked-screen';
@@ -19,13 +16,14 @@ import { useStartup } from './use-startup';
 void SplashScreen.preventAutoHideAsync();
 
 export function AppShell(): ReactElement | null {
-  const [hasFonts, fontError] = useFonts({ [fonts.regular]: regular, [fonts.bold]: bold });
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const layout = layoutOf(useWindowDimensions());
   const startup = useStartup();
-  const isLoading = startup.stage === 'opening' || (!hasFonts && !fontError);
+  const isLoading = startup.stage === 'opening';
   useEffect(() => {
-    if (!isLoading) SplashScreen.hide();
+    if (isLoading) return;
+    SplashScreen.hide();
+    keepForOffline();
   }, [isLoading]);
 
   if (isLoading) return null;

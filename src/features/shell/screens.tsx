@@ -12,6 +12,9 @@ import { CrashScreen } from './crash-screen';
 import { applyLanguage } from './language';
 import { UnsavedBanner } from './unsaved-banner';
 
+/** Where a stroke across the beads must not be taken for a swipe back. */
+const BEAD_ROUTES = ['session', 'exam', 'free-play', 'tutorial/[step]'];
+
 /** Each screen fails alone, so the records and their unsaved answers outlive a render error. */
 function guardScreen({ children }: { children: ReactElement }): ReactElement {
   return (
@@ -35,7 +38,11 @@ export function Screens(): ReactElement {
     <FeedbackSettingsContext value={feedback}>
       <Stack
         screenLayout={guardScreen}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.paper } }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          contentStyle: { backgroundColor: palette.paper },
+          gestureEnabled: !BEAD_ROUTES.includes(route.name),
+        })}
       />
       <UnsavedBanner />
     </FeedbackSettingsContext>

@@ -1,30 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import { claimStorage } from '@/platform/claim-storage';
-import { startShop, type Shop } from '@/purchases';
-import { startRecords, troubleOf, type OpenRecords, type Trouble } from '@/records';
+import { launch, type Launch, type Startup } from './launch';
 
-import { applyLanguage } from './language';
+/** Begun as the code loads, so that the database opens on its thread while the router sets up. */
+let headStart: Launch | undefined = launch();
 
-export type Startup =
-  | { readonly stage: 'opening' }
-  | { readonly stage: 'blocked'; readonly cause: Trouble | 'elsewhere' }
-  | { readonly stage: 'ready'; readonly open: OpenRecords; readonly shop: Shop };
-
-/** Opens all that Home needs, so that no screen has a loading state for it. */
 export function useStartup(): Startup {
-  const [startup, setStartup] = useState<Startup>({ stage: 'opening' });
+  const [{ subscribe, startup }] = useState(() => headStart ?? launch());
+  // Android can mount the app again without loading its code again.
   useEffect(() => {
-    const block = (cause: Trouble | 'elsewhere'): void => setStartup({ stage: 'blocked', cause });
-    async function start(): Promise<void> {
-      applyLanguage('device');
-      await claimStorage(() => block('elsewhere'));
-      const open = await startRecords(() => block('damaged'));
-      const shop = await startShop(open.records);
-      applyLanguage(open.household.settings.language);
-      setStartup({ stage: 'ready', open, shop });
-    }
-    start().catch((error: unknown) => block(troubleOf(error)));
+    headStart = undefined;
   }, []);
-  return startup;
+  return useSyncExternalStore(subscribe, startup);
 }

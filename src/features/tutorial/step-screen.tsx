@@ -1,5 +1,5 @@
 import { useActor } from '@xstate/react';
-import { Redirect, router, Stack } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { TUTORIAL_STEPS, type TutorialStep } from '@/core/tutorial';
@@ -37,7 +37,6 @@ export function StepScreen({ step }: { step: TutorialStep }): ReactElement {
         />
       }
     >
-      <Stack.Screen options={{ gestureEnabled: false }} />
       {state.matches('watching') ? (
         <Watching step={step} onTry={() => send({ type: 'TRY' })} />
       ) : (

@@ -1,15 +1,16 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 
+import { Abacus, type AbacusController } from '@/abacus';
 import type { Answer } from '@/core/answer';
 import { diagnose } from '@/core/coach/diagnosis';
-import { readTyped, wrongDigits, type WrongDigit } from '@/core/marking';
+import { beadsOf, quotientRod, readTyped, wrongDigits } from '@/core/marking';
 import type { Rules } from '@/core/rules';
-import { Demonstration, SlipCard } from '@/features/coach';
+import { SlipCard, useDemonstration } from '@/features/coach';
 import { FlashReview } from '@/features/flash';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { useStateFor } from '@/ui/use-state-for';
+import { ACTION, type WorkbenchProps } from '@/ui/workbench';
 
 import { AnswerPair } from './answer-pair';
 
@@ -19,70 +20,75 @@ export interface Mistake {
   readonly onNext: () => void;
 }
 
-export interface Review {
-  readonly panel: ReactElement;
-  readonly actions: ReactElement;
-  readonly wrongDigits: readonly WrongDigit[];
-  /** Takes the place of the whole bench once the child has asked to be shown. */
-  readonly demonstration: ReactElement | false;
-}
+const NO_ANSWER = readTyped(0);
 
-/** Mistake Review in parts, so that a session can set them around the beads that are already there. */
-export function useReview(mistake: Mistake | undefined, rules: Rules): Review | undefined {
+/** Mistake Review as the parts of a bench, so that a session's abacus stays in place through it. */
+export function useReview(
+  mistake: Mistake | undefined,
+  { input, flashIntervalMs }: Rules,
+  abacus: AbacusController,
+): WorkbenchProps | undefined {
   const { t } = useTranslation();
-  const [isShowing, setShowing] = useStateFor(mistake?.answer, () => false);
-  if (!mistake) return undefined;
+  const answer = mistake?.answer;
+  const [isShowing, setShowing] = useStateFor(answer, () => false);
+  const diagnosis = useMemo(() => answer && diagnose(answer), [answer]);
+  const demonstration = useDemonstration(
+    abacus,
+    isShowing ? answer?.problem : undefined,
+    diagnosis?.stage,
+  );
+  // A finger may have strayed onto the beads while the answer was being written.
+  useLayoutEffect(
+    () => answer && abacus.set(beadsOf(answer.reading ?? NO_ANSWER)),
+    [abacus, answer],
+  );
+  if (!answer) return undefined;
 
-  const { answer, nextLabel, onNext } = mistake;
   const { problem, reading } = answer;
-  const { rodCount, flashIntervalMs } = rules;
-  const diagnosis = diagnose(answer);
-  const pair = <AnswerPair answer={answer} />;
-  const next = (
-    <Button
-      key="next"
-      guarded
-      testID="next"
-      label={nextLabel}
-      onPress={onNext}
-      style={styles.main}
+  const explanation =
+    flashIntervalMs === undefined ? (
+      <SlipCard answer={answer} diagnosis={diagnosis} isTyped={input !== 'abacus'} />
+    ) : (
+      <FlashReview terms={problem.operands} intervalMs={flashIntervalMs} />
+    );
+  const beads = (
+    <Abacus
+      locked
+      controller={abacus}
+      markedRod={quotientRod(problem)}
+      cues={demonstration?.cues}
+      wrongDigits={demonstration ? undefined : wrongDigits(problem, reading ?? NO_ANSWER)}
     />
   );
   return {
-    wrongDigits: wrongDigits(problem, reading ?? readTyped(0)),
     panel: (
       <>
-        {pair}
-        {flashIntervalMs === undefined ? (
-          <SlipCard answer={answer} diagnosis={diagnosis} isTyped={rules.input !== 'abacus'} />
-        ) : (
-          <FlashReview terms={problem.operands} intervalMs={flashIntervalMs} />
-        )}
+        <AnswerPair answer={answer} />
+        {demonstration?.card ?? explanation}
       </>
     ),
+    instrument: demonstration || input === 'abacus' ? beads : undefined,
     actions: (
       <>
+        {demonstration?.controls ?? (
+          <Button
+            guarded
+            testID="show-me"
+            kind="secondary"
+            label={t('coach.showMe')}
+            onPress={() => setShowing(() => true)}
+            style={ACTION.minor}
+          />
+        )}
         <Button
+          key="next"
           guarded
-          testID="show-me"
-          kind="secondary"
-          label={t('coach.showMe')}
-          onPress={() => setShowing(() => true)}
-          style={styles.minor}
+          testID="next"
+          label={mistake.nextLabel}
+          onPress={mistake.onNext}
+          style={ACTION.main}
         />
-        {next}
       </>
-    ),
-    demonstration: isShowing && (
-      <Demonstration
-        problem={problem}
-        rodCount={rodCount}
-        fromStage={diagnosis?.stage}
-        heading={pair}
-        action={next}
-      />
     ),
   };
 }
-
-const styles = StyleSheet.create({ minor: { flex: 1 }, main: { flex: 2 } });

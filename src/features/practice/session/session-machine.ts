@@ -147,6 +147,7 @@ export const sessionMachine = setup({
           },
         },
         writing: {
+          tags: 'writing',
           invoke: {
             src: 'writeAnswers',
             input: ({ context }) => context,
@@ -170,6 +171,7 @@ export const sessionMachine = setup({
           ],
         },
         handingIn: {
+          tags: 'writing',
           entry: 'markBlanks',
           invoke: {
             src: 'writeAnswers',

@@ -1,4 +1,4 @@
-import { useActor } from '@xstate/react';
+import { useActorRef, useSelector } from '@xstate/react';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
@@ -17,7 +17,14 @@ export interface Session {
 /** Runs the plan that it is first given, and ties it to the app's life and the back button. */
 export function useSession(plan: SessionPlan): Session {
   const log = useSessionLog();
-  const [state, send] = useActor(sessionMachine, { input: { plan, log, now: () => Date.now() } });
+  const actor = useActorRef(sessionMachine, { input: { plan, log, now: () => Date.now() } });
+  const { send } = actor;
+  // The screen stands still while an answer is written, so its mark cannot show before it is safe.
+  const state = useSelector(
+    actor,
+    (snapshot) => snapshot,
+    (shown, next) => shown === next || next.hasTag('writing'),
+  );
 
   useEffect(
     () =>

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Abacus, ClearButton, useAbacus, type AbacusController } from '@/abacus';
 import { quotientRod, readBeads } from '@/core/marking';
@@ -13,7 +12,7 @@ import { ProblemView } from '@/ui/problem-view';
 import { ProblemCard } from '@/ui/problem-card';
 import { Text } from '@/ui/text';
 import { useStateFor } from '@/ui/use-state-for';
-import { Workbench } from '@/ui/workbench';
+import { ACTION, Workbench } from '@/ui/workbench';
 
 import { useReview, type Mistake } from '../review/use-review';
 import { useTrace } from './use-trace';
@@ -69,7 +68,7 @@ function BeadBench({
   children,
 }: BeadBenchProps): ReactElement {
   const { t } = useTranslation();
-  const review = useReview(mistake, rules);
+  const review = useReview(mistake, rules, abacus);
   const readTrace = useTrace(abacus);
   const [isNudging, setNudging] = useStateFor(abacus, () => false);
   useEffect(
@@ -86,41 +85,34 @@ function BeadBench({
   // No answer is 0, so a clear abacus is not one: a stray second tap can never mark a problem.
   const check = (): void => (abacus.value() === 0 ? setNudging(() => true) : submit());
 
-  if (review?.demonstration) return review.demonstration;
+  if (review) return <Workbench {...review} />;
   return (
     <Workbench
       panel={
-        review?.panel ?? (
-          <ProblemCard isRight={phase === 'right'}>
-            {children}
-            {isNudging && (
-              <Text testID="nudge" role="alert" variant="label" color="accent" centered>
-                {t('practice.setBeadsFirst')}
-              </Text>
-            )}
-          </ProblemCard>
-        )
+        <ProblemCard isRight={phase === 'right'}>
+          {children}
+          {isNudging && (
+            <Text testID="nudge" role="alert" variant="label" color="accent" centered>
+              {t('practice.setBeadsFirst')}
+            </Text>
+          )}
+        </ProblemCard>
       }
       instrument={
         <Abacus
           controller={abacus}
           locked={phase !== 'open'}
           markedRod={quotientRod(problem)}
-          cues={review ? undefined : cues}
-          wrongDigits={review?.wrongDigits}
+          cues={cues}
         />
       }
       actions={
-        review?.actions ?? (
-          <>
-            <ClearButton controller={abacus} style={styles.minor} />
-            {skipButton}
-            <Button testID="check" label={t('common.check')} onPress={check} style={styles.main} />
-          </>
-        )
+        <>
+          <ClearButton controller={abacus} style={ACTION.minor} />
+          {skipButton}
+          <Button testID="check" label={t('common.check')} onPress={check} style={ACTION.main} />
+        </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ minor: { flex: 1 }, main: { flex: 2 } });

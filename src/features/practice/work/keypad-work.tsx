@@ -11,7 +11,7 @@ import { ProblemCard } from '@/ui/problem-card';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { useNumberEntry, type NumberEntry } from '@/ui/use-number-entry';
-import { Workbench } from '@/ui/workbench';
+import { ACTION, Workbench } from '@/ui/workbench';
 
 import { useSubmitWhenDue, type WorkProps } from './work';
 import { WrittenProblem } from './written-problem';
@@ -77,7 +77,7 @@ export function KeypadWork(props: WorkProps): ReactElement {
       actions={
         <>
           {skipButton}
-          <Button testID="check" label={t('common.check')} onPress={check} style={styles.main} />
+          <Button testID="check" label={t('common.check')} onPress={check} style={ACTION.main} />
         </>
       }
     />
@@ -115,7 +115,6 @@ export function FadedWork(props: WorkProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  main: { flex: 2 },
   clear: { minWidth: 72 },
   wide: { flex: 1 },
   snug: { minWidth: '28%' },

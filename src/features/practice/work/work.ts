@@ -9,8 +9,8 @@ import type { Submission } from '../session/round';
 export interface WorkProps {
   problem: Problem;
   rules: Rules;
-  /** `due` asks for whatever is there; from `submitted` on, nothing can be changed. */
-  phase: 'open' | 'due' | 'submitted' | 'right';
+  /** `due` asks for whatever is there, and `right` rings it. */
+  phase: 'open' | 'due' | 'right';
   onSubmit: (submission: Submission) => void;
   /** Stands beside Check in an examination. */
   skipButton: ReactNode;
