@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { spaceKeyProps } from '@/platform/space-key';
+import { controlProps } from '@/platform/control-props';
 
 import { surface, type Tone } from './surface';
 import { usePalette } from './theme';
@@ -32,6 +32,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 export function Tappable({
   label,
   onPress,
+  role = 'button',
   tone = 'card',
   guarded = false,
   disabled,
@@ -49,10 +50,10 @@ export function Tappable({
 
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-label={label}
       {...props}
-      {...(props.role && spaceKeyProps(onPress))}
+      {...controlProps(role, onPress)}
       disabled={disabled || isResting}
       onPress={() => {
         setResting(guarded);

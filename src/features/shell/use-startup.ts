@@ -2,7 +2,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { launch, type Launch, type Startup } from './launch';
 
-/** Begun as the code loads, so that the database opens on its thread while the router sets up. */
+/** Begun as the code loads, ahead of any rendering. */
 let headStart: Launch | undefined = launch();
 
 export function useStartup(): Startup {

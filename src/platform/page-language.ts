@@ -1,2 +1,0 @@
-/** Only a web page declares its language. */
-export function declareLanguage(_language: string): void {}

@@ -1,3 +1,0 @@
-export function declareLanguage(language: string): void {
-  document.documentElement.lang = language;
-}
