@@ -7,14 +7,17 @@ import { svgUrl } from '@/ui/drawing.web';
 import { BEAD_SVG } from './art';
 import { beadTestId, type BeadFieldProps } from './bead-field-props';
 import { bindBeads } from './bind-beads.web';
-import { BEADS, rodLeft } from './geometry';
+import { BEADS, beadTop, rodLeft } from './geometry';
 import { SETTLE_MS } from './touches';
 
+// A touched bead keeps a layer of its own, so that it moves with no painting. A layer for every
+// bead would slow each frame.
 const STYLE = `
 .beads { position: absolute; inset: 0; touch-action: none; user-select: none; -webkit-user-select: none; contain: strict; }
-.beads > div { position: absolute; top: 0; bottom: 0; outline-offset: -3px; cursor: pointer; }
+.beads > div { position: absolute; top: 0; bottom: 0; outline-offset: -3px; cursor: pointer; contain: strict; }
 .beads > div:focus-visible { outline: 3px solid #A9C3F7; }
 .beads i { position: absolute; width: 100%; background: url("${svgUrl(BEAD_SVG)}") 0 0 / 100% 100% no-repeat; pointer-events: none; }
+.beads .touched { will-change: transform; transform: translateY(0); }
 @media (prefers-reduced-motion: no-preference) { .beads i { transition: transform ${SETTLE_MS}ms ease-out; } }`;
 
 /** React draws the beads once; from then on `bindBeads` moves them. */
@@ -63,7 +66,11 @@ function Rod({ rod, geometry, locked }: RodProps): ReactElement {
       style={{ left: rodLeft(geometry, rod), width: geometry.pitch }}
     >
       {BEADS.map((bead) => (
-        <i key={bead} data-testid={beadTestId(rod, bead)} style={{ height: geometry.beadHeight }} />
+        <i
+          key={bead}
+          data-testid={beadTestId(rod, bead)}
+          style={{ top: beadTop(geometry, bead, 0), height: geometry.beadHeight }}
+        />
       ))}
     </div>
   );

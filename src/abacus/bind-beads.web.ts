@@ -23,7 +23,6 @@ export function bindBeads(
   const drawn: RodView[] = [];
   let board = restingBoard(controller.rods());
   let origin = { left: 0, top: 0 };
-  let readied: HTMLElement | undefined;
 
   /** Writes only what changed, as every write costs a style pass. */
   function draw(view: RodView): void {
@@ -39,15 +38,9 @@ export function bindBeads(
       if (position === before?.positions[bead]) return;
       // Under a finger a bead follows at once; on its own it glides.
       style.transition = view.isHeld || !before ? 'none' : '';
-      style.transform = `translateY(${beadTop(geometry, bead, position)}px)`;
+      const shift = beadTop(geometry, bead, position) - beadTop(geometry, bead, 0);
+      style.transform = shift ? `translateY(${shift}px)` : '';
     });
-  }
-
-  /** Gives a bead its own layer while the finger rests, so that the move needs no painting. */
-  function ready(rod: number, bead: number): void {
-    readied?.style.removeProperty('will-change');
-    readied = rods[rod]?.children[bead] as HTMLElement;
-    readied.style.willChange = 'transform';
   }
 
   function rest(): void {
@@ -69,7 +62,7 @@ export function bindBeads(
     const view = applyTouch(board, geometry, phase, touch);
     if (!view) return;
     const grip = board.grips.at(-1);
-    if (phase === 'down' && grip) ready(grip.rod, grip.bead);
+    if (phase === 'down' && grip) rods[grip.rod]?.children[grip.bead]?.classList.add('touched');
     draw(view);
     controller.commit(view.rod, view.digit);
   }
@@ -99,7 +92,6 @@ export function bindBeads(
   const unsubscribe = controller.subscribe(({ cause }) => cause === 'set' && rest());
   rest();
   return () => {
-    readied?.style.removeProperty('will-change');
     listening.abort();
     unsubscribe();
   };
