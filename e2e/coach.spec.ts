@@ -39,7 +39,10 @@ test('the review names a skipped term, and Show me plays from it to the answer',
   for (const count of [1, 2, 3, 4]) await setBeads(page, solve(kept.slice(0, count)));
   await shown(page, 'check').tap();
   const rightUpTo = solve(lines.slice(0, 2));
-  await expect(shown(page, 'slip-at-3')).toContainText(lines[2]);
+  await expect(shown(page, 'slip-at-3')).toHaveText(`+ ${lines[2]}`);
+  // A tablet on its side keeps the list in its column.
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(shown(page, 'slip-at-3')).toHaveText(lines[2]);
   await expect(shown(page, 'advice')).toHaveText(
     `You were right up to ${rightUpTo}.${lines[2]} was left out.`,
   );

@@ -65,6 +65,7 @@ for (const locale of ['en-US', 'ja-JP']) {
 
     test('a hint, a lesson and Free Play fit each screen', async ({ page }) => {
       await page.goto('/tutorial/1');
+      await expectToFit(page, 'target');
       await shown(page, 'check').tap();
       await expectToFit(page, 'hint');
       await page.goto('/lesson/div');

@@ -30,6 +30,17 @@
       :lang(ja) {
         word-break: keep-all;
       }
+      /* A paragraph for parents has no spaces. */
+      [role='note'] {
+        word-break: normal;
+      }
+      :focus-visible {
+        outline: 3px solid #5b84d6;
+        outline-offset: -2px;
+      }
+      [tabindex='-1'] {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           color-scheme: dark;

@@ -40,10 +40,10 @@ export async function launchRecords(onDamage = () => {}) {
   async function passSession(id: string, patch: Partial<SessionState> = {}) {
     const session = sessionOf(id, patch);
     for (let order = 0; order < 9; order++) {
-      await log.saveAnswer(session, order, sampleAnswer(order > 0), []);
+      await log.saveAnswers(session, [answerAt(order, order > 0)]);
     }
     const end = { endedAt: new Date().toISOString(), passed: true, passesGrade: true };
-    await log.saveAnswer({ ...session, ...end, ...patch }, 9, sampleAnswer(true), []);
+    await log.saveAnswers({ ...session, ...end, ...patch }, [answerAt(9, true)]);
   }
 
   async function addLearner(name: string): Promise<string> {
@@ -53,4 +53,8 @@ export async function launchRecords(onDamage = () => {}) {
   }
 
   return { ...open, log, learnerId, sessionOf, passSession, addLearner };
+}
+
+export function answerAt(order: number, isCorrect: boolean) {
+  return { order, answer: sampleAnswer(isCorrect), tallies: [] };
 }

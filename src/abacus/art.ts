@@ -86,7 +86,7 @@ function frameShapes(geometry: Geometry, markedRod?: number): string {
   }));
   const y = beamTop + beamHeight / 2;
   const dots = rods.map(({ rod, x }) => {
-    const dot = `<circle cx="${x}" cy="${y}" r="${beamHeight * 0.22}" fill="${rod === 0 ? '#C0301E' : '#24160E'}"/>`;
+    const dot = `<circle cx="${x}" cy="${y}" r="${beamHeight * (rod === 0 ? 0.32 : 0.22)}" fill="${rod === 0 ? '#C0301E' : '#24160E'}"/>`;
     const diamond = `<path d="M${x - beamHeight} ${y}L${x} ${beamTop} ${x + beamHeight} ${y} ${x} ${beamTop + beamHeight}Z" fill="#2F5FC0"/>`;
     if (rod === markedRod) return diamond;
     return rod % 3 === 0 ? dot : '';

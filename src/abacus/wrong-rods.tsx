@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { WrongDigit } from '@/core/marking';
 import { LINE_EM } from '@/ui/fit-figures';
 import { Text } from '@/ui/text';
-import { useLayout } from '@/ui/use-layout';
+import { useBySize } from '@/ui/use-layout';
 
 import { rodLeft, type Geometry } from './geometry';
 
 /** The height that the right digits take above the frame. */
 export function useDigitRoom(): number {
-  const { isTablet, isShort } = useLayout();
-  const phoneRoom = isShort ? 24 : 34;
-  return isTablet ? 53 : phoneRoom;
+  return useBySize({ short: 24, phone: 34, tablet: 53 });
 }
 
 /** Tints each wrong rod, and writes the right digit above it. */

@@ -2,6 +2,7 @@ import { and, desc, eq } from 'drizzle-orm';
 
 import type { Answer, TechniqueTally } from '@/core/answer';
 import type { Exercise } from '@/core/exercise';
+import type { Grade, Mode } from '@/core/grades';
 import { TECHNIQUES } from '@/core/moves';
 import { sum } from '@/core/problem';
 
@@ -60,6 +61,10 @@ export function passesOf(records: Records, learnerId: string): Promise<GradePass
       .where(eq(gradePasses.learnerId, learnerId))
       .orderBy(desc(gradePasses.firstPassedAt)),
   );
+}
+
+export function hasPass(passes: readonly GradePass[], grade: Grade, mode: Mode): boolean {
+  return passes.some((pass) => pass.grade === grade && pass.mode === mode);
 }
 
 /** Old slips say little about today, and a bound keeps the cost flat. */

@@ -1,4 +1,4 @@
-import { launchRecords, sampleAnswer } from '@test/sample-records';
+import { answerAt, launchRecords } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
 
 import { dailyStats } from './daily-stats';
@@ -48,7 +48,7 @@ test.each([
   ],
   [
     'saving an answer',
-    ({ log, sessionOf }) => log.saveAnswer(sessionOf('a'), 0, sampleAnswer(true), []),
+    ({ log, sessionOf }) => log.saveAnswers(sessionOf('a'), [answerAt(0, true)]),
     'attempts_by_session (sessionId=?)',
   ],
   [

@@ -1,4 +1,4 @@
-import { launchRecords, sampleAnswer } from '@test/sample-records';
+import { answerAt, launchRecords, sampleAnswer } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
 
 import { dailyStats } from './daily-stats';
@@ -18,9 +18,9 @@ test('answers come back as they were given, in the order of the problems', async
     ...sampleAnswer(false),
     reading: { value: 9_999_999_999_999, unitRod: 3, leftOver: 7 },
   };
-  await log.saveAnswer(sessionOf('a'), 2, blank, []);
-  await log.saveAnswer(sessionOf('a'), 0, sampleAnswer(true), []);
-  await log.saveAnswer(sessionOf('a'), 1, largest, []);
+  await log.saveAnswers(sessionOf('a'), [{ order: 2, answer: blank, tallies: [] }]);
+  await log.saveAnswers(sessionOf('a'), [answerAt(0, true)]);
+  await log.saveAnswers(sessionOf('a'), [{ order: 1, answer: largest, tallies: [] }]);
 
   expect(await loadSession(records, 'a')).toMatchObject({
     correct: 1,
@@ -52,7 +52,7 @@ test('the technique record sums the latest 200 attempts that tell of one', async
   const history = [[slip], ...Array(200).fill([clean]), [], []];
   for (const [order, tallies] of history.entries()) {
     jest.advanceTimersByTime(1000);
-    await log.saveAnswer(sessionOf('a'), order, sampleAnswer(true), tallies);
+    await log.saveAnswers(sessionOf('a'), [{ order, answer: sampleAnswer(true), tallies }]);
   }
   expect(await techniqueRecord(records, learnerId)).toContainEqual({
     technique: 'five',
@@ -65,11 +65,11 @@ test('the technique record sums the latest 200 attempts that tell of one', async
 describe('a killed app', () => {
   test('leaves a session that the next launch ends, unfinished, at its last answer', async () => {
     const { log, sessionOf } = await launchRecords();
-    await log.saveAnswer(sessionOf('a'), 0, sampleAnswer(true), []);
+    await log.saveAnswers(sessionOf('a'), [answerAt(0, true)]);
     jest.setSystemTime(at(1, 16, 2));
-    await log.saveAnswer(sessionOf('a'), 1, sampleAnswer(true), []);
+    await log.saveAnswers(sessionOf('a'), [answerAt(1, true)]);
     jest.setSystemTime(at(1, 16, 3));
-    await log.saveAnswer(sessionOf('b'), 0, sampleAnswer(true), []);
+    await log.saveAnswers(sessionOf('b'), [answerAt(0, true)]);
 
     jest.setSystemTime(at(2, 8));
     await launchRecords();
@@ -85,10 +85,10 @@ describe('a killed app', () => {
     for (let statements = 0; statements <= 6; statements++) {
       disk.wipe();
       const { log, sessionOf } = await launchRecords();
-      await log.saveAnswer(sessionOf('a'), 0, sampleAnswer(true), []);
+      await log.saveAnswers(sessionOf('a'), [answerAt(0, true)]);
       disk.killAfter(statements);
       const passed = sessionOf('a', { activeMs: 8000, passed: true, passesGrade: true });
-      void log.saveAnswer(passed, 1, sampleAnswer(true), []);
+      void log.saveAnswers(passed, [answerAt(1, true)]);
       await jest.advanceTimersByTimeAsync(0);
 
       await launchRecords();
@@ -106,10 +106,10 @@ describe('a killed app', () => {
 describe('a full disk', () => {
   test('keeps answers waiting, and writes each once under the day it was given', async () => {
     const { records, outbox, log, sessionOf, learnerId } = await launchRecords();
-    await log.saveAnswer(sessionOf('a'), 0, sampleAnswer(true), []);
+    await log.saveAnswers(sessionOf('a'), [answerAt(0, true)]);
     disk.setFull(true);
-    await log.saveAnswer(sessionOf('a'), 1, sampleAnswer(true), []);
-    await log.saveAnswer(sessionOf('a'), 2, sampleAnswer(false), []);
+    await log.saveAnswers(sessionOf('a'), [answerAt(1, true)]);
+    await log.saveAnswers(sessionOf('a'), [answerAt(2, false)]);
     await jest.advanceTimersByTimeAsync(10_000);
     expect(outbox.unsavedCount()).toBe(2);
 

@@ -1,4 +1,4 @@
-import { eq, isNull, sql } from 'drizzle-orm';
+import { eq, isNull, notInArray, sql } from 'drizzle-orm';
 
 import type { Answer, TechniqueTally } from '@/core/answer';
 import { gradeOf, modeOf, type Exercise } from '@/core/exercise';
@@ -23,43 +23,29 @@ export interface SessionState {
   readonly passesGrade: boolean;
 }
 
+export interface LoggedAnswer {
+  /** Its problem's place in the session, from 0. */
+  readonly order: number;
+  readonly answer: Answer;
+  readonly tallies: readonly TechniqueTally[];
+}
+
+type Attempt = typeof attempts.$inferSelect;
+
 /** Neither call rejects: a write that fails waits in the outbox. */
 export interface SessionLog {
-  /** Stores the attempt, its session and any pass that it earns, together. */
-  saveAnswer(
-    session: SessionState,
-    order: number,
-    answer: Answer,
-    tallies: readonly TechniqueTally[],
-  ): Promise<void>;
+  /** Stores the attempts, their session and any pass that they earn, together. */
+  saveAnswers(session: SessionState, answers: readonly LoggedAnswer[]): Promise<void>;
   /** Updates the time and the end. A session without an answer is never stored. */
   saveSession(session: SessionState): Promise<void>;
 }
 
 export function createSessionLog(outbox: Outbox): SessionLog {
   return {
-    saveAnswer(session, order, { problem, reading, isCorrect, activeMs, trace }, tallies) {
+    saveAnswers(session, answers) {
       // Fixed now, so that a write that succeeds tomorrow still tells of today.
-      const now = new Date();
-      const attempt = {
-        id: newId(),
-        sessionId: session.id,
-        learnerId: session.learnerId,
-        order,
-        problemJson: problem,
-        correctAnswer: answerOf(problem),
-        userAnswer: reading?.value ?? null,
-        unitRod: reading?.unitRod ?? 0,
-        leftOver: reading?.leftOver ?? 0,
-        isCorrect,
-        isRetry: session.parentSessionId !== null,
-        answeredAt: now.toISOString(),
-        localDate: localDateOf(now.getTime()),
-        activeMs,
-        trace,
-        tallies,
-      };
-      return outbox.post((tx) => insertAttempt(tx, session, attempt));
+      const rows = answers.map((logged) => attemptOf(session, logged, new Date()));
+      return outbox.post((tx) => insertAttempts(tx, session, rows));
     },
     saveSession: ({ id, activeMs, endedAt }) =>
       outbox.post((tx) =>
@@ -68,27 +54,59 @@ export function createSessionLog(outbox: Outbox): SessionLog {
   };
 }
 
-async function insertAttempt(
+function attemptOf(
+  session: SessionState,
+  { order, answer, tallies }: LoggedAnswer,
+  now: Date,
+): Attempt {
+  const { problem, reading, isCorrect, activeMs, trace } = answer;
+  return {
+    id: newId(),
+    sessionId: session.id,
+    learnerId: session.learnerId,
+    order,
+    problemJson: problem,
+    correctAnswer: answerOf(problem),
+    userAnswer: reading?.value ?? null,
+    unitRod: reading?.unitRod ?? 0,
+    leftOver: reading?.leftOver ?? 0,
+    isCorrect,
+    isRetry: session.parentSessionId !== null,
+    answeredAt: now.toISOString(),
+    localDate: localDateOf(now.getTime()),
+    activeMs,
+    trace,
+    tallies,
+  };
+}
+
+async function insertAttempts(
   tx: Transaction,
   session: SessionState,
-  attempt: typeof attempts.$inferSelect,
+  rows: Attempt[],
 ): Promise<void> {
+  const last = rows.at(-1);
+  if (!last) return;
   const { exercise, learnerId } = session;
-  const { localDate, isRetry } = attempt;
+  const { localDate, isRetry, answeredAt } = last;
   const grade = gradeOf(exercise);
   const mode = modeOf(exercise);
   const row = { ...session, kind: exercise.kind, grade, mode, isRetry, localDate };
+  const isEarlier = notInArray(
+    attempts.id,
+    rows.map(({ id }) => id),
+  );
   // Counted from the attempts, so that writing the same attempt twice changes nothing.
-  const correct = sql`(select count(*) from ${attempts} where ${attempts.sessionId} = ${session.id} and ${attempts.isCorrect} and ${attempts.id} != ${attempt.id}) + ${Number(attempt.isCorrect)}`;
+  const correct = sql`(select count(*) from ${attempts} where ${attempts.sessionId} = ${session.id} and ${attempts.isCorrect} and ${isEarlier}) + ${rows.filter(({ isCorrect }) => isCorrect).length}`;
   await tx
     .insert(sessions)
     .values({ ...row, correct })
     .onConflictDoUpdate({ target: sessions.id, set: { ...row, correct } });
-  await tx.insert(attempts).values(attempt).onConflictDoNothing();
+  await tx.insert(attempts).values(rows).onConflictDoNothing();
   if (session.passesGrade && grade) {
     await tx
       .insert(gradePasses)
-      .values({ learnerId, grade, mode, firstPassedAt: attempt.answeredAt, localDate })
+      .values({ learnerId, grade, mode, firstPassedAt: answeredAt, localDate })
       .onConflictDoNothing();
   }
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
 
 import { examPapers } from '@/core/exam';
 import { disciplineOf, MODES_OF, type Discipline, type Grade } from '@/core/grades';
@@ -31,25 +31,26 @@ export async function recentSittings(
   return sittingsOf(papers).slice(0, count);
 }
 
-export async function loadSitting(
+/** Searches from the newest, so that today's certificate never waits on years of records. */
+export function loadSitting(
   records: Records,
   learnerId: string,
   id: string,
 ): Promise<Sitting | null> {
-  const papers = await records.read((db) =>
-    db
-      .select()
-      .from(sessions)
-      .where(
-        and(
-          eq(sessions.learnerId, learnerId),
-          eq(sessions.kind, 'exam'),
-          eq(sql`${sessions.exercise} ->> 'sitting'`, id),
-        ),
-      )
-      .orderBy(desc(sessions.startedAt)),
-  );
-  return sittingsOf(papers)[0] ?? null;
+  return records.read(async (db) => {
+    const newestPapers = (condition: SQL, limit: number): Promise<StoredSession[]> =>
+      db
+        .select()
+        .from(sessions)
+        .where(and(eq(sessions.learnerId, learnerId), eq(sessions.kind, 'exam'), condition))
+        .orderBy(desc(sessions.startedAt))
+        .limit(limit);
+    const [last] = await newestPapers(eq(sql`${sessions.exercise} ->> 'sitting'`, id), 1);
+    const papers = last
+      ? await newestPapers(lte(sessions.startedAt, last.startedAt), MOST_PAPERS)
+      : [];
+    return sittingsOf(papers).find((sitting) => sitting.id === id) ?? null;
+  });
 }
 
 function sittingsOf(newestFirst: readonly StoredSession[]): Sitting[] {

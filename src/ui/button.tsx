@@ -60,9 +60,10 @@ export function IconButton({
   ...props
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
+  const { isTablet } = useLayout();
   return (
     <Tappable tone="bare" {...props} style={[styles.centered, style]}>
-      <Icon aria-hidden color={palette[color]} size={26} />
+      <Icon aria-hidden color={palette[color]} size={isTablet ? 34 : 26} />
     </Tappable>
   );
 }
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
   },
   icon: { flexShrink: 0 },
   tight: { paddingHorizontal: space.xs },

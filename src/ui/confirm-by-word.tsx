@@ -4,6 +4,7 @@ import { useTranslation } from '@/i18n';
 
 import { Button } from './button';
 import { Dialog } from './dialog';
+import { Text } from './text';
 import { TextField } from './text-field';
 
 interface ConfirmByWordProps {
@@ -36,7 +37,10 @@ export function ConfirmByWord({
   }
 
   return (
-    <Dialog title={title} message={warning} onDismiss={onCancel}>
+    <Dialog title={title} onDismiss={onCancel}>
+      <Text role="note" color="inkSoft">
+        {warning}
+      </Text>
       <TextField
         testID="confirm-word"
         label={t('learners.typeWord', { word })}

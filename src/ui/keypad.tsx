@@ -9,7 +9,6 @@ import { Tappable } from './tappable';
 import { Text } from './text';
 import { radius, space } from './tokens';
 import { useLayout } from './use-layout';
-import type { NumberEntry } from './use-number-entry';
 
 const ROWS = [
   [7, 8, 9],
@@ -74,25 +73,6 @@ export const Keypad = memo(function Keypad({
     </View>
   );
 });
-
-/** The keypad as the instrument of a `Workbench`. */
-export function FittedKeypad({ entry }: { entry: NumberEntry }): ReactElement {
-  const { isShort, isTablet, isLandscape } = useLayout();
-  const flat = isShort && isLandscape;
-  const phoneHeight = isShort ? 216 : 280;
-  return (
-    <Keypad
-      onDigit={entry.pressDigit}
-      onErase={entry.erase}
-      flat={flat}
-      style={
-        isLandscape
-          ? { flex: 1, maxHeight: flat ? 150 : 520 }
-          : { height: isTablet ? 400 : phoneHeight }
-      }
-    />
-  );
-}
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row' },

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { usePalette } from './theme';
+import { washOf } from './tokens';
 
 export type MarkKind = 'right' | 'wrong' | 'current' | 'answered' | 'waiting';
 
@@ -19,8 +20,8 @@ export const Mark = memo(function Mark({
   const looks: Record<typeof kind, ViewStyle> = {
     right: { borderColor: vermilion, borderWidth: Math.round(size / 6) },
     current: { backgroundColor: accent },
-    answered: { backgroundColor: inkSoft, transform: [{ scale: 0.5 }] },
-    waiting: { backgroundColor: `${inkSoft}29` },
+    answered: { backgroundColor: inkSoft, transform: [{ scale: 0.7 }] },
+    waiting: { backgroundColor: washOf(inkSoft) },
   };
   return <View style={{ width: size, height: size, borderRadius: size, ...looks[kind] }} />;
 });

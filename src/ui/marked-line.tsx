@@ -12,13 +12,13 @@ import { Text } from './text';
 import { usePalette } from './theme';
 import { space, TOUCH_SIZE } from './tokens';
 
-/** A problem with its mark and answer. A wrong one opens its review, if there is one to open. */
+/** A problem with its mark and answer. A wrong one opens its review. */
 export function MarkedLine({
   answer,
   onReview,
 }: {
   answer: Answer;
-  onReview?: () => void;
+  onReview: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -45,7 +45,7 @@ export function MarkedLine({
     </>
   );
   const testID = answer.isCorrect ? 'line-right' : 'line-wrong';
-  return answer.isCorrect || !onReview ? (
+  return answer.isCorrect ? (
     <View testID={testID} accessible role="group" aria-label={label} style={style}>
       {content}
     </View>

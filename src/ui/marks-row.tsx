@@ -5,6 +5,7 @@ import { useTranslation } from '@/i18n';
 
 import { Mark, type MarkKind } from './mark';
 import { space } from './tokens';
+import { useLayout } from './use-layout';
 
 /** A session at a glance: one mark for each problem. */
 export function MarksRow({ marks }: { marks: readonly MarkKind[] }): ReactElement {
@@ -12,6 +13,7 @@ export function MarksRow({ marks }: { marks: readonly MarkKind[] }): ReactElemen
   const count = (...kinds: MarkKind[]): number =>
     marks.filter((mark) => kinds.includes(mark)).length;
   const isLong = marks.length > 10;
+  const size = (isLong ? 13 : 20) + (useLayout().isTablet ? 6 : 0);
   return (
     <View
       accessible
@@ -24,7 +26,7 @@ export function MarksRow({ marks }: { marks: readonly MarkKind[] }): ReactElemen
       style={[styles.row, { gap: isLong ? space.xs / 2 : space.sm }]}
     >
       {marks.map((kind, index) => (
-        <Mark key={index} kind={kind} size={isLong ? 13 : 20} />
+        <Mark key={index} kind={kind} size={size} />
       ))}
     </View>
   );

@@ -3,10 +3,10 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useTypingFocus } from '@/platform/typing-focus';
 
-import { Text } from './text';
+import { Badge } from './badge';
 import { usePalette } from './theme';
 import { fonts, radius, space, TOUCH_SIZE } from './tokens';
-import { useLayout } from './use-layout';
+import { useBySize } from './use-layout';
 import type { NumberEntry } from './use-number-entry';
 
 interface NumberFieldProps {
@@ -20,11 +20,9 @@ interface NumberFieldProps {
 /** Shows what the `Keypad` or a hardware keyboard types. It never raises the system keyboard. */
 export function NumberField({ label, entry, onSubmit, testID }: NumberFieldProps): ReactElement {
   const palette = usePalette();
-  const { isShort, isTablet } = useLayout();
   const input = useRef<TextInput>(null);
   useTypingFocus(input);
-  const phoneSize = isShort ? 26 : 32;
-  const fontSize = isTablet ? 44 : phoneSize;
+  const fontSize = useBySize({ short: 26, phone: 32, tablet: 44 });
   return (
     <View>
       <TextInput
@@ -57,15 +55,9 @@ export function NumberField({ label, entry, onSubmit, testID }: NumberFieldProps
       />
       {entry.complaint && (
         // Floats, so that the keys stay where they are.
-        <Text
-          role="alert"
-          variant="caption"
-          color="vermilion"
-          centered
-          style={[styles.complaint, { backgroundColor: palette.vermilionWash }]}
-        >
+        <Badge role="alert" style={styles.complaint}>
           {entry.complaint}
-        </Text>
+        </Badge>
       )}
     </View>
   );
@@ -80,15 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     fontFamily: fonts.bold,
     textAlign: 'center',
-    outlineWidth: 0,
   },
-  complaint: {
-    position: 'absolute',
-    bottom: '90%',
-    alignSelf: 'center',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.sm,
-    overflow: 'hidden',
-  },
+  complaint: { position: 'absolute', bottom: '90%', alignSelf: 'center' },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from './theme';
 import { COLUMN_WIDTH, space } from './tokens';
-import { useLayout } from './use-layout';
+import { useBySize } from './use-layout';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -15,9 +15,7 @@ interface ScreenProps {
 export function Screen({ header, children }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { isTablet, isShort } = useLayout();
-  const phoneMargin = isShort ? space.sm : space.md;
-  const margin = isTablet ? space.xl : phoneMargin;
+  const margin = useBySize({ short: space.sm, phone: space.md, tablet: space.xl });
   return (
     <View
       role="main"

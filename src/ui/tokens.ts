@@ -46,6 +46,11 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
+/** A colour of the palette, thinned until the ground shows through. */
+export function washOf(color: string): string {
+  return `${color}24`;
+}
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, md: 14, lg: 18, round: 999 } as const;
 

@@ -23,3 +23,10 @@ export const LayoutContext = createContext(layoutOf({ width: 390, height: 844 })
 export function useLayout(): Layout {
   return useContext(LayoutContext);
 }
+
+/** Picks the value for this size of screen. */
+export function useBySize<Value>(values: Record<'short' | 'phone' | 'tablet', Value>): Value {
+  const { isShort, isTablet } = useLayout();
+  if (isTablet) return values.tablet;
+  return isShort ? values.short : values.phone;
+}

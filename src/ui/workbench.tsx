@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_WIDTH, space } from './tokens';
-import { useLayout } from './use-layout';
+import { useBySize, useLayout } from './use-layout';
 
 /** How the buttons under a bench share its width. */
 export const ACTION = StyleSheet.create({ main: { flex: 2 }, minor: { flex: 1 } });
@@ -13,20 +13,24 @@ export interface WorkbenchProps {
   /** What to touch: the abacus or the keypad. */
   instrument?: ReactNode;
   actions: ReactNode;
+  /** A keypad gains nothing from a tablet's width, so the panel takes half of it. */
+  isEven?: boolean;
 }
 
 /**
  * Puts the panel above the instrument in portrait and at its left in landscape. Only styles
  * differ between the two, so a rotation unmounts nothing.
  */
-export function Workbench({ panel, instrument, actions }: WorkbenchProps): ReactElement {
-  const { isLandscape, isShort, isTablet } = useLayout();
-  const phoneGap = isShort ? space.sm : space.md;
-  const gap = isTablet ? space.xl : phoneGap;
+export function Workbench({ panel, instrument, actions, isEven }: WorkbenchProps): ReactElement {
+  const { isLandscape, isTablet } = useLayout();
+  const gap = useBySize({ short: space.sm, phone: space.md, tablet: space.xl });
   const isBeside = isLandscape && instrument !== undefined;
+  const tabletShare = isEven ? '50%' : '32%';
   return (
     <View style={[styles.bench, { gap }, isBeside && styles.row, !instrument && styles.narrow]}>
-      <View style={[{ gap }, isBeside ? { width: isTablet ? '32%' : '40%' } : styles.panelAbove]}>
+      <View
+        style={[{ gap }, isBeside ? { width: isTablet ? tabletShare : '40%' } : styles.panelAbove]}
+      >
         {panel}
       </View>
       <View style={[{ gap }, isBeside ? styles.toolsBeside : styles.toolsBelow]}>

@@ -6,6 +6,7 @@ const files = new Map();
 let launch = 0;
 let statementsToLive = Infinity;
 let isFull = false;
+let stalled: Promise<void> | undefined;
 
 export const RECORDS_FILE = 'records-0.db';
 
@@ -66,6 +67,12 @@ export const disk = {
   setFull(full: boolean) {
     isFull = full;
   },
+  /** Holds every statement up until the returned function is called. */
+  stall() {
+    let release;
+    stalled = new Promise((resolve) => (release = resolve)).then(() => (stalled = undefined));
+    return release;
+  },
   /** A sound file's committed pages. */
   read: (name = RECORDS_FILE): Buffer => Buffer.from(files.get(name).export()),
   async write(bytes: Uint8Array, name = RECORDS_FILE) {
@@ -81,6 +88,7 @@ export async function openDatabaseAsync(name: string) {
   const whileAlive = async (task) => (ownLaunch === launch ? task() : new Promise(() => {}));
 
   function run(sql: string, params: unknown[], task) {
+    if (stalled) return stalled.then(() => run(sql, params, task));
     if (ownLaunch === launch && statementsToLive-- <= 0) disk.kill();
     return whileAlive(() => {
       disk.log.push({ name, sql, params });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/ui/text';
-import { useLayout } from '@/ui/use-layout';
+import { useBySize, useLayout } from '@/ui/use-layout';
 
 export interface AdviceProps {
   lead?: string;
@@ -11,10 +11,9 @@ export interface AdviceProps {
 
 /** A bold line and a plain one. Its room is fixed, so that the beads stay put as the words change. */
 export function Advice({ lead, detail }: AdviceProps): ReactElement {
-  const { isShort, isTablet, isLandscape } = useLayout();
-  const phoneSize = isShort ? 14 : 18;
+  const { isLandscape } = useLayout();
   const tabletSize = isLandscape ? 22 : 26;
-  const size = isTablet ? tabletSize : phoneSize;
+  const size = useBySize({ short: 14, phone: 18, tablet: tabletSize });
   return (
     <View testID="advice" role="status" style={{ minHeight: size * 4.4 }}>
       {Boolean(lead) && (

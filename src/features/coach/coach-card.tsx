@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/ui/card';
+import { ProblemView } from '@/ui/problem-view';
 import { space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 
@@ -17,6 +18,15 @@ interface CoachCardProps extends ProblemLineProps, AdviceProps {
 export function CoachCard({ lead, detail, children, ...line }: CoachCardProps): ReactElement {
   const { isShort, isTablet, isLandscape } = useLayout();
   const isBeside = Boolean(children) && isLandscape && !isTablet;
+  // Beside the beads of a tablet, a list stays in the column that it was worked from.
+  if (isTablet && isLandscape && !children && line.problem.op === 'list') {
+    return (
+      <Card style={styles.card}>
+        <ProblemView isQuoted problem={line.problem} activeTerm={line.stage} isSlip={line.isSlip} />
+        <Advice lead={lead} detail={detail} />
+      </Card>
+    );
+  }
   return (
     <Card
       style={[
@@ -37,7 +47,7 @@ export function CoachCard({ lead, detail, children, ...line }: CoachCardProps): 
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center' },
-  tight: { padding: space.sm },
+  tight: { paddingVertical: space.sm, paddingHorizontal: space.md },
   roomy: { paddingHorizontal: space.xxl },
   row: { flexDirection: 'row' },
   apart: { gap: space.sm },

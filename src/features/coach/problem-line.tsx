@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { signOf, writeProblem, type Problem } from '@/core/problem';
+import { termBox } from '@/ui/term-list';
 import { Text } from '@/ui/text';
 import { usePalette } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { space } from '@/ui/tokens';
+import { useBySize } from '@/ui/use-layout';
 
 export interface ProblemLineProps {
   problem: Problem;
@@ -19,28 +20,25 @@ const LONG_LINE = 32;
 /** The problem on a line or two, with one term boxed. */
 export function ProblemLine({ problem, stage, isSlip = false }: ProblemLineProps): ReactElement {
   const palette = usePalette();
-  const { isShort, isTablet } = useLayout();
   const line = writeProblem(problem);
-  const phoneSize = isShort ? 20 : 28;
-  const size = Math.round((isTablet ? 36 : phoneSize) * (line.length > LONG_LINE ? 0.68 : 1));
+  const size = Math.round(
+    useBySize({ short: 20, phone: 28, tablet: 36 }) * (line.length > LONG_LINE ? 0.68 : 1),
+  );
   const slipId = isSlip && stage !== undefined ? `slip-at-${stage + 1}` : undefined;
   if (problem.op !== 'list') {
     return (
-      <Text testID={slipId} variant="heading" size={size}>
+      <Text testID={slipId} variant="figure" size={size + 4}>
         {line}
       </Text>
     );
   }
-  const box = isSlip
-    ? { backgroundColor: palette.vermilionWash, borderColor: palette.vermilion }
-    : { backgroundColor: palette.accentWash, borderColor: palette.accent };
   return (
     <View style={styles.line}>
       {problem.operands.map((term, index) => (
         <View
           key={index}
           testID={index === stage ? slipId : undefined}
-          style={[styles.term, index === stage && box]}
+          style={[styles.term, index === stage && termBox(palette, isSlip)]}
         >
           <Text variant="heading" size={size}>
             {index === 0 ? term : `${signOf(term)} ${Math.abs(term)}`}
@@ -54,10 +52,5 @@ export function ProblemLine({ problem, stage, isSlip = false }: ProblemLineProps
 const styles = StyleSheet.create({
   // Hangs the first term's box in the margin, so that the figures line up with the words below.
   line: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.xs },
-  term: {
-    paddingHorizontal: space.xs - 1,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    borderRadius: radius.sm,
-  },
+  term: { paddingHorizontal: space.xs, paddingVertical: 1 },
 });

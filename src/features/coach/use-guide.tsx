@@ -15,6 +15,7 @@ import type { Problem } from '@/core/problem';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { space } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
 import { useStateFor } from '@/ui/use-state-for';
 
 import { Advice } from './advice';
@@ -29,6 +30,7 @@ interface Guide {
 /** Walks the child through a problem, move by move. */
 export function useGuide(problem: Problem, abacus: AbacusController, problemsRight: number): Guide {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const script = useMemo(
     () => solve(problem).flatMap((part) => part.steps.map((step) => ({ part, step }))),
     [problem],
@@ -58,7 +60,7 @@ export function useGuide(problem: Problem, abacus: AbacusController, problemsRig
     activeTerm: now?.part.stage,
     cues,
     panel: (
-      <View style={styles.panel}>
+      <View style={[styles.panel, isTablet && styles.roomy]}>
         <View style={styles.words}>
           <Advice
             lead={now ? reasonWords(t, now.part, now.step) : t('coach.doneCheck')}
@@ -80,6 +82,7 @@ export function useGuide(problem: Problem, abacus: AbacusController, problemsRig
 
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },
+  roomy: { paddingHorizontal: space.md, paddingBottom: space.sm },
   words: { flex: 1 },
   undo: { minWidth: 72 },
 });

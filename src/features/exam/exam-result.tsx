@@ -1,20 +1,16 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Answer } from '@/core/answer';
 import type { Grade } from '@/core/grades';
-import type { Rules } from '@/core/rules';
-import { isComplete, isPassed, MistakeReview, type Round } from '@/features/practice';
+import { isComplete, isPassed, WithReview, type Round } from '@/features/practice';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/button';
 import { CertificateButton } from '@/ui/certificate-button';
 import { Header } from '@/ui/header';
 import { goHome } from '@/ui/navigation';
-import { Screen, ScrollScreen } from '@/ui/screen';
+import { ScrollScreen } from '@/ui/screen';
 import { Stamp } from '@/ui/stamp';
 import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 
 import { MarkedPaper } from './marked-paper';
@@ -27,17 +23,11 @@ interface ExamResultProps {
 
 export function ExamResult({ grade, sitting, papers }: ExamResultProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const [reviewed, setReviewed] = useState<{ answer: Answer; rules: Rules }>();
-  const closeReview = (): void => setReviewed(undefined);
-  usePreventRemove(reviewed !== undefined, closeReview);
-
   const title = t('exam.title', { grade });
   const verdict = papers.every(isComplete) ? 'notYet' : 'interrupted';
   return (
-    <View style={[styles.fill, { backgroundColor: palette.paper }]}>
-      {/* Stays mounted under a review, so that the child comes back to the same place. */}
-      <View style={reviewed ? styles.hidden : styles.fill}>
+    <WithReview title={title}>
+      {(review) => (
         <ScrollScreen
           header={<Header exit="quit" title={title} onExit={goHome} />}
           footer={
@@ -72,22 +62,15 @@ export function ExamResult({ grade, sitting, papers }: ExamResultProps): ReactEl
               key={paper.plan.id}
               grade={grade}
               paper={paper}
-              onReview={(answer) => setReviewed({ answer, rules: paper.rules })}
+              onReview={(answer) => review(answer, paper.rules)}
             />
           ))}
         </ScrollScreen>
-      </View>
-      {reviewed && (
-        <Screen header={<Header title={title} onExit={closeReview} />}>
-          <MistakeReview {...reviewed} nextLabel={t('common.back')} onNext={closeReview} />
-        </Screen>
       )}
-    </View>
+    </WithReview>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
   verdict: { alignItems: 'center', paddingVertical: space.lg },
 });

@@ -23,7 +23,7 @@ export function FlashPlusScreen(): ReactElement {
     flashBests(records, id, { kind: 'free-flash', limit: BESTS_SHOWN }),
   );
   return (
-    <ScrollScreen header={<Header title={t('flash.plus.title')} />}>
+    <ScrollScreen header={<Header title={t('home.select.flashPlus')} />}>
       <Section title={t('common.freeFlash')}>
         <FreeSetting />
         {ownBests.map(({ exercise, correct }) => (

@@ -7,8 +7,8 @@ import { numberWords } from '@/i18n/number-words';
 import { newSeed } from '@/platform/ids';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { FittedKeypad } from '@/ui/fitted-keypad';
 import { Header } from '@/ui/header';
-import { FittedKeypad } from '@/ui/keypad';
 import { goBack } from '@/ui/navigation';
 import { NumberField } from '@/ui/number-field';
 import { Screen } from '@/ui/screen';
@@ -45,6 +45,7 @@ export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
   return (
     <Screen header={<Header exit="quit" title={t('pro.gate.title')} />}>
       <Workbench
+        isEven
         panel={
           <>
             <Card style={styles.card}>

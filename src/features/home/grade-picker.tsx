@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { gradeNeedsPro, MODES_OF, type Grade } from '@/core/grades';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade, useIsPro } from '@/purchases';
-import { useChangeLearner, usePasses } from '@/records';
+import { hasPass, useChangeLearner, usePasses } from '@/records';
 import { GradeGrid } from '@/ui/grade-grid';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -20,9 +20,7 @@ export function GradePicker(): ReactElement {
   const passes = usePasses();
   const isLocked = (grade: Grade): boolean => !isPro && gradeNeedsPro(grade);
   const isPassed = (grade: Grade): boolean =>
-    MODES_OF.abacus.every((mode) =>
-      passes?.some((pass) => pass.grade === grade && pass.mode === mode),
-    );
+    MODES_OF.abacus.every((mode) => hasPass(passes ?? [], grade, mode));
   return (
     <View style={styles.picker}>
       {!isShort && (

@@ -9,21 +9,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { LearnerSwitcher } from '@/features/learners';
 import { useTranslation } from '@/i18n';
+import { useLearner, usePasses } from '@/records';
 import { IconButton } from '@/ui/button';
 import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { useBySize, useLayout } from '@/ui/use-layout';
 
+import { AbacusTile } from './abacus-tile';
 import { GradePicker } from './grade-picker';
-import { AbacusTile, ProgressTile, Tile } from './tiles';
+import { ProgressTile } from './progress-tile';
+import { Tile } from './tile';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape, isShort, isTablet } = useLayout();
-  const phoneGap = isShort ? space.sm : space.md;
-  const gap = { gap: isTablet ? space.xl : phoneGap };
+  const { isLandscape } = useLayout();
+  const gap = { gap: useBySize({ short: space.sm, phone: space.md, tablet: space.xl }) };
   const half = [gap, isLandscape ? styles.beside : styles.grow];
+  const { lastTutorialStep } = useLearner();
+  const isBeginner = usePasses()?.length === 0 && lastTutorialStep === 0;
   return (
     <ScrollScreen
       maxWidth={1400}
@@ -78,6 +82,7 @@ export function HomeScreen(): ReactElement {
               icon={BookOpen}
               color="accent"
               href="/tutorial"
+              badge={isBeginner ? t('home.startHere') : undefined}
             />
           </View>
           <ProgressTile />

@@ -7,6 +7,7 @@ import { useResetRecords, useUnsavedCount } from '@/records';
 import { Button } from '@/ui/button';
 import { ConfirmByWord } from '@/ui/confirm-by-word';
 import { Header } from '@/ui/header';
+import { goBack } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
 import { ScrollScreen } from '@/ui/screen';
 
@@ -62,6 +63,7 @@ function ResetChoices(): ReactElement {
           label={t(hasSiblings ? 'learners.resetAll' : 'learners.reset')}
           onPress={() => setChosen(learners)}
         />
+        {isDone && isSaved && <Button guarded label={t('pro.done')} onPress={goBack} />}
       </Notice>
       {chosen && (
         <ConfirmByWord

@@ -1,6 +1,6 @@
 export { Lock } from './lock';
 export { PracticeScreen } from './practice-screen';
-export { MistakeReview } from './review/mistake-review';
+export { WithReview } from './review/with-review';
 export { SessionRunner } from './session-runner';
 export { planSession } from './session/plan-session';
 export {

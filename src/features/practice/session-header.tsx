@@ -52,6 +52,6 @@ export function SessionHeader({ state, send }: Session): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  marksBeside: { marginRight: space.lg },
+  marksBeside: { marginHorizontal: space.md },
   counter: { marginRight: space.sm },
 });

@@ -9,7 +9,8 @@ import type { SessionSnapshot } from './session/session-machine';
 import type { Session } from './session/use-session';
 import { SkipButton } from './skip-button';
 import { AbacusWork, GuidedWork } from './work/abacus-work';
-import { FadedWork, KeypadWork } from './work/keypad-work';
+import { FadedWork } from './work/faded-work';
+import { KeypadWork } from './work/keypad-work';
 import type { WorkProps } from './work/work';
 
 /** Shows whatever the machine's state calls for: the flash, the work, or the review. */

@@ -91,9 +91,9 @@ export function Offer(): ReactElement {
           <Button kind="secondary" label={t('common.tryAgain')} onPress={refetch} />
         </>
       )}
-      <Text>{t(`pro.terms.${shop.service.source}`)}</Text>
+      <Text role="note">{t(`pro.terms.${shop.service.source}`)}</Text>
       {(['terms', 'privacy'] as const).map((part) => (
-        <Text key={part} variant="caption" color="inkSoft">
+        <Text key={part} role="note" variant="caption" color="inkSoft">
           {`${t(`settings.about.${part}.title`)}: ${t(`settings.about.${part}.body`)}`}
         </Text>
       ))}

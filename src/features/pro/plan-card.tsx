@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import type { Offering } from '@/purchases';
+import { Badge } from '@/ui/badge';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { usePalette } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
 
 interface PlanCardProps {
   offering: Offering;
@@ -34,20 +35,15 @@ export function PlanCard({
       onPress={onPress}
       style={[styles.card, { borderColor: isChosen ? palette.accent : palette.card }]}
     >
-      <Tick aria-hidden color={palette.accent} size={24} />
+      <Tick aria-hidden color={palette.accent} size={24} style={styles.tick} />
       <View style={styles.words}>
         <Text color="inkSoft">{t(`pro.${plan}`)}</Text>
         <Text variant="heading">{billed}</Text>
       </View>
       {hasTrial && (
-        <Text
-          testID="trial-badge"
-          variant="caption"
-          color="vermilion"
-          style={[styles.badge, { backgroundColor: palette.vermilionWash }]}
-        >
+        <Badge testID="trial-badge" style={styles.badge}>
           {t('pro.trial')}
-        </Text>
+        </Badge>
       )}
     </Tappable>
   );
@@ -61,12 +57,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderWidth: 2,
   },
+  tick: { flexShrink: 0 },
   words: { flexGrow: 1 },
-  badge: {
-    flexShrink: 1,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    borderRadius: radius.sm,
-    overflow: 'hidden',
-  },
+  badge: { flexShrink: 1 },
 });

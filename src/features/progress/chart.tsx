@@ -74,7 +74,7 @@ export default function Chart({
             borderWidth: 1,
             borderRadius: [4, 4, 0, 0],
           },
-          data: days.map(({ problems }) => problems),
+          data: days.map(({ problems }) => problems || null),
         },
         {
           type: 'line',

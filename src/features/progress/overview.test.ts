@@ -45,7 +45,7 @@ async function answerAt(time: string, { isCorrect = true, ...details } = {}) {
   const problem = { op: 'list', operands: [1, 2] };
   const reading = { value: isCorrect ? 3 : 4, unitRod: 0, leftOver: 0 };
   const answer = { problem, reading, isCorrect, activeMs: 4000, trace: null };
-  await log.saveAnswer(session, 0, answer, []);
+  await log.saveAnswers(session, [{ order: 0, answer, tallies: [] }]);
 }
 
 async function problemsByDay(today: string) {

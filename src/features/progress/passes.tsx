@@ -5,15 +5,16 @@ import { DISCIPLINES, GRADES, MODES_OF, signOfMode } from '@/core/grades';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import { exerciseName } from '@/i18n/exercise-names';
-import type { GradePass } from '@/records';
+import { hasPass, type GradePass } from '@/records';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Mark } from '@/ui/mark';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
 
 const LATEST_SHOWN = 5;
+const CELL_SIZE = 18;
 
 export function Passes({ passes }: { passes: readonly GradePass[] }): ReactElement {
   const { t } = useTranslation();
@@ -50,15 +51,11 @@ export function Passes({ passes }: { passes: readonly GradePass[] }): ReactEleme
 /** Grades across and modes down. The list below it says the same to a screen reader. */
 function PassMap({ passes }: { passes: readonly GradePass[] }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const ring = [styles.ring, { borderColor: palette.vermilion }];
-  const dot = [styles.dot, { backgroundColor: palette.inkSoft }];
   return (
     <View testID="pass-map" accessible role="img" aria-label={t('progress.map')}>
       <View style={styles.row}>
-        <View style={styles.fill} />
-        {GRADES.map((grade) => (
-          <Text key={grade} size={13} color="inkSoft" centered style={styles.fill}>
+        {['', ...GRADES].map((grade) => (
+          <Text key={grade} size={13} color="inkSoft" centered style={styles.cell}>
             {grade}
           </Text>
         ))}
@@ -70,17 +67,15 @@ function PassMap({ passes }: { passes: readonly GradePass[] }): ReactElement {
           </Text>
           {MODES_OF[discipline].map((mode) => (
             <View key={mode} style={styles.row}>
-              <Text variant="label" size={16} color="accent" centered style={styles.fill}>
+              <Text variant="label" size={16} color="accent" centered style={styles.cell}>
                 {signOfMode(mode)}
               </Text>
               {GRADES.map((grade) => (
-                <View key={grade} style={styles.cell}>
-                  <View
-                    style={
-                      passes.some((pass) => pass.grade === grade && pass.mode === mode) ? ring : dot
-                    }
-                  />
-                </View>
+                <Mark
+                  key={grade}
+                  kind={hasPass(passes, grade, mode) ? 'right' : 'waiting'}
+                  size={CELL_SIZE}
+                />
               ))}
             </View>
           ))}
@@ -91,10 +86,8 @@ function PassMap({ passes }: { passes: readonly GradePass[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   fill: { flex: 1 },
-  cell: { flex: 1, alignItems: 'center' },
-  ring: { width: 17, height: 17, borderWidth: 3, borderRadius: radius.round },
-  dot: { width: 6, height: 6, opacity: 0.25, borderRadius: radius.round },
+  cell: { width: CELL_SIZE },
   pass: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

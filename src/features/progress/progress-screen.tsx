@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TechniqueReport } from '@/features/drills';
@@ -33,6 +33,8 @@ export function ProgressScreen(): ReactElement {
   } = useRecordsQuery(['overview', id, today], (records) => loadOverview(records, id, today));
   const passes = usePasses();
   const latest = overview?.sessions[0];
+  // Today's figures are drawn first, and the rest of the long page behind them.
+  const showsRest = useDeferredValue(overview !== undefined, false);
   const isWide = (isTablet || isLandscape) && latest !== undefined;
   const column = [styles.column, isWide && styles.half];
   return (
@@ -47,25 +49,25 @@ export function ProgressScreen(): ReactElement {
           <Button label={t('common.tryAgain')} onPress={refetch} />
         </>
       )}
-      {overview && passes && (
+      {overview && (
         <View style={isWide ? styles.columns : styles.column}>
           <View style={column}>
             <Today
               day={overview.days.at(-1) ?? idleDay(today)}
               lastPracticeDate={latest?.localDate}
             />
-            {latest && <Trend days={overview.days} />}
-            <Passes passes={passes} />
+            {showsRest && latest && <Trend days={overview.days} />}
+            {showsRest && passes && <Passes passes={passes} />}
           </View>
-          {latest && (
+          {showsRest && latest && (
             <View style={column}>
-              <TechniqueReport />
-              <Sittings key={id} learnerId={id} />
               <Section title={t('progress.sessions')}>
                 {overview.sessions.map((session) => (
                   <SessionRow key={session.id} testID="recent-session" session={session} />
                 ))}
               </Section>
+              <TechniqueReport />
+              <Sittings key={id} learnerId={id} />
             </View>
           )}
         </View>
@@ -75,7 +77,7 @@ export function ProgressScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: space.xl },
+  columns: { flexDirection: 'row', justifyContent: 'space-between' },
   column: { gap: space.md },
-  half: { flex: 1 },
+  half: { width: '48.5%' },
 });

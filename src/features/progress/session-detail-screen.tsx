@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { rulesOf } from '@/core/rules';
 import { MoveSession } from '@/features/learners';
+import { WithReview } from '@/features/practice';
 import { useTranslation } from '@/i18n';
 import { exerciseName } from '@/i18n/exercise-names';
 import { useStoredSession } from '@/records';
@@ -22,31 +24,40 @@ export function SessionDetailScreen({ sessionId }: { sessionId: string }): React
   const session = useStoredSession(sessionId);
   if (session === undefined) return null;
   if (session === null) return <LostScreen />;
-  const { answers, correct, total } = session;
+  const { exercise, answers, correct, total } = session;
+  const title = exerciseName(t, exercise);
   return (
-    <ScrollScreen
-      header={<Header title={exerciseName(t, session.exercise)} />}
-      footer={
-        correct < answers.length && (
-          <Button
-            testID="retry"
-            label={t('practice.result.retry')}
-            onPress={() => router.navigate(retryHref(sessionId))}
-          />
-        )
-      }
-    >
-      <Card style={{ gap: 0 }}>
-        <Text testID="score" variant="figure">{`${correct} / ${total}`}</Text>
-        <Text color="inkSoft" style={{ marginBottom: space.md }}>
-          {sessionDetails(t, session)}
-          {answers.length < total && ` · ${t('progress.unfinished')}`}
-        </Text>
-        {answers.map((answer, index) => (
-          <MarkedLine key={index} answer={answer} />
-        ))}
-      </Card>
-      <MoveSession session={session} />
-    </ScrollScreen>
+    <WithReview title={title}>
+      {(review) => (
+        <ScrollScreen
+          header={<Header title={title} />}
+          footer={
+            correct < answers.length && (
+              <Button
+                testID="retry"
+                label={t('practice.result.retry')}
+                onPress={() => router.navigate(retryHref(sessionId))}
+              />
+            )
+          }
+        >
+          <Card style={{ gap: 0 }}>
+            <Text testID="score" variant="figure">{`${correct} / ${total}`}</Text>
+            <Text color="inkSoft" style={{ marginBottom: space.md }}>
+              {sessionDetails(t, session)}
+              {answers.length < total && ` · ${t('progress.unfinished')}`}
+            </Text>
+            {answers.map((answer, index) => (
+              <MarkedLine
+                key={index}
+                answer={answer}
+                onReview={() => review(answer, rulesOf(exercise))}
+              />
+            ))}
+          </Card>
+          <MoveSession session={session} />
+        </ScrollScreen>
+      )}
+    </WithReview>
   );
 }

@@ -7,6 +7,7 @@ import { clockTime } from '@/i18n/durations';
 import { exerciseName } from '@/i18n/exercise-names';
 import type { StoredSession } from '@/records';
 import { LinkRow } from '@/ui/link-row';
+import { Mark } from '@/ui/mark';
 
 export function sessionDetails(
   t: TFunction,
@@ -38,10 +39,8 @@ export function SessionRow({
       label={exerciseName(t, session.exercise)}
       detail={sessionDetails(t, session)}
       onPress={() => router.navigate(`/progress/${session.id}`)}
-      badge={{
-        text: `${session.correct}/${session.total}`,
-        color: session.passed ? 'vermilion' : 'ink',
-      }}
+      picture={<Mark kind={session.passed ? 'right' : 'waiting'} />}
+      badge={{ text: `${session.correct}/${session.total}`, color: 'ink' }}
     />
   );
 }

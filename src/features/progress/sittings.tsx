@@ -7,6 +7,7 @@ import { Button } from '@/ui/button';
 import { CertificateButton } from '@/ui/certificate-button';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 import { SessionRow } from './session-row';
 
@@ -28,7 +29,7 @@ export function Sittings({ learnerId }: { learnerId: string }): ReactElement | n
     <Section title={t('progress.exams')}>
       {shown.map(({ id, grade, discipline, papers, isPassed }) => (
         <Fragment key={id}>
-          <Text testID="sitting" variant="label" color={isPassed ? 'vermilion' : 'ink'}>
+          <Text testID="sitting" variant="label" style={{ margin: space.xs }}>
             {[
               t('common.grade', { grade }),
               t(`common.discipline.${discipline}`),

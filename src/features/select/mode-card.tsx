@@ -37,6 +37,7 @@ export function ModeCard({
   const subject = subjectName(t, mode, grade);
   const sample = composeProblems(grade, mode, 1, seededRandom(grade)).map(writeProblem).join();
   const color = isChosen ? 'onPrimary' : 'ink';
+  const signSize = isTablet ? 52 : 32;
   return (
     <Tappable
       testID={`mode-${mode}`}
@@ -48,16 +49,16 @@ export function ModeCard({
       style={[
         styles.card,
         { paddingVertical: isShort ? space.sm : space.lg },
-        isTablet && { minHeight: isLandscape ? 112 : 140 },
+        isTablet && { minHeight: isLandscape ? 112 : 140, gap: space.xl },
       ]}
     >
-      <View style={[styles.sign, { backgroundColor: palette.accentWash }]}>
-        <Text variant="figure" color="accent" size={32}>
+      <View style={[styles.sign, { width: 1.5 * signSize, backgroundColor: palette.accentWash }]}>
+        <Text variant="figure" color="accent" size={signSize}>
           {signOfMode(mode)}
         </Text>
       </View>
       <View style={styles.words}>
-        <Text variant="heading" color={color}>
+        <Text variant={isTablet ? 'title' : 'heading'} color={color}>
           {subject}
         </Text>
         <Text color={isChosen ? color : 'inkSoft'} numberOfLines={1}>
@@ -81,8 +82,7 @@ export function ModeCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg },
   sign: {
-    width: 48,
-    height: 48,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,

@@ -9,7 +9,7 @@ import { stylesOf } from '@/core/exercise-params';
 import { MODES_OF, type Discipline } from '@/core/grades';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade } from '@/purchases';
-import { usePasses } from '@/records';
+import { hasPass, usePasses } from '@/records';
 import { Button } from '@/ui/button';
 import { Header } from '@/ui/header';
 import { LinkRow } from '@/ui/link-row';
@@ -67,7 +67,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
               grade={grade}
               mode={option}
               isChosen={option === mode}
-              isPassed={passes.some((pass) => pass.grade === grade && pass.mode === option)}
+              isPassed={hasPass(passes, grade, option)}
               onPress={() => setMode(option)}
             />
           ))}

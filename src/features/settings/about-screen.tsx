@@ -16,7 +16,7 @@ export function AboutScreen(): ReactElement {
       {PARTS.map((part) => (
         <Section key={part} title={t(`settings.about.${part}.title`)}>
           <Card>
-            <Text>
+            <Text role="note">
               {t(part === 'records' ? 'settings.recordsStay' : `settings.about.${part}.body`)}
             </Text>
           </Card>

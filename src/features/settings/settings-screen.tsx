@@ -93,7 +93,7 @@ export function SettingsScreen(): ReactElement {
           onPress={open('/about')}
         />
       </Section>
-      <Text variant="caption" color="inkSoft">
+      <Text role="note" variant="caption" color="inkSoft">
         {t('settings.recordsStay')}
       </Text>
     </ScrollScreen>

@@ -4,27 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n';
 import { useUnsavedCount } from '@/records';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { radius, space, TOUCH_SIZE } from '@/ui/tokens';
+import { Badge } from '@/ui/badge';
+import { space, TOUCH_SIZE } from '@/ui/tokens';
 
 /** Lies over the title, so that it moves nothing and hides no control. */
 export function UnsavedBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { top } = useSafeAreaInsets();
   if (useUnsavedCount() === 0) return null;
   return (
-    <Text
-      testID="unsaved"
-      role="alert"
-      variant="caption"
-      color="vermilion"
-      centered
-      style={[styles.banner, { top: top + space.xs, backgroundColor: palette.vermilionWash }]}
-    >
+    <Badge testID="unsaved" role="alert" style={[styles.banner, { top: top + space.xs }]}>
       {t('storage.unsaved')}
-    </Text>
+    </Badge>
   );
 }
 
@@ -33,9 +24,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: TOUCH_SIZE + space.sm,
     right: TOUCH_SIZE + space.lg,
-    padding: space.xs,
-    borderRadius: radius.sm,
-    overflow: 'hidden',
     pointerEvents: 'none',
   },
 });

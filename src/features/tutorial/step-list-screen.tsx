@@ -5,6 +5,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Target from 'lucide-react-native/icons/target';
 import Times from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TUTORIAL_STEPS, type TutorialStep } from '@/core/tutorial';
 import { useTranslation } from '@/i18n';
@@ -17,6 +18,7 @@ import { Section } from '@/ui/section';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { usePalette } from '@/ui/theme';
+import { COLUMN_WIDTH, space } from '@/ui/tokens';
 
 import { stepWords } from './words';
 
@@ -24,7 +26,7 @@ export function StepListScreen(): ReactElement {
   const { t } = useTranslation();
   const isFinished = useLearner().lastTutorialStep === TUTORIAL_STEPS.length;
   return (
-    <ScrollScreen header={<Header title={t('home.tutorial')} />}>
+    <ScrollScreen maxWidth={1.4 * COLUMN_WIDTH} header={<Header title={t('home.tutorial')} />}>
       {isFinished && (
         <LinkRow
           testID="to-drills"
@@ -34,9 +36,11 @@ export function StepListScreen(): ReactElement {
           onPress={() => router.navigate('/drills')}
         />
       )}
-      {TUTORIAL_STEPS.map((step) => (
-        <StepRow key={step.index} step={step} />
-      ))}
+      <View style={styles.steps}>
+        {TUTORIAL_STEPS.map((step) => (
+          <StepRow key={step.index} step={step} />
+        ))}
+      </View>
       <Section title={t('coach.lessons.title')}>
         <LinkRow
           testID="lesson-mul"
@@ -81,9 +85,9 @@ function StepRow({ step }: { step: TutorialStep }): ReactElement {
       label={status === 'next' ? wording : t(`tutorial.${status}`, { title: wording })}
       disabled={ahead > 1}
       onPress={() => router.navigate(`/tutorial/${step.index}`)}
-      style={ROW}
+      style={[ROW, styles.step]}
     >
-      <Text variant="title" color={look.color} centered style={{ minWidth: 32 }}>
+      <Text variant="title" color={look.color} centered style={styles.number}>
         {step.index}
       </Text>
       <RowWords label={title} detail={task} color={look.color} />
@@ -92,3 +96,10 @@ function StepRow({ step }: { step: TutorialStep }): ReactElement {
     </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two abreast where there is room, so that a tablet shows the whole path.
+  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  step: { flexBasis: 340, flexGrow: 1, flexShrink: 1 },
+  number: { minWidth: 40 },
+});

@@ -1,59 +1,66 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AbacusPicture } from '@/abacus/abacus-picture';
 import type { TutorialStep } from '@/core/tutorial';
 import { useTranslation } from '@/i18n';
 import { ProblemCard } from '@/ui/problem-card';
-import { Text } from '@/ui/text';
+import { Text, type TextProps } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { useBySize, useLayout } from '@/ui/use-layout';
 
 import { stepWords } from './words';
 
 interface TaskCardProps {
   step: TutorialStep;
+  /** The words under the task. */
+  help: TextProps;
   isRight?: boolean;
-  /** Pictures the beads to aim for, for a child who cannot read the hint. */
+  /** Pictures the beads to aim for, for a child who cannot read yet. */
   showsGoal?: boolean;
-  children: ReactNode;
 }
 
 export function TaskCard({
   step,
+  help,
   isRight = false,
   showsGoal = false,
-  children,
 }: TaskCardProps): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isTablet, isLandscape } = useLayout();
-  const phone = isShort ? { size: 24, goalWidth: 48 } : { size: 34, goalWidth: 64 };
-  const { size, goalWidth } = isTablet ? { size: isLandscape ? 44 : 56, goalWidth: 96 } : phone;
+  const { isTablet, isLandscape } = useLayout();
+  const { taskSize, helpSize, goalWidth } = useBySize({
+    short: { taskSize: isLandscape ? 24 : 28, helpSize: 15, goalWidth: 64 },
+    phone: { taskSize: 36, helpSize: 19, goalWidth: 96 },
+    tablet: { taskSize: isLandscape ? 42 : 60, helpSize: isLandscape ? 24 : 28, goalWidth: 110 },
+  });
+  const layout = isTablet && isLandscape ? styles.stacked : styles.beside;
   return (
     <ProblemCard isRight={isRight}>
-      <View style={styles.task}>
-        <Text testID="target" variant="figure" size={size} centered>
-          {stepWords(t, step).task}
-        </Text>
-        <View style={[styles.help, isRight && styles.spent]}>
-          {showsGoal && <AbacusPicture value={step.targetValue} rodCount={2} width={goalWidth} />}
-          <View style={styles.words}>{children}</View>
+      {/* It keeps its room under the ring, so that the beads stay put. */}
+      <View style={[styles.task, layout, { gap: helpSize }, isRight && styles.spent]}>
+        {showsGoal && <AbacusPicture value={step.targetValue} rodCount={2} width={goalWidth} />}
+        <View style={styles.words}>
+          <Text testID="target" variant="figure" size={taskSize} centered>
+            {stepWords(t, step).task}
+          </Text>
+          <Text size={helpSize} maxFontSizeMultiplier={1.4} centered {...help} />
         </View>
       </View>
+      {isRight && (
+        <View style={[StyleSheet.absoluteFill, styles.task]}>
+          <Text variant="figure" size={2 * taskSize}>
+            {step.targetValue}
+          </Text>
+        </View>
+      )}
     </ProblemCard>
   );
 }
 
 const styles = StyleSheet.create({
-  task: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.xs },
-  // Room for three lines, so that a hint does not shift the beads.
-  help: {
-    minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-  },
+  task: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.sm },
+  beside: { flexDirection: 'row' },
+  stacked: { flexDirection: 'column' },
   spent: { opacity: 0 },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, maxWidth: '100%', gap: space.sm },
 });

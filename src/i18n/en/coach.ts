@@ -51,7 +51,7 @@ export const coach = {
     misread: 'Two digits of {{what}} changed places.',
     wrongRod: '{{what}} went on the wrong rod.',
     table: '{{what}} is {{product}}.',
-    complement: 'A different number of beads moved.',
+    complement: 'The wrong number of beads moved.',
     other: 'The beads went astray at {{what}}.',
   },
   drills: {

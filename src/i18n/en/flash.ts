@@ -2,7 +2,6 @@ export const flash = {
   replay: 'Replay',
   stop: 'Stop',
   plus: {
-    title: 'More flash',
     dans: 'Dan 1 to 10',
     digits: 'Digits',
     terms: 'Numbers',

@@ -5,6 +5,7 @@ export const home = {
   settings: 'Settings',
   freePlay: 'Free Play',
   tutorial: 'How to Use the Abacus',
+  startHere: 'Start here',
   progress: 'Progress',
   today_one: '{{count}} problem today',
   today_other: '{{count}} problems today',

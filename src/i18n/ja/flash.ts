@@ -4,7 +4,6 @@ export const flash: Catalogue['flash'] = {
   replay: 'もういちど みる',
   stop: 'とめる',
   plus: {
-    title: 'もっと フラッシュ',
     dans: '1〜10だん',
     digits: 'けた',
     terms: 'くちすう',

@@ -7,6 +7,7 @@ export const home: Catalogue['home'] = {
   settings: 'せってい',
   freePlay: 'じゆうに はじく',
   tutorial: 'そろばんの つかいかた',
+  startHere: 'ここから',
   progress: 'きろく',
   today_one: 'きょう {{count}}もん',
   today_other: 'きょう {{count}}もん',

@@ -8,17 +8,16 @@ import { MarksRow } from '@/ui/marks-row';
 import { Stamp } from '@/ui/stamp';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { useBySize, useLayout } from '@/ui/use-layout';
 
 import { marksOf } from '../marks-of';
 import { isComplete, isPassed, outcomeOf, type Round } from '../session/round';
 
 export function ScoreBoard({ round }: { round: Round }): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isTablet, isLandscape } = useLayout();
+  const { isLandscape } = useLayout();
   const { correct, total } = outcomeOf(round);
-  const phoneScale = isShort ? 0.7 : 1;
-  const scale = isTablet ? 1.4 : phoneScale;
+  const scale = useBySize({ short: 0.7, phone: 1, tablet: 1.4 });
   return (
     <View style={[styles.board, isLandscape && styles.beside, { gap: space.xl * scale }]}>
       {isPassed(round) ? (

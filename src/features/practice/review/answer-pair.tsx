@@ -8,18 +8,17 @@ import { Card } from '@/ui/card';
 import { fitFigures, LINE_EM } from '@/ui/fit-figures';
 import { Text } from '@/ui/text';
 import { space, type ColorName } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { useBySize, useLayout } from '@/ui/use-layout';
 import { useSize } from '@/ui/use-size';
 
 /** "Your answer" beside "Correct answer", in one size of type. */
 export function AnswerPair({ answer: { problem, reading } }: { answer: Answer }): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isTablet } = useLayout();
+  const { isShort } = useLayout();
   const [box, measured] = useSize();
   const given = reading ? String(reading.value) : '—';
   const correct = String(answerOf(problem));
-  const phoneSize = isShort ? 24 : 36;
-  const maxSize = isTablet ? 52 : phoneSize;
+  const maxSize = useBySize({ short: 24, phone: 36, tablet: 52 });
   const room = { width: box ? box.width / 2 - space.lg : Infinity, height: Infinity };
   const size = fitFigures(room, 1, Math.max(given.length, correct.length), maxSize);
   // One height at any size, so that the fitting moves nothing below.

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 
 import { Abacus, type AbacusController } from '@/abacus';
 import type { Answer } from '@/core/answer';

@@ -2,9 +2,8 @@ import type { Answer } from '@/core/answer';
 import type { Exercise } from '@/core/exercise';
 import { isRight, type Reading } from '@/core/marking';
 import type { Problem } from '@/core/problem';
-import { isPass, passesGrade, rulesOf, type Outcome, type Rules } from '@/core/rules';
+import { isPass, rulesOf, type Outcome, type Rules } from '@/core/rules';
 import type { Trace } from '@/core/trace';
-import type { SessionState } from '@/records';
 
 import { elapsedMs, startedStopwatch, type Stopwatch } from './stopwatch';
 
@@ -110,23 +109,4 @@ export function outcomeOf(round: Round): Outcome {
 
 export function isPassed(round: Round): boolean {
   return isComplete(round) && isPass(round.plan.exercise, outcomeOf(round));
-}
-
-/** A session is over with its last answer, so a pass survives a kill during the last review. */
-export function recordOf(round: Round, nowMs: number, isAbandoned = false): SessionState {
-  const { id, learnerId, exercise, parentSessionId } = round.plan;
-  const { stopwatch } = round;
-  const lastActiveMs = stopwatch.isRunning ? nowMs : stopwatch.sinceMs;
-  return {
-    id,
-    learnerId,
-    exercise,
-    parentSessionId,
-    startedAt: new Date(round.startedAtMs).toISOString(),
-    endedAt: isAbandoned || isComplete(round) ? new Date(lastActiveMs).toISOString() : null,
-    activeMs: elapsedMs(stopwatch, nowMs),
-    total: round.answers.length,
-    passed: isPassed(round),
-    passesGrade: isComplete(round) && passesGrade(exercise, outcomeOf(round)),
-  };
 }

@@ -17,10 +17,10 @@ const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 function start(exercise, plan = planSession('learner', exercise)) {
   const saved = { attempts: [], session: undefined, gate: Promise.resolve() };
   const log = {
-    async saveAnswer(session, order, answer) {
+    async saveAnswers(session, answers) {
       await saved.gate;
       saved.session = session;
-      saved.attempts[order] = answer;
+      for (const { order, answer } of answers) saved.attempts[order] = answer;
     },
     async saveSession(session) {
       saved.session = session;

@@ -1,6 +1,5 @@
 import { and, assign, fromPromise, not, setup, type SnapshotFrom } from 'xstate';
 
-import { talliesOf } from '@/core/coach/tally';
 import type { SessionLog } from '@/records';
 
 import {
@@ -8,13 +7,13 @@ import {
   answersWithBlanks,
   isComplete,
   nextOpenIndex,
-  recordOf,
   startRound,
   timeLeftMs,
   type Round,
   type SessionPlan,
   type Submission,
 } from './round';
+import { loggedAnswers, recordOf } from './round-records';
 import { elapsedMs, pausedForMs, withRunning } from './stopwatch';
 
 export const PAUSE_LIMIT_MS = 5 * 60_000;
@@ -40,23 +39,9 @@ export type SessionEvent =
 export const sessionMachine = setup({
   types: {} as { context: Context; events: SessionEvent; input: Services & { plan: SessionPlan } },
   actors: {
-    writeAnswers: fromPromise<void, Context>(async ({ input: round }) => {
-      const session = recordOf(round, round.now());
-      const writes = round.unwritten.map((order) => {
-        const answer = round.answers[order];
-        // Following arrows says nothing about what a child can do.
-        return (
-          answer &&
-          round.log.saveAnswer(
-            session,
-            order,
-            answer,
-            round.rules.isGuided ? [] : talliesOf(answer),
-          )
-        );
-      });
-      await Promise.all(writes);
-    }),
+    writeAnswers: fromPromise<void, Context>(({ input: round }) =>
+      round.log.saveAnswers(recordOf(round, round.now()), loggedAnswers(round, round.unwritten)),
+    ),
   },
   guards: {
     isFlashed: ({ context }) => context.rules.flashIntervalMs !== undefined,

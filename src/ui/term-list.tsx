@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { digitCount } from '@/core/rods';
+
+import { FIGURE_EM, fitList } from './fit-figures';
+import { Text } from './text';
+import { usePalette } from './theme';
+import { radius, washOf, type Palette } from './tokens';
+import type { Size } from './use-size';
+
+export interface TermListProps {
+  /** The boxed line. */
+  activeTerm?: number;
+  isSlip?: boolean;
+  /** The coach's copy of a problem, which is no longer there to be answered. */
+  isQuoted?: boolean;
+  onTermPress?: (index: number) => void;
+}
+
+/** The box around the term in hand, or around the one that the coach blames. */
+export function termBox(palette: Palette, isSlip = false): ViewStyle {
+  const color = isSlip ? 'vermilion' : 'accent';
+  return {
+    borderRadius: radius.sm,
+    backgroundColor: palette[`${color}Wash`],
+    boxShadow: `inset 0 0 0 1px ${palette[color]}`,
+  };
+}
+
+/** Terms lined up by place, in as few columns as keep them readable. */
+export function TermList({
+  terms,
+  box,
+  maxSize,
+  activeTerm,
+  isSlip,
+  isQuoted,
+  onTermPress,
+}: TermListProps & { terms: readonly number[]; box: Size; maxSize: number }): ReactElement {
+  const palette = usePalette();
+  const characters = Math.max(...terms.map((term) => digitCount(term) + Number(term < 0)));
+  const { rows, size } = fitList(box, terms.length, characters, maxSize);
+  const lines = terms.map((term, index) => {
+    const isActive = index === activeTerm;
+    const style = [
+      styles.term,
+      { paddingHorizontal: size * 0.3 },
+      isActive && termBox(palette, isSlip),
+    ];
+    const figure = (
+      <Text testID={isQuoted ? undefined : 'term'} variant="figure" size={size}>
+        {term < 0 ? `−${-term}` : term}
+      </Text>
+    );
+    return onTermPress ? (
+      <Pressable key={index} role="button" onPress={() => onTermPress(index)} style={style}>
+        {figure}
+      </Pressable>
+    ) : (
+      <View
+        key={index}
+        testID={isActive && isSlip ? `slip-at-${index + 1}` : undefined}
+        style={style}
+      >
+        {figure}
+      </View>
+    );
+  });
+  const columns = Array.from({ length: Math.ceil(terms.length / rows) }, (_, column) =>
+    lines.slice(column * rows, (column + 1) * rows),
+  );
+  // A line between the columns says that they are read down, not across.
+  const ruled = { paddingLeft: size * 0.2, borderLeftWidth: 1, borderColor: washOf(palette.ink) };
+  return (
+    <View style={[styles.columns, { gap: size * 0.2 }]}>
+      {columns.map((column, index) => (
+        <View
+          key={index}
+          style={[{ minWidth: size * (characters * FIGURE_EM + 0.6) }, index > 0 && ruled]}
+        >
+          {column}
+          {index === columns.length - 1 && (
+            <View style={[styles.rule, { marginTop: size * 0.1, backgroundColor: palette.ink }]} />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  term: { alignItems: 'flex-end', userSelect: 'none' },
+  rule: { height: 2.5, borderRadius: 2 },
+});

@@ -1,0 +1,58 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { openApp, restartApp, tap, wait } from './app';
+import { readBeads, setBeads } from './beads';
+import { playSession, readProblem, startSession } from './play';
+import { disk } from './stand-ins/sqlite';
+
+test('no mark shows before its answer is stored, and a stray bead does not reach the review', async () => {
+  await openApp();
+  await startSession(10, 'mul');
+  await setBeads(1);
+  const release = disk.stall();
+  await tap('check');
+  await setBeads(501);
+  expect(screen.queryByTestId('your-answer')).toBeNull();
+  expect(screen.getByLabelText('0 right, 0 not right, 10 to go')).toBeTruthy();
+
+  release();
+  await wait();
+  expect(screen.getByTestId('your-answer')).toHaveTextContent('1');
+  expect(readBeads()).toBe(1);
+});
+
+test('Next in the middle of Show me leaves the next problem’s beads clear', async () => {
+  await openApp();
+  await startSession(9, 'mitori');
+  await setBeads(9999);
+  for (const handle of ['check', 'show-me']) await tap(handle);
+  await wait(1500);
+  expect([0, 9999]).not.toContain(readBeads());
+  await tap('next');
+  await wait(5000);
+  expect(readBeads()).toBe(0);
+});
+
+test('a mistake in a past session opens on the beads as they were left', async () => {
+  await openApp();
+  await startSession(10, 'mul');
+  const { answer } = readProblem();
+  await playSession({ count: 1, wrong: [1] });
+  await restartApp('/progress');
+  for (const handle of ['recent-session', 'line-wrong']) await tap(handle);
+  expect(screen.getByTestId('correct-answer')).toHaveTextContent(`${answer}`);
+  expect(readBeads()).toBe(answer + 1);
+  act(() => router.back());
+  expect(screen.getByTestId('line-wrong')).toBeVisible();
+});
+
+test('a paper’s blanks are handed in as one transaction', async () => {
+  await openApp('/exam?grade=10&discipline=mental');
+  await tap('start-paper');
+  disk.log = [];
+  await wait(3 * 60_000);
+  // The other two are the answer in hand, and the session's end.
+  expect(disk.log.filter(({ sql }) => sql === 'commit')).toHaveLength(3);
+  expect(disk.query('select count(*) as blanks from attempts')).toEqual([{ blanks: 20 }]);
+});
