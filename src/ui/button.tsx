@@ -15,7 +15,7 @@ const kinds = {
   quiet: { tone: 'bare', color: 'accent', variant: 'label' },
 } as const;
 
-interface ButtonProps extends Omit<TappableProps, 'children'> {
+export interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: keyof typeof kinds;
   icon?: LucideIcon;
 }

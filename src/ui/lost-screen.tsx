@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 
-import { Button } from './button';
-import { goHome } from './navigation';
+import { HomeButton } from './home-button';
 import { Notice } from './notice';
 import { ScrollScreen } from './screen';
 
@@ -14,7 +13,7 @@ export function LostScreen(): ReactElement {
   return (
     <ScrollScreen>
       <Notice icon={Compass} title={t('common.lost.title')} message={t('common.lost.message')}>
-        <Button testID="home" label={t('common.home')} onPress={goHome} />
+        <HomeButton />
       </Notice>
     </ScrollScreen>
   );

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Grade } from '@/core/grades';
 import { isComplete, isPassed, WithReview, type Round } from '@/features/practice';
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
 import { CertificateButton } from '@/ui/certificate-button';
 import { Header } from '@/ui/header';
+import { HomeButton } from '@/ui/home-button';
 import { goHome } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/screen';
 import { Stamp } from '@/ui/stamp';
@@ -31,12 +31,10 @@ export function ExamResult({ grade, sitting, papers }: ExamResultProps): ReactEl
         <ScrollScreen
           header={<Header exit="quit" title={title} onExit={goHome} />}
           footer={
-            <Button
+            <HomeButton
               guarded
-              testID="home"
+
               kind="secondary"
-              label={t('common.home')}
-              onPress={goHome}
             />
           }
         >

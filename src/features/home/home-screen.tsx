@@ -21,6 +21,35 @@ import { GradePicker } from './grade-picker';
 import { ProgressTile } from './progress-tile';
 import { Tile } from './tile';
 
+const TILE_ROWS = [
+  [
+    {
+      id: 'mental',
+      name: 'common.discipline.mental',
+      icon: Cloud,
+      color: 'pine',
+      href: '/select?discipline=mental',
+    },
+    {
+      id: 'flash',
+      name: 'common.discipline.flash',
+      icon: Zap,
+      color: 'amber',
+      href: '/select?discipline=flash',
+    },
+  ],
+  [
+    {
+      id: 'free-play',
+      name: 'home.freePlay',
+      icon: Pointer,
+      color: 'vermilion',
+      href: '/free-play',
+    },
+    { id: 'tutorial', name: 'home.tutorial', icon: BookOpen, color: 'accent', href: '/tutorial' },
+  ],
+] as const;
+
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
@@ -52,39 +81,19 @@ export function HomeScreen(): ReactElement {
           <AbacusTile />
         </View>
         <View style={half}>
-          <View style={[styles.grow, styles.row, gap]}>
-            <Tile
-              testID="tile-mental"
-              label={t('common.discipline.mental')}
-              icon={Cloud}
-              color="pine"
-              href="/select?discipline=mental"
-            />
-            <Tile
-              testID="tile-flash"
-              label={t('common.discipline.flash')}
-              icon={Zap}
-              color="amber"
-              href="/select?discipline=flash"
-            />
-          </View>
-          <View style={[styles.grow, styles.row, gap]}>
-            <Tile
-              testID="tile-free-play"
-              label={t('home.freePlay')}
-              icon={Pointer}
-              color="vermilion"
-              href="/free-play"
-            />
-            <Tile
-              testID="tile-tutorial"
-              label={t('home.tutorial')}
-              icon={BookOpen}
-              color="accent"
-              href="/tutorial"
-              badge={isBeginner ? t('home.startHere') : undefined}
-            />
-          </View>
+          {TILE_ROWS.map((tiles, row) => (
+            <View key={row} style={[styles.grow, styles.row, gap]}>
+              {tiles.map(({ id, name, ...tile }) => (
+                <Tile
+                  key={id}
+                  {...tile}
+                  testID={`tile-${id}`}
+                  label={t(name)}
+                  badge={id === 'tutorial' && isBeginner ? t('home.startHere') : undefined}
+                />
+              ))}
+            </View>
+          ))}
           <ProgressTile />
         </View>
       </View>

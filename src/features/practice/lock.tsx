@@ -5,7 +5,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
 import { useIsPro } from '@/purchases';
 import { Button } from '@/ui/button';
-import { goHome } from '@/ui/navigation';
+import { HomeButton } from '@/ui/home-button';
 import { Notice } from '@/ui/notice';
 import { ScrollScreen } from '@/ui/screen';
 
@@ -34,7 +34,7 @@ export function Lock({
           label={t('practice.locked.unlock')}
           onPress={() => router.navigate('/pro')}
         />
-        <Button testID="home" kind="secondary" label={t('common.home')} onPress={goHome} />
+        <HomeButton kind="secondary" />
       </Notice>
     </ScrollScreen>
   );

@@ -2,7 +2,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
+import { HomeButton } from '@/ui/home-button';
 import { Notice } from '@/ui/notice';
 import { ScrollScreen } from '@/ui/screen';
 
@@ -11,7 +11,7 @@ export function CrashScreen({ onHome }: { onHome: () => void }): ReactElement {
   return (
     <ScrollScreen>
       <Notice icon={LifeBuoy} title={t('storage.crash.title')} message={t('storage.crash.message')}>
-        <Button testID="home" label={t('common.home')} onPress={onHome} />
+        <HomeButton onPress={onHome} />
       </Notice>
     </ScrollScreen>
   );

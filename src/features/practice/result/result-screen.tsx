@@ -8,6 +8,7 @@ import { useTranslation } from '@/i18n';
 import { exerciseName } from '@/i18n/exercise-names';
 import { Button } from '@/ui/button';
 import { Header } from '@/ui/header';
+import { HomeButton } from '@/ui/home-button';
 import { goHome } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/screen';
 import { space } from '@/ui/tokens';
@@ -52,12 +53,11 @@ export function ResultScreen({ round, onRetry, onStart }: ResultScreenProps): Re
             onPress={() => onStart(exercise)}
             style={styles.half}
           />
-          <Button
+          <HomeButton
             guarded
-            testID="home"
+
             kind="secondary"
-            label={t('common.home')}
-            onPress={goHome}
+
             style={styles.half}
           />
         </View>
