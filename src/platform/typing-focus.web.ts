@@ -10,7 +10,9 @@ export function useTypingFocus(field: RefObject<TextInput | null>): void {
       if (/^(\d|Backspace|Process)$/.test(key)) field.current?.focus();
     };
     const keepFocus = (event: MouseEvent): void => {
-      if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
+      if (event.target instanceof HTMLInputElement) return;
+      event.preventDefault();
+      if (!field.current?.isFocused()) field.current?.focus();
     };
     document.addEventListener('keydown', focusOnTyping, options);
     document.addEventListener('mousedown', keepFocus, options);

@@ -55,7 +55,7 @@ export function Choices<Value extends string | number>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   label: { flexShrink: 1 },
-  half: { flexBasis: '40%', paddingHorizontal: space.xs },
+  half: { width: '40%', paddingHorizontal: space.xs },
   option: {
     flexGrow: 1,
     flexShrink: 1,

@@ -34,3 +34,9 @@ export function fitList(
     best.size < comfortable && layout.size > best.size ? layout : best,
   );
 }
+
+export function inColumns<Line>(lines: readonly Line[], rows: number): Line[][] {
+  return Array.from({ length: Math.ceil(lines.length / rows) }, (_, column) =>
+    lines.slice(column * rows, (column + 1) * rows),
+  );
+}

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { digitCount } from '@/core/rods';
 
-import { FIGURE_EM, fitList } from './fit-figures';
+import { FIGURE_EM, fitList, inColumns } from './fit-figures';
 import { Text } from './text';
 import { usePalette } from './theme';
 import { radius, washOf, type Palette } from './tokens';
@@ -67,9 +67,7 @@ export function TermList({
       </View>
     );
   });
-  const columns = Array.from({ length: Math.ceil(terms.length / rows) }, (_, column) =>
-    lines.slice(column * rows, (column + 1) * rows),
-  );
+  const columns = inColumns(lines, rows);
   // A line between the columns says that they are read down, not across.
   const ruled = { paddingLeft: size * 0.2, borderLeftWidth: 1, borderColor: washOf(palette.ink) };
   return (

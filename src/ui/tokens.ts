@@ -58,5 +58,7 @@ export const radius = { sm: 8, md: 14, lg: 18, round: 999 } as const;
 export const TOUCH_SIZE = 48;
 /** The widest that a column of text or controls grows on a tablet. */
 export const COLUMN_WIDTH = 640;
+/** An even share of a row. A view that gains `flex: 1` at a rotation keeps its old basis in Yoga. */
+export const EVEN_SHARE = { width: 0, flexGrow: 1 } as const;
 
 export const fonts = { regular: 'MPLUS1p-Medium', bold: 'MPLUS1p-Bold' } as const;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLUMN_WIDTH, space } from './tokens';
+import { COLUMN_WIDTH, EVEN_SHARE, space } from './tokens';
 import { useBySize, useLayout } from './use-layout';
 
 /** How the buttons under a bench share its width. */
@@ -33,7 +33,7 @@ export function Workbench({ panel, instrument, actions, isEven }: WorkbenchProps
       >
         {panel}
       </View>
-      <View style={[{ gap }, isBeside ? styles.toolsBeside : styles.toolsBelow]}>
+      <View style={[{ gap }, isBeside ? EVEN_SHARE : styles.toolsBelow]}>
         {instrument !== undefined && (
           <View style={[styles.instrument, { gap }, isBeside && styles.fill]}>{instrument}</View>
         )}
@@ -51,6 +51,5 @@ const styles = StyleSheet.create({
   // The panel takes all that is left, and never less than its content: the instrument gives way.
   panelAbove: { flexGrow: 1, flexShrink: 0, minHeight: '28%' },
   toolsBelow: { flexShrink: 1 },
-  toolsBeside: { flex: 1 },
   instrument: { flexShrink: 1, justifyContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { digitCount } from '@/core/rods';
 import { workingOf } from '@/core/working';
 import { useTranslation } from '@/i18n';
 
-import { FIGURE_EM, fitList } from './fit-figures';
+import { FIGURE_EM, fitList, inColumns } from './fit-figures';
 import { Fitted } from './fitted';
 import { Text } from './text';
 import { useLayout } from './use-layout';
@@ -70,8 +70,8 @@ function Lines({ problem, minSize = 0, box }: WorkingProps & { box: Size }): Rea
 
   return (
     <View role="list" aria-label={t('coach.working')} style={[styles.columns, { gap: size }]}>
-      {Array.from({ length: Math.ceil(lines.length / rows) }, (_, column) => (
-        <View key={column}>{lines.slice(column * rows, (column + 1) * rows)}</View>
+      {inColumns(lines, rows).map((column, index) => (
+        <View key={index}>{column}</View>
       ))}
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/ui/card';
 import { ProblemView } from '@/ui/problem-view';
-import { space } from '@/ui/tokens';
+import { EVEN_SHARE, space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 
 import { Advice, type AdviceProps } from './advice';
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   roomy: { paddingHorizontal: space.xxl },
   row: { flexDirection: 'row' },
   apart: { gap: space.sm },
-  half: { flex: 1, justifyContent: 'center' },
+  half: { ...EVEN_SHARE, justifyContent: 'center' },
 });

@@ -16,11 +16,12 @@ export function AbacusTile(): ReactElement {
   const width = useBySize({ short: 96, phone: 160, tablet: 240 });
   const padding = useBySize({ short: space.sm, phone: space.md, tablet: space.xl });
   const grade = t('common.grade', { grade: useChosenGrade() });
+  const title = t('common.discipline.abacus');
   return (
     <Tappable
       testID="tile-abacus"
       tone="primary"
-      label={t('common.discipline.abacus')}
+      label={`${grade} ${title}`}
       onPress={() => router.navigate('/select?discipline=abacus')}
       style={[
         styles.tile,
@@ -35,7 +36,7 @@ export function AbacusTile(): ReactElement {
       <View style={styles.words}>
         <Text color="onPrimary">{grade}</Text>
         <Text variant={isTablet ? 'figure' : 'title'} color="onPrimary">
-          {t('common.discipline.abacus')}
+          {title}
         </Text>
         <Text aria-hidden variant={isTablet ? 'title' : 'heading'} color="onPrimary">
           + − × ÷

@@ -13,7 +13,7 @@ import { useLearner, usePasses } from '@/records';
 import { IconButton } from '@/ui/button';
 import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { EVEN_SHARE, space } from '@/ui/tokens';
 import { useBySize, useLayout } from '@/ui/use-layout';
 
 import { AbacusTile } from './abacus-tile';
@@ -54,7 +54,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
   const gap = { gap: useBySize({ short: space.sm, phone: space.md, tablet: space.xl }) };
-  const half = [gap, isLandscape ? styles.beside : styles.grow];
+  const half = [gap, isLandscape ? EVEN_SHARE : styles.grow];
   const { lastTutorialStep } = useLearner();
   const isBeginner = usePasses()?.length === 0 && lastTutorialStep === 0;
   return (
@@ -62,7 +62,7 @@ export function HomeScreen(): ReactElement {
       maxWidth={1400}
       header={
         <View style={styles.header}>
-          <Text role="heading" aria-level={1} variant="title" style={styles.beside}>
+          <Text role="heading" aria-level={1} variant="title" style={styles.title}>
             {t('common.appName')}
           </Text>
           <IconButton
@@ -104,6 +104,6 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
   grow: { flexGrow: 1 },
-  beside: { flex: 1 },
+  title: { flex: 1 },
   row: { flexDirection: 'row' },
 });

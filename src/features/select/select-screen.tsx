@@ -16,7 +16,7 @@ import { LinkRow } from '@/ui/link-row';
 import { ScrollScreen } from '@/ui/screen';
 import { sessionHref } from '@/ui/session-links';
 import { Text } from '@/ui/text';
-import { COLUMN_WIDTH, space } from '@/ui/tokens';
+import { COLUMN_WIDTH, EVEN_SHARE, space } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
 
 import { ModeCard } from './mode-card';
@@ -32,7 +32,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
   const style = stylesOf(mode).includes(wishedStyle) ? wishedStyle : 'plain';
   // A tablet on its side has the height for one column, unless there are many options.
   const isSplit = isLandscape && (!isTablet || discipline === 'abacus');
-  const half = [styles.stack, isSplit && styles.minor];
+  const half = [styles.stack, isSplit && EVEN_SHARE];
   return (
     <ScrollScreen
       maxWidth={isSplit ? 1.6 * COLUMN_WIDTH : COLUMN_WIDTH}

@@ -30,11 +30,12 @@ export function launch(): Launch {
   }
   const block = (cause: Trouble | 'elsewhere'): void => report({ stage: 'blocked', cause });
 
+  // Without its typeface the app still reads, in the system's.
+  const typeface = loadAsync({ [fonts.regular]: regular, [fonts.bold]: bold }).catch(
+    () => undefined,
+  );
+
   async function start(): Promise<void> {
-    // Without its typeface the app still reads, in the system's.
-    const typeface = loadAsync({ [fonts.regular]: regular, [fonts.bold]: bold }).catch(
-      () => undefined,
-    );
     applyLanguage('device');
     await claimStorage(() => block('elsewhere'));
     const open = await startRecords(() => block('damaged'));
@@ -42,7 +43,7 @@ export function launch(): Launch {
     applyLanguage(open.household.settings.language);
     report({ stage: 'ready', open, shop });
   }
-  start().catch((error: unknown) => block(troubleOf(error)));
+  start().catch((error: unknown) => typeface.then(() => block(troubleOf(error))));
 
   return {
     startup: () => startup,

@@ -53,13 +53,7 @@ export function ResultScreen({ round, onRetry, onStart }: ResultScreenProps): Re
             onPress={() => onStart(exercise)}
             style={styles.half}
           />
-          <HomeButton
-            guarded
-
-            kind="secondary"
-
-            style={styles.half}
-          />
+          <HomeButton guarded kind="secondary" style={styles.half} />
         </View>
       }
     >
