@@ -27,8 +27,7 @@ export function Tile({ testID, label, icon: Icon, color, href, badge }: TileProp
   return (
     <Tappable
       testID={testID}
-      label={label}
-      accessibilityHint={badge}
+      label={badge ? `${label}, ${badge}` : label}
       onPress={() => router.navigate(href)}
       style={
         isFlat
