@@ -61,8 +61,8 @@ function Instrument({
       <Drawing svg={frameSvg(geometry, markedRod)} width={width} height={height} />
       <BeadField controller={controller} geometry={geometry} locked={locked} fade={fade} />
       {wrongDigits && <WrongRods digits={wrongDigits} geometry={geometry} />}
-      {cues?.map((move) => (
-        <Cue key={`${move.rod} ${move.amount}`} move={move} geometry={geometry} />
+      {cues?.map((move, finger) => (
+        <Cue key={finger} move={move} geometry={geometry} />
       ))}
     </View>
   );

@@ -1,4 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +19,7 @@ export function Cue({ move, geometry }: { move: BeadMove; geometry: Geometry }):
   const finger = fingerOf(move);
   const farthestOne = onesUp(from) + amount + Number(amount < 0);
   const bead = Math.abs(amount) === 5 ? FIVE : farthestOne;
-  const Arrow = amount > 0 === (bead === FIVE) ? ArrowDown : ArrowUp;
+  const isDown = amount > 0 === (bead === FIVE);
   const size = Math.max(22, geometry.beadHeight * 0.86);
   const color = finger === 'thumb' ? primary : pine;
   const top = beadTop(geometry, bead, Number(amount < 0)) + (geometry.beadHeight - size) / 2;
@@ -35,8 +34,14 @@ export function Cue({ move, geometry }: { move: BeadMove; geometry: Geometry }):
       testID={`cue-${rod}-${bead || 'five'}`}
       style={[styles.cue, place, { top, flexDirection: isNamedLeft ? 'row-reverse' : 'row' }]}
     >
-      <View style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
-        <Arrow aria-hidden color={onPrimary} size={size * 0.68} strokeWidth={2.8} />
+      <View
+        style={[
+          styles.disc,
+          { width: size, height: size, backgroundColor: color },
+          isDown && styles.down,
+        ]}
+      >
+        <ArrowUp aria-hidden color={onPrimary} size={size * 0.68} strokeWidth={2.8} />
       </View>
       <Text
         variant="label"
@@ -58,6 +63,7 @@ const styles = StyleSheet.create({
     borderColor: onPrimary,
     borderRadius: radius.round,
   },
+  down: { transform: [{ rotate: '180deg' }] },
   name: {
     color: onPrimary,
     paddingHorizontal: space.xs + 2,

@@ -34,39 +34,21 @@ export function TermList({
   box,
   maxSize,
   activeTerm,
-  isSlip,
-  isQuoted,
-  onTermPress,
+  ...marks
 }: TermListProps & { terms: readonly number[]; box: Size; maxSize: number }): ReactElement {
   const palette = usePalette();
   const characters = Math.max(...terms.map((term) => digitCount(term) + Number(term < 0)));
   const { rows, size } = fitList(box, terms.length, characters, maxSize);
-  const lines = terms.map((term, index) => {
-    const isActive = index === activeTerm;
-    const style = [
-      styles.term,
-      { paddingHorizontal: size * 0.3 },
-      isActive && termBox(palette, isSlip),
-    ];
-    const figure = (
-      <Text testID={isQuoted ? undefined : 'term'} variant="figure" size={size}>
-        {term < 0 ? `−${-term}` : term}
-      </Text>
-    );
-    return onTermPress ? (
-      <Pressable key={index} role="button" onPress={() => onTermPress(index)} style={style}>
-        {figure}
-      </Pressable>
-    ) : (
-      <View
-        key={index}
-        testID={isActive && isSlip ? `slip-at-${index + 1}` : undefined}
-        style={style}
-      >
-        {figure}
-      </View>
-    );
-  });
+  const lines = terms.map((term, index) => (
+    <Term
+      key={index}
+      {...marks}
+      term={term}
+      index={index}
+      size={size}
+      isActive={index === activeTerm}
+    />
+  ));
   const columns = inColumns(lines, rows);
   // A line between the columns says that they are read down, not across.
   const ruled = { paddingLeft: size * 0.2, borderLeftWidth: 1, borderColor: washOf(palette.ink) };
@@ -83,6 +65,44 @@ export function TermList({
           )}
         </View>
       ))}
+    </View>
+  );
+}
+
+interface TermProps extends Omit<TermListProps, 'activeTerm'> {
+  term: number;
+  index: number;
+  size: number;
+  isActive: boolean;
+}
+
+function Term({
+  term,
+  index,
+  size,
+  isActive,
+  isSlip,
+  isQuoted,
+  onTermPress,
+}: TermProps): ReactElement {
+  const palette = usePalette();
+  const style = [
+    styles.term,
+    { paddingHorizontal: size * 0.3 },
+    isActive && termBox(palette, isSlip),
+  ];
+  const figure = (
+    <Text testID={isQuoted ? undefined : 'term'} variant="figure" size={size}>
+      {term < 0 ? `−${-term}` : term}
+    </Text>
+  );
+  return onTermPress ? (
+    <Pressable role="button" onPress={() => onTermPress(index)} style={style}>
+      {figure}
+    </Pressable>
+  ) : (
+    <View testID={isActive && isSlip ? `slip-at-${index + 1}` : undefined} style={style}>
+      {figure}
     </View>
   );
 }
