@@ -22,6 +22,21 @@ test('no mark shows before its answer is stored, and a stray bead does not reach
   expect(readBeads()).toBe(1);
 });
 
+test('a stray bead does not stay under the ring of a right answer', async () => {
+  await openApp();
+  await startSession(10, 'mul');
+  const { answer } = readProblem();
+  await setBeads(answer);
+  const release = disk.stall();
+  await tap('check');
+  await setBeads(answer + 1);
+
+  release();
+  await wait();
+  expect(screen.getByLabelText('1 right, 0 not right, 9 to go')).toBeTruthy();
+  expect(readBeads()).toBe(answer);
+});
+
 test('Next in the middle of Show me leaves the next problem’s beads clear', async () => {
   await openApp();
   await startSession(9, 'mitori');

@@ -44,9 +44,9 @@ export function SessionStage({ state, send }: Session): ReactElement | null {
     onSubmit: (submission) => send({ type: 'ANSWER', ...submission }),
     skipButton: rules.limitMs !== undefined && <SkipButton key={index} state={state} send={send} />,
   };
-  if (rules.isGuided)
-    return <GuidedWork {...work} mistake={mistake} streak={outcomeOf(round).correct} />;
-  if (rules.input === 'abacus') return <AbacusWork {...work} mistake={mistake} />;
+  const beadWork = { ...work, answer, mistake };
+  if (rules.isGuided) return <GuidedWork {...beadWork} streak={outcomeOf(round).correct} />;
+  if (rules.input === 'abacus') return <AbacusWork {...beadWork} />;
   if (mistake) return <MistakeReview {...mistake} rules={rules} />;
   return rules.fade ? <FadedWork key={index} {...work} /> : <KeypadWork key={index} {...work} />;
 }

@@ -4,6 +4,7 @@ import { useAbacus } from '@/abacus';
 import type { Rules } from '@/core/rules';
 import { Workbench } from '@/ui/workbench';
 
+import { useAnswerOnBeads } from '../use-answer-on-beads';
 import { useReview, type Mistake } from './use-review';
 
 /** A review on a screen of its own. */
@@ -11,6 +12,8 @@ export function MistakeReview({
   rules,
   ...mistake
 }: Mistake & { rules: Rules }): ReactElement | undefined {
-  const review = useReview(mistake, rules, useAbacus(rules.rodCount));
+  const abacus = useAbacus(rules.rodCount);
+  useAnswerOnBeads(abacus, mistake.answer);
+  const review = useReview(mistake, rules, abacus);
   return review && <Workbench {...review} />;
 }

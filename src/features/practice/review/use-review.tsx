@@ -1,9 +1,9 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { Abacus, type AbacusController } from '@/abacus';
 import type { Answer } from '@/core/answer';
 import { diagnose } from '@/core/coach/diagnosis';
-import { beadsOf, quotientRod, readTyped, wrongDigits } from '@/core/marking';
+import { quotientRod, readTyped, wrongDigits } from '@/core/marking';
 import type { Rules } from '@/core/rules';
 import { SlipCard, useDemonstration } from '@/features/coach';
 import { FlashReview } from '@/features/flash';
@@ -36,11 +36,6 @@ export function useReview(
     abacus,
     isShowing ? answer?.problem : undefined,
     diagnosis?.stage,
-  );
-  // A finger may have strayed onto the beads while the answer was being written.
-  useLayoutEffect(
-    () => answer && abacus.set(beadsOf(answer.reading ?? NO_ANSWER)),
-    [abacus, answer],
   );
   if (!answer) return undefined;
 
