@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from './theme';
 import { COLUMN_WIDTH, space } from './tokens';
-import { useBySize } from './use-layout';
+import { useGutter } from './use-layout';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -15,7 +15,7 @@ interface ScreenProps {
 export function Screen({ header, children }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const margin = useBySize({ short: space.sm, phone: space.md, tablet: space.xl });
+  const margin = useGutter();
   return (
     <View
       role="main"

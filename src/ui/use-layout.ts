@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import { space } from './tokens';
 import type { Size } from './use-size';
 
 export interface Layout {
@@ -29,4 +30,9 @@ export function useBySize<Value>(values: Record<'short' | 'phone' | 'tablet', Va
   const { isShort, isTablet } = useLayout();
   if (isTablet) return values.tablet;
   return isShort ? values.short : values.phone;
+}
+
+/** The space at a screen's edge, and between its main parts. */
+export function useGutter(): number {
+  return useBySize({ short: space.sm, phone: space.md, tablet: space.xl });
 }

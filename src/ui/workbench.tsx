@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_WIDTH, EVEN_SHARE, space } from './tokens';
-import { useBySize, useLayout } from './use-layout';
+import { useGutter, useLayout } from './use-layout';
 
 /** How the buttons under a bench share its width. */
 export const ACTION = StyleSheet.create({ main: { flex: 2 }, minor: { flex: 1 } });
@@ -23,7 +23,7 @@ export interface WorkbenchProps {
  */
 export function Workbench({ panel, instrument, actions, isEven }: WorkbenchProps): ReactElement {
   const { isLandscape, isTablet } = useLayout();
-  const gap = useBySize({ short: space.sm, phone: space.md, tablet: space.xl });
+  const gap = useGutter();
   const isBeside = isLandscape && instrument !== undefined;
   const tabletShare = isEven ? '50%' : '32%';
   return (

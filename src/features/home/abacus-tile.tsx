@@ -8,13 +8,13 @@ import { useChosenGrade } from '@/purchases';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import { useBySize, useLayout } from '@/ui/use-layout';
+import { useBySize, useGutter, useLayout } from '@/ui/use-layout';
 
 export function AbacusTile(): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const width = useBySize({ short: 96, phone: 160, tablet: 240 });
-  const padding = useBySize({ short: space.sm, phone: space.md, tablet: space.xl });
+  const padding = useGutter();
   const grade = t('common.grade', { grade: useChosenGrade() });
   const title = t('common.discipline.abacus');
   return (

@@ -14,7 +14,7 @@ import { IconButton } from '@/ui/button';
 import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { EVEN_SHARE, space } from '@/ui/tokens';
-import { useBySize, useLayout } from '@/ui/use-layout';
+import { useGutter, useLayout } from '@/ui/use-layout';
 
 import { AbacusTile } from './abacus-tile';
 import { GradePicker } from './grade-picker';
@@ -53,7 +53,7 @@ const TILE_ROWS = [
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
-  const gap = { gap: useBySize({ short: space.sm, phone: space.md, tablet: space.xl }) };
+  const gap = { gap: useGutter() };
   const half = [gap, isLandscape ? EVEN_SHARE : styles.grow];
   const { lastTutorialStep } = useLearner();
   const isBeginner = usePasses()?.length === 0 && lastTutorialStep === 0;
