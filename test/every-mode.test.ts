@@ -1,10 +1,10 @@
 import { createActor } from 'xstate';
 
 import { solve as teach } from '@/core/coach/solution';
-import { GRADES, MODES } from '@/core/grades';
-import { readBeads, readTyped } from '@/core/marking';
-import { writeProblem } from '@/core/problem';
-import { rodsOf, valueOfRods } from '@/core/rods';
+import { GRADES, MODES } from '@/core/syllabus/grades';
+import { readBeads, readTyped } from '@/core/session/marking';
+import { writeProblem } from '@/core/tasks/task';
+import { rodsOf, valueOfRods } from '@/core/soroban/rods';
 import { planSession } from '@/features/practice/session/plan-session';
 import { sessionMachine } from '@/features/practice/session/session-machine';
 import { startRecords } from '@/records';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { seededRandom } from '@/core/random';
+import { seededRandom } from '@/core/number/random';
 
 import { openApp, restartApp, setForeground, tap, wait } from './app';
 import { expectedRecords, isFinished, rightCount, type ModelSession } from './records-model';

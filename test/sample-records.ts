@@ -1,4 +1,4 @@
-import type { Answer } from '@/core/answer';
+import type { Answer } from '@/core/session/answer';
 import { newLearner, startRecords, type SessionState } from '@/records';
 import { saveLearner } from '@/records/household';
 import { createSessionLog } from '@/records/session-log';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { rodsOf } from '@/core/rods';
-import { Drawing, type DrawingProps } from '@/ui/drawing';
+import { rodsOf } from '@/core/soroban/rods';
+import { Drawing, type DrawingProps } from '@/ui/art/drawing';
 
 import { stillAbacusSvg } from './art';
 import { fitGeometry } from './geometry';

@@ -1,13 +1,13 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Fade } from '@/core/exercise';
-import type { WrongDigit } from '@/core/marking';
-import type { BeadMove } from '@/core/moves';
+import type { Fade } from '@/core/planners/exercise';
+import type { WrongDigit } from '@/core/session/marking';
+import type { BeadMove } from '@/core/soroban/moves';
 import { useHaptics } from '@/platform/haptics';
 import { useSound } from '@/platform/sound';
-import { Drawing } from '@/ui/drawing';
-import { useSize, type Size } from '@/ui/use-size';
+import { Drawing } from '@/ui/art/drawing';
+import { useSize, type Size } from '@/ui/layout/use-size';
 
 import { frameSvg } from './art';
 import { BeadField } from './bead-field';

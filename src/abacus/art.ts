@@ -1,4 +1,4 @@
-import type { Rods } from '@/core/rods';
+import type { Rods } from '@/core/soroban/rods';
 
 import { BEADS, beadTop, restingPosition, rodLeft, type Geometry } from './geometry';
 

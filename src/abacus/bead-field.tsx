@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useTranslation } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
-import { Drawing } from '@/ui/drawing';
+import { Drawing } from '@/ui/art/drawing';
 
 import { BEAD_SVG } from './art';
 import { beadOpacity, beadTestId, type BeadFieldProps } from './bead-field-props';

@@ -2,7 +2,7 @@ import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
-import { svgUrl } from '@/ui/drawing.web';
+import { svgUrl } from '@/ui/art/drawing.web';
 
 import { BEAD_SVG } from './art';
 import { beadTestId, type BeadFieldProps } from './bead-field-props';

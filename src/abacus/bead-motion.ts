@@ -2,7 +2,7 @@ import { Gesture, type GestureTouchEvent, type ManualGesture } from 'react-nativ
 import { Easing, makeMutable, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import type { Rods } from '@/core/rods';
+import type { Rods } from '@/core/soroban/rods';
 
 import type { AbacusController } from './controller';
 import type { Geometry } from './geometry';

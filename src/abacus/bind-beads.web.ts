@@ -1,4 +1,4 @@
-import { digitAt } from '@/core/rods';
+import { digitAt } from '@/core/soroban/rods';
 
 import { beadOpacity, type BeadFieldProps } from './bead-field-props';
 import { beadTop } from './geometry';

@@ -2,8 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { useStateFor } from '@/ui/use-state-for';
+import { Button } from '@/ui/controls/button';
+import { useStateFor } from '@/ui/state/use-state-for';
 
 import type { AbacusController } from './controller';
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { digitAt, rodsOf, type Rods } from '@/core/rods';
-import { useStateFor } from '@/ui/use-state-for';
+import { digitAt, rodsOf, type Rods } from '@/core/soroban/rods';
+import { useStateFor } from '@/ui/state/use-state-for';
 
 /** `before` and `value` are what the whole abacus read, and now reads. */
 export type BeadChange = { readonly before: number; readonly value: number } & (
@@ -12,6 +12,8 @@ export type BeadChange = { readonly before: number; readonly value: number } & (
 /** The state of an abacus, kept outside React so that a bead move renders nothing. */
 export interface AbacusController {
   readonly rodCount: number;
+  /** How many rods stand to the right of the unit rod. */
+  readonly unitRod: number;
   value(): number;
   rods(): Rods;
   /** Slides all the beads to a value. */
@@ -32,6 +34,7 @@ function createController(rodCount: number, initialValue: number): AbacusControl
 
   return {
     rodCount,
+    unitRod: 0,
     value: () => value,
     rods: () => rodsOf(value, rodCount),
     set: (next) => announce({ cause: 'set', before: value, value: next }),

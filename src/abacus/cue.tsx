@@ -2,11 +2,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fingerOf, type BeadMove } from '@/core/moves';
-import { onesUp } from '@/core/rods';
+import { fingerOf, type BeadMove } from '@/core/soroban/moves';
+import { onesUp } from '@/core/soroban/rods';
 import { useTranslation } from '@/i18n';
-import { Text } from '@/ui/text';
-import { palettes, radius, space } from '@/ui/tokens';
+import { Text } from '@/ui/theme/text';
+import { palettes, radius, space } from '@/ui/theme/tokens';
 
 import { beadTop, FIVE, rodLeft, type Geometry } from './geometry';
 

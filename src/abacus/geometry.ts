@@ -1,5 +1,5 @@
-import { isFiveDown, onesUp } from '@/core/rods';
-import type { Size } from '@/ui/use-size';
+import { isFiveDown, onesUp } from '@/core/soroban/rods';
+import type { Size } from '@/ui/layout/use-size';
 
 /** A rod's beads: 0 is the five-bead, and 1 to 4 are the one-beads, counted from the beam. */
 export const BEADS = [0, 1, 2, 3, 4] as const;

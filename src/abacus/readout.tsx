@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/theme/text';
 
 import { useAbacusValue, type AbacusController } from './controller';
 

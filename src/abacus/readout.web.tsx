@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 
-import { usePalette } from '@/ui/theme';
-import { fonts } from '@/ui/tokens';
+import { usePalette } from '@/ui/theme/theme';
+import { fonts } from '@/ui/theme/tokens';
 
 import type { ReadoutProps } from './readout';
 

@@ -1,4 +1,4 @@
-import { digitOf, type Rods } from '@/core/rods';
+import { digitOf, type Rods } from '@/core/soroban/rods';
 
 import { BEADS, beadTop, FIVE, restingPosition, type Geometry } from './geometry';
 

@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect } from 'react';
 
-import { strokeAt, valueAfter, type BeadMove } from '@/core/moves';
-import { useStateFor } from '@/ui/use-state-for';
+import { strokeAt, valueAfter, type BeadMove } from '@/core/soroban/moves';
+import { useStateFor } from '@/ui/state/use-state-for';
 
 import type { AbacusController } from './controller';
 

@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { WrongDigit } from '@/core/marking';
-import { LINE_EM } from '@/ui/fit-figures';
-import { Text } from '@/ui/text';
-import { useBySize } from '@/ui/use-layout';
+import type { WrongDigit } from '@/core/session/marking';
+import { LINE_EM } from '@/ui/figures/fit-figures';
+import { Text } from '@/ui/theme/text';
+import { useBySize } from '@/ui/layout/use-layout';
 
 import { rodLeft, type Geometry } from './geometry';
 

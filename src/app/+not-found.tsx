@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/ui/lost-screen';
+export { LostScreen as default } from '@/ui/navigation/lost-screen';

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { oneOf } from '@/core/exercise-params';
-import { DISCIPLINES, GRADES } from '@/core/grades';
+import { oneOf } from '@/core/planners/exercise-params';
+import { DISCIPLINES, GRADES } from '@/core/syllabus/grades';
 import { ExamScreen } from '@/features/exam';
-import { LostScreen } from '@/ui/lost-screen';
+import { LostScreen } from '@/ui/navigation/lost-screen';
 
 export default function ExamRoute(): ReactElement {
   const params = useLocalSearchParams();

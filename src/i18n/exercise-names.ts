@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { EXAM } from '@/core/exam';
-import type { Exercise } from '@/core/exercise';
-import { disciplineOf, type Discipline, type Grade, type Mode } from '@/core/grades';
-import { LADDER } from '@/core/ladder';
+import { EXAM } from '@/core/syllabus/exam';
+import type { Exercise } from '@/core/planners/exercise';
+import { disciplineOf, type Discipline, type Grade, type Mode } from '@/core/syllabus/grades';
+import { LADDER } from '@/core/syllabus/ladder';
 
 /** "Multiply". A list is called "Add" at the grades that never subtract. */
 export function subjectName(t: TFunction, mode: Mode, grade: Grade): string {

@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import { gradeNeedsPro, HARDEST_FREE_GRADE, type Grade } from '@/core/grades';
+import { gradeNeedsPro, HARDEST_FREE_GRADE, type Grade } from '@/core/syllabus/grades';
 import { onForegroundChange } from '@/platform/foreground';
 import { useLearner, type Records } from '@/records';
 

@@ -1,6 +1,6 @@
 import { and, eq, max, sql } from 'drizzle-orm';
 
-import type { Exercise } from '@/core/exercise';
+import type { Exercise } from '@/core/planners/exercise';
 
 import type { Records } from './database';
 import { sessions } from './schema';

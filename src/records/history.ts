@@ -1,10 +1,10 @@
 import { and, desc, eq } from 'drizzle-orm';
 
-import type { Answer, TechniqueTally } from '@/core/answer';
-import type { Exercise } from '@/core/exercise';
-import type { Grade, Mode } from '@/core/grades';
-import { TECHNIQUES } from '@/core/moves';
-import { sum } from '@/core/problem';
+import type { Answer, TechniqueTally } from '@/core/session/answer';
+import type { Exercise } from '@/core/planners/exercise';
+import type { Grade, Mode } from '@/core/syllabus/grades';
+import { TECHNIQUES } from '@/core/soroban/moves';
+import { sum } from '@/core/tasks/task';
 
 import type { Records } from './database';
 import { attempts, gradePasses, hasTallies, sessions } from './schema';

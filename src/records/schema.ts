@@ -8,11 +8,11 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import type { TechniqueTally } from '../core/answer';
-import type { Exercise } from '../core/exercise';
-import type { Grade, Mode } from '../core/grades';
-import type { Problem } from '../core/problem';
-import type { Trace } from '../core/trace';
+import type { TechniqueTally } from '../core/session/answer';
+import type { Exercise } from '../core/planners/exercise';
+import type { Grade, Mode } from '../core/syllabus/grades';
+import type { Problem } from '../core/tasks/task';
+import type { Trace } from '../core/soroban/trace';
 
 // Times are ISO 8601 in UTC. A local date is YYYY-MM-DD where the device was at that moment.
 

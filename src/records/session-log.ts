@@ -1,8 +1,8 @@
 import { eq, isNull, notInArray, sql } from 'drizzle-orm';
 
-import type { Answer, TechniqueTally } from '@/core/answer';
-import { gradeOf, modeOf, type Exercise } from '@/core/exercise';
-import { answerOf } from '@/core/problem';
+import type { Answer, TechniqueTally } from '@/core/session/answer';
+import { gradeOf, modeOf, type Exercise } from '@/core/planners/exercise';
+import { answerOf } from '@/core/tasks/task';
 import { newId } from '@/platform/ids';
 import { localDateOf } from '@/platform/local-day';
 

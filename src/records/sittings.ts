@@ -1,7 +1,7 @@
 import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
 
-import { examPapers } from '@/core/exam';
-import { disciplineOf, MODES_OF, type Discipline, type Grade } from '@/core/grades';
+import { examPapers } from '@/core/syllabus/exam';
+import { disciplineOf, MODES_OF, type Discipline, type Grade } from '@/core/syllabus/grades';
 
 import type { Records } from './database';
 import { recentSessions, type StoredSession } from './history';

@@ -1,6 +1,6 @@
 import { and, eq, inArray, min, or, sql } from 'drizzle-orm';
 
-import type { Grade } from '@/core/grades';
+import type { Grade } from '@/core/syllabus/grades';
 
 import type { Transaction } from './connection';
 import { attempts, gradePasses, sessions } from './schema';

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
 
-import * as marks from '@/ui/marks-row';
-import { palettes } from '@/ui/tokens';
+import * as marks from '@/ui/figures/marks-row';
+import { palettes } from '@/ui/theme/tokens';
 
 import { openApp, restartApp, tap, wait } from '../app';
 import { readBeads, setBeads } from '../beads';

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { TUTORIAL_STEPS } from '@/core/tutorial';
+import { TUTORIAL_STEPS } from '@/core/syllabus/tutorial';
 import { StepScreen } from '@/features/tutorial';
-import { LostScreen } from '@/ui/lost-screen';
+import { LostScreen } from '@/ui/navigation/lost-screen';
 
 export default function TutorialStepRoute(): ReactElement {
   const step = TUTORIAL_STEPS[Number(useLocalSearchParams().step) - 1];

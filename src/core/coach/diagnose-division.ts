@@ -1,4 +1,4 @@
-import { digitAt } from '../rods';
+import { digitAt } from '../soroban/rods';
 import { departure, lastSlipShown, type Diagnosis, type Stage } from './stages';
 
 /**

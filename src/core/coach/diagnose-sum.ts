@@ -1,5 +1,5 @@
-import { movesBetween } from '../moves';
-import { sum } from '../problem';
+import { movesBetween } from '../soroban/moves';
+import { sum } from '../tasks/task';
 import { blame, departure, lastSlipShown, type Diagnosis, type Stage } from './stages';
 
 /**

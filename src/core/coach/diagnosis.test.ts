@@ -1,6 +1,6 @@
-import { isRight, readBeads } from '../marking';
-import { movesBetween } from '../moves';
-import { digitAt } from '../rods';
+import { isRight, readBeads } from '../session/marking';
+import { movesBetween } from '../soroban/moves';
+import { digitAt } from '../soroban/rods';
 import { diagnose } from './diagnosis';
 import { drillToSuggest, standingOf, talliesOf } from './tally';
 

@@ -1,7 +1,7 @@
-import type { Answer } from '../answer';
-import { beadsOf } from '../marking';
-import { answerOf } from '../problem';
-import { momentsOf } from '../trace';
+import type { Answer } from '../session/answer';
+import { beadsOf } from '../session/marking';
+import { answerOf } from '../tasks/task';
+import { momentsOf } from '../soroban/trace';
 import { diagnoseDivision } from './diagnose-division';
 import { diagnoseSum } from './diagnose-sum';
 import { slipsIn } from './slips';

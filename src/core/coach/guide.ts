@@ -1,5 +1,5 @@
-import { movesOnRod, strokeAt, valueAfter, type BeadMove, type DigitStep } from '../moves';
-import { digitAt, isFiveDown, onesUp, placesOf } from '../rods';
+import { movesOnRod, strokeAt, valueAfter, type BeadMove, type DigitStep } from '../soroban/moves';
+import { digitAt, isFiveDown, onesUp, placesOf } from '../soroban/rods';
 
 /** Where a guided child stands among a problem's steps. */
 export interface GuidePosition {

@@ -1,5 +1,5 @@
-import { digitStep, valueAfter, type DigitStep } from '../moves';
-import { digitAt, placesOf } from '../rods';
+import { digitStep, valueAfter, type DigitStep } from '../soroban/moves';
+import { digitAt, placesOf } from '../soroban/rods';
 import type { Part } from './solution';
 
 /** When two kinds fit one error, the earlier is the likelier story. */

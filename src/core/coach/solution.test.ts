@@ -1,8 +1,8 @@
-import { composeProblems } from '../compose';
-import { GRADES, MODES, rodCountOf } from '../grades';
-import { isRight, readBeads } from '../marking';
-import { valueAfter } from '../moves';
-import { seededRandom } from '../random';
+import { composeProblems } from '../planners/compose';
+import { GRADES, MODES, rodCountOf } from '../syllabus/grades';
+import { isRight, readBeads } from '../session/marking';
+import { valueAfter } from '../soroban/moves';
+import { seededRandom } from '../number/random';
 import { followBeads, GUIDE_START, nextStroke } from './guide';
 import { solve } from './solution';
 

@@ -1,6 +1,6 @@
-import { termSteps, type DigitStep } from '../moves';
-import type { Problem } from '../problem';
-import { digitAt, digitCount, placesOf } from '../rods';
+import { termSteps, type DigitStep } from '../soroban/moves';
+import type { Problem } from '../tasks/task';
+import { digitAt, digitCount, placesOf } from '../soroban/rods';
 
 /** Why a number goes on or off the abacus. */
 export type Purpose =

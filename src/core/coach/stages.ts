@@ -1,4 +1,4 @@
-import type { Problem } from '../problem';
+import type { Problem } from '../tasks/task';
 import { slipsIn, type Slip } from './slips';
 import { solve, type Part } from './solution';
 

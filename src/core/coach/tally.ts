@@ -1,7 +1,7 @@
-import type { Answer, TechniqueTally } from '../answer';
-import { TECHNIQUES, valueAfter, type DigitStep, type Technique } from '../moves';
-import { sum } from '../problem';
-import { momentsOf, type Moment } from '../trace';
+import type { Answer, TechniqueTally } from '../session/answer';
+import { TECHNIQUES, valueAfter, type DigitStep, type Technique } from '../soroban/moves';
+import { sum } from '../tasks/task';
+import { momentsOf, type Moment } from '../soroban/trace';
 import { diagnose } from './diagnosis';
 import { solve } from './solution';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/ui/text';
-import { useBySize, useLayout } from '@/ui/use-layout';
+import { Text } from '@/ui/theme/text';
+import { useBySize, useLayout } from '@/ui/layout/use-layout';
 
 export interface AdviceProps {
   lead?: string;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/ui/card';
-import { ProblemView } from '@/ui/problem-view';
-import { EVEN_SHARE, space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { Card } from '@/ui/layout/card';
+import { ProblemView } from '@/ui/figures/problem-view';
+import { EVEN_SHARE, space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
 
 import { Advice, type AdviceProps } from './advice';
 import { ProblemLine, type ProblemLineProps } from './problem-line';

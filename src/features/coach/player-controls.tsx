@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 
 import type { MovePlayer } from '@/abacus';
 import { useTranslation } from '@/i18n';
-import { IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/controls/button';
 
 const LOOK = { tone: 'card', color: 'accent', style: { flex: 0.8 } } as const;
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { signOf, writeProblem, type Problem } from '@/core/problem';
-import { termBox } from '@/ui/term-list';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { space } from '@/ui/tokens';
-import { useBySize } from '@/ui/use-layout';
+import { signOf, writeProblem, type Problem } from '@/core/tasks/task';
+import { termBox } from '@/ui/figures/term-list';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
+import { useBySize } from '@/ui/layout/use-layout';
 
 export interface ProblemLineProps {
   problem: Problem;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { Answer } from '@/core/answer';
+import type { Answer } from '@/core/session/answer';
 import type { Diagnosis } from '@/core/coach/diagnosis';
 import { useTranslation } from '@/i18n';
-import { Working } from '@/ui/working';
+import { Working } from '@/ui/figures/working';
 
 import { CoachCard } from './coach-card';
 import { diagnosisWords } from './words';

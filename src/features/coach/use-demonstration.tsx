@@ -2,8 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useMovePlayer, type AbacusController } from '@/abacus';
 import { solve } from '@/core/coach/solution';
-import type { BeadMove } from '@/core/moves';
-import { answerOf, type Problem } from '@/core/problem';
+import type { BeadMove } from '@/core/soroban/moves';
+import { answerOf, type Problem } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 
 import { CoachCard } from './coach-card';

@@ -10,13 +10,13 @@ import {
   type GuidePosition,
 } from '@/core/coach/guide';
 import { solve } from '@/core/coach/solution';
-import type { BeadMove } from '@/core/moves';
-import type { Problem } from '@/core/problem';
+import type { BeadMove } from '@/core/soroban/moves';
+import type { Problem } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
-import { useStateFor } from '@/ui/use-state-for';
+import { Button } from '@/ui/controls/button';
+import { space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
+import { useStateFor } from '@/ui/state/use-state-for';
 
 import { Advice } from './advice';
 import { reasonWords, strokeWords } from './words';

@@ -1,8 +1,8 @@
 import type { Diagnosis } from '@/core/coach/diagnosis';
 import type { Slip } from '@/core/coach/slips';
 import type { Part } from '@/core/coach/solution';
-import type { BeadMove, DigitStep } from '@/core/moves';
-import type { Problem } from '@/core/problem';
+import type { BeadMove, DigitStep } from '@/core/soroban/moves';
+import type { Problem } from '@/core/tasks/task';
 import type { TFunction } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
 

@@ -1,11 +1,11 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 
-import type { Answer } from '@/core/answer';
+import type { Answer } from '@/core/session/answer';
 import { drillToSuggest } from '@/core/coach/tally';
-import type { Exercise } from '@/core/exercise';
+import type { Exercise } from '@/core/planners/exercise';
 import { useTranslation } from '@/i18n';
-import { LinkRow } from '@/ui/link-row';
+import { LinkRow } from '@/ui/controls/link-row';
 
 import { useTechniqueRecord } from './use-technique-record';
 

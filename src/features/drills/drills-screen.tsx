@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { AbacusPicture } from '@/abacus/abacus-picture';
 import { standingOf } from '@/core/coach/tally';
-import { TECHNIQUES, type Technique } from '@/core/moves';
+import { TECHNIQUES, type Technique } from '@/core/soroban/moves';
 import { useTranslation } from '@/i18n';
-import { Header } from '@/ui/header';
-import { LinkRow } from '@/ui/link-row';
-import { ScrollScreen } from '@/ui/screen';
-import { sessionHref } from '@/ui/session-links';
-import { useLayout } from '@/ui/use-layout';
+import { Header } from '@/ui/layout/header';
+import { LinkRow } from '@/ui/controls/link-row';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { sessionHref } from '@/ui/navigation/session-links';
+import { useLayout } from '@/ui/layout/use-layout';
 
 import { badgeOf } from './standing-badge';
 import { useTechniqueRecord } from './use-technique-record';

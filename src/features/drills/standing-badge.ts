@@ -1,6 +1,6 @@
 import type { Standing } from '@/core/coach/tally';
 import type { TFunction } from '@/i18n';
-import type { ColorName } from '@/ui/tokens';
+import type { ColorName } from '@/ui/theme/tokens';
 
 const COLORS: Record<Standing, ColorName> = {
   solid: 'pine',

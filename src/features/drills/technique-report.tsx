@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TechniqueTally } from '@/core/answer';
+import type { TechniqueTally } from '@/core/session/answer';
 import { secondsPerStep, standingOf } from '@/core/coach/tally';
-import { accuracyPercent } from '@/core/marking';
+import { accuracyPercent } from '@/core/session/marking';
 import { useTranslation } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Card } from '@/ui/layout/card';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 import { badgeOf } from './standing-badge';
 import { useTechniqueRecord } from './use-technique-record';

@@ -1,4 +1,4 @@
-import type { TechniqueTally } from '@/core/answer';
+import type { TechniqueTally } from '@/core/session/answer';
 import { techniqueRecord, useLearner, useRecordsQuery } from '@/records';
 
 export function useTechniqueRecord(): TechniqueTally[] | undefined {

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Grade } from '@/core/grades';
+import type { Grade } from '@/core/syllabus/grades';
 import { isComplete, isPassed, WithReview, type Round } from '@/features/practice';
 import { useTranslation } from '@/i18n';
-import { CertificateButton } from '@/ui/certificate-button';
-import { Header } from '@/ui/header';
-import { HomeButton } from '@/ui/home-button';
-import { goHome } from '@/ui/navigation';
-import { ScrollScreen } from '@/ui/screen';
-import { Stamp } from '@/ui/stamp';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { CertificateButton } from '@/ui/navigation/certificate-button';
+import { Header } from '@/ui/layout/header';
+import { HomeButton } from '@/ui/navigation/home-button';
+import { goHome } from '@/ui/navigation/navigation';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Stamp } from '@/ui/art/stamp';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 import { MarkedPaper } from './marked-paper';
 

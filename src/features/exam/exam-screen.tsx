@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { examPapers } from '@/core/exam';
-import { gradeNeedsPro, type Discipline, type Grade } from '@/core/grades';
+import { examPapers } from '@/core/syllabus/exam';
+import { gradeNeedsPro, type Discipline, type Grade } from '@/core/syllabus/grades';
 import {
   isComplete,
   Lock,

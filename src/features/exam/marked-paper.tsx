@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Answer } from '@/core/answer';
-import { modeOf } from '@/core/exercise';
-import type { Grade } from '@/core/grades';
+import type { Answer } from '@/core/session/answer';
+import { modeOf } from '@/core/planners/exercise';
+import type { Grade } from '@/core/syllabus/grades';
 import { givenAnswers, isPassed, outcomeOf, type Round } from '@/features/practice';
 import { useTranslation } from '@/i18n';
 import { modeName } from '@/i18n/exercise-names';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { MarkedLine } from '@/ui/marked-line';
-import { retryHref } from '@/ui/session-links';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { MarkedLine } from '@/ui/figures/marked-line';
+import { retryHref } from '@/ui/navigation/session-links';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 interface MarkedPaperProps {
   grade: Grade;

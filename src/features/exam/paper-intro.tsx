@@ -3,18 +3,18 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { examPapers } from '@/core/exam';
-import type { Discipline, Grade } from '@/core/grades';
+import { examPapers } from '@/core/syllabus/exam';
+import type { Discipline, Grade } from '@/core/syllabus/grades';
 import { QuitDialog } from '@/features/practice';
 import { useTranslation } from '@/i18n';
 import { modeName, paperTerms } from '@/i18n/exercise-names';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Header } from '@/ui/header';
-import { Mark } from '@/ui/mark';
-import { ScrollScreen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Header } from '@/ui/layout/header';
+import { Mark } from '@/ui/art/mark';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 interface PaperIntroProps {
   grade: Grade;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { DANS } from '@/core/dan';
+import { DANS } from '@/core/syllabus/dan';
 import { useTranslation } from '@/i18n';
 import { flashBests, useLearner, useRecordsQuery } from '@/records';
-import { Header } from '@/ui/header';
-import { ScrollScreen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { Header } from '@/ui/layout/header';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/theme/text';
 
 import { FlashRow } from './flash-row';
 import { FreeSetting } from './free-setting';

@@ -3,14 +3,14 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 
-import { flashRowOf } from '@/core/dan';
-import type { Exercise } from '@/core/exercise';
-import { PROBLEMS_PER_SESSION } from '@/core/grades';
-import { needsPro } from '@/core/rules';
+import { flashRowOf } from '@/core/syllabus/dan';
+import type { Exercise } from '@/core/planners/exercise';
+import { PROBLEMS_PER_SESSION } from '@/core/syllabus/grades';
+import { needsPro } from '@/core/planners/rules';
 import { useTranslation } from '@/i18n';
 import { useIsPro } from '@/purchases';
-import { LinkRow } from '@/ui/link-row';
-import { sessionHref } from '@/ui/session-links';
+import { LinkRow } from '@/ui/controls/link-row';
+import { sessionHref } from '@/ui/navigation/session-links';
 
 export function useFlashStart(exercise: Exercise): { isLocked: boolean; start: () => void } {
   const isLocked = !useIsPro() && needsPro(exercise);

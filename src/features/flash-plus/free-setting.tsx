@@ -3,13 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FREE_FLASH_LIMITS } from '@/core/dan';
-import { HARDEST_FREE_GRADE } from '@/core/grades';
+import { FREE_FLASH_LIMITS } from '@/core/syllabus/dan';
+import { HARDEST_FREE_GRADE } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Button, IconButton } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 import { useFlashStart } from './flash-row';
 

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { onForegroundChange } from '@/platform/foreground';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { SchemeContext } from '@/ui/theme';
-import { palettes, space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
-import { Working } from '@/ui/working';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { SchemeContext } from '@/ui/theme/theme';
+import { palettes, space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
+import { Working } from '@/ui/figures/working';
 
 import { FlashStage } from './flash-stage';
 

@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FIGURE_EM, LINE_EM } from '@/ui/fit-figures';
-import { DOUBLE_TAP_MS } from '@/ui/tappable';
+import { FIGURE_EM, LINE_EM } from '@/ui/figures/fit-figures';
+import { DOUBLE_TAP_MS } from '@/ui/controls/tappable';
 import { recordFlash, watchFlash } from '@test/flash';
 
 import { FlashReview, FlashStage } from '.';

@@ -2,9 +2,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { FlashCue } from '@/core/flash-schedule';
+import type { FlashCue } from '@/core/session/flash-schedule';
 import { useSound } from '@/platform/sound';
-import { useSize } from '@/ui/use-size';
+import { useSize } from '@/ui/layout/use-size';
 
 import { Projector } from './projector';
 import { termSize } from './term-size';

@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { advanceFlash, COUNTDOWN_FROM, cueAt, FLASH_START } from '@/core/flash-schedule';
-import type { FlashCue } from '@/core/flash-schedule';
+import { advanceFlash, COUNTDOWN_FROM, cueAt, FLASH_START } from '@/core/session/flash-schedule';
+import type { FlashCue } from '@/core/session/flash-schedule';
 
 import { CountSlide, layer, TermSlide, type ProjectorProps } from './slides';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type Text } from 'react-native';
 
-import { advanceFlash, cueAt, FLASH_START, type FlashCue } from '@/core/flash-schedule';
+import { advanceFlash, cueAt, FLASH_START, type FlashCue } from '@/core/session/flash-schedule';
 
 import { CountSlide, layer, TermSlide, type ProjectorProps } from './slides';
 

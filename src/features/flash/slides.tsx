@@ -1,10 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type Text as NativeText } from 'react-native';
 
-import type { FlashCue } from '@/core/flash-schedule';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { radius } from '@/ui/tokens';
+import type { FlashCue } from '@/core/session/flash-schedule';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { radius } from '@/ui/theme/tokens';
 
 export interface ProjectorProps {
   terms: readonly number[];

@@ -1,6 +1,6 @@
-import { digitCount } from '@/core/rods';
-import { fitFigures } from '@/ui/fit-figures';
-import type { Size } from '@/ui/use-size';
+import { digitCount } from '@/core/soroban/rods';
+import { fitFigures } from '@/ui/figures/fit-figures';
+import type { Size } from '@/ui/layout/use-size';
 
 /** WCAG 2.3.1: more than three flashes a second are safe only in a small area. */
 const SAFE_INTERVAL_MS = 334;

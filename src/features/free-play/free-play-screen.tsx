@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Abacus, ClearButton, Readout, useAbacus } from '@/abacus';
 import { useTranslation } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Header } from '@/ui/header';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { IconButton } from '@/ui/controls/button';
+import { Header } from '@/ui/layout/header';
+import { Screen } from '@/ui/layout/screen';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
 
 const ROD_COUNT = 13;
 

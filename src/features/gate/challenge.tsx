@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { seededRandom } from '@/core/random';
+import { seededRandom } from '@/core/number/random';
 import { useTranslation } from '@/i18n';
 import { numberWords } from '@/i18n/number-words';
 import { newSeed } from '@/platform/ids';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { FittedKeypad } from '@/ui/fitted-keypad';
-import { Header } from '@/ui/header';
-import { goBack } from '@/ui/navigation';
-import { NumberField } from '@/ui/number-field';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
-import { useNumberEntry } from '@/ui/use-number-entry';
-import { Workbench } from '@/ui/workbench';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { FittedKeypad } from '@/ui/controls/fitted-keypad';
+import { Header } from '@/ui/layout/header';
+import { goBack } from '@/ui/navigation/navigation';
+import { NumberField } from '@/ui/controls/number-field';
+import { Screen } from '@/ui/layout/screen';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
+import { useNumberEntry } from '@/ui/controls/use-number-entry';
+import { Workbench } from '@/ui/layout/workbench';
 
 const TRIES = 3;
 

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AbacusPicture } from '@/abacus/abacus-picture';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade } from '@/purchases';
-import { Tappable } from '@/ui/tappable';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
-import { useBySize, useGutter, useLayout } from '@/ui/use-layout';
+import { Tappable } from '@/ui/controls/tappable';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
+import { useBySize, useGutter, useLayout } from '@/ui/layout/use-layout';
 
 export function AbacusTile(): ReactElement {
   const { t } = useTranslation();

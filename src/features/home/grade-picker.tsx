@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { gradeNeedsPro, MODES_OF, type Grade } from '@/core/grades';
+import { gradeNeedsPro, MODES_OF, type Grade } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade, useIsPro } from '@/purchases';
 import { hasPass, useChangeLearner, usePasses } from '@/records';
-import { GradeGrid } from '@/ui/grade-grid';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { GradeGrid } from '@/ui/controls/grade-grid';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
 
 export function GradePicker(): ReactElement {
   const { t } = useTranslation();

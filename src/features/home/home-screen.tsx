@@ -10,11 +10,11 @@ import { StyleSheet, View } from 'react-native';
 import { LearnerSwitcher } from '@/features/learners';
 import { useTranslation } from '@/i18n';
 import { useLearner, usePasses } from '@/records';
-import { IconButton } from '@/ui/button';
-import { ScrollScreen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { EVEN_SHARE, space } from '@/ui/tokens';
-import { useGutter, useLayout } from '@/ui/use-layout';
+import { IconButton } from '@/ui/controls/button';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Text } from '@/ui/theme/text';
+import { EVEN_SHARE, space } from '@/ui/theme/tokens';
+import { useGutter, useLayout } from '@/ui/layout/use-layout';
 
 import { AbacusTile } from './abacus-tile';
 import { GradePicker } from './grade-picker';

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { useTodayCount } from '@/records';
-import { ROW } from '@/ui/row';
-import { Tappable } from '@/ui/tappable';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { useBySize, useLayout } from '@/ui/use-layout';
+import { ROW } from '@/ui/layout/row';
+import { Tappable } from '@/ui/controls/tappable';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { useBySize, useLayout } from '@/ui/layout/use-layout';
 
 export function ProgressTile(): ReactElement {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/ui/badge';
-import { Tappable } from '@/ui/tappable';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { radius, space, washOf, type ColorName } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { Badge } from '@/ui/layout/badge';
+import { Tappable } from '@/ui/controls/tappable';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { radius, space, washOf, type ColorName } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
 
 interface TileProps {
   testID: string;

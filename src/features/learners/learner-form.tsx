@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { PICTURES, type Learner } from '@/records';
-import { Button } from '@/ui/button';
-import { Choices } from '@/ui/choices';
-import { Dialog } from '@/ui/dialog';
-import { TextField } from '@/ui/text-field';
+import { Button } from '@/ui/controls/button';
+import { Choices } from '@/ui/controls/choices';
+import { Dialog } from '@/ui/layout/dialog';
+import { TextField } from '@/ui/controls/text-field';
 
 import { PICTURE_ICONS } from './identity';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { useChangeSettings, useLearner } from '@/records';
-import { Choices } from '@/ui/choices';
+import { Choices } from '@/ui/controls/choices';
 
 import { useNamedLearners } from './identity';
 

@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { ParentalGate } from '@/features/gate';
 import { useTranslation } from '@/i18n';
 import { newLearner, PICTURES, useLearnerEditor, type Learner } from '@/records';
-import { Button } from '@/ui/button';
-import { ConfirmByWord } from '@/ui/confirm-by-word';
-import { Header } from '@/ui/header';
-import { LinkRow } from '@/ui/link-row';
-import { ScrollScreen } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { ConfirmByWord } from '@/ui/controls/confirm-by-word';
+import { Header } from '@/ui/layout/header';
+import { LinkRow } from '@/ui/controls/link-row';
+import { ScrollScreen } from '@/ui/layout/screen';
 
 import { useNamedLearners } from './identity';
 import { LearnerForm } from './learner-form';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { useMoveSession, type StoredSession } from '@/records';
-import { Choices } from '@/ui/choices';
-import { Section } from '@/ui/section';
+import { Choices } from '@/ui/controls/choices';
+import { Section } from '@/ui/layout/section';
 
 import { useNamedLearners } from './identity';
 

@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { ParentalGate } from '@/features/gate';
 import { useTranslation } from '@/i18n';
 import { useResetRecords, useUnsavedCount } from '@/records';
-import { Button } from '@/ui/button';
-import { ConfirmByWord } from '@/ui/confirm-by-word';
-import { Header } from '@/ui/header';
-import { goBack } from '@/ui/navigation';
-import { Notice } from '@/ui/notice';
-import { ScrollScreen } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { ConfirmByWord } from '@/ui/controls/confirm-by-word';
+import { Header } from '@/ui/layout/header';
+import { goBack } from '@/ui/navigation/navigation';
+import { Notice } from '@/ui/layout/notice';
+import { ScrollScreen } from '@/ui/layout/screen';
 
 import { useNamedLearners } from './identity';
 

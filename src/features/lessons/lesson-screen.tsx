@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Abacus, useAbacus } from '@/abacus';
-import type { Grade } from '@/core/grades';
-import { quotientRod } from '@/core/marking';
-import type { Problem } from '@/core/problem';
+import type { Grade } from '@/core/syllabus/grades';
+import { quotientRod } from '@/core/session/marking';
+import type { Problem } from '@/core/tasks/task';
 import { CoachCard, useDemonstration } from '@/features/coach';
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Header } from '@/ui/header';
-import { Screen } from '@/ui/screen';
-import { sessionHref } from '@/ui/session-links';
-import { ACTION, Workbench } from '@/ui/workbench';
+import { Button } from '@/ui/controls/button';
+import { Header } from '@/ui/layout/header';
+import { Screen } from '@/ui/layout/screen';
+import { sessionHref } from '@/ui/navigation/session-links';
+import { ACTION, Workbench } from '@/ui/layout/workbench';
 
 export const LESSONS = ['mul', 'div'] as const;
 type Lesson = (typeof LESSONS)[number];

@@ -4,10 +4,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { useIsPro } from '@/purchases';
-import { Button } from '@/ui/button';
-import { HomeButton } from '@/ui/home-button';
-import { Notice } from '@/ui/notice';
-import { ScrollScreen } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { HomeButton } from '@/ui/navigation/home-button';
+import { Notice } from '@/ui/layout/notice';
+import { ScrollScreen } from '@/ui/layout/screen';
 
 /** Every session starts through here. Once admitted, it may finish even if Pro lapses. */
 export function Lock({

@@ -1,4 +1,4 @@
-import type { MarkKind } from '@/ui/mark';
+import type { MarkKind } from '@/ui/art/mark';
 
 import type { Round } from './session/round';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { needsPro } from '@/core/rules';
+import { needsPro } from '@/core/planners/rules';
 
 import { Lock } from './lock';
 import { ResultScreen } from './result/result-screen';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { exerciseOfParams, type LinkParams } from '@/core/exercise-params';
+import { exerciseOfParams, type LinkParams } from '@/core/planners/exercise-params';
 import { useLearner, useStoredSession } from '@/records';
-import { LostScreen } from '@/ui/lost-screen';
+import { LostScreen } from '@/ui/navigation/lost-screen';
 
 import { PracticeFlow } from './practice-flow';
 import { planRetry, planSession } from './session/plan-session';

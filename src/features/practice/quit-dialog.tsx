@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Dialog } from '@/ui/dialog';
+import { Button } from '@/ui/controls/button';
+import { Dialog } from '@/ui/layout/dialog';
 
 export function QuitDialog({
   onStay,

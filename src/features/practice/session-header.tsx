@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { exerciseName } from '@/i18n/exercise-names';
-import { Header } from '@/ui/header';
-import { MarksRow } from '@/ui/marks-row';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { Header } from '@/ui/layout/header';
+import { MarksRow } from '@/ui/figures/marks-row';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
 
 import { marksOf } from './marks-of';
 import type { Session } from './session/use-session';

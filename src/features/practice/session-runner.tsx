@@ -1,7 +1,7 @@
 import { useContext, useEffect, useEffectEvent, type ReactElement } from 'react';
 
-import { Screen } from '@/ui/screen';
-import { SchemeContext } from '@/ui/theme';
+import { Screen } from '@/ui/layout/screen';
+import { SchemeContext } from '@/ui/theme/theme';
 
 import { QuitDialog } from './quit-dialog';
 import { SessionHeader } from './session-header';

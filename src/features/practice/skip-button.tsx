@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Dialog } from '@/ui/dialog';
-import { ACTION } from '@/ui/workbench';
+import { Button } from '@/ui/controls/button';
+import { Dialog } from '@/ui/layout/dialog';
+import { ACTION } from '@/ui/layout/workbench';
 
 import { nextOpenIndex } from './session/round';
 import type { Session } from './session/use-session';

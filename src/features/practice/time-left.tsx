@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { clockTime } from '@/i18n/durations';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 
 import { timeLeftMs, type Round } from './session/round';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { loadSitting, useLearner, useRecordsQuery } from '@/records';
-import { LostScreen } from '@/ui/lost-screen';
-import { Notice } from '@/ui/notice';
+import { LostScreen } from '@/ui/navigation/lost-screen';
+import { Notice } from '@/ui/layout/notice';
 
 import { PrintPage } from './print-page';
 

@@ -5,12 +5,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ParentalGate } from '@/features/gate';
 import { useTranslation } from '@/i18n';
 import { print, type Printout } from '@/platform/printer';
-import { Button } from '@/ui/button';
-import { Choices } from '@/ui/choices';
-import { Header } from '@/ui/header';
-import { ScrollScreen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Choices } from '@/ui/controls/choices';
+import { Header } from '@/ui/layout/header';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/theme/text';
 
 import type { Paper } from './html';
 

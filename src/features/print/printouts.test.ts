@@ -1,7 +1,7 @@
 import { printAsync } from 'expo-print';
 
-import { GRADES, MODES } from '@/core/grades';
-import { seededRandom } from '@/core/random';
+import { GRADES, MODES } from '@/core/syllabus/grades';
+import { seededRandom } from '@/core/number/random';
 import { i18n } from '@/i18n';
 import { print } from '@/platform/printer';
 import { solve } from '@test/solve';

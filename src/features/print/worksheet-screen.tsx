@@ -1,16 +1,22 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { gradeNeedsPro, HARDEST_FREE_GRADE, MODES_OF, type Grade, type Mode } from '@/core/grades';
-import { seededRandom } from '@/core/random';
+import {
+  gradeNeedsPro,
+  HARDEST_FREE_GRADE,
+  MODES_OF,
+  type Grade,
+  type Mode,
+} from '@/core/syllabus/grades';
+import { seededRandom } from '@/core/number/random';
 import { useTranslation } from '@/i18n';
 import { modeName } from '@/i18n/exercise-names';
 import { newSeed } from '@/platform/ids';
 import { useChosenGrade, useIsPro } from '@/purchases';
-import { Choices } from '@/ui/choices';
-import { GradeGrid } from '@/ui/grade-grid';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { Choices } from '@/ui/controls/choices';
+import { GradeGrid } from '@/ui/controls/grade-grid';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/theme/text';
 
 import { PrintPage } from './print-page';
 

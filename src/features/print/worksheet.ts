@@ -1,8 +1,8 @@
-import { composeProblems } from '@/core/compose';
-import { EXAM } from '@/core/exam';
-import { disciplineOf, type Grade, type Mode } from '@/core/grades';
-import { answerOf, writeProblem, type Problem } from '@/core/problem';
-import type { Random } from '@/core/random';
+import { composeProblems } from '@/core/planners/compose';
+import { EXAM } from '@/core/syllabus/exam';
+import { disciplineOf, type Grade, type Mode } from '@/core/syllabus/grades';
+import { answerOf, writeProblem, type Problem } from '@/core/tasks/task';
+import type { Random } from '@/core/number/random';
 import type { TFunction } from '@/i18n';
 import { exerciseName, paperTerms } from '@/i18n/exercise-names';
 import type { Printout } from '@/platform/printer';

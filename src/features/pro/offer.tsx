@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { useShop, useShopState, type Plan } from '@/purchases';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Header } from '@/ui/header';
-import { ScrollScreen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Header } from '@/ui/layout/header';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 
 import { PlanCard } from './plan-card';
 

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import type { Offering } from '@/purchases';
-import { Badge } from '@/ui/badge';
-import { Tappable } from '@/ui/tappable';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { Badge } from '@/ui/layout/badge';
+import { Tappable } from '@/ui/controls/tappable';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 
 interface PlanCardProps {
   offering: Offering;

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { ParentalGate } from '@/features/gate';
 import { useTranslation } from '@/i18n';
 import { useShopState } from '@/purchases';
-import { Button } from '@/ui/button';
-import { goBack } from '@/ui/navigation';
-import { Notice } from '@/ui/notice';
-import { ScrollScreen } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { goBack } from '@/ui/navigation/navigation';
+import { Notice } from '@/ui/layout/notice';
+import { ScrollScreen } from '@/ui/layout/screen';
 
 import { Offer } from './offer';
 import { proDetail } from './pro-detail';

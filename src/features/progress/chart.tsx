@@ -6,13 +6,13 @@ import SvgChart, { SVGRenderer } from '@wuba/react-native-echarts/svgChart';
 import { init, use as register } from 'echarts/core';
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { accuracyPercent } from '@/core/marking';
+import { accuracyPercent } from '@/core/session/marking';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';
-import { usePalette } from '@/ui/theme';
-import { fonts } from '@/ui/tokens';
-import type { Size } from '@/ui/use-size';
+import { usePalette } from '@/ui/theme/theme';
+import { fonts } from '@/ui/theme/tokens';
+import type { Size } from '@/ui/layout/use-size';
 
 register([SVGRenderer]);
 

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DISCIPLINES, GRADES, MODES_OF, signOfMode } from '@/core/grades';
+import { DISCIPLINES, GRADES, MODES_OF, signOfMode } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import { exerciseName } from '@/i18n/exercise-names';
 import { hasPass, type GradePass } from '@/records';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Mark } from '@/ui/mark';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Mark } from '@/ui/art/mark';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 const LATEST_SHOWN = 5;
 const CELL_SIZE = 18;

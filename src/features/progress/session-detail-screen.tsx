@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { rulesOf } from '@/core/rules';
+import { rulesOf } from '@/core/planners/rules';
 import { MoveSession } from '@/features/learners';
 import { WithReview } from '@/features/practice';
 import { useTranslation } from '@/i18n';
 import { exerciseName } from '@/i18n/exercise-names';
 import { useStoredSession } from '@/records';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Header } from '@/ui/header';
-import { LostScreen } from '@/ui/lost-screen';
-import { MarkedLine } from '@/ui/marked-line';
-import { ScrollScreen } from '@/ui/screen';
-import { retryHref } from '@/ui/session-links';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Header } from '@/ui/layout/header';
+import { LostScreen } from '@/ui/navigation/lost-screen';
+import { MarkedLine } from '@/ui/figures/marked-line';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { retryHref } from '@/ui/navigation/session-links';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 import { sessionDetails } from './session-row';
 

@@ -6,8 +6,8 @@ import { dateName } from '@/i18n/dates';
 import { clockTime } from '@/i18n/durations';
 import { exerciseName } from '@/i18n/exercise-names';
 import type { StoredSession } from '@/records';
-import { LinkRow } from '@/ui/link-row';
-import { Mark } from '@/ui/mark';
+import { LinkRow } from '@/ui/controls/link-row';
+import { Mark } from '@/ui/art/mark';
 
 export function sessionDetails(
   t: TFunction,

@@ -3,11 +3,11 @@ import { Fragment, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { recentSittings, useRecordsQuery } from '@/records';
-import { Button } from '@/ui/button';
-import { CertificateButton } from '@/ui/certificate-button';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { CertificateButton } from '@/ui/navigation/certificate-button';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 import { SessionRow } from './session-row';
 

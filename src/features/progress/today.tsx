@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { accuracyPercent } from '@/core/marking';
+import { accuracyPercent } from '@/core/session/marking';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';
-import { Card } from '@/ui/card';
-import { Mark } from '@/ui/mark';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Card } from '@/ui/layout/card';
+import { Mark } from '@/ui/art/mark';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 /** Whether the child practised today and how it went, at a glance. */
 export function Today({

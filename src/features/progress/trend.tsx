@@ -1,19 +1,19 @@
 import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { accuracyPercent } from '@/core/marking';
-import { sum } from '@/core/problem';
+import { accuracyPercent } from '@/core/session/marking';
+import { sum } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';
-import { Card } from '@/ui/card';
-import { Choices } from '@/ui/choices';
-import { Fitted } from '@/ui/fitted';
-import { Mark } from '@/ui/mark';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { Card } from '@/ui/layout/card';
+import { Choices } from '@/ui/controls/choices';
+import { Fitted } from '@/ui/layout/fitted';
+import { Mark } from '@/ui/art/mark';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 
 import { SPANS } from './overview';
 

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PACES } from '@/core/read-aloud';
+import { PACES } from '@/core/session/read-aloud';
 import { LANGUAGES, useTranslation, type Language } from '@/i18n';
 import { findVoice } from '@/platform/speech';
 import { useChangeSettings } from '@/records';
-import { Choices } from '@/ui/choices';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Choices } from '@/ui/controls/choices';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 import { NoVoiceNote } from './no-voice-note';
 import { useReadingChoices } from './use-reading-choices';

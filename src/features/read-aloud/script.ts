@@ -1,4 +1,4 @@
-import { callsOf } from '@/core/read-aloud';
+import { callsOf } from '@/core/session/read-aloud';
 import { i18n, type Language } from '@/i18n';
 import { numberWords } from '@/i18n/number-words';
 

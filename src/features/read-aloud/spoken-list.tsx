@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { ProblemView } from '@/ui/problem-view';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { Button } from '@/ui/controls/button';
+import { ProblemView } from '@/ui/figures/problem-view';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
 
 import { NoVoiceNote } from './no-voice-note';
 import { useReading } from './use-reading';

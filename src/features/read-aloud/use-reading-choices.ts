@@ -1,4 +1,4 @@
-import type { Pace } from '@/core/read-aloud';
+import type { Pace } from '@/core/session/read-aloud';
 import { useTranslation, type Language } from '@/i18n';
 import { useSettings } from '@/records';
 

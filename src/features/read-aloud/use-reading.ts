@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { PACING, type Pace } from '@/core/read-aloud';
+import { PACING, type Pace } from '@/core/session/read-aloud';
 import type { Language } from '@/i18n';
 import { onForegroundChange } from '@/platform/foreground';
 import { findVoice } from '@/platform/speech';

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { composeProblems } from '@/core/compose';
-import { signOfMode, type Grade, type Mode } from '@/core/grades';
-import { LADDER } from '@/core/ladder';
-import { writeProblem } from '@/core/problem';
-import { seededRandom } from '@/core/random';
+import { composeProblems } from '@/core/planners/compose';
+import { signOfMode, type Grade, type Mode } from '@/core/syllabus/grades';
+import { LADDER } from '@/core/syllabus/ladder';
+import { writeProblem } from '@/core/tasks/task';
+import { seededRandom } from '@/core/number/random';
 import { useTranslation } from '@/i18n';
 import { subjectName } from '@/i18n/exercise-names';
-import { Mark } from '@/ui/mark';
-import { Tappable } from '@/ui/tappable';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { Mark } from '@/ui/art/mark';
+import { Tappable } from '@/ui/controls/tappable';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
 
 interface ModeCardProps {
   grade: Grade;

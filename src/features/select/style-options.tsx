@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { FADES, type Style } from '@/core/exercise';
-import { stylesOf } from '@/core/exercise-params';
-import { disciplineOf, type Mode } from '@/core/grades';
+import { FADES, type Style } from '@/core/planners/exercise';
+import { stylesOf } from '@/core/planners/exercise-params';
+import { disciplineOf, type Mode } from '@/core/syllabus/grades';
 import { ReadAloudOptions } from '@/features/read-aloud';
 import { useTranslation } from '@/i18n';
-import { Choices } from '@/ui/choices';
-import { SwitchRow } from '@/ui/switch-row';
-import { Text } from '@/ui/text';
+import { Choices } from '@/ui/controls/choices';
+import { SwitchRow } from '@/ui/controls/switch-row';
+import { Text } from '@/ui/theme/text';
 
 const SWITCHES = ['guided', 'own-soroban', 'read-aloud'] as const;
 

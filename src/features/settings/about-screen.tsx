@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Header } from '@/ui/header';
-import { ScrollScreen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { Card } from '@/ui/layout/card';
+import { Header } from '@/ui/layout/header';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/theme/text';
 
 const PARTS = ['privacy', 'records', 'grades', 'terms', 'credits'] as const;
 

@@ -11,13 +11,13 @@ import { proDetail } from '@/features/pro';
 import { LANGUAGES, useTranslation } from '@/i18n';
 import { useShopState } from '@/purchases';
 import { useChangeSettings, useSettings } from '@/records';
-import { Choices } from '@/ui/choices';
-import { Header } from '@/ui/header';
-import { LinkRow } from '@/ui/link-row';
-import { ScrollScreen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { SwitchRow } from '@/ui/switch-row';
-import { Text } from '@/ui/text';
+import { Choices } from '@/ui/controls/choices';
+import { Header } from '@/ui/layout/header';
+import { LinkRow } from '@/ui/controls/link-row';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { SwitchRow } from '@/ui/controls/switch-row';
+import { Text } from '@/ui/theme/text';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { keepForOffline } from '@/platform/offline';
 import { ShopProvider } from '@/purchases';
 import { RecordsProvider } from '@/records';
-import { SchemeContext } from '@/ui/theme';
-import { LayoutContext, layoutOf } from '@/ui/use-layout';
+import { SchemeContext } from '@/ui/theme/theme';
+import { LayoutContext, layoutOf } from '@/ui/layout/use-layout';
 
 import { BlockedScreen } from './blocked-screen';
 import { Screens } from './screens';

@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { setRecordsAside, type Trouble } from '@/records';
-import { Button } from '@/ui/button';
-import { ConfirmByWord } from '@/ui/confirm-by-word';
-import { Notice } from '@/ui/notice';
-import { ScrollScreen } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { ConfirmByWord } from '@/ui/controls/confirm-by-word';
+import { Notice } from '@/ui/layout/notice';
+import { ScrollScreen } from '@/ui/layout/screen';
 
 /** Why the app cannot start, and the parent's choices. */
 export function BlockedScreen({ cause }: { cause: Trouble | 'elsewhere' }): ReactElement {

@@ -2,9 +2,9 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { HomeButton } from '@/ui/home-button';
-import { Notice } from '@/ui/notice';
-import { ScrollScreen } from '@/ui/screen';
+import { HomeButton } from '@/ui/navigation/home-button';
+import { Notice } from '@/ui/layout/notice';
+import { ScrollScreen } from '@/ui/layout/screen';
 
 export function CrashScreen({ onHome }: { onHome: () => void }): ReactElement {
   const { t } = useTranslation();

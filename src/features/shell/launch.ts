@@ -5,7 +5,7 @@ import { loadAsync } from 'expo-font';
 import { claimStorage } from '@/platform/claim-storage';
 import { startShop, type Shop } from '@/purchases';
 import { startRecords, troubleOf, type OpenRecords, type Trouble } from '@/records';
-import { fonts } from '@/ui/tokens';
+import { fonts } from '@/ui/theme/tokens';
 
 import { applyLanguage } from './language';
 

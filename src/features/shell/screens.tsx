@@ -5,8 +5,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { FeedbackSettingsContext } from '@/platform/feedback-settings';
 import { usePreloadedSounds } from '@/platform/sound';
 import { useSettings } from '@/records';
-import { goHome } from '@/ui/navigation';
-import { usePalette } from '@/ui/theme';
+import { goHome } from '@/ui/navigation/navigation';
+import { usePalette } from '@/ui/theme/theme';
 
 import { CrashScreen } from './crash-screen';
 import { applyLanguage } from './language';

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n';
 import { useUnsavedCount } from '@/records';
-import { Badge } from '@/ui/badge';
-import { space, TOUCH_SIZE } from '@/ui/tokens';
+import { Badge } from '@/ui/layout/badge';
+import { space, TOUCH_SIZE } from '@/ui/theme/tokens';
 
 /** Lies over the title, so that it moves nothing and hides no control. */
 export function UnsavedBanner(): ReactElement | null {

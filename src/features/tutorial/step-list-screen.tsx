@@ -7,18 +7,18 @@ import Times from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TUTORIAL_STEPS, type TutorialStep } from '@/core/tutorial';
+import { TUTORIAL_STEPS, type TutorialStep } from '@/core/syllabus/tutorial';
 import { useTranslation } from '@/i18n';
 import { useLearner } from '@/records';
-import { Header } from '@/ui/header';
-import { LinkRow } from '@/ui/link-row';
-import { ROW, RowWords } from '@/ui/row';
-import { ScrollScreen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { Tappable } from '@/ui/tappable';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { COLUMN_WIDTH, space } from '@/ui/tokens';
+import { Header } from '@/ui/layout/header';
+import { LinkRow } from '@/ui/controls/link-row';
+import { ROW, RowWords } from '@/ui/layout/row';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { Tappable } from '@/ui/controls/tappable';
+import { Text } from '@/ui/theme/text';
+import { usePalette } from '@/ui/theme/theme';
+import { COLUMN_WIDTH, space } from '@/ui/theme/tokens';
 
 import { stepWords } from './words';
 

@@ -2,11 +2,11 @@ import { useActor } from '@xstate/react';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { TUTORIAL_STEPS, type TutorialStep } from '@/core/tutorial';
+import { TUTORIAL_STEPS, type TutorialStep } from '@/core/syllabus/tutorial';
 import { useTranslation } from '@/i18n';
 import { useChangeLearner, useLearner } from '@/records';
-import { Header } from '@/ui/header';
-import { Screen } from '@/ui/screen';
+import { Header } from '@/ui/layout/header';
+import { Screen } from '@/ui/layout/screen';
 
 import { Trying, Watching } from './step-benches';
 import { tutorialMachine } from './tutorial-machine';

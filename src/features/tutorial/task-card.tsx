@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AbacusPicture } from '@/abacus/abacus-picture';
-import type { TutorialStep } from '@/core/tutorial';
+import type { TutorialStep } from '@/core/syllabus/tutorial';
 import { useTranslation } from '@/i18n';
-import { ProblemCard } from '@/ui/problem-card';
-import { Text, type TextProps } from '@/ui/text';
-import { space } from '@/ui/tokens';
-import { useBySize, useLayout } from '@/ui/use-layout';
+import { ProblemCard } from '@/ui/figures/problem-card';
+import { Text, type TextProps } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
+import { useBySize, useLayout } from '@/ui/layout/use-layout';
 
 import { stepWords } from './words';
 

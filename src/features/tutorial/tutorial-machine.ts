@@ -1,6 +1,6 @@
 import { assign, setup } from 'xstate';
 
-import type { TutorialStep } from '@/core/tutorial';
+import type { TutorialStep } from '@/core/syllabus/tutorial';
 
 const RING_MS = 900;
 

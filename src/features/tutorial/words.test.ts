@@ -1,5 +1,5 @@
-import { fingerOf, valueAfter } from '@/core/moves';
-import { demonstrationOf, TUTORIAL_STEPS } from '@/core/tutorial';
+import { fingerOf, valueAfter } from '@/core/soroban/moves';
+import { demonstrationOf, TUTORIAL_STEPS } from '@/core/syllabus/tutorial';
 import { i18n } from '@/i18n';
 
 import { hintWords, stepWords } from './words';

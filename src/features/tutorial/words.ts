@@ -1,6 +1,6 @@
-import { movesBetween } from '@/core/moves';
-import { writeProblem } from '@/core/problem';
-import type { TutorialStep } from '@/core/tutorial';
+import { movesBetween } from '@/core/soroban/moves';
+import { writeProblem } from '@/core/tasks/task';
+import type { TutorialStep } from '@/core/syllabus/tutorial';
 import type { TFunction } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Exercise } from '@/core/exercise';
-import { nextFadeExercise, rulesOf } from '@/core/rules';
+import type { Exercise } from '@/core/planners/exercise';
+import { nextFadeExercise, rulesOf } from '@/core/planners/rules';
 import { DrillSuggestion } from '@/features/drills';
 import { useTranslation } from '@/i18n';
 import { exerciseName } from '@/i18n/exercise-names';
-import { Button } from '@/ui/button';
-import { Header } from '@/ui/header';
-import { HomeButton } from '@/ui/home-button';
-import { goHome } from '@/ui/navigation';
-import { ScrollScreen } from '@/ui/screen';
-import { space } from '@/ui/tokens';
-import { useLayout } from '@/ui/use-layout';
+import { Button } from '@/ui/controls/button';
+import { Header } from '@/ui/layout/header';
+import { HomeButton } from '@/ui/navigation/home-button';
+import { goHome } from '@/ui/navigation/navigation';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { space } from '@/ui/theme/tokens';
+import { useLayout } from '@/ui/layout/use-layout';
 
 import { givenAnswers, outcomeOf, type Round } from '../session/round';
 import { ScoreBoard } from './score-board';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isPass } from '@/core/rules';
+import { isPass } from '@/core/planners/rules';
 import { useTranslation } from '@/i18n';
 import { clockTime } from '@/i18n/durations';
-import { MarksRow } from '@/ui/marks-row';
-import { Stamp } from '@/ui/stamp';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
-import { useBySize, useLayout } from '@/ui/use-layout';
+import { MarksRow } from '@/ui/figures/marks-row';
+import { Stamp } from '@/ui/art/stamp';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
+import { useBySize, useLayout } from '@/ui/layout/use-layout';
 
 import { marksOf } from '../marks-of';
 import { isComplete, isPassed, outcomeOf, type Round } from '../session/round';

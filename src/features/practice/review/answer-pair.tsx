@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Answer } from '@/core/answer';
-import { answerOf } from '@/core/problem';
+import type { Answer } from '@/core/session/answer';
+import { answerOf } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
-import { Card } from '@/ui/card';
-import { fitFigures, LINE_EM } from '@/ui/fit-figures';
-import { Text } from '@/ui/text';
-import { space, type ColorName } from '@/ui/tokens';
-import { useBySize, useLayout } from '@/ui/use-layout';
-import { useSize } from '@/ui/use-size';
+import { Card } from '@/ui/layout/card';
+import { fitFigures, LINE_EM } from '@/ui/figures/fit-figures';
+import { Text } from '@/ui/theme/text';
+import { space, type ColorName } from '@/ui/theme/tokens';
+import { useBySize, useLayout } from '@/ui/layout/use-layout';
+import { useSize } from '@/ui/layout/use-size';
 
 /** "Your answer" beside "Correct answer", in one size of type. */
 export function AnswerPair({ answer: { problem, reading } }: { answer: Answer }): ReactElement {

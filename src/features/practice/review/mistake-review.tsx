@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useAbacus } from '@/abacus';
-import type { Rules } from '@/core/rules';
-import { Workbench } from '@/ui/workbench';
+import type { Rules } from '@/core/planners/rules';
+import { Workbench } from '@/ui/layout/workbench';
 
 import { useAnswerOnBeads } from '../use-answer-on-beads';
 import { useReview, type Mistake } from './use-review';

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
 import { Abacus, type AbacusController } from '@/abacus';
-import type { Answer } from '@/core/answer';
+import type { Answer } from '@/core/session/answer';
 import { diagnose } from '@/core/coach/diagnosis';
-import { quotientRod, readTyped, wrongDigits } from '@/core/marking';
-import type { Rules } from '@/core/rules';
+import { quotientRod, readTyped, wrongDigits } from '@/core/session/marking';
+import type { Rules } from '@/core/planners/rules';
 import { SlipCard, useDemonstration } from '@/features/coach';
 import { FlashReview } from '@/features/flash';
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { useStateFor } from '@/ui/use-state-for';
-import { ACTION, type WorkbenchProps } from '@/ui/workbench';
+import { Button } from '@/ui/controls/button';
+import { useStateFor } from '@/ui/state/use-state-for';
+import { ACTION, type WorkbenchProps } from '@/ui/layout/workbench';
 
 import { AnswerPair } from './answer-pair';
 

@@ -2,11 +2,11 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Answer } from '@/core/answer';
-import type { Rules } from '@/core/rules';
+import type { Answer } from '@/core/session/answer';
+import type { Rules } from '@/core/planners/rules';
 import { useTranslation } from '@/i18n';
-import { Header } from '@/ui/header';
-import { Screen } from '@/ui/screen';
+import { Header } from '@/ui/layout/header';
+import { Screen } from '@/ui/layout/screen';
 
 import { MistakeReview } from './mistake-review';
 

@@ -1,8 +1,8 @@
-import type { Answer } from '@/core/answer';
-import type { Exercise } from '@/core/exercise';
-import { problemsFor } from '@/core/problems-for';
-import { seededRandom } from '@/core/random';
-import { retryExerciseOf } from '@/core/rules';
+import type { Answer } from '@/core/session/answer';
+import type { Exercise } from '@/core/planners/exercise';
+import { problemsFor } from '@/core/planners/problems-for';
+import { seededRandom } from '@/core/number/random';
+import { retryExerciseOf } from '@/core/planners/rules';
 import { newId, newSeed } from '@/platform/ids';
 
 import type { SessionPlan } from './round';

@@ -1,5 +1,5 @@
 import { talliesOf } from '@/core/coach/tally';
-import { passesGrade } from '@/core/rules';
+import { passesGrade } from '@/core/planners/rules';
 import type { LoggedAnswer, SessionState } from '@/records';
 
 import { isComplete, isPassed, outcomeOf, type Round } from './round';

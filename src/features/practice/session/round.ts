@@ -1,9 +1,9 @@
-import type { Answer } from '@/core/answer';
-import type { Exercise } from '@/core/exercise';
-import { isRight, type Reading } from '@/core/marking';
-import type { Problem } from '@/core/problem';
-import { isPass, rulesOf, type Outcome, type Rules } from '@/core/rules';
-import type { Trace } from '@/core/trace';
+import type { Answer } from '@/core/session/answer';
+import type { Exercise } from '@/core/planners/exercise';
+import { isRight, type Reading } from '@/core/session/marking';
+import type { Problem } from '@/core/tasks/task';
+import { isPass, rulesOf, type Outcome, type Rules } from '@/core/planners/rules';
+import type { Trace } from '@/core/soroban/trace';
 
 import { elapsedMs, startedStopwatch, type Stopwatch } from './stopwatch';
 

@@ -1,7 +1,7 @@
 import { createActor } from 'xstate';
 
-import { readTyped } from '@/core/marking';
-import { answerOf } from '@/core/problem';
+import { readTyped } from '@/core/session/marking';
+import { answerOf } from '@/core/tasks/task';
 
 import { planRetry, planSession } from './plan-session';
 import { currentProblem, givenAnswers } from './round';

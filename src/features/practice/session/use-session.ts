@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { onForegroundChange } from '@/platform/foreground';
 import { useSessionLog } from '@/records';
-import { goBack } from '@/ui/navigation';
+import { goBack } from '@/ui/navigation/navigation';
 
 import type { SessionPlan } from './round';
 import { sessionMachine, type SessionEvent, type SessionSnapshot } from './session-machine';

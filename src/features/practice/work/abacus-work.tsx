@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useAbacus } from '@/abacus';
-import { writeProblem } from '@/core/problem';
+import { writeProblem } from '@/core/tasks/task';
 import { useGuide } from '@/features/coach';
 import { SpokenList } from '@/features/read-aloud';
-import { ProblemView } from '@/ui/problem-view';
+import { ProblemView } from '@/ui/figures/problem-view';
 
 import { BeadBench, type BeadWorkProps } from './bead-bench';
 import { WrittenProblem } from './written-problem';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Abacus, ClearButton, useAbacus } from '@/abacus';
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Keypad } from '@/ui/keypad';
-import { ProblemCard } from '@/ui/problem-card';
-import { space } from '@/ui/tokens';
-import { Workbench } from '@/ui/workbench';
+import { Button } from '@/ui/controls/button';
+import { Keypad } from '@/ui/controls/keypad';
+import { ProblemCard } from '@/ui/figures/problem-card';
+import { space } from '@/ui/theme/tokens';
+import { Workbench } from '@/ui/layout/workbench';
 
 import { useTypedAnswer } from './use-typed-answer';
 import type { WorkProps } from './work';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { Button } from '@/ui/button';
-import { FittedKeypad } from '@/ui/fitted-keypad';
-import { ProblemCard } from '@/ui/problem-card';
-import { Text } from '@/ui/text';
-import { ACTION, Workbench } from '@/ui/workbench';
+import { Button } from '@/ui/controls/button';
+import { FittedKeypad } from '@/ui/controls/fitted-keypad';
+import { ProblemCard } from '@/ui/figures/problem-card';
+import { Text } from '@/ui/theme/text';
+import { ACTION, Workbench } from '@/ui/layout/workbench';
 
 import { useTypedAnswer } from './use-typed-answer';
 import type { WorkProps } from './work';

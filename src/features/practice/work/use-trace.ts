@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import type { AbacusController } from '@/abacus';
-import { appendEvent, type Trace } from '@/core/trace';
+import { appendEvent, type Trace } from '@/core/soroban/trace';
 import { onForegroundChange } from '@/platform/foreground';
 
 import { elapsedMs, startedStopwatch, withRunning } from '../session/stopwatch';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { readTyped } from '@/core/marking';
+import { readTyped } from '@/core/session/marking';
 import { useTranslation } from '@/i18n';
-import { NumberField } from '@/ui/number-field';
-import { useNumberEntry, type NumberEntry } from '@/ui/use-number-entry';
+import { NumberField } from '@/ui/controls/number-field';
+import { useNumberEntry, type NumberEntry } from '@/ui/controls/use-number-entry';
 
 import { useSubmitWhenDue, type WorkProps } from './work';
 

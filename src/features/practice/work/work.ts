@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import type { Problem } from '@/core/problem';
-import type { Rules } from '@/core/rules';
+import type { Problem } from '@/core/tasks/task';
+import type { Rules } from '@/core/planners/rules';
 
 import type { Submission } from '../session/round';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { Problem } from '@/core/problem';
-import { ProblemView } from '@/ui/problem-view';
-import { useStateFor } from '@/ui/use-state-for';
+import type { Problem } from '@/core/tasks/task';
+import { ProblemView } from '@/ui/figures/problem-view';
+import { useStateFor } from '@/ui/state/use-state-for';
 
 /** The problem, where a tap on a term keeps the child's place. */
 export function WrittenProblem({ problem }: { problem: Problem }): ReactElement {

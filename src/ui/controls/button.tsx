@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from '../theme/text';
+import { usePalette } from '../theme/theme';
+import { space, type ColorName } from '../theme/tokens';
+import { useLayout } from '../layout/use-layout';
+
+const kinds = {
+  primary: { tone: 'primary', color: 'onPrimary', variant: 'heading' },
+  secondary: { tone: 'card', color: 'accent', variant: 'label' },
+  danger: { tone: 'card', color: 'vermilion', variant: 'label' },
+  quiet: { tone: 'bare', color: 'accent', variant: 'label' },
+} as const;
+
+export interface ButtonProps extends Omit<TappableProps, 'children'> {
+  kind?: keyof typeof kinds;
+  icon?: LucideIcon;
+}
+
+export function Button({
+  kind = 'primary',
+  icon: Icon,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const palette = usePalette();
+  const { isShort, isTablet } = useLayout();
+  const { tone, color, variant } = kinds[kind];
+  return (
+    <Tappable
+      tone={tone}
+      {...props}
+      style={[
+        styles.button,
+        !isShort && { minHeight: isTablet ? 68 : 58 },
+        isShort && !Icon && styles.tight,
+        style,
+      ]}
+    >
+      {Icon && <Icon aria-hidden color={palette[color]} size={22} style={styles.icon} />}
+      <Text variant={variant} color={color} centered style={styles.text}>
+        {props.label}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface IconButtonProps extends Omit<TappableProps, 'children'> {
+  icon: LucideIcon;
+  color?: ColorName;
+}
+
+export function IconButton({
+  icon: Icon,
+  color = 'inkSoft',
+  style,
+  ...props
+}: IconButtonProps): ReactElement {
+  const palette = usePalette();
+  const { isTablet } = useLayout();
+  return (
+    <Tappable tone="bare" {...props} style={[styles.centered, style]}>
+      <Icon aria-hidden color={palette[color]} size={isTablet ? 34 : 26} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  icon: { flexShrink: 0 },
+  tight: { paddingHorizontal: space.xs },
+  text: { flexShrink: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+});

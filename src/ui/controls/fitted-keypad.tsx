@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Keypad } from './keypad';
+import { useBySize, useLayout } from '../layout/use-layout';
+import type { NumberEntry } from './use-number-entry';
+
+interface FittedKeypadProps {
+  entry: NumberEntry;
+  /** Folds to two rows on a small phone, to leave a list the height. */
+  isUnderList?: boolean;
+}
+
+/** The keypad as the instrument of a `Workbench`. */
+export function FittedKeypad({ entry, isUnderList = false }: FittedKeypadProps): ReactElement {
+  const { isShort, isTablet, isLandscape } = useLayout();
+  const flat = isShort && !isTablet && (isLandscape || isUnderList);
+  const height = useBySize({ short: flat ? 108 : 216, phone: 280, tablet: 400 });
+  return (
+    <Keypad
+      onDigit={entry.pressDigit}
+      onErase={entry.erase}
+      flat={flat}
+      style={isLandscape ? { flex: 1, maxHeight: flat ? 150 : 640 } : { height }}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+
+import { ROW, RowWords } from '../layout/row';
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from '../theme/text';
+import { usePalette } from '../theme/theme';
+import type { ColorName } from '../theme/tokens';
+
+interface LinkRowProps extends Omit<TappableProps, 'children'> {
+  icon?: LucideIcon;
+  /** Stands where the icon would. */
+  picture?: ReactNode;
+  detail?: string;
+  /** A score or a verdict, before the chevron. */
+  badge?: { text: string; color: ColorName };
+}
+
+/** A row that leads somewhere. */
+export function LinkRow({
+  icon: Icon,
+  picture,
+  detail,
+  badge,
+  style,
+  ...props
+}: LinkRowProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tappable
+      {...props}
+      label={[props.label, detail, badge?.text].filter(Boolean).join(', ')}
+      style={[ROW, style]}
+    >
+      {Icon && <Icon aria-hidden color={palette.accent} size={24} />}
+      {picture}
+      <RowWords label={props.label} detail={detail} />
+      {badge && (
+        <Text variant="label" color={badge.color}>
+          {badge.text}
+        </Text>
+      )}
+      <ChevronRight aria-hidden color={palette.inkSoft} size={20} />
+    </Tappable>
+  );
+}

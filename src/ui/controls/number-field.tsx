@@ -1,0 +1,77 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { useTypingFocus } from '@/platform/typing-focus';
+
+import { Badge } from '../layout/badge';
+import { usePalette } from '../theme/theme';
+import { fonts, radius, space, TOUCH_SIZE } from '../theme/tokens';
+import { useBySize } from '../layout/use-layout';
+import type { NumberEntry } from './use-number-entry';
+
+interface NumberFieldProps {
+  label: string;
+  entry: NumberEntry;
+  /** Called for Enter on a hardware keyboard. */
+  onSubmit: () => void;
+  testID: string;
+}
+
+/** Shows what the `Keypad` or a hardware keyboard types. It never raises the system keyboard. */
+export function NumberField({ label, entry, onSubmit, testID }: NumberFieldProps): ReactElement {
+  const palette = usePalette();
+  const input = useRef<TextInput>(null);
+  useTypingFocus(input);
+  const fontSize = useBySize({ short: 26, phone: 32, tablet: 44 });
+  return (
+    <View>
+      <TextInput
+        ref={input}
+        testID={testID}
+        aria-label={label}
+        value={entry.text}
+        onChangeText={entry.setText}
+        onSubmitEditing={onSubmit}
+        placeholder="?"
+        placeholderTextColor={palette.inkSoft}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        inputMode="none"
+        showSoftInputOnFocus={false}
+        autoFocus
+        autoComplete="off"
+        autoCorrect={false}
+        allowFontScaling={false}
+        style={[
+          styles.input,
+          {
+            fontSize,
+            height: Math.max(TOUCH_SIZE, fontSize * 1.8),
+            color: palette.ink,
+            backgroundColor: palette.card,
+            borderColor: entry.complaint ? palette.vermilion : palette.accent,
+          },
+        ]}
+      />
+      {entry.complaint && (
+        // Floats, so that the keys stay where they are.
+        <Badge role="alert" style={styles.complaint}>
+          {entry.complaint}
+        </Badge>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    width: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: 0,
+    borderWidth: 2,
+    borderRadius: radius.md,
+    fontFamily: fonts.bold,
+    textAlign: 'center',
+  },
+  complaint: { position: 'absolute', bottom: '90%', alignSelf: 'center' },
+});

@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { digitCount } from '@/core/soroban/rods';
+
+import { FIGURE_EM, fitList, inColumns } from './fit-figures';
+import { Text } from '../theme/text';
+import { usePalette } from '../theme/theme';
+import { radius, washOf, type Palette } from '../theme/tokens';
+import type { Size } from '../layout/use-size';
+
+export interface TermListProps {
+  /** The boxed line. */
+  activeTerm?: number;
+  isSlip?: boolean;
+  /** The coach's copy of a problem, which is no longer there to be answered. */
+  isQuoted?: boolean;
+  onTermPress?: (index: number) => void;
+}
+
+/** The box around the term in hand, or around the one that the coach blames. */
+export function termBox(palette: Palette, isSlip = false): ViewStyle {
+  const color = isSlip ? 'vermilion' : 'accent';
+  return {
+    borderRadius: radius.sm,
+    backgroundColor: palette[`${color}Wash`],
+    boxShadow: `inset 0 0 0 1px ${palette[color]}`,
+  };
+}
+
+/** Terms lined up by place, in as few columns as keep them readable. */
+export function TermList({
+  terms,
+  box,
+  maxSize,
+  activeTerm,
+  ...marks
+}: TermListProps & { terms: readonly number[]; box: Size; maxSize: number }): ReactElement {
+  const palette = usePalette();
+  const characters = Math.max(...terms.map((term) => digitCount(term) + Number(term < 0)));
+  const { rows, size } = fitList(box, terms.length, characters, maxSize);
+  const lines = terms.map((term, index) => (
+    <Term
+      key={index}
+      {...marks}
+      term={term}
+      index={index}
+      size={size}
+      isActive={index === activeTerm}
+    />
+  ));
+  const columns = inColumns(lines, rows);
+  // A line between the columns says that they are read down, not across.
+  const ruled = { paddingLeft: size * 0.2, borderLeftWidth: 1, borderColor: washOf(palette.ink) };
+  return (
+    <View style={[styles.columns, { gap: size * 0.2 }]}>
+      {columns.map((column, index) => (
+        <View
+          key={index}
+          style={[{ minWidth: size * (characters * FIGURE_EM + 0.6) }, index > 0 && ruled]}
+        >
+          {column}
+          {index === columns.length - 1 && (
+            <View style={[styles.rule, { marginTop: size * 0.1, backgroundColor: palette.ink }]} />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface TermProps extends Omit<TermListProps, 'activeTerm'> {
+  term: number;
+  index: number;
+  size: number;
+  isActive: boolean;
+}
+
+function Term({
+  term,
+  index,
+  size,
+  isActive,
+  isSlip,
+  isQuoted,
+  onTermPress,
+}: TermProps): ReactElement {
+  const palette = usePalette();
+  const style = [
+    styles.term,
+    { paddingHorizontal: size * 0.3 },
+    isActive && termBox(palette, isSlip),
+  ];
+  const figure = (
+    <Text testID={isQuoted ? undefined : 'term'} variant="figure" size={size}>
+      {term < 0 ? `−${-term}` : term}
+    </Text>
+  );
+  return onTermPress ? (
+    <Pressable role="button" onPress={() => onTermPress(index)} style={style}>
+      {figure}
+    </Pressable>
+  ) : (
+    <View testID={isActive && isSlip ? `slip-at-${index + 1}` : undefined} style={style}>
+      {figure}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  term: { alignItems: 'flex-end', userSelect: 'none' },
+  rule: { height: 2.5, borderRadius: 2 },
+});

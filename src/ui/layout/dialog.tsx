@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Text } from '../theme/text';
+import { usePalette } from '../theme/theme';
+import { radius, space } from '../theme/tokens';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Called for Android's back button and the Escape key. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A question over the current screen. It is open for as long as it is rendered. */
+export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <View style={[styles.sheet, { backgroundColor: palette.paper }]}>
+            <Text role="heading" aria-level={2} variant="title" centered>
+              {title}
+            </Text>
+            {message !== undefined && (
+              <Text color="inkSoft" centered>
+                {message}
+              </Text>
+            )}
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  sheet: {
+    width: '100%',
+    maxWidth: 440,
+    padding: space.xl,
+    gap: space.md,
+    borderRadius: radius.lg + space.sm,
+  },
+});
