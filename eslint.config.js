@@ -101,6 +101,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it.' },
+        { property: 'formatToParts', message: 'Hermes lacks it for numbers on iOS.' },
         ...['PluralRules', 'Locale', 'RelativeTimeFormat'].map((property) => ({
           object: 'Intl',
           property,
@@ -120,7 +121,9 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          patterns: [{ regex: '^(?!\\.|pure-rand/)', message: 'The rules are plain TypeScript.' }],
+          patterns: [
+            { regex: '^(?!\\.|pure-rand/|big\\.js$)', message: 'The rules are plain TypeScript.' },
+          ],
         },
       ],
     },

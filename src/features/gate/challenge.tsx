@@ -30,14 +30,15 @@ function drawNumbers(): number[] {
 export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
   const { t, language } = useTranslation();
   const [[number = 0, ...spare], setNumbers] = useState(drawNumbers);
-  const entry = useNumberEntry();
+  const [text, setText] = useState('');
+  const entry = useNumberEntry(text, setText);
   const hasMissed = spare.length < TRIES - 1;
 
   function submit(): void {
     const typed = entry.read();
     if (typed === undefined) return;
-    entry.setText('');
-    if (typed === number) onPass();
+    setText('');
+    if (typed === String(number)) onPass();
     else if (spare.length === 0) goBack();
     else setNumbers(spare);
   }

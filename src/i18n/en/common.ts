@@ -51,9 +51,13 @@ export const common = {
   freeFlash: 'My own flash',
   keypad: {
     erase: 'Erase',
+    point: 'Decimal point',
+    minus: 'Minus',
     empty: 'Type a number first.',
     tooLong: 'That is more than {{max}} digits.',
     notWhole: 'Use a whole number, with no dot.',
     notDigits: 'Use only the digits 0 to 9.',
+    notNumber: 'Use digits, one dot at most, and − only in front.',
+    strayComma: 'A comma is out of place. Try without it.',
   },
 };

@@ -53,9 +53,13 @@ export const common: Catalogue['common'] = {
   freeFlash: 'じゆうフラッシュ',
   keypad: {
     erase: 'けす',
+    point: 'しょうすうてん',
+    minus: 'マイナス',
     empty: 'すうじを いれてね。',
     tooLong: '{{max}}けたまで いれられるよ。',
     notWhole: 'てん（.）は つかわないでね。',
     notDigits: '0から 9の すうじだけ つかってね。',
+    notNumber: 'すうじと、てん 1つ、はじめの − だけ つかってね。',
+    strayComma: 'コンマ（,）の ばしょが ちがうよ。',
   },
 };

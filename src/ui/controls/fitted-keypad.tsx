@@ -14,13 +14,16 @@ interface FittedKeypadProps {
 export function FittedKeypad({ entry, isUnderList = false }: FittedKeypadProps): ReactElement {
   const { isShort, isTablet, isLandscape } = useLayout();
   const flat = isShort && !isTablet && (isLandscape || isUnderList);
-  const height = useBySize({ short: flat ? 108 : 216, phone: 280, tablet: 400 });
+  const flatHeight = entry.pressPoint ? 152 : 108;
+  const height = useBySize({ short: flat ? flatHeight : 216, phone: 280, tablet: 400 });
   return (
     <Keypad
       onDigit={entry.pressDigit}
       onErase={entry.erase}
+      onPoint={entry.pressPoint}
+      onMinus={entry.pressMinus}
       flat={flat}
-      style={isLandscape ? { flex: 1, maxHeight: flat ? 150 : 640 } : { height }}
+      style={isLandscape ? { flex: 1, maxHeight: flat ? flatHeight * 1.4 : 640 } : { height }}
     />
   );
 }

@@ -10,20 +10,29 @@ import { Text } from '../theme/text';
 import { radius, space } from '../theme/tokens';
 import { useLayout } from '../layout/use-layout';
 
-const ROWS = [
-  [7, 8, 9],
-  [4, 5, 6],
-  [1, 2, 3],
-];
-const FLAT_ROWS = [
-  [1, 2, 3, 4, 5, 6],
-  [7, 8, 9],
-];
+type Key = number | 'point' | 'minus' | 'erase';
+
+/** Each layout's rows, and the key that takes up the spare place in its last row. */
+// prettier-ignore
+const LAYOUTS = {
+  tall: { rows: [[7, 8, 9], [4, 5, 6], [1, 2, 3], [0, 'erase']], wide: 0 },
+  flat: { rows: [[1, 2, 3, 4, 5, 6], [7, 8, 9, 0, 'erase']], wide: 'erase' },
+  tallSigned: { rows: [[7, 8, 9], [4, 5, 6], [1, 2, 3], ['minus', 0, 'point', 'erase']] },
+  flatSigned: { rows: [[1, 2, 3, 4, 5], [6, 7, 8, 9, 0], ['minus', 'point', 'erase']] },
+} satisfies Record<string, Layout>;
+
+interface Layout {
+  rows: Key[][];
+  wide?: Key;
+}
 
 interface KeypadProps {
   onDigit: (digit: number) => void;
   onErase: () => void;
-  /** Two rows instead of four, for a screen that also holds an abacus. */
+  /** Each of these adds its key. */
+  onPoint?: () => void;
+  onMinus?: () => void;
+  /** Fewer, longer rows, for a screen that also holds an abacus. */
   flat?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -32,42 +41,42 @@ interface KeypadProps {
 export const Keypad = memo(function Keypad({
   onDigit,
   onErase,
+  onPoint,
+  onMinus,
   flat = false,
   style,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const key = (digit: number): ReactElement => (
-    <Tappable
-      key={digit}
-      testID={`key-${digit}`}
-      label={String(digit)}
-      onPress={() => onDigit(digit)}
-      style={[styles.key, digit === 0 && !flat && styles.wide]}
-    >
-      <Text variant={isTablet && !flat ? 'figure' : 'title'}>{digit}</Text>
-    </Tappable>
-  );
-  const gap = flat ? space.xs / 2 : space.sm;
-  const rows = flat ? FLAT_ROWS : [...ROWS, []];
+  const shape = flat ? 'flat' : 'tall';
+  const { rows, wide }: Layout = LAYOUTS[onPoint || onMinus ? (`${shape}Signed` as const) : shape];
+  const signs = { point: { face: '.', onPress: onPoint }, minus: { face: '−', onPress: onMinus } };
+
+  function drawKey(key: Key): ReactElement | undefined {
+    const shared = {
+      testID: `key-${key}`,
+      label: typeof key === 'number' ? String(key) : t(`common.keypad.${key}`),
+      style: [styles.key, key === wide && styles.wide],
+    };
+    if (key === 'erase') {
+      return <IconButton key={key} {...shared} tone="sunken" icon={Delete} onPress={onErase} />;
+    }
+    const { face, onPress } =
+      typeof key === 'number' ? { face: key, onPress: () => onDigit(key) } : signs[key];
+    return (
+      onPress && (
+        <Tappable key={key} {...shared} onPress={onPress}>
+          <Text variant={isTablet && !flat ? 'figure' : 'title'}>{face}</Text>
+        </Tappable>
+      )
+    );
+  }
+
   return (
     <View style={[{ gap: flat ? space.xs : space.sm }, style]}>
-      {rows.map((digits, index) => (
-        <View key={index} style={[styles.row, { gap }]}>
-          {digits.map(key)}
-          {index === rows.length - 1 && (
-            <>
-              {key(0)}
-              <IconButton
-                testID="key-erase"
-                tone="sunken"
-                icon={Delete}
-                label={t('common.keypad.erase')}
-                onPress={onErase}
-                style={[styles.key, flat && styles.wide]}
-              />
-            </>
-          )}
+      {rows.map((keys, index) => (
+        <View key={index} style={[styles.row, { gap: flat ? space.xs / 2 : space.sm }]}>
+          {keys.map(drawKey)}
         </View>
       ))}
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { readTyped } from '@/core/session/marking';
 import { useTranslation } from '@/i18n';
@@ -15,10 +15,11 @@ interface TypedAnswer {
 
 export function useTypedAnswer({ phase, onSubmit }: WorkProps): TypedAnswer {
   const { t } = useTranslation();
-  const entry = useNumberEntry();
+  const [text, setText] = useState('');
+  const entry = useNumberEntry(text, setText);
 
-  function submit(value: number | undefined): void {
-    onSubmit({ reading: value === undefined ? null : readTyped(value), trace: null });
+  function submit(value: string | undefined): void {
+    onSubmit({ reading: value === undefined ? null : readTyped(Number(value)), trace: null });
   }
   useSubmitWhenDue(phase, () => submit(entry.read()));
 
