@@ -32,3 +32,8 @@ jest.mock('expo-iap/build/ExpoIapModule', () => {
     NATIVE_ERROR_CODES: {},
   };
 });
+
+jest.mock(
+  'expo-speech/build/ExponentSpeech',
+  () => jest.requireActual('./stand-ins/speech').nativeModule,
+);
