@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTranslation } from '@/i18n';
 import { Card } from '../layout/card';
+import { LiveView } from '../theme/announcement';
 import { usePalette } from '../theme/theme';
 import { space } from '../theme/tokens';
 
@@ -24,7 +25,7 @@ export function ProblemCard({
     <Card style={styles.card}>
       {children}
       {isRight && (
-        <View
+        <LiveView
           testID="right-mark"
           accessible
           role="alert"
@@ -40,7 +41,7 @@ export function ProblemCard({
               strokeLinecap="round"
             />
           </Svg>
-        </View>
+        </LiveView>
       )}
     </Card>
   );

@@ -8,13 +8,16 @@ export interface Layout {
   readonly isTablet: boolean;
   /** Little height to spare: a small phone, or any phone on its side. */
   readonly isShort: boolean;
+  /** The system's text size, where 1 is the usual. */
+  readonly fontScale: number;
 }
 
-export function layoutOf({ width, height }: Size): Layout {
+export function layoutOf({ width, height, fontScale = 1 }: Size & { fontScale?: number }): Layout {
   return {
     isLandscape: width > height,
     isTablet: Math.min(width, height) >= 600,
     isShort: height < 680,
+    fontScale,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { Announcement } from './announcement';
 import { usePalette } from './theme';
 import { fonts, type ColorName } from './tokens';
 import { useLayout } from '../layout/use-layout';
@@ -26,33 +27,44 @@ export interface TextProps extends NativeTextProps {
   size?: number;
 }
 
+/** In the role of an alert or a status, it is announced to a screen reader. */
 export function Text({
   variant = 'body',
   color = 'ink',
   centered,
   size,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactElement {
   const palette = usePalette();
-  const { isTablet } = useLayout();
+  const { isTablet, fontScale } = useLayout();
   const { font, leading, maxScale, size: baseSize } = variants[variant];
-  const fontSize = size ?? Math.round(baseSize * (isTablet ? TABLET_SCALE : 1));
+  // Scaled here and not by the system, since Android caps a font's growth but not its line's.
+  const scale =
+    size === undefined
+      ? Math.min(fontScale, maxFontSizeMultiplier ?? maxScale)
+      : Math.min(Math.max(fontScale, 1), maxFontSizeMultiplier ?? 1);
+  const fontSize = scale * (size ?? Math.round(baseSize * (isTablet ? TABLET_SCALE : 1)));
+  const isLive = props.role === 'alert' || props.role === 'status';
   return (
-    <NativeText
-      maxFontSizeMultiplier={size === undefined ? maxScale : 1}
-      {...props}
-      style={[
-        {
-          color: palette[color],
-          fontFamily: font,
-          fontSize,
-          lineHeight: Math.round(fontSize * leading),
-          includeFontPadding: false,
-        },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
-    />
+    <>
+      <NativeText
+        allowFontScaling={false}
+        {...props}
+        style={[
+          {
+            color: palette[color],
+            fontFamily: font,
+            fontSize,
+            lineHeight: Math.round(fontSize * leading),
+            includeFontPadding: false,
+          },
+          centered && { textAlign: 'center' },
+          style,
+        ]}
+      />
+      {isLive && <Announcement {...props} />}
+    </>
   );
 }
