@@ -1,40 +1,40 @@
 // expo-speech is not used here: it waits for ever in a browser that has no voices, and when a
 // voice is missing it takes the first in the list, which may be a remote one.
-import { speaksLanguage, type Voice } from './voice';
+import { speakersOf, type Voice } from './voice';
 
-const VOICE_LIST_WAIT_MS = 1000;
+const VOICE_LIST_WAIT_MS = 5000;
 
 /** A browser fills its list a moment after it is first asked, or never. */
 async function listVoices(): Promise<SpeechSynthesisVoice[]> {
   if (!window.speechSynthesis) return [];
-  if (speechSynthesis.getVoices().length === 0) {
-    await new Promise((resolve) => {
-      speechSynthesis.onvoiceschanged = resolve;
-      setTimeout(resolve, VOICE_LIST_WAIT_MS);
-    });
-  }
+  if (speechSynthesis.getVoices().length === 0) await (firstListing ??= nextListing());
   return speechSynthesis.getVoices();
 }
 
+let firstListing: Promise<unknown> | undefined;
+
+function nextListing(): Promise<unknown> {
+  return new Promise((resolve) => {
+    speechSynthesis.onvoiceschanged = resolve;
+    setTimeout(resolve, VOICE_LIST_WAIT_MS);
+  });
+}
+
 export async function findVoice(language: string): Promise<Voice | undefined> {
-  const voices = (await listVoices()).filter(
-    (voice) => voice.localService && speaksLanguage(voice.lang, language),
-  );
-  const voice = voices.find((candidate) => candidate.default) ?? voices[0];
+  const local = (await listVoices()).filter((voice) => voice.localService);
+  const speakers = speakersOf(language, local, (voice) => voice.lang);
+  const voice = speakers.find((candidate) => candidate.default) ?? speakers[0];
   return (
     voice && {
-      say: (text, rate, signal) =>
-        new Promise((resolve, reject) => {
-          const utterance = Object.assign(new SpeechSynthesisUtterance(text), {
-            voice,
-            lang: voice.lang,
-            rate,
-          });
-          utterance.onend = () => resolve();
-          utterance.onerror = ({ error }) => reject(new Error(`Speech failed: ${error}`));
-          signal.onabort = () => speechSynthesis.cancel();
+      speak: (text, rate) =>
+        new Promise((resolve) => {
+          const utterance = new SpeechSynthesisUtterance(text);
+          Object.assign(utterance, { voice, lang: voice.lang, rate });
+          utterance.onend = () => resolve('said');
+          utterance.onerror = () => resolve('failed');
           speechSynthesis.speak(utterance);
         }),
+      stop: () => speechSynthesis.cancel(),
     }
   );
 }

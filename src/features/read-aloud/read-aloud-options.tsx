@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PACES } from '@/core/session/read-aloud';
-import { LANGUAGES, useTranslation, type Language } from '@/i18n';
-import { findVoice } from '@/platform/speech';
+import { LANGUAGES, useTranslation } from '@/i18n';
+import { useHasVoice } from '@/platform/narrator';
 import { useChangeSettings } from '@/records';
 import { Choices } from '@/ui/controls/choices';
 import { Text } from '@/ui/theme/text';
@@ -16,7 +16,7 @@ export function ReadAloudOptions(): ReactElement {
   const { t } = useTranslation();
   const { language, pace } = useReadingChoices();
   const changeSettings = useChangeSettings();
-  const lacksVoice = useLacksVoice(language);
+  const hasVoice = useHasVoice(language);
   return (
     <View style={styles.options}>
       <Text variant="caption" color="inkSoft">
@@ -45,19 +45,9 @@ export function ReadAloudOptions(): ReactElement {
         value={language}
         onChange={(readAloudLanguage) => changeSettings({ readAloudLanguage })}
       />
-      {lacksVoice && <NoVoiceNote language={language} />}
+      {hasVoice === false && <NoVoiceNote language={language} />}
     </View>
   );
-}
-
-function useLacksVoice(language: Language): boolean {
-  const [lacking, setLacking] = useState<Partial<Record<Language, boolean>>>({});
-  useEffect(() => {
-    void findVoice(language)
-      .catch(() => undefined)
-      .then((voice) => setLacking((known) => ({ ...known, [language]: !voice })));
-  }, [language]);
-  return lacking[language] ?? false;
 }
 
 const styles = StyleSheet.create({ options: { gap: space.sm } });

@@ -12,25 +12,32 @@ import { radius, space } from '@/ui/theme/tokens';
 import { useLayout } from '@/ui/layout/use-layout';
 
 import { NoVoiceNote } from './no-voice-note';
+import { scriptOf } from './script';
 import { useReading } from './use-reading';
 import { useReadingChoices } from './use-reading-choices';
 
 interface SpokenListProps {
   terms: readonly number[];
+  /** Holds the reading, as behind a dialog. */
+  isPaused?: boolean;
 }
 
 /** Stands where a written problem would, and reads its terms aloud. */
-export function SpokenList({ terms }: SpokenListProps): ReactElement {
+export function SpokenList(props: SpokenListProps): ReactElement {
   const [hearing, setHearing] = useState(0);
-  return <Hearing key={hearing} terms={terms} onAgain={() => setHearing(hearing + 1)} />;
+  return <Hearing key={hearing} {...props} onAgain={() => setHearing(hearing + 1)} />;
 }
 
-function Hearing({ terms, onAgain }: SpokenListProps & { onAgain: () => void }): ReactElement {
+function Hearing({
+  terms,
+  isPaused = false,
+  onAgain,
+}: SpokenListProps & { onAgain: () => void }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { isShort } = useLayout();
   const { language, pace } = useReadingChoices();
-  const { status, position } = useReading(terms, language, pace);
+  const { status, position } = useReading(scriptOf(terms, language), { language, pace, isPaused });
   const [isWritten, setWritten] = useState(false);
 
   if (status === 'noVoice' || isWritten) {

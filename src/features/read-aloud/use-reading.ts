@@ -3,60 +3,57 @@ import { useEffect, useState } from 'react';
 import { PACING, type Pace } from '@/core/session/read-aloud';
 import type { Language } from '@/i18n';
 import { onForegroundChange } from '@/platform/foreground';
-import { findVoice } from '@/platform/speech';
-
-import { scriptOf } from './script';
+import { say, useHasVoice } from '@/platform/narrator';
 
 export interface Reading {
   readonly status: 'reading' | 'finished' | 'stopped' | 'noVoice';
-  /** How many terms have been begun. */
+  /** How many lines have been begun. */
   readonly position: number;
+}
+
+interface ReadingOptions {
+  readonly language: Language;
+  readonly pace: Pace;
+  readonly isPaused: boolean;
 }
 
 /** Lets the child's hand get back to the beads before the first term. */
 const LEAD_IN_MS = 500;
 
-function pause(ms: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, ms));
-}
-
-/** Reads the list once, from when it mounts until it ends, unmounts or leaves the foreground. */
-export function useReading(terms: readonly number[], language: Language, pace: Pace): Reading {
-  const [status, setStatus] = useState<Reading['status']>('reading');
+/** Reads the lines once. After a pause it goes on from the first that was not heard to its end. */
+export function useReading(
+  lines: readonly string[],
+  { language, pace, isPaused }: ReadingOptions,
+): Reading {
+  const hasVoice = useHasVoice(language);
   const [position, setPosition] = useState(0);
+  const [heard, setHeard] = useState(0);
+  const [isStopped, setStopped] = useState(false);
+  const due = hasVoice && !isPaused && !isStopped ? lines[heard] : undefined;
 
   useEffect(() => {
-    if (status !== 'reading') return;
+    if (due === undefined) return;
     const stopper = new AbortController();
     const { signal } = stopper;
     const { rate, gapMs } = PACING[pace];
 
-    const read = async (): Promise<Reading['status']> => {
-      const voice = await findVoice(language);
-      if (!voice) return 'noVoice';
-      for (const [index, line] of scriptOf(terms, language).entries()) {
-        await pause(index === 0 ? LEAD_IN_MS : gapMs);
-        if (signal.aborted) return 'stopped';
-        setPosition(index + 1);
-        await voice.say(line, rate, signal);
-      }
-      return 'finished';
+    const read = async (): Promise<void> => {
+      setPosition(heard + 1);
+      const ending = await say(due, { language, rate, signal });
+      if (ending === 'said') setHeard(heard + 1);
+      else if (!signal.aborted) setStopped(true);
     };
-    const end = (outcome: Reading['status']): void => {
-      if (!signal.aborted) setStatus(outcome);
-    };
-
-    read().then(end, () => end('stopped'));
-    const stopListening = onForegroundChange((inForeground) => {
-      if (inForeground) return;
-      end('stopped');
-      stopper.abort();
-    });
+    const timer = setTimeout(read, heard === 0 ? LEAD_IN_MS : gapMs);
+    // Leaving between two lines loses the thread too.
+    const stopListening = onForegroundChange((inForeground) => inForeground || setStopped(true));
     return () => {
+      clearTimeout(timer);
       stopListening();
       stopper.abort();
     };
-  }, [status, terms, language, pace]);
+  }, [due, heard, language, pace]);
 
-  return { status, position };
+  if (hasVoice === false) return { status: 'noVoice', position };
+  if (heard === lines.length) return { status: 'finished', position };
+  return { status: isStopped ? 'stopped' : 'reading', position };
 }
