@@ -1,3 +1,3 @@
 // First, so that the database opens on its own thread while the router sets up.
-import './features/shell/use-startup';
+import './features/shell/launch-on-load';
 import 'expo-router/entry';

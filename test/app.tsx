@@ -1,6 +1,8 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
+import { launch } from '@/features/shell/launch';
+
 import { disk } from './stand-ins/sqlite';
 
 // The router's test library swaps in a mock that runs no animation, and flash needs the real one.
@@ -27,6 +29,7 @@ export async function wait(ms = 0) {
 /** Mounts the real routes on real SQLite, under fake timers. Each test starts as a new install. */
 export async function openApp(url = '/') {
   await disk.ready;
+  void launch();
   renderRouter('src/app', { initialUrl: url });
   await wait();
 }
@@ -37,6 +40,13 @@ export async function restartApp(url = '/') {
   screen.unmount();
   AppState.currentState = 'active';
   await openApp(url);
+}
+
+/** What Android does when it recreates the activity: a new tree in the same process. */
+export async function remountApp() {
+  screen.unmount();
+  renderRouter('src/app');
+  await wait();
 }
 
 export async function setForeground(inForeground: boolean) {

@@ -8,7 +8,13 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
 }));
 
-jest.mock('expo-sqlite', () => jest.requireActual('./stand-ins/sqlite'));
+// By its path, since the package does not export its native module.
+jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
+  __esModule: true,
+  default: jest.requireActual('./stand-ins/sqlite').nativeModule,
+}));
+// In development the library would look for Expo's server.
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},

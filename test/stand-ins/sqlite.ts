@@ -1,51 +1,51 @@
-// The part of expo-sqlite that the app uses, on real SQLite compiled to WebAssembly.
+// expo-sqlite's native module, on real SQLite compiled to WebAssembly. The library's own
+// JavaScript runs above it, and it fails where SQLiteModule.kt and SQLiteModule.swift do.
+import { basename } from 'node:path';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+const MAX_PAGES = 2 ** 30;
 
 const engine = initSqlJs();
 const files = new Map();
+const connections = new Set();
 let launch = 0;
 let statementsToLive = Infinity;
 let isFull = false;
+let canGrow = true;
 let stalled: Promise<void> | undefined;
 
 export const RECORDS_FILE = 'records-0.db';
 
+const limitGrowth = (file) => file.exec(`pragma max_page_count = ${canGrow ? MAX_PAGES : 1}`);
+
 async function fileNamed(name: string) {
   const { Database } = await engine;
-  if (!files.has(name)) files.set(name, new Database());
+  if (!files.has(name)) limitGrowth(files.set(name, new Database()).get(name));
   return files.get(name);
 }
 
-/** Drops an open transaction and the connection's one setting. */
-function disconnect(file) {
-  if (isInTransaction(file)) file.exec('rollback');
-  file.exec('pragma foreign_keys = off');
+/** Drops its cursors, an open transaction and its one setting. */
+function disconnect(connection) {
+  connections.delete(connection);
+  connection.cursors.forEach((cursor) => cursor.free());
+  if (!connection.file) return;
+  if (isInTransaction(connection.file)) connection.file.exec('rollback');
+  connection.file.exec('pragma foreign_keys = off');
 }
 
 function isInTransaction(file): boolean {
   try {
-    file.exec('begin; rollback');
+    file.exec('begin; commit');
     return false;
   } catch (error) {
     return error.message.includes('within a transaction');
   }
 }
 
-function select(file, sql: string, params: unknown[], read: 'get' | 'getAsObject') {
-  const statement = file.prepare(sql, params);
-  try {
-    const rows = [];
-    while (statement.step()) rows.push(statement[read]());
-    return rows;
-  } finally {
-    statement.free();
-  }
-}
-
 /** What a test can do to the device's storage. */
 export const disk = {
   ready: engine,
-  /** Every statement that the app has run since the last wipe. */
+  /** Every statement that the app has tried since the last wipe. */
   log: [] as { name: string; sql: string; params: unknown[] }[],
   wipe() {
     disk.kill();
@@ -53,12 +53,13 @@ export const disk = {
     files.clear();
     disk.log = [];
     isFull = false;
+    canGrow = true;
   },
   /** The app dies: what it had not committed is gone, and its calls never return. */
   kill() {
     launch++;
     statementsToLive = Infinity;
-    files.forEach(disconnect);
+    connections.forEach(disconnect);
   },
   killAfter(statements: number) {
     statementsToLive = statements;
@@ -67,48 +68,189 @@ export const disk = {
   setFull(full: boolean) {
     isFull = full;
   },
+  /** A milder full disk, on which a file can still be written within its present size. */
+  allowGrowth(isAllowed: boolean) {
+    canGrow = isAllowed;
+    files.forEach(limitGrowth);
+  },
   /** Holds every statement up until the returned function is called. */
   stall() {
     let release;
     stalled = new Promise((resolve) => (release = resolve)).then(() => (stalled = undefined));
     return release;
   },
-  /** A sound file's committed pages. */
+  /** Android frees a shared connection as soon as any one of its handles is collected. */
+  collectGarbage() {
+    for (const connection of connections) connection.isReleased = connection.wasShared;
+  },
+  names: (): string[] => [...files.keys()],
+  /** A file's committed pages. */
   read: (name = RECORDS_FILE): Buffer => Buffer.from(files.get(name).export()),
   async write(bytes: Uint8Array, name = RECORDS_FILE) {
-    files.set(name, new (await engine).Database(Uint8Array.from(bytes)));
+    files.set(name, new (await engine).Database(new Uint8Array(bytes)));
   },
-  query: (sql: string, params: unknown[] = [], name = RECORDS_FILE) =>
-    select(files.get(name), sql, params, 'getAsObject'),
+  query(sql: string, params: unknown[] = [], name = RECORDS_FILE) {
+    const cursor = files.get(name).prepare(sql, params);
+    try {
+      const rows = [];
+      while (cursor.step()) rows.push(cursor.getAsObject());
+      return rows;
+    } finally {
+      cursor.free();
+    }
+  },
 };
 
-export async function openDatabaseAsync(name: string) {
-  const file = await fileNamed(name);
-  const ownLaunch = launch;
-  const whileAlive = async (task) => (ownLaunch === launch ? task() : new Promise(() => {}));
+/** One call across the bridge, from the app that was launched as `caller`. */
+async function call(name: string, caller: number, task) {
+  if (caller !== launch) return new Promise(() => {});
+  try {
+    return task();
+  } catch (error) {
+    const cause = error.message ?? error;
+    throw new Error(`Call to function '${name}' has been rejected.\n→ Caused by: ${cause}`);
+  }
+}
 
-  function run(sql: string, params: unknown[], task) {
-    if (stalled) return stalled.then(() => run(sql, params, task));
-    if (ownLaunch === launch && statementsToLive-- <= 0) disk.kill();
-    return whileAlive(() => {
-      disk.log.push({ name, sql, params });
-      if (!isFull || sql !== 'commit') return task();
+class NativeDatabase {
+  launch = launch;
+  connection;
+
+  constructor(path: string, options) {
+    const name = basename(path);
+    const key = JSON.stringify([name, options]);
+    const shared = !options.useNewConnection && [...connections].find((open) => open.key === key);
+    this.connection = shared || { name, key, handles: 0, cursors: new Set() };
+    this.connection.wasShared = ++this.connection.handles > 1;
+    connections.add(this.connection);
+  }
+
+  use(name: string, task) {
+    return call(name, this.launch, () => {
+      if (!connections.has(this.connection)) throw new Error('Access to closed resource');
+      if (this.connection.isReleased) throw new Error('java.lang.NullPointerException');
+      return task(this.connection.file);
+    });
+  }
+
+  /** Begins a statement, which is where the disk can stall, die or be full. */
+  run(name: string, sql: string, params: unknown[], task) {
+    if (stalled) return stalled.then(() => this.run(name, sql, params, task));
+    if (this.launch === launch && statementsToLive-- <= 0) disk.kill();
+    return this.use(name, (file) => {
+      disk.log.push({ name: this.connection.name, sql, params });
+      if (!isFull || sql !== 'commit') return task(file);
       file.exec('rollback');
       throw new Error('database or disk is full');
     });
   }
 
-  return {
-    execAsync: (sql) => run(sql, [], () => void file.exec(sql)),
-    getFirstAsync: (sql) => run(sql, [], () => select(file, sql, [], 'getAsObject')[0] ?? null),
-    isInTransactionAsync: () => whileAlive(() => isInTransaction(file)),
-    closeAsync: () => whileAlive(() => disconnect(file)),
-    prepareAsync: async (sql) => ({
-      async executeForRawResultAsync(params) {
-        const rows = await run(sql, params, () => select(file, sql, params, 'get'));
-        return { getAllAsync: async () => rows };
-      },
-      finalizeAsync: async () => {},
-    }),
-  };
+  async initAsync() {
+    this.connection.file ??= await fileNamed(this.connection.name);
+    await this.use('initAsync', () => {});
+  }
+
+  execAsync = (sql) => this.run('execAsync', sql, [], (file) => void file.exec(sql));
+
+  isInTransactionAsync = () => this.use('isInTransactionAsync', isInTransaction);
+
+  prepareAsync = (statement, sql) =>
+    this.use('prepareAsync', (file) => {
+      const compiled = file.prepare(sql);
+      Object.assign(statement, { database: this, sql, columnNames: compiled.getColumnNames() });
+      compiled.free();
+    }).catch((error) => {
+      disk.log.push({ name: this.connection.name, sql, params: [] });
+      throw error;
+    });
+
+  closeAsync = () =>
+    this.use('closeAsync', () => {
+      if (--this.connection.handles === 0) disconnect(this.connection);
+    });
 }
+
+class NativeStatement {
+  checkOpen() {
+    if (this.isFinalized) throw new Error('Access to closed resource');
+  }
+
+  use(name: string, task) {
+    return this.database.use(name, () => {
+      this.checkOpen();
+      return task();
+    });
+  }
+
+  dropCursor() {
+    this.database.connection.cursors.delete(this.cursor);
+    this.cursor?.free();
+    this.cursor = undefined;
+  }
+
+  step() {
+    try {
+      if (this.cursor?.step()) return this.cursor.get();
+    } catch (error) {
+      this.failure = error;
+    }
+    this.reset();
+    return null;
+  }
+
+  /** SQLite reports a failed step again when its statement is reset or finalized. */
+  reset() {
+    this.dropCursor();
+    if (this.failure) throw this.failure;
+  }
+
+  runAsync(database, values, blobs, isPositional) {
+    const params = Object.assign(isPositional ? [] : {}, values, blobs);
+    return database.run('runAsync', this.sql, params, (file) => {
+      this.checkOpen();
+      this.dropCursor();
+      this.failure = undefined;
+      this.cursor = file.prepare(this.sql, params);
+      database.connection.cursors.add(this.cursor);
+      return { firstRowValues: this.step() ?? [], changes: file.getRowsModified() };
+    });
+  }
+
+  stepAsync = () => this.use('stepAsync', () => this.step());
+
+  getAllAsync = () =>
+    this.use('getAllAsync', () => {
+      const rows = [];
+      for (let row = this.step(); row; row = this.step()) rows.push(row);
+      return rows;
+    });
+
+  getColumnNamesAsync = () => this.use('getColumnNamesAsync', () => this.columnNames);
+
+  finalizeAsync = () =>
+    this.use('finalizeAsync', () => {
+      this.reset();
+      this.isFinalized = true;
+    });
+}
+
+export const nativeModule = {
+  NativeDatabase,
+  NativeStatement,
+  defaultDatabaseDirectory: '/data/SQLite',
+  async ensureDatabasePathExistsAsync() {
+    const caller = launch;
+    await engine;
+    await call('ensureDatabasePathExistsAsync', caller, () => {});
+  },
+  deleteDatabaseAsync: (path: string) =>
+    call('deleteDatabaseAsync', launch, () => {
+      if ([...connections].some(({ name }) => name === basename(path)))
+        throw new Error(`Unable to delete database '${path}' that is currently open.`);
+      if (!files.delete(basename(path))) throw new Error(`Database '${path}' not found`);
+    }),
+};
+
+/** A connection of the test's own, through the library. */
+export const openDatabaseAsync = (name: string) =>
+  jest.requireActual('expo-sqlite').openDatabaseAsync(name, { useNewConnection: true });

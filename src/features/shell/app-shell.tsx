@@ -10,8 +10,9 @@ import { SchemeContext } from '@/ui/theme/theme';
 import { LayoutContext, layoutOf } from '@/ui/layout/use-layout';
 
 import { BlockedScreen } from './blocked-screen';
+import { useStartup } from './launch';
 import { Screens } from './screens';
-import { useStartup } from './use-startup';
+import { WorkingScreen } from './working-screen';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,9 +32,11 @@ export function AppShell(): ReactElement | null {
     <SchemeContext value={scheme}>
       <StatusBar />
       <LayoutContext value={layout}>
-        {startup.stage === 'blocked' ? (
-          <BlockedScreen cause={startup.cause} />
-        ) : (
+        {startup.stage === 'migrating' && (
+          <WorkingScreen job="migrating" fraction={startup.fraction} />
+        )}
+        {startup.stage === 'blocked' && <BlockedScreen cause={startup.cause} />}
+        {startup.stage === 'ready' && (
           <RecordsProvider open={startup.open}>
             <ShopProvider shop={startup.shop}>
               <Screens />

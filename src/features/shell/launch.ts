@@ -1,55 +1,56 @@
 import bold from '@assets/fonts/MPLUS1p-Bold.ttf';
 import regular from '@assets/fonts/MPLUS1p-Medium.ttf';
 import { loadAsync } from 'expo-font';
+import { createStore, useStore } from 'zustand';
 
 import { claimStorage } from '@/platform/claim-storage';
 import { startShop, type Shop } from '@/purchases';
 import { startRecords, troubleOf, type OpenRecords, type Trouble } from '@/records';
+import { storageStatus } from '@/records/storage-status';
 import { fonts } from '@/ui/theme/tokens';
 
 import { applyLanguage } from './language';
 
 export type Startup =
   | { readonly stage: 'opening' }
+  | { readonly stage: 'migrating'; readonly fraction: number }
   | { readonly stage: 'blocked'; readonly cause: Trouble | 'elsewhere' }
   | { readonly stage: 'ready'; readonly open: OpenRecords; readonly shop: Shop };
 
-export interface Launch {
-  startup(): Startup;
-  subscribe(listener: () => void): () => void;
+const startup = createStore<Startup>(() => ({ stage: 'opening' }));
+
+const report = (next: Startup): void => startup.setState(next, true);
+const block = (cause: Trouble | 'elsewhere'): void => report({ stage: 'blocked', cause });
+
+storageStatus.subscribe(({ migrated }) => {
+  if (migrated !== undefined) report({ stage: 'migrating', fraction: migrated });
+});
+
+export function useStartup(): Startup {
+  return useStore(startup);
 }
 
-/** Opens all that Home needs, so that no screen has a loading state for it. */
-export function launch(): Launch {
-  let startup: Startup = { stage: 'opening' };
-  let onChange: (() => void) | undefined;
-
-  function report(next: Startup): void {
-    startup = next;
-    onChange?.();
-  }
-  const block = (cause: Trouble | 'elsewhere'): void => report({ stage: 'blocked', cause });
-
+/**
+ * Opens all that Home needs, so that no screen has a loading state for it. It runs once for each
+ * process, and never for a mount: Android mounts the app again whenever it recreates the activity.
+ */
+export async function launch(): Promise<void> {
+  report({ stage: 'opening' });
   // Without its typeface the app still reads, in the system's.
   const typeface = loadAsync({ [fonts.regular]: regular, [fonts.bold]: bold }).catch(
     () => undefined,
   );
-
-  async function start(): Promise<void> {
+  try {
     applyLanguage('device');
     await claimStorage(() => block('elsewhere'));
     const open = await startRecords(() => block('damaged'));
     const [shop] = await Promise.all([startShop(open.records), typeface]);
     applyLanguage(open.household.settings.language);
-    report({ stage: 'ready', open, shop });
+    const now = startup.getState();
+    // A write that nothing here waits for may have met damage in the meantime.
+    if (now.stage !== 'blocked' || now.cause !== 'damaged') report({ stage: 'ready', open, shop });
+  } catch (error) {
+    await typeface;
+    block(troubleOf(error));
   }
-  start().catch((error: unknown) => typeface.then(() => block(troubleOf(error))));
-
-  return {
-    startup: () => startup,
-    subscribe(listener) {
-      onChange = listener;
-      return () => (onChange = undefined);
-    },
-  };
 }

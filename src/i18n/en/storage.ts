@@ -1,5 +1,7 @@
 export const storage = {
   unsaved: 'Not saved yet. The device may be full. Trying again…',
+  migrating: 'Bringing your records up to date',
+  pleaseWait: 'This can take a little while. Nothing is lost if the app closes.',
   elsewhere: {
     title: 'Open somewhere else',
     message: 'The app is open in another tab or window. Close that one, and this one will go on.',

@@ -2,6 +2,8 @@ import type { Catalogue } from '../catalogue';
 
 export const storage: Catalogue['storage'] = {
   unsaved: 'まだ保存できていません。空き容量をご確認ください。再試行中…',
+  migrating: 'きろくを あたらしく しています',
+  pleaseWait: 'すこし まってね。とちゅうで とじても、きろくは きえません。',
   elsewhere: {
     title: '別のタブで開いています',
     message: 'ほかのタブまたはウィンドウを閉じると、ここで続けられます。',
