@@ -14,7 +14,7 @@ export function surface(palette: Palette, tone: Tone): ViewStyle {
       return {
         ...shape,
         backgroundColor: palette.primary,
-        boxShadow: `0 3px 0 ${palette.primaryEdge}`,
+        boxShadow: `0 3px 0 ${palette.primaryEdge}, inset 0 36px 28px -20px ${palette.primaryLight}`,
       };
     case 'sunken':
       return { ...shape, backgroundColor: palette.sunken };
