@@ -43,3 +43,8 @@ jest.mock(
   'expo-speech/build/ExponentSpeech',
   () => jest.requireActual('./stand-ins/speech').nativeModule,
 );
+
+jest.mock(
+  'expo-print/build/ExponentPrint',
+  () => jest.requireActual('./stand-ins/printer').nativeModule,
+);

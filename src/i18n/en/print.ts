@@ -8,7 +8,7 @@ export const print = {
     Letter: 'Letter',
   },
   print: 'Print or save',
-  hint: 'Each one is new. The answers are on a page of their own.',
+  hint: 'Each one is new. A blank page keeps the answers off its back.',
   failed: 'Printing did not start. Try again.',
   name: 'Name',
   date: 'Date',

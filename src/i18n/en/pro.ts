@@ -24,6 +24,15 @@ export const pro = {
   buy: 'Buy',
   restore: 'Restore',
   noPlans: 'The plans could not be loaded.',
+  forbidden:
+    'Purchases are turned off on this device. To buy or restore, allow in-app purchases in Screen Time for a moment. Pro stays open when you turn them off again.',
+  links: {
+    manage: 'Manage or cancel',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+    noBrowser: 'This device would not open the page. It is at {{url}}',
+    noStore: 'The store would not open. Your plan is under Subscriptions in your store account.',
+  },
   terms: {
     local:
       'No money is charged in this version. Buy opens Pro on this device until the plan or its free week ends, and nothing renews.',
