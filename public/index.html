@@ -26,6 +26,10 @@
       #root {
         display: flex;
       }
+      /* A hand that drifts on a work screen must not start a pan or a zoom, which takes all fingers. */
+      [role='main']:has([role='slider'], [inputmode='none']) {
+        touch-action: none;
+      }
       /* Kana is spaced for children, so a line breaks at a space and not inside a word. */
       :lang(ja) {
         word-break: keep-all;

@@ -1,6 +1,7 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
+import { press } from './fingers';
 import { launch } from '@/features/shell/launch';
 
 import { disk } from './stand-ins/sqlite';
@@ -62,6 +63,6 @@ const BETWEEN_TAPS_MS = 500;
 /** Presses a control, at a person's pace. */
 export async function tap(testID: string) {
   await wait(BETWEEN_TAPS_MS);
-  fireEvent.press(screen.getByTestId(testID));
+  press(testID);
   await wait();
 }

@@ -40,7 +40,6 @@ export function ClearButton({
   ) : (
     <Button
       key="undo"
-      guarded
       testID="clear"
       kind="secondary"
       label={t('common.undo')}

@@ -21,7 +21,7 @@ const SIGNS = Object.entries({ ',': "、'’٬،", '.': '。٫', '-': '−‐–
 
 const PARTS = /^(?:¥?-?|-¥)([\d,]*)(?:\.([\d,]*))?円?$/;
 /** In threes, or in India's twos before the last three. "12,3" is a decimal to half the world. */
-const WELL_GROUPED = /^(\d*|0*[1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d\d)+,\d{3})$/;
+const WELL_GROUPED = /^(\d*|0*\d{1,3}(,\d{3})+|[1-9]\d?(,\d\d)+,\d{3})$/;
 
 function plainCharacter(character: string): string {
   if (DIGIT.test(character)) return String(digitValue(character));
@@ -54,7 +54,9 @@ export function parseTypedNumber(
   if (!parts) return { kind: 'notNumber' };
   const [, whole = '', fraction = ''] = parts;
   if (!/\d/.test(plain)) return { kind: 'empty' };
-  if (!WELL_GROUPED.test(whole) || fraction.includes(',')) return { kind: 'strayComma' };
+  const mayBePoint = decimals && /^0+,/.test(whole);
+  if (!WELL_GROUPED.test(whole) || fraction.includes(',') || mayBePoint)
+    return { kind: 'strayComma' };
 
   const units = whole.replace(/^0+|,/g, '');
   if (units.length + fraction.length > MAX_TYPED_DIGITS) return { kind: 'tooLong' };

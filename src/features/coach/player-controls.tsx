@@ -17,6 +17,7 @@ export function PlayerControls({ player }: { player: MovePlayer }): ReactElement
       <IconButton
         {...LOOK}
         testID="step-back"
+        worksAs="stepper"
         icon={StepBack}
         label={t('coach.stepBack')}
         onPress={player.back}
@@ -31,6 +32,7 @@ export function PlayerControls({ player }: { player: MovePlayer }): ReactElement
       <IconButton
         {...LOOK}
         testID="step-forward"
+        worksAs="stepper"
         icon={StepForward}
         label={t('coach.step')}
         onPress={player.step}

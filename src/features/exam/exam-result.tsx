@@ -30,7 +30,7 @@ export function ExamResult({ grade, sitting, papers }: ExamResultProps): ReactEl
       {(review) => (
         <ScrollScreen
           header={<Header exit="quit" title={title} onExit={goHome} />}
-          footer={<HomeButton guarded kind="secondary" />}
+          footer={<HomeButton kind="secondary" />}
         >
           {papers.every(isPassed) ? (
             <>

@@ -48,7 +48,6 @@ export function MarkedPaper({ grade, paper, onReview }: MarkedPaperProps): React
       </Card>
       {correct < answers.length && (
         <Button
-          guarded
           testID="retry"
           label={t('practice.result.retry')}
           onPress={() => router.navigate(retryHref(paper.plan.id))}

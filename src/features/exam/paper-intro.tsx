@@ -39,7 +39,7 @@ export function PaperIntro({
   return (
     <ScrollScreen
       header={<Header exit="quit" title={t('exam.title', { grade })} />}
-      footer={<Button guarded testID="start-paper" label={t('common.start')} onPress={onStart} />}
+      footer={<Button testID="start-paper" label={t('common.start')} onPress={onStart} />}
     >
       <View style={styles.centre}>
         <Text variant="figure" color="accent" centered>

@@ -37,6 +37,7 @@ export function FreeSetting(): ReactElement {
             </Text>
             <IconButton
               testID={`${dial}-less`}
+              worksAs="stepper"
               tone="sunken"
               icon={Minus}
               label={t('flash.plus.less', { name })}
@@ -54,6 +55,7 @@ export function FreeSetting(): ReactElement {
             </Text>
             <IconButton
               testID={`${dial}-more`}
+              worksAs="stepper"
               tone="sunken"
               icon={Plus}
               label={t('flash.plus.more', { name })}

@@ -39,7 +39,6 @@ export function FlashReview({ terms, intervalMs }: FlashReviewProps): ReactEleme
         )}
       </Card>
       <Button
-        guarded
         testID="replay"
         kind="secondary"
         icon={isReplaying ? Square : RotateCcw}

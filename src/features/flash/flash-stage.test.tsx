@@ -1,9 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FIGURE_EM, LINE_EM } from '@/ui/figures/fit-figures';
-import { DOUBLE_TAP_MS } from '@/ui/controls/tappable';
+import { press } from '@test/fingers';
 import { recordFlash, watchFlash } from '@test/flash';
 
 import { FlashReview, FlashStage } from '.';
@@ -60,8 +60,7 @@ test('the review shows running totals, replays the same terms and then shows the
   const totals = () => screen.queryAllByTestId('running-total').map(({ props }) => props.children);
   expect(totals()).toEqual([12, 42, 47]);
 
-  act(() => jest.advanceTimersByTime(DOUBLE_TAP_MS));
-  fireEvent.press(screen.getByTestId('replay'));
+  press('replay');
   expect(totals()).toEqual([]);
   expect(await watchFlash()).toEqual([12, 30, 5]);
   expect(totals()).toEqual([12, 42, 47]);

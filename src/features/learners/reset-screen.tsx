@@ -57,13 +57,12 @@ function ResetChoices(): ReactElement {
             />
           ))}
         <Button
-          guarded
           testID="reset-all"
           kind="danger"
           label={t(hasSiblings ? 'learners.resetAll' : 'learners.reset')}
           onPress={() => setChosen(learners)}
         />
-        {isDone && isSaved && <Button guarded label={t('pro.done')} onPress={goBack} />}
+        {isDone && isSaved && <Button label={t('pro.done')} onPress={goBack} />}
       </Notice>
       {chosen && (
         <ConfirmByWord

@@ -65,7 +65,6 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
             <>
               {demonstration.controls}
               <Button
-                guarded
                 testID="next"
                 label={t(isLast ? 'coach.lessons.try' : 'common.next')}
                 onPress={isLast ? practise : advance}

@@ -23,7 +23,6 @@ export function SkipButton({ state: { context: round }, send }: Session): ReactE
   return (
     <>
       <Button
-        guarded
         testID="skip"
         kind="secondary"
         label={t('practice.skip')}
@@ -36,9 +35,8 @@ export function SkipButton({ state: { context: round }, send }: Session): ReactE
           message={t('practice.handIn.message', { open })}
           onDismiss={() => setAsking(false)}
         >
-          <Button guarded testID="go-round" label={t('practice.handIn.goBack')} onPress={skip} />
+          <Button testID="go-round" label={t('practice.handIn.goBack')} onPress={skip} />
           <Button
-            guarded
             testID="hand-in"
             kind="secondary"
             label={t('practice.handIn.confirm')}

@@ -48,13 +48,7 @@ export function PrintPage({ title, compose, children }: PrintPageProps): ReactEl
                 {t('print.failed')}
               </Text>
             )}
-            <Button
-              guarded
-              testID="print"
-              icon={Printer}
-              label={t('print.print')}
-              onPress={start}
-            />
+            <Button testID="print" icon={Printer} label={t('print.print')} onPress={start} />
           </>
         }
       >

@@ -20,7 +20,7 @@ export function ProScreen(): ReactElement {
       {pro.active ? (
         <ScrollScreen>
           <Notice icon={LockKeyholeOpen} title={t('pro.active')} message={proDetail(t, pro)}>
-            <Button guarded testID="pro-done" label={t('pro.done')} onPress={goBack} />
+            <Button testID="pro-done" label={t('pro.done')} onPress={goBack} />
           </Notice>
         </ScrollScreen>
       ) : (

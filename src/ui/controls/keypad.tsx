@@ -55,6 +55,7 @@ export const Keypad = memo(function Keypad({
   function drawKey(key: Key): ReactElement | undefined {
     const shared = {
       testID: `key-${key}`,
+      worksAs: 'key' as const,
       label: typeof key === 'number' ? String(key) : t(`common.keypad.${key}`),
       style: [styles.key, key === wide && styles.wide],
     };

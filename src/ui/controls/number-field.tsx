@@ -40,7 +40,10 @@ export function NumberField({ label, entry, onSubmit, testID }: NumberFieldProps
         showSoftInputOnFocus={false}
         autoFocus
         autoComplete="off"
+        // With any of these three left on, an iPad lays its shortcut bar over the keypad.
         autoCorrect={false}
+        spellCheck={false}
+        disableKeyboardShortcuts
         allowFontScaling={false}
         style={[
           styles.input,

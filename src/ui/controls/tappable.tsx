@@ -1,70 +1,47 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
 
-import { controlProps } from '@/platform/control-props';
+import { TouchArea } from '@/platform/touch-area';
 
 import { surface, type Tone } from '../theme/surface';
 import { usePalette } from '../theme/theme';
 import { TOUCH_SIZE } from '../theme/tokens';
+import { usePress, type PressKind } from './use-press';
 
-export const DOUBLE_TAP_MS = 400;
-
-export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TappableProps extends ViewProps {
   /** What a screen reader says. Nothing can be made tappable without it. */
   label: string;
   onPress: () => void;
+  worksAs?: PressKind;
   tone?: Tone;
-  /**
-   * Lets a double tap act once: the control rests for a moment after each tap, and after it
-   * appears, since it may have appeared under a finger that is about to land again.
-   */
-  guarded?: boolean;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
+  disabled?: boolean;
 }
 
+/** Every control is one of these, so that all of them stand up to extra fingers and double taps. */
 export function Tappable({
   label,
   onPress,
+  worksAs = 'button',
   role = 'button',
   tone = 'card',
-  guarded = false,
-  disabled,
   style,
   ...props
 }: TappableProps): ReactElement {
   const palette = usePalette();
-  const [isResting, setResting] = useState(guarded);
-
-  useEffect(() => {
-    if (!isResting) return;
-    const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isResting]);
-
+  const { isHeld, isResting, ...touches } = usePress(props.testID ?? label, worksAs, onPress);
   return (
-    <Pressable
+    <TouchArea
       role={role}
       aria-label={label}
       {...props}
-      {...controlProps(role, onPress)}
-      disabled={disabled || isResting}
-      onPress={() => {
-        setResting(guarded);
-        onPress();
-      }}
-      style={({ pressed }) => [
+      {...touches}
+      style={[
         styles.base,
         surface(palette, tone),
         style,
-        pressed && styles.pressed,
-        disabled && tone !== 'sunken' && styles.disabled,
+        isHeld && styles.held,
+        isResting && styles.resting,
+        props.disabled ? tone !== 'sunken' && styles.disabled : styles.enabled,
       ]}
     />
   );
@@ -72,6 +49,8 @@ export function Tappable({
 
 const styles = StyleSheet.create({
   base: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, userSelect: 'none' },
-  pressed: { opacity: 0.8, transform: [{ translateY: 2 }] },
+  held: { opacity: 0.8, transform: [{ translateY: 2 }] },
+  resting: { pointerEvents: 'none' },
+  enabled: { cursor: 'pointer' },
   disabled: { opacity: 0.45 },
 });

@@ -1,29 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Overlay, type OverlayProps } from '@/platform/overlay';
 
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 
-interface DialogProps {
+interface DialogProps extends Omit<OverlayProps, 'label'> {
   title: string;
   message?: string;
-  /** Called for Android's back button and the Escape key. */
-  onDismiss: () => void;
-  children: ReactNode;
 }
 
 /** A question over the current screen. It is open for as long as it is rendered. */
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
   const palette = usePalette();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onDismiss}
-    >
+    <Overlay label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
           <View style={[styles.sheet, { backgroundColor: palette.paper }]}>
@@ -39,7 +32,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -38,7 +38,6 @@ export function ResultScreen({ round, onRetry, onStart }: ResultScreenProps): Re
         <View style={styles.actions}>
           {hasWrong && (
             <Button
-              guarded
               testID="retry"
               label={t('practice.result.retry')}
               onPress={onRetry}
@@ -46,21 +45,19 @@ export function ResultScreen({ round, onRetry, onStart }: ResultScreenProps): Re
             />
           )}
           <Button
-            guarded
             testID="again"
             kind={hasWrong ? 'secondary' : 'primary'}
             label={t('practice.result.again')}
             onPress={() => onStart(exercise)}
             style={styles.half}
           />
-          <HomeButton guarded kind="secondary" style={styles.half} />
+          <HomeButton kind="secondary" style={styles.half} />
         </View>
       }
     >
       <ScoreBoard round={round} />
       {fainter ? (
         <Button
-          guarded
           testID="next-fade"
           kind="secondary"
           label={t('practice.result.tryFade', {

@@ -67,7 +67,6 @@ export function useReview(
       <>
         {demonstration?.controls ?? (
           <Button
-            guarded
             testID="show-me"
             kind="secondary"
             label={t('coach.showMe')}
@@ -77,7 +76,6 @@ export function useReview(
         )}
         <Button
           key="next"
-          guarded
           testID="next"
           label={mistake.nextLabel}
           onPress={mistake.onNext}

@@ -1,0 +1,17 @@
+import type { ViewProps } from 'react-native';
+
+import type { Point } from './disc';
+
+export interface Finger extends Point {
+  readonly id: number;
+}
+
+export type FingerPhase = 'down' | 'move' | 'up' | 'cancel';
+
+export interface TouchAreaProps extends ViewProps {
+  disabled?: boolean;
+  /** Follows each finger that lands on the area, whatever other fingers are doing. */
+  onFinger: (phase: FingerPhase, finger: Finger) => void;
+  /** For a press with no finger: a keyboard's, a switch's or a screen reader's. */
+  onActivate: () => void;
+}
