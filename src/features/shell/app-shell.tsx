@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { keepForOffline } from '@/platform/offline';
+import { TouchRoot } from '@/platform/touch-area';
 import { ShopProvider } from '@/purchases';
 import { RecordsProvider } from '@/records';
 import { SchemeContext } from '@/ui/theme/theme';
@@ -32,17 +33,19 @@ export function AppShell(): ReactElement | null {
     <SchemeContext value={scheme}>
       <StatusBar />
       <LayoutContext value={layout}>
-        {startup.stage === 'migrating' && (
-          <WorkingScreen job="migrating" fraction={startup.fraction} />
-        )}
-        {startup.stage === 'blocked' && <BlockedScreen cause={startup.cause} />}
-        {startup.stage === 'ready' && (
-          <RecordsProvider open={startup.open}>
-            <ShopProvider shop={startup.shop}>
-              <Screens />
-            </ShopProvider>
-          </RecordsProvider>
-        )}
+        <TouchRoot>
+          {startup.stage === 'migrating' && (
+            <WorkingScreen job="migrating" fraction={startup.fraction} />
+          )}
+          {startup.stage === 'blocked' && <BlockedScreen cause={startup.cause} />}
+          {startup.stage === 'ready' && (
+            <RecordsProvider open={startup.open}>
+              <ShopProvider shop={startup.shop}>
+                <Screens />
+              </ShopProvider>
+            </RecordsProvider>
+          )}
+        </TouchRoot>
       </LayoutContext>
     </SchemeContext>
   );
