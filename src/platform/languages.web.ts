@@ -6,3 +6,8 @@ export function deviceLanguages(): readonly string[] {
 export function declareLanguage(language: string): void {
   document.documentElement.lang = language;
 }
+
+export function onDeviceLanguageChange(listener: () => void): () => void {
+  addEventListener('languagechange', listener);
+  return () => removeEventListener('languagechange', listener);
+}
