@@ -12,6 +12,7 @@ export const progress = {
   minutes: 'Minutes',
   chart: 'Day by day',
   days: '{{days}} days',
+  noChart: 'The chart cannot be shown just now.',
   summary_one: '{{count}} problem on {{days}} of {{span}} days',
   summary_other: '{{count}} problems on {{days}} of {{span}} days',
   day_one: '{{date}}: {{count}} problem, {{percent}}%',

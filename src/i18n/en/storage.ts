@@ -1,5 +1,7 @@
 export const storage = {
   unsaved: 'Not saved yet. The device may be full. Trying again…',
+  full: 'The device is full. Answers are still saved, but please free some space soon.',
+  salvaging: 'Saving what can be read',
   migrating: 'Bringing your records up to date',
   pleaseWait: 'This can take a little while. Nothing is lost if the app closes.',
   elsewhere: {
@@ -9,7 +11,7 @@ export const storage = {
   damaged: {
     title: 'The records cannot be read',
     message:
-      'The records file is damaged. It has not been changed. You can try again, or begin new records and leave the old file on the device.',
+      'The records file is damaged. The app can carry all that is still readable into a new file. The old one stays on the device.',
   },
   newer: {
     title: 'These records need a newer app',
@@ -21,6 +23,21 @@ export const storage = {
     message:
       'Nothing was changed. Check that the device has free space. In a browser, use an ordinary window and an https address.',
   },
+  salvage: 'Save what can be read',
+  noNewFile: 'The new file could not be made. Check that the device has free space, and try again.',
+  saved: {
+    all: { title: 'Everything was saved', message: 'The damage had not reached any record.' },
+    some: {
+      title: 'These records were saved',
+      message:
+        'Anything else was in the damaged part. Please check the names and choices in Settings.',
+    },
+    none: { title: 'No practice could be saved', message: 'The app will begin new records.' },
+    learners: 'Learners',
+    answers: 'Answers',
+    passes: 'Passes',
+  },
+  goOn: 'Go on',
   startAfresh: 'Begin new records',
   afreshWarning:
     'The app will stop using everyone’s old records and start empty. The old file stays on the device.',

@@ -14,6 +14,7 @@ export const progress: Catalogue['progress'] = {
   minutes: '時間(分)',
   chart: '日ごとの記録',
   days: '{{days}}日間',
+  noChart: 'いまはグラフを表示できません。',
   summary_one: '{{span}}日のうち{{days}}日、計{{count}}問',
   summary_other: '{{span}}日のうち{{days}}日、計{{count}}問',
   day_one: '{{date}}：{{count}}問、{{percent}}%',
