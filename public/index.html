@@ -25,6 +25,8 @@
       }
       #root {
         display: flex;
+        /* The hand reaches in from beyond the edge, and a phone would zoom out to show it. */
+        overflow: clip;
       }
       /* A hand that drifts on a work screen must not start a pan or a zoom, which takes all fingers. */
       [role='main']:has([role='slider'], [inputmode='none']) {

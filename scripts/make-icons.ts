@@ -2,12 +2,12 @@
 import { chromium } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 
-import { BEAD_SVG } from '../src/abacus/art';
+import { beadShapes } from '../src/abacus/art/bead';
 import { chromiumLaunchOptions } from './chromium';
 
 const INDIGO = '#27457B';
 const bead = (y: number): string =>
-  BEAD_SVG.replace('<svg ', `<svg x="33" y="${y}" width="34" height="19" `);
+  `<g transform="translate(33 ${y}) scale(.34 .253)">${beadShapes('counted', `bead${y}`)}</g>`;
 
 /** One rod that reads 7. `scale` shrinks it into a launcher's safe zone. */
 function icon(ground: string, scale: number): string {

@@ -4,6 +4,11 @@ declare module '*.ttf' {
   export default asset;
 }
 
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
 declare module '*.wav' {
   const asset: number;
   export default asset;

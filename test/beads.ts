@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { beadTop, fitGeometry, FIVE, restingPosition, rodLeft } from '@/abacus/geometry';
+import { beadTop, FIVE, isCounted, rodLeft } from '@/abacus/geometry';
 
 import { tapsBetween, type BeadName } from './bead-taps';
 
@@ -45,13 +44,12 @@ export function readBeads(): number {
 /** A finger on the middle of a resting bead, and how far that bead slides. */
 export function fingerOn(rod: number, name: BeadName, id = 0): Finger & { travel: number } {
   const digits = digitsShown().reverse();
-  const { width, height } = StyleSheet.flatten(screen.getByTestId('abacus').props.style);
-  const geometry = fitGeometry({ width, height }, digits.length);
+  const { geometry } = screen.getByTestId('abacus').findAll(({ props }) => props.geometry)[0].props;
   const bead = name === 'five' ? FIVE : name;
   return {
     id,
     x: rodLeft(geometry, rod) + geometry.pitch / 2,
-    y: beadTop(geometry, bead, restingPosition(digits[rod], bead)) + geometry.beadHeight / 2,
+    y: beadTop(geometry, bead, Number(isCounted(digits[rod], bead))) + geometry.beadHeight / 2,
     travel: geometry.travel,
   };
 }

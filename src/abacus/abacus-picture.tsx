@@ -1,14 +1,25 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 
 import { rodsOf } from '@/core/soroban/rods';
 import { Drawing, type DrawingProps } from '@/ui/art/drawing';
+import { SchemeContext } from '@/ui/theme/theme';
+import type { Scheme } from '@/ui/theme/tokens';
 
-import { stillAbacusSvg } from './art';
+import { stillAbacusSvg } from './art/frame';
 import { fitGeometry } from './geometry';
 
-export function abacusPictureSvg(value: number, rodCount: number, width: number): DrawingProps {
-  const geometry = fitGeometry({ width, height: Infinity }, rodCount);
-  return { svg: stillAbacusSvg(geometry, rodsOf(value, rodCount)), width, height: geometry.height };
+/** In widths of a rod with its share of the frame. A picture is not stretched for fingers. */
+const PICTURE_HEIGHT = 5.6;
+
+export function abacusPictureSvg(
+  value: number,
+  rodCount: number,
+  width: number,
+  scheme: Scheme = 'light',
+): DrawingProps {
+  const height = (PICTURE_HEIGHT * width) / (rodCount + 0.45);
+  const geometry = fitGeometry({ width, height }, { rodCount, unitRod: 0 });
+  return { svg: stillAbacusSvg(geometry, rodsOf(value, rodCount), scheme), width, height };
 }
 
 /** A still abacus, which brings none of the touch handling with it. */
@@ -21,5 +32,5 @@ export function AbacusPicture({
   rodCount: number;
   width: number;
 }): ReactElement {
-  return <Drawing {...abacusPictureSvg(value, rodCount, width)} />;
+  return <Drawing {...abacusPictureSvg(value, rodCount, width, useContext(SchemeContext))} />;
 }

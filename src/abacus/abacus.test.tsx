@@ -143,7 +143,7 @@ test('a locked abacus takes neither a finger nor a screen reader', async () => {
 });
 
 test.each([
-  ['faint', 0.25, 0.25],
+  ['faint', 0.35, 0.35],
   ['touch', 1, 0],
   ['frame', 0, 0],
 ])(

@@ -1,47 +1,82 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Fade } from '@/core/planners/exercise';
 import type { WrongDigit } from '@/core/session/marking';
-import type { BeadMove } from '@/core/soroban/moves';
-import { useHaptics } from '@/platform/haptics';
-import { useSound } from '@/platform/sound';
 import { Drawing } from '@/ui/art/drawing';
-import { useSize, type Size } from '@/ui/layout/use-size';
+import { useBySize, useLayout } from '@/ui/layout/use-layout';
+import { useSize } from '@/ui/layout/use-size';
+import { usePalette } from '@/ui/theme/theme';
 
-import { frameSvg } from './art';
-import { BeadField } from './bead-field';
+import { frameSvg } from './art/frame';
 import type { AbacusController } from './controller';
-import { Cue } from './cue';
-import { fitGeometry, naturalAspectRatio } from './geometry';
-import { useDigitRoom, WrongRods } from './wrong-rods';
+import { Arrow, Highlight } from './cues/arrows';
+import { Hand } from './cues/hand';
+import type { CueStore, Stroke } from './cues/stroke';
+import { useCueStore } from './cues/use-cue-store';
+import { BeadField } from './field/bead-field';
+import type { BeadFieldProps } from './field/bead-field-props';
+import { fitGeometry, tallestAspectRatio, type Geometry } from './geometry';
+import { RodDigits } from './rod-digits';
+import { TurnTip } from './turn-tip';
+import { useBeadFeedback } from './use-bead-feedback';
+import { WrongRods } from './wrong-rods';
+
+/** In dp. On narrower rods a child's finger often takes the neighbour. */
+const NARROW_ROD = 36;
 
 interface AbacusProps {
   controller: AbacusController;
   locked?: boolean;
-  /** Tints these rods and writes the right digit above each. Even an empty list keeps the room. */
+  /** Tints these places and writes the right digit above each. Even an empty list keeps the room. */
   wrongDigits?: readonly WrongDigit[];
-  /** Gets a diamond on the beam. */
+  /** The place that gets a diamond on the beam. */
   markedRod?: number;
-  fade?: Fade;
-  /** Arrows on the beads to move next. */
-  cues?: readonly BeadMove[];
+  fade?: BeadFieldProps['fade'];
+  /** The stroke that the hand and the arrows show. From a store, a change renders no screen. */
+  cues?: Stroke | CueStore;
+  /** Writes each rod's digit beneath it. Not for where reading the beads is the task. */
+  showsDigits?: boolean;
 }
 
-/** Fills its parent's width, and gives up height when the parent is short of it. */
+/** Fills its parent's width and as much height as it can use, and gives height up when that is short. */
 export function Abacus(props: AbacusProps): ReactElement {
-  const { controller, wrongDigits } = props;
-  const [box, measured] = useSize(wrongDigits !== undefined);
-  const digitRoom = useDigitRoom();
+  const { controller, wrongDigits, showsDigits } = props;
+  const { rodCount, unitRod } = controller;
+  const { isLandscape } = useLayout();
+  const figureRoom = useFigureRoom();
+  const margins = {
+    marginTop: wrongDigits ? figureRoom.above : 0,
+    marginBottom: showsDigits ? figureRoom.below : 0,
+  };
+  const [box, measured] = useSize(`${margins.marginTop} ${margins.marginBottom} ${rodCount}`);
+  const geometry = useMemo(
+    () => box && fitGeometry(box, { rodCount, unitRod }),
+    [box, rodCount, unitRod],
+  );
   useBeadFeedback(controller);
+  const isNarrow = box !== undefined && box.width / rodCount < NARROW_ROD;
   return (
-    <View {...measured} style={[styles.room, wrongDigits && { marginTop: digitRoom }]}>
-      <View style={styles.spacer}>
-        <View style={{ width: '100%', aspectRatio: naturalAspectRatio(controller.rodCount) }} />
+    <View style={styles.whole}>
+      <View {...measured} style={[styles.room, margins]}>
+        <View style={styles.spacer}>
+          <View style={{ width: '100%', aspectRatio: tallestAspectRatio(rodCount) }} />
+        </View>
+        <View style={styles.centre}>
+          {geometry && <Instrument {...props} geometry={geometry} />}
+        </View>
       </View>
-      <View style={styles.centre}>{box && <Instrument {...props} box={box} />}</View>
+      {isNarrow && !isLandscape && !wrongDigits && <TurnTip />}
     </View>
   );
+}
+
+/** The heights of the figures above the frame and beneath it. */
+function useFigureRoom(): { above: number; below: number } {
+  return useBySize({
+    short: { above: 24, below: 36 },
+    phone: { above: 34, below: 52 },
+    tablet: { above: 53, below: 72 },
+  });
 }
 
 function Instrument({
@@ -51,39 +86,38 @@ function Instrument({
   markedRod,
   fade,
   cues,
-  box,
-}: AbacusProps & { box: Size }): ReactElement {
-  const { rodCount } = controller;
-  const geometry = useMemo(() => fitGeometry(box, rodCount), [box, rodCount]);
-  const { width, height } = geometry;
+  showsDigits,
+  geometry,
+}: AbacusProps & { geometry: Geometry }): ReactElement {
+  const { card } = usePalette();
+  const { above, below } = useFigureRoom();
+  const store = useCueStore(cues);
+  const { width, height, frame } = geometry;
   return (
     <View testID="abacus" style={{ width, height }}>
-      <Drawing svg={frameSvg(geometry, markedRod)} width={width} height={height} />
+      <View style={{ position: 'absolute', inset: frame / 2, backgroundColor: card }} />
+      {wrongDigits && <WrongRods digits={wrongDigits} geometry={geometry} room={above} />}
+      {store && <Highlight store={store} geometry={geometry} />}
+      <View>
+        <Drawing svg={frameSvg(geometry, markedRod)} width={width} height={height} />
+      </View>
       <BeadField controller={controller} geometry={geometry} locked={locked} fade={fade} />
-      {wrongDigits && <WrongRods digits={wrongDigits} geometry={geometry} />}
-      {cues?.map((move, finger) => (
-        <Cue key={finger} move={move} geometry={geometry} />
-      ))}
+      {showsDigits && <RodDigits controller={controller} geometry={geometry} room={below} />}
+      {store && (
+        <>
+          <Hand store={store} geometry={geometry} controller={controller} />
+          <Arrow store={store} geometry={geometry} nth={0} />
+          <Arrow store={store} geometry={geometry} nth={1} />
+        </>
+      )}
     </View>
   );
 }
 
-function useBeadFeedback(controller: AbacusController): void {
-  const vibrate = useHaptics();
-  const click = useSound('click');
-  useEffect(
-    () =>
-      controller.subscribe(({ cause, before, value }) => {
-        if (cause === 'touch') vibrate();
-        if (value !== before) click();
-      }),
-    [controller, vibrate, click],
-  );
-}
-
 const styles = StyleSheet.create({
-  room: { alignSelf: 'stretch', flexShrink: 1, minHeight: 96 },
-  // Asks for the natural height without insisting on it.
+  whole: { alignSelf: 'stretch', flexShrink: 1 },
+  room: { flexShrink: 1, minHeight: 96 },
+  // Asks for the greatest height without insisting on it.
   spacer: { flexShrink: 1, overflow: 'hidden' },
   centre: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
 });

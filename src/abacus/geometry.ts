@@ -5,8 +5,13 @@ import type { Size } from '@/ui/layout/use-size';
 export const BEADS = [0, 1, 2, 3, 4] as const;
 export const FIVE = 0;
 
-export interface Geometry extends Size {
+/** A `rod` is counted from the right edge, and a `place` from the unit rod: −1 is the tenths. */
+export interface RodPlan {
   readonly rodCount: number;
+  readonly unitRod: number;
+}
+
+export interface Geometry extends Size, RodPlan {
   /** The thickness of the frame. */
   readonly frame: number;
   /** From one rod to the next. */
@@ -19,41 +24,58 @@ export interface Geometry extends Size {
 }
 
 // In bead heights.
-const TRAVEL = 0.64;
-const BEAM = 0.3;
-const INNER_HEIGHT = 5 + 2 * TRAVEL + BEAM;
+const SHORTEST_TRAVEL = 0.64;
+const LONGEST_TRAVEL = 1;
+const BEAM = 0.34;
+const SOLID = BEADS.length + BEAM;
 // In pitches.
-const FRAME = 0.22;
-const TALLEST_BEAD = 0.78;
-const FLATTEST_BEAD = 0.5;
+const FLATTEST_BEAD = 0.52;
+const TALLEST_BEAD = 1.05;
+/** The frame's thickness is the least of these shares of the box, and of this many dp. */
+const FRAME = { ofWidth: 0.028, ofHeight: 0.042, most: 22 };
 
-export function naturalAspectRatio(rodCount: number): number {
-  return (rodCount + 2 * FRAME) / (INNER_HEIGHT * TALLEST_BEAD + 2 * FRAME);
+/** Width ÷ height of the tallest abacus that still looks like one. */
+export function tallestAspectRatio(rodCount: number): number {
+  const frames = 2 * FRAME.ofWidth;
+  return 1 / (((1 - frames) / rodCount) * TALLEST_BEAD * (SOLID + 2 * LONGEST_TRAVEL) + frames);
 }
 
-/** The largest abacus that fits the box. In a low box the beads flatten before the frame narrows. */
-export function fitGeometry(box: Size, rodCount: number): Geometry {
-  const pitch = Math.min(
-    box.width / (rodCount + 2 * FRAME),
-    box.height / (INNER_HEIGHT * FLATTEST_BEAD + 2 * FRAME),
-  );
-  const frame = pitch * FRAME;
-  const beadHeight = Math.min(pitch * TALLEST_BEAD, (box.height - 2 * frame) / INNER_HEIGHT);
+/**
+ * The largest abacus that fits the box. In a low box the beads flatten before the frame narrows,
+ * and in a tall one they grow before their travel does.
+ */
+export function fitGeometry(box: Size, { rodCount, unitRod }: RodPlan): Geometry {
+  const frame = Math.min(box.width * FRAME.ofWidth, box.height * FRAME.ofHeight, FRAME.most);
+  const room = box.height - 2 * frame;
+  const roomForBead = room / (SOLID + 2 * SHORTEST_TRAVEL);
+  const pitch = Math.min((box.width - 2 * frame) / rodCount, roomForBead / FLATTEST_BEAD);
+  const beadHeight = Math.min(pitch * TALLEST_BEAD, roomForBead);
+  const travel = Math.min(beadHeight * LONGEST_TRAVEL, (room - SOLID * beadHeight) / 2);
   return {
     rodCount,
+    unitRod,
     frame,
     pitch,
     beadHeight,
-    travel: beadHeight * TRAVEL,
-    beamTop: frame + beadHeight * (1 + TRAVEL),
+    travel,
+    beamTop: frame + beadHeight + travel,
     beamHeight: beadHeight * BEAM,
     width: rodCount * pitch + 2 * frame,
-    height: INNER_HEIGHT * beadHeight + 2 * frame,
+    height: SOLID * beadHeight + 2 * (travel + frame),
   };
 }
 
 export function rodLeft({ frame, pitch, rodCount }: Geometry, rod: number): number {
   return frame + (rodCount - 1 - rod) * pitch;
+}
+
+export function placeLeft(geometry: Geometry, place: number): number {
+  return rodLeft(geometry, place + geometry.unitRod);
+}
+
+/** The rods from the left, which is the order that they are read in. */
+export function rodsFromLeft({ rodCount }: RodPlan): number[] {
+  return Array.from({ length: rodCount }, (_, column) => rodCount - 1 - column);
 }
 
 /** `position` runs from 0, away from the beam, to 1, against it. */
@@ -64,7 +86,7 @@ export function beadTop(geometry: Geometry, bead: number, position: number): num
   return beamTop + beamHeight + (bead - 1) * beadHeight + (1 - position) * travel;
 }
 
-export function restingPosition(digit: number, bead: number): number {
+export function isCounted(digit: number, bead: number): boolean {
   'worklet';
-  return Number(bead === FIVE ? isFiveDown(digit) : bead <= onesUp(digit));
+  return bead === FIVE ? isFiveDown(digit) : bead <= onesUp(digit);
 }

@@ -2,4 +2,5 @@ export { Abacus } from './abacus';
 export { ClearButton } from './clear-button';
 export { useAbacus, type AbacusController } from './controller';
 export { useMovePlayer, type MovePlayer } from './use-move-player';
-export { Readout } from './readout';
+export { LiveBox } from './live/live-box';
+export { LiveText } from './live/live-text';

@@ -1,42 +1,43 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { WrongDigit } from '@/core/session/marking';
 import { LINE_EM } from '@/ui/figures/fit-figures';
 import { Text } from '@/ui/theme/text';
-import { useBySize } from '@/ui/layout/use-layout';
 
-import { rodLeft, type Geometry } from './geometry';
+import { placeLeft, type Geometry } from './geometry';
 
-/** The height that the right digits take above the frame. */
-export function useDigitRoom(): number {
-  return useBySize({ short: 24, phone: 34, tablet: 53 });
+const TINT = 'rgba(226, 70, 40, 0.32)';
+
+interface WrongRodsProps {
+  digits: readonly WrongDigit[];
+  geometry: Geometry;
+  /** The height that the right digits have above the frame. */
+  room: number;
 }
 
 /** Tints each wrong rod, and writes the right digit above it. */
-export function WrongRods({
-  digits,
-  geometry,
-}: {
-  digits: readonly WrongDigit[];
-  geometry: Geometry;
-}): ReactElement[] {
-  const room = useDigitRoom();
-  return digits.map(({ rod, correctDigit }) => {
-    const column = { left: rodLeft(geometry, rod), width: geometry.pitch };
+export function WrongRods({ digits, geometry, room }: WrongRodsProps): ReactElement[] {
+  const { frame, pitch, height } = geometry;
+  return digits.map(({ rod: place, correctDigit }) => {
+    const column = {
+      position: 'absolute',
+      left: placeLeft(geometry, place),
+      width: pitch,
+    } as const;
     return (
-      <Fragment key={rod}>
+      <Fragment key={place}>
         <View
-          testID={`wrong-rod-${rod}`}
-          style={[styles.tint, column, { top: geometry.frame, bottom: geometry.frame }]}
+          testID={`wrong-rod-${place}`}
+          style={[column, { top: frame, bottom: frame, backgroundColor: TINT }]}
         />
         <Text
-          testID={`correct-digit-${rod}`}
+          testID={`correct-digit-${place}`}
           variant="figure"
           color="vermilion"
-          size={Math.floor(room / LINE_EM)}
+          size={Math.floor(Math.min(room / LINE_EM, pitch * 1.4))}
           centered
-          style={[styles.digit, column, { top: -room }]}
+          style={[column, { bottom: height }]}
         >
           {correctDigit}
         </Text>
@@ -44,8 +45,3 @@ export function WrongRods({
     );
   });
 }
-
-const styles = StyleSheet.create({
-  tint: { position: 'absolute', backgroundColor: 'rgba(226, 52, 28, 0.46)', pointerEvents: 'none' },
-  digit: { position: 'absolute' },
-});

@@ -5,6 +5,10 @@ export const abacus = {
     hundreds: 'hundreds rod',
     thousands: 'thousands rod',
     numbered: '{{number}}th rod',
+    tenths: 'tenths rod',
+    hundredths: 'hundredths rod',
+    thousandths: 'thousandths rod',
+    decimal: '{{number}}th decimal rod',
   },
-  finger: { thumb: 'thumb', index: 'finger' },
+  turn: 'Turn sideways for bigger beads',
 };

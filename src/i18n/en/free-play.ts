@@ -1,4 +1,3 @@
 export const freePlay = {
   readout: 'Show the number',
-  turn: 'Turn sideways for bigger beads',
 };

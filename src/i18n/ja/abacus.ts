@@ -6,7 +6,11 @@ export const abacus: Catalogue['abacus'] = {
     tens: 'じゅうのくらい',
     hundreds: 'ひゃくのくらい',
     thousands: 'せんのくらい',
-    numbered: 'みぎから {{number}}けため',
+    numbered: 'いちのくらいから {{number}}けため',
+    tenths: 'じゅうぶんのいちのくらい',
+    hundredths: 'ひゃくぶんのいちのくらい',
+    thousandths: 'せんぶんのいちのくらい',
+    decimal: 'しょうすう だい{{number}}い',
   },
-  finger: { thumb: 'おやゆび', index: 'ひとさしゆび' },
+  turn: 'よこに すると たまが おおきく なるよ',
 };

@@ -2,5 +2,4 @@ import type { Catalogue } from '../catalogue';
 
 export const freePlay: Catalogue['freePlay'] = {
   readout: 'かずを みせる',
-  turn: 'よこに すると たまが おおきく なるよ',
 };

@@ -1,6 +1,6 @@
 import { digitOf, type Rods } from '@/core/soroban/rods';
 
-import { BEADS, beadTop, FIVE, restingPosition, type Geometry } from './geometry';
+import { BEADS, beadTop, FIVE, isCounted, type Geometry } from '../geometry';
 
 // How fingers move beads. These are worklets, so a phone runs them on its UI thread. Each is
 // defined before its callers, because a worklet captures what it calls when it is created.
@@ -42,16 +42,21 @@ export interface RodView {
 export function restingBoard(rods: Rods): Board {
   'worklet';
   return {
-    positions: rods.map((digit) => BEADS.map((bead) => restingPosition(digit, bead))),
+    positions: rods.map((digit) => BEADS.map((bead) => Number(isCounted(digit, bead)))),
     grips: [],
   };
 }
 
 /** A bead counts from the moment it is past halfway. */
+export function countsAt(position: number): boolean {
+  'worklet';
+  return position > 0.5;
+}
+
 export function viewOf(board: Board, rod: number): RodView {
   'worklet';
   const positions = board.positions[rod] ?? [];
-  const isIn = positions.map((position) => position > 0.5);
+  const isIn = positions.map((position) => countsAt(position));
   return {
     rod,
     positions,
@@ -79,16 +84,21 @@ function letGo(board: Board, grip: Grip): void {
   board.positions[grip.rod] = (board.positions[grip.rod] ?? []).map((position, bead) =>
     others.some((other) => (other.bead === FIVE) === (bead === FIVE))
       ? position
-      : Number(position > 0.5),
+      : Number(countsAt(position)),
   );
+}
+
+/** The frame is for holding, so a finger that lands on it moves nothing wherever it goes next. */
+function isOnFrame({ width, height, frame }: Geometry, { x, y }: Touch): boolean {
+  'worklet';
+  return Math.min(x, y, width - x, height - y) <= frame;
 }
 
 /** The whole height of a rod is live, so a near miss takes the nearest bead on its side of the beam. */
 function take(board: Board, geometry: Geometry, touch: Touch): Grip {
   'worklet';
   const { rodCount, frame, pitch, beadHeight, beamTop, beamHeight } = geometry;
-  const rod =
-    rodCount - 1 - Math.min(rodCount - 1, Math.max(0, Math.floor((touch.x - frame) / pitch)));
+  const rod = Math.max(0, rodCount - 1 - Math.floor((touch.x - frame) / pitch));
   const positions = board.positions[rod] ?? [];
   const distances = positions.map((position, bead) =>
     (bead === FIVE) === touch.y < beamTop + beamHeight / 2
@@ -116,7 +126,7 @@ function follow(
 
   // A flick of any length carries the bead all the way, and a tap sends it to its other end.
   if (isLifting && isStroke) slide(board, grip, Number(towardsBeam > 0));
-  else if (isLifting && !grip.hasMoved) slide(board, grip, Number(grip.startPosition <= 0.5));
+  else if (isLifting && !grip.hasMoved) slide(board, grip, Number(!countsAt(grip.startPosition)));
   else slide(board, grip, grip.startPosition + towardsBeam / geometry.travel);
 }
 
@@ -129,7 +139,10 @@ export function applyTouch(
 ): RodView | undefined {
   'worklet';
   const grip = board.grips.find(({ start }) => start.id === touch.id);
-  if (!grip) return phase === 'down' ? viewOf(board, take(board, geometry, touch).rod) : undefined;
+  if (!grip) {
+    const takesBead = phase === 'down' && !isOnFrame(geometry, touch);
+    return takesBead ? viewOf(board, take(board, geometry, touch).rod) : undefined;
+  }
   if (phase === 'move' || phase === 'up') follow(board, geometry, grip, touch, phase === 'up');
   // A second 'down' for one finger means that its 'up' was lost.
   if (phase !== 'move') letGo(board, grip);

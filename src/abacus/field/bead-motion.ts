@@ -4,8 +4,8 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { Rods } from '@/core/soroban/rods';
 
-import type { AbacusController } from './controller';
-import type { Geometry } from './geometry';
+import type { AbacusController } from '../controller';
+import type { Geometry } from '../geometry';
 import {
   applyTouch,
   restingBoard,

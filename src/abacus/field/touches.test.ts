@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { BEADS, beadTop, fitGeometry, FIVE, rodLeft } from './geometry';
+import { BEADS, beadTop, fitGeometry, FIVE, rodLeft } from '../geometry';
 import { applyTouch, restingBoard, viewOf, type Board, type TouchPhase } from './touches';
 
 const ROD_COUNT = 3;
-const geometry = fitGeometry({ width: 240, height: 400 }, ROD_COUNT);
+const geometry = fitGeometry({ width: 240, height: 400 }, { rodCount: ROD_COUNT, unitRod: 0 });
 const RUNS = { seed: 7, numRuns: 400 };
 
 /** Puts a finger on a bead. It then goes `down` by that many bead travels, and `across` by rods. */
@@ -76,15 +76,35 @@ describe('one finger', () => {
   });
 
   test.each([
-    [0, 5],
+    [geometry.frame + 1, 5],
     [geometry.beamTop, 5],
     [geometry.beamTop + geometry.beamHeight, 1],
-    [geometry.height, 4],
+    [geometry.height - geometry.frame - 1, 4],
   ])('a near miss at height %d takes the nearest bead', (y, expected) => {
     const board = boardOf(0);
-    const touch = { id: 0, x: geometry.width, y };
+    const touch = { id: 0, x: geometry.width - geometry.frame - 1, y };
     applyTouch(board, geometry, 'down', touch);
     expect(applyTouch(board, geometry, 'up', touch).digit).toBe(expected);
+  });
+
+  const { width, height, frame } = geometry;
+  test.each([
+    ['left', frame / 2, height / 2],
+    ['right', width - frame / 2, height / 2],
+    ['top', width / 2, frame / 2],
+    ['bottom', width / 2, height - frame / 2],
+  ])('a finger on the %s of the frame moves nothing, even if it slips inwards', (_, x, y) => {
+    const board = restingBoard([7, 2, 9]);
+    for (const end of [
+      { x, y },
+      { x: width / 2, y: height / 3 },
+    ]) {
+      applyTouch(board, geometry, 'down', { id: 0, x, y });
+      applyTouch(board, geometry, 'move', { id: 0, ...end });
+      expect(board).toEqual(restingBoard([7, 2, 9]));
+      applyTouch(board, geometry, 'up', { id: 0, ...end });
+      expect(board).toEqual(restingBoard([7, 2, 9]));
+    }
   });
 
   test.each([
@@ -127,7 +147,7 @@ describe('whatever the fingers do', () => {
     fc.record({
       phase: fc.constantFrom<TouchPhase>('down', 'down', 'move', 'move', 'move', 'up', 'cancel'),
       id: fc.nat(3),
-      x: fc.integer({ min: -20, max: geometry.width + 20 }),
+      x: fc.integer({ min: -20, max: Math.round(geometry.width) + 20 }),
       y: fc.integer({ min: -20, max: Math.round(geometry.height) + 20 }),
     }),
     { maxLength: 60, size: 'max' },

@@ -1,7 +1,7 @@
 import type { Fade } from '@/core/planners/exercise';
 
-import type { AbacusController } from './controller';
-import type { Geometry } from './geometry';
+import type { AbacusController } from '../controller';
+import type { Geometry } from '../geometry';
 
 /** The moving part of the abacus, which each platform binds to its own touch and animation. */
 export interface BeadFieldProps {
@@ -11,12 +11,13 @@ export interface BeadFieldProps {
   fade: Fade | undefined;
 }
 
-export function beadTestId(rod: number, bead: number): string {
-  return `bead-${rod}-${bead || 'five'}`;
+/** A bead's name in a test handle. */
+export function beadName(bead: number): string {
+  return String(bead || 'five');
 }
 
 export function beadOpacity(fade: Fade | undefined, isHeld: boolean): number {
   'worklet';
-  if (fade === 'faint') return 0.25;
+  if (fade === 'faint') return 0.35;
   return Number(fade === undefined || (fade === 'touch' && isHeld));
 }

@@ -1,22 +1,28 @@
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useContext, useLayoutEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
 import { svgUrl } from '@/ui/art/drawing.web';
+import { SchemeContext } from '@/ui/theme/theme';
 
-import { BEAD_SVG } from './art';
-import { beadTestId, type BeadFieldProps } from './bead-field-props';
+import { BEAD_SHEET_SVG, SHEET_WOODS, type Wood } from '../art/bead';
+import { BEADS, beadTop, rodLeft, rodsFromLeft } from '../geometry';
+import { beadName, type BeadFieldProps } from './bead-field-props';
 import { bindBeads } from './bind-beads.web';
-import { BEADS, beadTop, rodLeft } from './geometry';
 import { SETTLE_MS } from './touches';
+
+const wood = (name: Wood): string =>
+  `background-position-x: ${(100 * SHEET_WOODS.indexOf(name)) / (SHEET_WOODS.length - 1)}%;`;
 
 // A touched bead keeps a layer of its own, so that it moves with no painting. A layer for every
 // bead would slow each frame.
 const STYLE = `
 .beads { position: absolute; inset: 0; touch-action: none; user-select: none; -webkit-user-select: none; contain: strict; }
 .beads > div { position: absolute; top: 0; bottom: 0; outline-offset: -3px; cursor: pointer; contain: strict; }
-.beads > div:focus-visible { outline: 3px solid #A9C3F7; }
-.beads i { position: absolute; width: 100%; background: url("${svgUrl(BEAD_SVG)}") 0 0 / 100% 100% no-repeat; pointer-events: none; }
+.beads i { position: absolute; width: 100%; background: url("${svgUrl(BEAD_SHEET_SVG)}") 0 0 / ${100 * SHEET_WOODS.length}% 100% no-repeat; pointer-events: none; }
+.beads-light i { ${wood('light')} }
+.beads-dark i { ${wood('dark')} }
+.beads .counted { ${wood('counted')} }
 .beads .touched { will-change: transform; transform: translateY(0); }
 @media (prefers-reduced-motion: no-preference) { .beads i { transition: transform ${SETTLE_MS}ms ease-out; } }`;
 
@@ -27,6 +33,7 @@ export const BeadField = memo(function BeadField({
   locked,
   fade,
 }: BeadFieldProps): ReactElement {
+  const scheme = useContext(SchemeContext);
   const field = useRef<HTMLDivElement>(null);
   useLayoutEffect(
     () =>
@@ -34,15 +41,14 @@ export const BeadField = memo(function BeadField({
     [controller, geometry, locked, fade],
   );
 
-  const rods = controller
-    .rods()
-    .map((_, rod) => <Rod key={rod} rod={rod} geometry={geometry} locked={locked} />);
   return (
-    <div ref={field} className="beads">
+    <div ref={field} className={`beads beads-${scheme}`}>
       <style href="beads" precedence="default">
         {STYLE}
       </style>
-      {rods.reverse()}
+      {rodsFromLeft(geometry).map((rod) => (
+        <Rod key={rod} rod={rod} geometry={geometry} locked={locked} />
+      ))}
     </div>
   );
 });
@@ -53,12 +59,13 @@ interface RodProps extends Pick<BeadFieldProps, 'geometry' | 'locked'> {
 
 function Rod({ rod, geometry, locked }: RodProps): ReactElement {
   const { t } = useTranslation();
+  const place = rod - geometry.unitRod;
   return (
     <div
-      data-testid={`rod-${rod}`}
+      data-testid={`rod-${place}`}
       role="slider"
       tabIndex={locked ? -1 : 0}
-      aria-label={rodName(t, rod)}
+      aria-label={rodName(t, place)}
       aria-orientation="vertical"
       aria-readonly={locked}
       aria-valuemin={0}
@@ -68,7 +75,7 @@ function Rod({ rod, geometry, locked }: RodProps): ReactElement {
       {BEADS.map((bead) => (
         <i
           key={bead}
-          data-testid={beadTestId(rod, bead)}
+          data-testid={`bead-${place}-${beadName(bead)}`}
           style={{ top: beadTop(geometry, bead, 0), height: geometry.beadHeight }}
         />
       ))}

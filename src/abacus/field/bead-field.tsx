@@ -1,17 +1,14 @@
-import { memo, useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { useTranslation } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
-import { Drawing } from '@/ui/art/drawing';
 
-import { BEAD_SVG } from './art';
-import { beadOpacity, beadTestId, type BeadFieldProps } from './bead-field-props';
+import { rodLeft } from '../geometry';
+import { Bead } from './bead';
+import { beadName, type BeadFieldProps } from './bead-field-props';
 import { createBeadMotion, type RodMotion } from './bead-motion';
-import { useRodDigit } from './controller';
-import { beadTop, rodLeft } from './geometry';
 
 export const BeadField = memo(function BeadField(props: BeadFieldProps): ReactElement {
   const { controller, geometry, locked } = props;
@@ -59,13 +56,14 @@ function Rod({
   onAdjusted,
 }: RodProps): ReactElement {
   const { t } = useTranslation();
-  const digit = useRodDigit(controller, rod);
+  const digit = useSyncExternalStore(controller.subscribe, () => controller.rods()[rod] ?? 0);
+  const place = rod - geometry.unitRod;
   return (
     <View
-      testID={`rod-${rod}`}
+      testID={`rod-${place}`}
       accessible
       accessibilityRole="adjustable"
-      aria-label={rodName(t, rod)}
+      aria-label={rodName(t, place)}
       aria-valuemin={0}
       aria-valuemax={9}
       aria-valuenow={digit}
@@ -82,38 +80,17 @@ function Rod({
       style={[styles.rod, { left: rodLeft(geometry, rod), width: geometry.pitch }]}
     >
       {motion.positions.map((position, bead) => (
-        <Bead key={bead} {...{ geometry, fade, rod, bead, position }} isHeld={motion.isHeld} />
+        <Bead
+          key={bead}
+          testID={`bead-${place}-${beadName(bead)}`}
+          {...{ geometry, fade, bead, position }}
+          isHeld={motion.isHeld}
+        />
       ))}
     </View>
   );
 }
 
-interface BeadProps extends Pick<RodProps, 'geometry' | 'fade' | 'rod'> {
-  bead: number;
-  position: SharedValue<number>;
-  isHeld: SharedValue<boolean>;
-}
-
-const Bead = memo(function Bead({
-  geometry,
-  fade,
-  rod,
-  bead,
-  position,
-  isHeld,
-}: BeadProps): ReactElement {
-  const moving = useAnimatedStyle(() => ({
-    opacity: beadOpacity(fade, isHeld.get()),
-    transform: [{ translateY: beadTop(geometry, bead, position.get()) }],
-  }));
-  return (
-    <Animated.View testID={beadTestId(rod, bead)} style={[styles.bead, moving]}>
-      <Drawing svg={BEAD_SVG} width={geometry.pitch} height={geometry.beadHeight} />
-    </Animated.View>
-  );
-});
-
 const styles = StyleSheet.create({
   rod: { position: 'absolute', top: 0, bottom: 0 },
-  bead: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,7 +1,5 @@
-import { digitAt } from '@/core/soroban/rods';
-
+import { beadTop, isCounted } from '../geometry';
 import { beadOpacity, type BeadFieldProps } from './bead-field-props';
-import { beadTop } from './geometry';
 import { interceptorFor } from './intercept.web';
 import { applyTouch, restingBoard, viewOf, type RodView, type TouchPhase } from './touches';
 
@@ -33,9 +31,10 @@ export function bindBeads(
     const opacity = beadOpacity(fade, view.isHeld);
     const isFading = !before || opacity !== beadOpacity(fade, before.isHeld);
     view.positions.forEach((position, bead) => {
-      const { style } = element?.children[bead] as HTMLElement;
+      const { style, classList } = element?.children[bead] as HTMLElement;
       if (isFading) style.opacity = String(opacity);
       if (position === before?.positions[bead]) return;
+      classList.toggle('counted', isCounted(view.digit, bead));
       // Under a finger a bead follows at once; on its own it glides.
       style.transition = view.isHeld || !before ? 'none' : '';
       const shift = beadTop(geometry, bead, position) - beadTop(geometry, bead, 0);
@@ -70,7 +69,7 @@ export function bindBeads(
   function onKey(event: KeyboardEvent): void {
     const rod = rods.indexOf(event.target as HTMLElement);
     const step = KEY_STEPS[event.key];
-    const digit = step ? digitAt(controller.value(), rod) + step : Number.parseInt(event.key);
+    const digit = step ? viewOf(board, rod).digit + step : Number.parseInt(event.key);
     if (event.key === 'ArrowLeft') rods[rod + 1]?.focus();
     if (event.key === 'ArrowRight') rods[rod - 1]?.focus();
     if (Number.isNaN(digit) || event.ctrlKey || event.metaKey) return;
