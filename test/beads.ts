@@ -4,6 +4,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { beadTop, FIVE, isCounted, rodLeft } from '@/abacus/geometry';
 
 import { tapsBetween, type BeadName } from './bead-taps';
+import { glass, type Phase } from './stand-ins/gestures';
 
 export interface Finger {
   id: number;
@@ -11,20 +12,20 @@ export interface Finger {
   y: number;
 }
 
-const CALLBACKS = {
-  down: 'onTouchesDown',
-  move: 'onTouchesMove',
-  up: 'onTouchesUp',
-  cancel: 'onTouchesCancelled',
-} as const;
+/** The native tag of the mounted abacus's gesture. */
+export function beadGesture(): number {
+  return getByGestureTestId('beads').handlerTag;
+}
 
-/** Calls the mounted abacus's gesture callback, as the native handler does while it is enabled. */
-export async function touchBeads(phase: keyof typeof CALLBACKS, ...changedTouches: Finger[]) {
-  const { handlers, config } = getByGestureTestId('beads');
-  if (config.enabled === false) return;
-  await act(async () => {
-    handlers[CALLBACKS[phase]]({ changedTouches }, { activate() {}, end() {} });
+/** The abacus is taken to lie below every control, which `newSpot` puts along the top. */
+export const inWindow = ({ x, y }: Finger) => ({ x, y: y + 1000 });
+
+export async function touchBeads(phase: Phase, ...fingers: Finger[]) {
+  const touches = fingers.map(({ id, x, y }) => {
+    const { x: absoluteX, y: absoluteY } = inWindow({ id, x, y });
+    return { id, x, y, absoluteX, absoluteY };
   });
+  await act(async () => glass.touch(beadGesture(), phase, touches));
   await letThreadsTalk();
 }
 
@@ -34,17 +35,18 @@ export async function letThreadsTalk() {
 }
 
 function digitsShown(): number[] {
-  return screen.getAllByTestId(/^rod-\d+$/).map((rod) => rod.props['aria-valuenow']);
+  return screen.getAllByTestId(/^rod--?\d+$/).map((rod) => rod.props['aria-valuenow']);
 }
 
 export function readBeads(): number {
-  return Number(digitsShown().join(''));
+  return Number(`${digitsShown().join('')}e-${screen.queryAllByTestId(/^rod--/).length}`);
 }
 
 /** A finger on the middle of a resting bead, and how far that bead slides. */
-export function fingerOn(rod: number, name: BeadName, id = 0): Finger & { travel: number } {
+export function fingerOn(place: number, name: BeadName, id = 0): Finger & { travel: number } {
   const digits = digitsShown().reverse();
   const { geometry } = screen.getByTestId('abacus').findAll(({ props }) => props.geometry)[0].props;
+  const rod = place + geometry.unitRod;
   const bead = name === 'five' ? FIVE : name;
   return {
     id,

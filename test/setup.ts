@@ -16,10 +16,23 @@ jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
 // In development the library would look for Expo's server.
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: async () => {},
-  createAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
-}));
+jest.mock(
+  'expo-audio/build/AudioModule',
+  () => jest.requireActual('./stand-ins/audio').nativeModule,
+);
+jest.mock(
+  'expo-haptics/src/ExpoHaptics',
+  () => jest.requireActual('./stand-ins/haptics').nativeModule,
+);
+
+// Not hoisted, so that it replaces the empty module of the library's own set-up.
+jest.doMock(
+  'react-native-gesture-handler/lib/commonjs/RNGestureHandlerModule',
+  () => jest.requireActual('./stand-ins/gestures').nativeModule,
+);
+jest.mock('react-native-reanimated/lib/module/platformFunctions/setGestureState', () =>
+  jest.requireActual('./stand-ins/gestures'),
+);
 
 // The preset's views lack this method of the real ones. With no layout, all have one size.
 jest.requireActual(

@@ -47,7 +47,6 @@ function pinchOnUiThread() {
   call('onTouchesMove', { ...thumb, y: thumb.y - thumb.travel });
   call('onTouchesCancelled', stray, thumb);
   call('onTouchesUp', index);
-  call('onFinalize');
   return readBeads();
 }
 

@@ -40,15 +40,12 @@ export async function tapBead(page: Page, rod: number, bead: number | 'five') {
   await touch(page, 'End');
 }
 
-async function readDigits(page: Page): Promise<number[]> {
-  await visible(page, 'rod-0').waitFor();
-  return visible(page, /^rod-\d+$/).evaluateAll((rods) =>
-    rods.map((rod) => Number(rod.ariaValueNow)),
-  );
-}
-
 export async function readBeads(page: Page): Promise<number> {
-  return Number((await readDigits(page)).join(''));
+  await visible(page, 'rod-0').waitFor();
+  const digits = await visible(page, /^rod--?\d+$/).evaluateAll((rods) =>
+    rods.map((rod) => rod.ariaValueNow + (rod.dataset.testid === 'rod-0' ? '.' : '')),
+  );
+  return Number(digits.join(''));
 }
 
 /** Taps the beads, from the left, until they show the value. */

@@ -1,16 +1,33 @@
-import { fingerOn, flickBead, letThreadsTalk, readBeads, setBeads, touchBeads } from '@test/beads';
+import {
+  beadGesture,
+  fingerOn,
+  flickBead,
+  inWindow,
+  letThreadsTalk,
+  readBeads,
+  setBeads,
+  touchBeads,
+} from '@test/beads';
+import { newSpot, press } from '@test/fingers';
+import { speaker } from '@test/stand-ins/audio';
+import { glass } from '@test/stand-ins/gestures';
+import { motor } from '@test/stand-ins/haptics';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { movesOnRod } from '@/core/soroban/moves';
 
 import { Abacus, ClearButton, useAbacus, type AbacusController } from '.';
 
 beforeEach(() => jest.useFakeTimers());
+// The voices outlive a test, so its last click is played out.
+afterEach(() => settle());
 
-async function mount(initialValue = 0, props = {}) {
+async function mount(initialValue = 0, props = {}, rodCount = 3) {
   let controller: AbacusController;
   const onRender = jest.fn((rendered) => (controller = rendered));
   function Owner() {
-    const abacus = useAbacus(3, initialValue);
+    const abacus = useAbacus(rodCount, initialValue);
     onRender(abacus);
     return (
       <>
@@ -22,7 +39,7 @@ async function mount(initialValue = 0, props = {}) {
   render(<Owner />);
   await letThreadsTalk();
   const values: number[] = [];
-  controller.subscribe(({ value }) => values.push(value));
+  controller.subscribe(() => values.push(Number(controller.value())));
   return { controller, values, onRender };
 }
 
@@ -54,15 +71,108 @@ test('a pinch and a third finger work at once', async () => {
   expect(readBeads()).toBe(108);
 });
 
-test('a cancelled touch leaves nothing stuck', async () => {
+test('the gesture keeps a bead from a swipe, and ends with the last finger', async () => {
+  await mount();
+  const [first, second] = [fingerOn(0, 1), fingerOn(1, 2, 1)];
+  await touchBeads('down', first, second);
+  act(() => glass.startSwipe(beadGesture()));
+  await touchBeads('up', raised(first, 1));
+  await touchBeads('up', raised(second, 1));
+  expect(readBeads()).toBe(21);
+  expect(glass.stateOf(beadGesture())).toBe('idle');
+});
+
+test('a cancelled touch leaves neither a bead nor the gesture stuck', async () => {
   await mount();
   const [finger, rest] = [fingerOn(0, 1), topOf('0-1')];
   await touchBeads('down', finger);
   await touchBeads('move', raised(finger, 0.4));
-  await touchBeads('cancel', finger);
+  await touchBeads('cancel');
   await settle();
   expect(topOf('0-1')).toBeCloseTo(rest);
+  expect(glass.stateOf(beadGesture())).toBe('idle');
   await setBeads(2);
+});
+
+test('a hand on the frame moves nothing, and the other hand works', async () => {
+  await mount();
+  const holding = { id: 7, x: 2, y: fingerOn(2, 2).y };
+  await touchBeads('down', holding);
+  await setBeads(46);
+  await touchBeads('move', { ...holding, x: 30, y: holding.y - 40 });
+  await touchBeads('up', holding);
+  expect(readBeads()).toBe(46);
+});
+
+test('the second half of a double tap on a button moves no bead', async () => {
+  await mount();
+  const finger = fingerOn(0, 4);
+  press('clear', inWindow(finger));
+  await act(() => jest.advanceTimersByTimeAsync(150));
+  await touchBeads('down', finger);
+  await touchBeads('up', finger);
+  expect(readBeads()).toBe(0);
+  await settle();
+  await setBeads(4);
+});
+
+test('a bead changes its wood as it commits, with the finger still on it', async () => {
+  await mount(10);
+  const woodOf = (bead: string) =>
+    getAnimatedStyle(screen.getByTestId(`bead-${bead}`).findByType('Image')).transform;
+  const [counted, resting] = [woodOf('1-1'), woodOf('1-2')];
+  expect(counted).not.toEqual(resting);
+  const finger = fingerOn(0, 2);
+  await touchBeads('down', finger);
+  for (const [share, wood] of [
+    [0.45, resting],
+    [0.55, counted],
+  ]) {
+    await touchBeads('move', raised(finger, share));
+    await act(() => jest.advanceTimersByTimeAsync(17));
+    expect(['0-1', '0-2', '0-3'].map(woodOf)).toEqual([wood, wood, resting]);
+  }
+});
+
+test('13 rods mount under 200 native views, with their digits and a pinching hand', async () => {
+  await mount(0, { showsDigits: true, cues: movesOnRod(0, 0, 7) }, 13);
+  const views = screen.getByTestId('abacus').findAll(({ type }) => typeof type === 'string');
+  expect(screen.getAllByTestId(/^bead-/)).toHaveLength(65);
+  expect(views.length).toBeLessThan(200);
+});
+
+describe('a move is heard and felt', () => {
+  beforeEach(() => [speaker, motor].forEach((device) => device.reset()));
+
+  test('with the touch, and quick ones overlap', async () => {
+    await mount();
+    await settle();
+    const touchedAt = [];
+    for (let tap = 0; tap < 10; tap++) {
+      const finger = fingerOn(tap % 3, 1);
+      await touchBeads('down', finger);
+      touchedAt.push(Date.now());
+      await touchBeads('up', finger);
+      await act(() => jest.advanceTimersByTimeAsync(40));
+    }
+    await settle();
+    expect(speaker).toMatchObject({ onsets: touchedAt, cutShort: 0 });
+    expect(motor.ticks).toBe(10);
+  });
+
+  test('but not heard on a silenced phone', async () => {
+    await mount();
+    speaker.isSilenced = true;
+    await setBeads(3);
+    expect([speaker.onsets, motor.ticks]).toEqual([[], 1]);
+  });
+
+  test('and still counts when the phone refuses both', async () => {
+    const { values } = await mount();
+    speaker.isTaken = motor.isBroken = true;
+    await setBeads(3);
+    expect(values).toEqual([3]);
+  });
 });
 
 test('a rotation in mid-touch keeps the value and lets go of the bead', async () => {
@@ -104,15 +214,16 @@ test('a touch that was on its way when the beads were set does not spoil them', 
 
 test('Clear can be undone until the next move, and a double tap does not undo it', async () => {
   await mount(72);
-  const pressClear = () => fireEvent.press(screen.getByTestId('clear'));
-  pressClear();
-  pressClear();
+  const spot = newSpot();
+  press('clear', spot);
+  press('clear', spot);
   await settle();
   expect(readBeads()).toBe(0);
-  pressClear();
+  press('clear', spot);
   expect(readBeads()).toBe(72);
 
-  pressClear();
+  await settle();
+  press('clear', spot);
   await setBeads(1);
   expect(screen.getByTestId('clear')).toHaveAccessibleName('Clear');
 });

@@ -1,14 +1,7 @@
 import { openApp, restartApp, tap, wait } from '@test/app';
 import { flickBead, readBeads, setBeads } from '@test/beads';
-import * as Haptics from 'expo-haptics';
+import { motor } from '@test/stand-ins/haptics';
 import { screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
-
-jest.mock('expo-haptics', () => ({
-  AndroidHaptics: { Clock_Tick: 'clock-tick' },
-  selectionAsync: jest.fn(async () => {}),
-  performAndroidHapticsAsync: jest.fn(async () => {}),
-}));
 
 const RING_MS = 1000;
 
@@ -36,21 +29,16 @@ test('6. setting 3 in tutorial step 1 unlocks step 2, also after a restart', asy
 });
 
 test('7. with vibration off, a flicked bead moves and no haptic fires', async () => {
-  const haptics = () => ({
-    ios: jest.mocked(Haptics.selectionAsync).mock.calls.length,
-    android: jest.mocked(Haptics.performAndroidHapticsAsync).mock.calls.length,
-  });
-  const none = { ios: 0, android: 0 };
   await openApp('/free-play');
-  jest.clearAllMocks();
+  motor.reset();
   await flickBead(0, 2, 'up');
-  expect(haptics()).toEqual({ ...none, [Platform.OS]: 1 });
+  expect(motor.ticks).toBe(1);
 
   await restartApp('/settings');
   await tap('vibration');
   await restartApp('/free-play');
-  jest.clearAllMocks();
+  motor.reset();
   await flickBead(0, 2, 'up');
   expect(screen.getByTestId('readout')).toHaveTextContent('2');
-  expect(haptics()).toEqual(none);
+  expect(motor.ticks).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { memo, useEffect, useMemo, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useTranslation } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
@@ -28,13 +28,11 @@ export const BeadField = memo(function BeadField(props: BeadFieldProps): ReactEl
     <Rod key={rod} {...props} rod={rod} motion={rodMotion} onAdjusted={motion.rest} />
   ));
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          {rods.reverse()}
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {rods.reverse()}
+      </View>
+    </GestureDetector>
   );
 });
 

@@ -1,8 +1,14 @@
-import { Gesture, type GestureTouchEvent, type ManualGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  State,
+  type GestureTouchEvent,
+  type ManualGesture,
+} from 'react-native-gesture-handler';
 import { Easing, makeMutable, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { Rods } from '@/core/soroban/rods';
+import { isShielded } from '@/platform/shield';
 
 import type { AbacusController } from '../controller';
 import type { Geometry } from '../geometry';
@@ -87,9 +93,11 @@ export function createBeadMotion(controller: AbacusController): BeadMotion {
         .withTestId('beads')
         .onTouchesDown((event, manager) => {
           'worklet';
-          // Claiming the touch at once keeps it from any scroll or swipe.
-          manager.activate();
-          handle(geometry, 'down', event.changedTouches);
+          const meant = event.changedTouches.filter((touch) => !isShielded(touch));
+          handle(geometry, 'down', meant);
+          // Claiming a bead's touch at once keeps it from any scroll or swipe.
+          if (event.state !== State.ACTIVE && state.get().board.grips.length > 0)
+            manager.activate();
         })
         .onTouchesMove((event) => {
           'worklet';
@@ -100,14 +108,11 @@ export function createBeadMotion(controller: AbacusController): BeadMotion {
           handle(geometry, 'up', event.changedTouches);
           if (event.numberOfTouches === 0) manager.end();
         })
-        .onTouchesCancelled((event) => {
+        .onTouchesCancelled((event, manager) => {
           'worklet';
           handle(geometry, 'cancel', event.changedTouches);
-        })
-        .onFinalize(() => {
-          'worklet';
-          const current = state.get();
-          restAt(current.digits, current.era);
+          // All fingers are cancelled together, and iOS then leaves the gesture running.
+          manager.end();
         }),
   };
 }
