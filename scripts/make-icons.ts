@@ -1,27 +1,52 @@
-// Draws the icons and the splash from the app's own bead.
+// Draws the icons and the splash from the app's own art.
 import { chromium } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 
-import { beadShapes } from '../src/abacus/art/bead';
+import { animalHead } from '../src/ui/art/animals';
+import { bead } from '../src/ui/art/motifs';
+import {
+  at,
+  dot,
+  each,
+  line,
+  mirrored,
+  outlined,
+  oval,
+  PAINT,
+  slab,
+  svgOf,
+  type Box,
+} from '../src/ui/art/svg';
 import { chromiumLaunchOptions } from './chromium';
 
-const INDIGO = '#27457B';
-const bead = (y: number): string =>
-  `<g transform="translate(33 ${y}) scale(.34 .253)">${beadShapes('counted', `bead${y}`)}</g>`;
+const { bamboo, cream, gold, indigo } = PAINT;
+const BOX: Box = [-50, -50, 100, 100];
 
-/** One rod that reads 7. `scale` shrinks it into a launcher's safe zone. */
+/** The cat looks over three rods, under the moon. `scale` shrinks it into a launcher's safe zone. */
 function icon(ground: string, scale: number): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${ground}<g transform="translate(50 50) scale(${scale}) translate(-50 -50)"><rect x="48" y="8" width="4" height="84" rx="2" fill="#D6BA84"/><rect x="18" y="37" width="64" height="7" rx="3.5" fill="#FAF3E3"/><circle cx="50" cy="40.5" r="2.2" fill="#C0301E"/>${[18, 44, 63].map(bead).join('')}</g></svg>`;
+  const rods = each(
+    [-21, 0, 21],
+    (x) => line(`M${x} 17V36`, 2, bamboo) + bead(x, x ? 30.5 : 22.5, 20, x ? 'boxwood' : 'kaki'),
+  );
+  const parts = [
+    dot(0, -7, 39, gold),
+    at(-34, -53, animalHead('cat', 'waiting'), 0.68),
+    outlined(slab([-37, 12, 74, 29], 6, '#85502A'), 1.3),
+    slab([-33, 16, 66, 21], 2.5, cream),
+    rods,
+    mirrored(outlined(oval(23, 12.5, 7, 5, cream), 1.3) + line('M21 14.5V17M25 14.5V17', 1)),
+  ];
+  return svgOf(BOX, ground, at(0, 1, parts.join(''), scale));
 }
 
-const square = icon(`<rect width="100" height="100" fill="${INDIGO}"/>`, 0.9);
-const splash = icon(`<rect width="100" height="100" rx="24" fill="${INDIGO}"/>`, 0.9);
+const square = icon(slab(BOX, 0, indigo), 0.92);
+const splash = icon(slab(BOX, 24, indigo), 0.92);
 const IMAGES = [
   ['assets/images/icon.png', square, 1024],
-  ['assets/images/adaptive-icon.png', icon('', 0.68), 1024],
+  ['assets/images/adaptive-icon.png', icon('', 0.58), 1024],
   ['assets/images/splash.png', splash, 512],
   ['public/icon-192.png', square, 192],
-  ['public/icon-512.png', square, 512],
+  ['public/icon-512.png', icon(slab(BOX, 0, indigo), 0.74), 512],
 ] as const;
 
 async function main(): Promise<void> {
