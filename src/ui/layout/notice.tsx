@@ -2,9 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Landscape } from '../art/landscape';
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
+import { useBySize } from './use-layout';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -17,10 +19,16 @@ interface NoticeProps {
 /** Fills an empty or blocked screen with what happened and a way on. */
 export function Notice({ icon: Icon, title, message, children }: NoticeProps): ReactElement {
   const palette = usePalette();
+  const height = useBySize({ short: 72, phone: 120, tablet: 160 });
   return (
     <View style={styles.notice}>
-      <View style={[styles.disc, { backgroundColor: palette.accentWash }]}>
-        <Icon aria-hidden color={palette.accent} size={40} />
+      <View style={styles.picture}>
+        <Landscape view="country" style={[styles.vignette, { width: 2.4 * height, height }]} />
+        <View
+          style={[styles.disc, { backgroundColor: palette.accentWash, borderColor: palette.paper }]}
+        >
+          <Icon aria-hidden color={palette.accent} size={height / 3} />
+        </View>
       </View>
       <Text role="heading" aria-level={1} variant="title" centered>
         {title}
@@ -45,5 +53,13 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
-  disc: { alignSelf: 'center', padding: space.xl, borderRadius: radius.round },
+  picture: { alignItems: 'center', paddingBottom: space.lg },
+  vignette: { borderRadius: radius.xl, overflow: 'hidden' },
+  disc: {
+    position: 'absolute',
+    bottom: -space.xs,
+    padding: space.md,
+    borderWidth: space.xs,
+    borderRadius: radius.round,
+  },
 });
