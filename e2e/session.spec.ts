@@ -32,7 +32,8 @@ test('Clear can be undone, and leaving asks first and keeps the answers', async 
   await shown(page, 'quit').tap();
   await shown(page, 'quit-confirm').tap();
   await shown(page, 'back').tap();
-  await expect(shown(page, 'tile-progress')).toContainText('1 problem today');
+  await shown(page, 'tile-progress').tap();
+  await expect(shown(page, 'today-problems')).toHaveText('1');
 });
 
 test('screen sleep keeps the round, and more than five minutes ends it', async ({ page }) => {

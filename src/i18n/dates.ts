@@ -10,3 +10,8 @@ export function dateName(t: TFunction, iso: string, length: 'long' | 'short' = '
     month: t('common.date.months').split(' ')[month - 1],
   });
 }
+
+/** "Mo", for a local date. */
+export function weekdayName(t: TFunction, date: string): string {
+  return t('common.date.weekdays').split(' ')[DateTime.fromISO(date).weekday - 1] ?? '';
+}

@@ -8,6 +8,12 @@ export function localDateOf(ms: number): string {
   return DateTime.fromMillis(ms, { locale: 'en-US' }).toFormat('yyyy-MM-dd');
 }
 
+/** The local dates from the Monday to the Sunday around one. */
+export function weekOf(date: string): string[] {
+  const monday = DateTime.fromISO(date).startOf('week');
+  return Array.from({ length: 7 }, (_, days) => localDateOf(monday.plus({ days }).toMillis()));
+}
+
 const CHECK_EVERY_MS = 20_000;
 
 function watchForNewDay(onChange: () => void): () => void {

@@ -24,7 +24,7 @@ export function GradePicker(): ReactElement {
   return (
     <View style={styles.picker}>
       {!isShort && (
-        <Text aria-hidden variant="caption" color="inkSoft" style={styles.caption}>
+        <Text aria-hidden variant="tag" color="inkSoft" style={styles.caption}>
           {t('home.grade')}
         </Text>
       )}
@@ -40,6 +40,6 @@ export function GradePicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: space.sm },
+  picker: { gap: space.xs },
   caption: { paddingLeft: space.xs },
 });

@@ -1,109 +1,98 @@
 import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Cloud from 'lucide-react-native/icons/cloud';
-import Pointer from 'lucide-react-native/icons/pointer';
 import Settings from 'lucide-react-native/icons/settings';
-import Zap from 'lucide-react-native/icons/zap';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LearnerSwitcher } from '@/features/learners';
+import { AnimalDialog, LearnerSwitcher } from '@/features/learners';
 import { useTranslation } from '@/i18n';
-import { useLearner, usePasses } from '@/records';
+import { useLearner, useLearners } from '@/records';
 import { IconButton } from '@/ui/controls/button';
 import { ScrollScreen } from '@/ui/layout/screen';
+import { LayoutContext, useGutter, useLayout } from '@/ui/layout/use-layout';
 import { Text } from '@/ui/theme/text';
-import { EVEN_SHARE, space } from '@/ui/theme/tokens';
-import { useGutter, useLayout } from '@/ui/layout/use-layout';
+import { space } from '@/ui/theme/tokens';
 
-import { AbacusTile } from './abacus-tile';
 import { GradePicker } from './grade-picker';
-import { ProgressTile } from './progress-tile';
-import { Tile } from './tile';
+import { Tiles } from './tiles';
+import { TodayCard } from './today-card';
+import { useTodayCard } from './use-today-card';
 
-const TILE_ROWS = [
-  [
-    {
-      id: 'mental',
-      name: 'common.discipline.mental',
-      icon: Cloud,
-      color: 'pine',
-      href: '/select?discipline=mental',
-    },
-    {
-      id: 'flash',
-      name: 'common.discipline.flash',
-      icon: Zap,
-      color: 'amber',
-      href: '/select?discipline=flash',
-    },
-  ],
-  [
-    {
-      id: 'free-play',
-      name: 'home.freePlay',
-      icon: Pointer,
-      color: 'vermilion',
-      href: '/free-play',
-    },
-    { id: 'tutorial', name: 'home.tutorial', icon: BookOpen, color: 'accent', href: '/tutorial' },
-  ],
-] as const;
+/** What Home needs for its roomier form, between the system's bars. */
+const ROOMY_HEIGHT = 700;
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { isLandscape } = useLayout();
-  const gap = { gap: useGutter() };
-  const half = [gap, isLandscape ? EVEN_SHARE : styles.grow];
-  const { lastTutorialStep } = useLearner();
-  const isBeginner = usePasses()?.length === 0 && lastTutorialStep === 0;
+  const layout = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height - top - bottom < ROOMY_HEIGHT;
   return (
-    <ScrollScreen
-      maxWidth={1400}
-      header={
-        <View style={styles.header}>
-          <Text role="heading" aria-level={1} variant="title" style={styles.title}>
-            {t('common.appName')}
-          </Text>
-          <IconButton
-            testID="settings"
-            icon={Settings}
-            label={t('home.settings')}
-            onPress={() => router.navigate('/settings')}
-          />
+    <LayoutContext value={{ ...layout, isShort }}>
+      <HomePage />
+    </LayoutContext>
+  );
+}
+
+function HomePage(): ReactElement {
+  const { isLandscape } = useLayout();
+  const gap = useGutter();
+  const { picture } = useLearner();
+  const today = useTodayCard();
+  const [isPicking, setPicking] = useState(false);
+  const shares = isLandscape ? BESIDE : STACKED;
+  return (
+    <ScrollScreen maxWidth={1400} header={<HomeHeader />}>
+      <View style={[shares.page, { gap }]}>
+        <View style={shares.today}>
+          <TodayCard {...today} animal={picture} onPickAnimal={() => setPicking(true)} />
         </View>
-      }
-    >
-      <LearnerSwitcher />
-      <View style={[styles.grow, gap, isLandscape && styles.row]}>
-        <View style={half}>
+        <View style={[shares.rest, { gap }]}>
           <GradePicker />
-          <AbacusTile />
-        </View>
-        <View style={half}>
-          {TILE_ROWS.map((tiles, row) => (
-            <View key={row} style={[styles.grow, styles.row, gap]}>
-              {tiles.map(({ id, name, ...tile }) => (
-                <Tile
-                  key={id}
-                  {...tile}
-                  testID={`tile-${id}`}
-                  label={t(name)}
-                  badge={id === 'tutorial' && isBeginner ? t('home.startHere') : undefined}
-                />
-              ))}
-            </View>
-          ))}
-          <ProgressTile />
+          <Tiles animal={picture} />
         </View>
       </View>
+      {isPicking && <AnimalDialog onClose={() => setPicking(false)} />}
     </ScrollScreen>
   );
 }
 
+/** On a phone, siblings take the title's place, so any number of them costs no height. */
+function HomeHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const isAlone = useLearners().length === 1;
+  return (
+    <View style={[styles.header, isTablet && { gap: space.xl }]}>
+      {(isAlone || isTablet) && (
+        <Text role="heading" aria-level={1} variant="title" style={styles.title}>
+          {t('common.appName')}
+        </Text>
+      )}
+      <View style={styles.learners}>
+        <LearnerSwitcher />
+      </View>
+      <IconButton
+        testID="settings"
+        icon={Settings}
+        label={t('home.settings')}
+        onPress={() => router.navigate('/settings')}
+      />
+    </View>
+  );
+}
+
+const STACKED = StyleSheet.create({
+  page: { flexGrow: 1 },
+  today: { flexGrow: 2 },
+  rest: { flexGrow: 1 },
+});
+const BESIDE = StyleSheet.create({
+  page: { flexGrow: 1, flexDirection: 'row' },
+  today: { width: 0, flexGrow: 9 },
+  rest: { width: 0, flexGrow: 10 },
+});
+
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
-  grow: { flexGrow: 1 },
-  title: { flex: 1 },
-  row: { flexDirection: 'row' },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1, paddingLeft: space.xs },
+  learners: { flex: 1 },
 });

@@ -1,14 +1,21 @@
 import { openApp, restartApp, tap } from '@test/app';
 import { setBeads } from '@test/beads';
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-test('Home points a beginner to the tutorial until its first step is done', async () => {
+test('Today leads a beginner to the next step of the tutorial', async () => {
   await openApp();
-  expect(await within(screen.getByTestId('tile-tutorial')).findByText('Start here')).toBeTruthy();
-  for (const handle of ['tile-tutorial', 'step-1']) await tap(handle);
+  await tap('today');
   await setBeads(3);
   await tap('check');
   await restartApp();
-  await tap('grade-9');
-  expect(screen.queryByText('Start here')).toBeNull();
+  await tap('today');
+  expect(screen.getByTestId('target')).toHaveTextContent(/5/);
+});
+
+test('a child picks their animal with no gate, and it stays', async () => {
+  await openApp();
+  for (const handle of ['pick-animal', 'animal-turtle']) await tap(handle);
+  expect(screen.queryByTestId('animal-cat')).toBeNull();
+  await restartApp();
+  expect(screen.getByTestId('companion-turtle-waiting')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+export { AnimalDialog } from './animal-dialog';
 export { LearnerSwitcher } from './learner-switcher';
 export { LearnersScreen } from './learners-screen';
 export { MoveSession } from './move-session';

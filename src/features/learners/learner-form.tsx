@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { PICTURES, type Learner } from '@/records';
+import type { Learner } from '@/records';
 import { Button } from '@/ui/controls/button';
-import { Choices } from '@/ui/controls/choices';
 import { Dialog } from '@/ui/layout/dialog';
 import { TextField } from '@/ui/controls/text-field';
 
-import { PICTURE_ICONS } from './identity';
+import { AnimalChoices } from './animal-choices';
 
 const MAX_NAME_LENGTH = 24;
 
@@ -48,17 +47,7 @@ export function LearnerForm({
         onChangeText={setTyped}
         onSubmitEditing={save}
       />
-      <Choices
-        paired
-        label={t('learners.picture')}
-        options={PICTURES.map((value) => ({
-          value,
-          label: t(`learners.pictures.${value}`),
-          icon: PICTURE_ICONS[value],
-        }))}
-        value={picture}
-        onChange={setPicture}
-      />
+      <AnimalChoices value={picture} onChange={setPicture} />
       <Button testID="save" label={t('learners.save')} onPress={save} />
       {onRemove && (
         <Button testID="remove" kind="danger" label={t('learners.remove')} onPress={onRemove} />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ParentalGate } from '@/features/gate';
 import { useTranslation } from '@/i18n';
 import { newLearner, PICTURES, useLearnerEditor, type Learner } from '@/records';
+import { Portrait } from '@/ui/art/portrait';
 import { Button } from '@/ui/controls/button';
 import { ConfirmByWord } from '@/ui/controls/confirm-by-word';
 import { Header } from '@/ui/layout/header';
@@ -43,11 +44,11 @@ function LearnerList(): ReactElement {
         />
       }
     >
-      {learners.map(({ learner, name, icon }, index) => (
+      {learners.map(({ learner, name }, index) => (
         <LinkRow
           key={learner.id}
           testID={`edit-learner-${index + 1}`}
-          icon={icon}
+          picture={<Portrait animal={learner.picture} size={52} />}
           label={name}
           detail={t('common.grade', { grade: learner.grade })}
           onPress={() => setOpen({ learner })}

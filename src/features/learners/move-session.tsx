@@ -1,28 +1,22 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { useMoveSession, type StoredSession } from '@/records';
-import { Choices } from '@/ui/controls/choices';
+import { useLearners, useMoveSession, type StoredSession } from '@/records';
 import { Section } from '@/ui/layout/section';
 
-import { useNamedLearners } from './identity';
+import { LearnerChoices } from './learner-choices';
 
 /** Says whose session this is, and corrects it with a tap. */
 export function MoveSession({ session }: { session: StoredSession }): ReactElement | null {
   const { t } = useTranslation();
-  const learners = useNamedLearners();
+  const learners = useLearners();
   const moveSession = useMoveSession();
   if (learners.length === 1) return null;
   return (
     <Section title={t('learners.move')}>
-      <Choices
+      <LearnerChoices
         label={t('learners.move')}
-        options={learners.map(({ learner, name, icon }, index) => ({
-          value: learner.id,
-          label: name,
-          icon,
-          testID: `move-to-${index + 1}`,
-        }))}
+        testID="move-to"
         value={session.learnerId}
         onChange={(learnerId) => void moveSession(session.id, learnerId)}
       />

@@ -4,8 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { ParentalGate } from '@/features/gate';
 import { useTranslation } from '@/i18n';
 import { useResetRecords, useUnsavedCount } from '@/records';
+import { Portrait } from '@/ui/art/portrait';
 import { Button } from '@/ui/controls/button';
 import { ConfirmByWord } from '@/ui/controls/confirm-by-word';
+import { LinkRow } from '@/ui/controls/link-row';
 import { Header } from '@/ui/layout/header';
 import { goBack } from '@/ui/navigation/navigation';
 import { Notice } from '@/ui/layout/notice';
@@ -47,11 +49,10 @@ function ResetChoices(): ReactElement {
       >
         {hasSiblings &&
           learners.map((one, index) => (
-            <Button
+            <LinkRow
               key={one.learner.id}
               testID={`reset-${index + 1}`}
-              kind="danger"
-              icon={one.icon}
+              picture={<Portrait animal={one.learner.picture} size={40} />}
               label={t('learners.resetOne', { name: one.name })}
               onPress={() => setChosen([one])}
             />

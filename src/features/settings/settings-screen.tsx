@@ -5,12 +5,14 @@ import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { AnimalDialog } from '@/features/learners';
 import { proDetail } from '@/features/pro';
 import { LANGUAGES, useTranslation } from '@/i18n';
 import { useShopState } from '@/purchases';
-import { useChangeSettings, useSettings } from '@/records';
+import { useChangeSettings, useLearner, useSettings } from '@/records';
+import { Portrait } from '@/ui/art/portrait';
 import { Choices } from '@/ui/controls/choices';
 import { Header } from '@/ui/layout/header';
 import { LinkRow } from '@/ui/controls/link-row';
@@ -24,9 +26,19 @@ export function SettingsScreen(): ReactElement {
   const settings = useSettings();
   const change = useChangeSettings();
   const { pro } = useShopState();
+  const { picture } = useLearner();
+  const [isPicking, setPicking] = useState(false);
   const open = (path: string) => () => router.navigate(path);
   return (
     <ScrollScreen header={<Header title={t('settings.title')} />}>
+      <LinkRow
+        testID="my-animal"
+        picture={<Portrait animal={picture} size={52} />}
+        label={t('learners.pickAnimal')}
+        detail={t(`learners.pictures.${picture}`)}
+        onPress={() => setPicking(true)}
+      />
+      {isPicking && <AnimalDialog onClose={() => setPicking(false)} />}
       <SwitchRow
         testID="vibration"
         label={t('settings.vibration')}

@@ -43,6 +43,7 @@ export const common = {
   date: {
     long: '{{day}} {{month}} {{year}}',
     short: '{{day}} {{month}}',
+    weekdays: 'Mo Tu We Th Fr Sa Su',
     months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
   },
   tryAgain: 'Try again',

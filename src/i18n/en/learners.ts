@@ -7,6 +7,7 @@ export const learners = {
   edit: 'Name and picture',
   name: 'Name',
   picture: 'Picture',
+  pickAnimal: 'Pick your animal',
   save: 'Save',
   nameMissing: 'Type a name.',
   nameTooLong: 'Use at most {{max}} characters.',

@@ -45,6 +45,7 @@ export const common: Catalogue['common'] = {
   date: {
     long: '{{year}}年{{month}}月{{day}}日',
     short: '{{month}}/{{day}}',
+    weekdays: 'げつ か すい もく きん ど にち',
     months: '1 2 3 4 5 6 7 8 9 10 11 12',
   },
   tryAgain: 'もういちど',

@@ -9,6 +9,7 @@ export const learners: Catalogue['learners'] = {
   edit: '名前と絵',
   name: '名前',
   picture: '絵',
+  pickAnimal: 'どうぶつを えらぼう',
   save: '保存',
   nameMissing: '名前を入力してください。',
   nameTooLong: '{{max}}文字以内で入力してください。',

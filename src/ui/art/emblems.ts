@@ -69,13 +69,14 @@ export const EMBLEMS = {
   flash: {
     wash: 'accentWash',
     width: 100,
-    draw: () =>
+    draw: ({ accent }) =>
       at(-13, 1, slab([-17, -22, 34, 44], 6, '#93ABCF'), 1, -15) +
       at(-4, -1, slab([-17, -23, 34, 46], 6, '#5D7DB2'), 1, -5) +
       at(
         8,
         0,
-        slab([-19, -25, 38, 50], 7, '#152A52') + line('M-7-10H7Q0 0-2 11', 4, '#FBE3B2'),
+        outlined(slab([-19, -25, 38, 50], 7, '#152A52'), 1.2, accent) +
+          line('M-7-10H7Q0 0-2 11', 4, '#FBE3B2'),
         1,
         8,
       ) +

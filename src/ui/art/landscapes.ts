@@ -32,17 +32,17 @@ function country(box: Size, scheme: Scheme): string {
     [0, -height, width, height],
     graded('sky', `M0 ${-height}H${width}V-80H0Z`, light.sky),
     scheme === 'light'
-      ? at(across(0.46), skyward(0.68), gull + at(22, -11, gull, 0.8))
+      ? at(across(0.6) + 56, skyward(0.66), gull + at(22, -11, gull, 0.8))
       : each([0.3, 0.8, 0.55, 0.85, 0.7, 0.9], (up, star) =>
           sparkle(across(0.3 + star * 0.09), skyward(up), star % 2 ? 0.25 : 0.4, light.sun),
         ),
-    at(across(0.6) + 84, skyward(0.5), sun(light)),
+    at(across(0.6) - 22, skyward(0.62), sun(light)),
     height > 300 ? at(across(0.14), skyward(0.45), mist(light)) : '',
     at(across(0.6) + 14, -92, mountain(light)),
     at(0, -112, hill(light, 'farHill', width, 112)),
     at(16, -108, cedar(light)) + at(width - 16, -112, cedar(light), 0.9),
     at(0, -72, hill(light, 'nearHill', width, 72)),
-    width > 480 ? at(44, -44, pine(light)) + at(width - 44, -48, blossomTree(light)) : '',
+    width > 560 ? at(44, -44, pine(light)) + at(width - 44, -48, blossomTree(light)) : '',
     each([0.05, 0.53, 0.95], (share) => at(across(share), -20, grass(light))),
     each([0.04, 0.57], (share) => at(across(share), -40, daisy(light))),
   );
@@ -66,7 +66,7 @@ function peak(box: Size, scheme: Scheme): string {
   const [width, height] = frame(box, 300, 112);
   return svgOf(
     [-width / 2, -height, width, height],
-    at(84, -88, sun(light), 0.8),
+    at(96, -88, sun(light), 0.8),
     mountain(light),
     at(-118, -1, cedar(light)) + at(-98, -1, cedar(light), 0.7),
   );

@@ -61,7 +61,7 @@ export function mist(light: Daylight): string {
 
 /** The sun, or the moon, behind mist. It is centred on the origin. */
 export function sun(light: Daylight): string {
-  return dot(0, 0, 19, light.sun) + at(20, 20, mist(light));
+  return dot(0, 0, 19, light.sun) + at(-20, 20, mist(light));
 }
 
 /** Rolling ground from x = 0 to `width`, between its skyline at y = 0 and `depth`. */

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { GRADES, type Grade } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
 
-import { Mark } from '../art/mark';
+import { UnitStamp } from '../art/seals';
 import { Tappable } from './tappable';
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
-import { radius, space } from '../theme/tokens';
-import { useLayout } from '../layout/use-layout';
+import { radius } from '../theme/tokens';
+import { useGridGap, useLayout } from '../layout/use-layout';
 
 const ROWS = [GRADES.slice(0, 5), GRADES.slice(5)];
 
@@ -31,7 +31,7 @@ export function GradeGrid({
   onPress,
 }: GradeGridProps): ReactElement {
   const { t } = useTranslation();
-  const gap = useLayout().isShort ? space.xs + 2 : space.sm;
+  const gap = useGridGap();
   return (
     <View role="radiogroup" aria-label={t('home.grade')} style={{ gap }}>
       {ROWS.map((grades, row) => (
@@ -72,7 +72,7 @@ function GradeButton({
 }: GradeButtonProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { isShort, isTablet } = useLayout();
+  const { isTablet } = useLayout();
   const openLabel = isPassed ? 'home.gradePassed' : 'common.grade';
   const openTone = isChosen ? 'primary' : 'card';
   const openColor = isChosen ? 'onPrimary' : 'ink';
@@ -84,9 +84,9 @@ function GradeButton({
       label={t(isLocked ? 'home.gradeLocked' : openLabel, { grade })}
       tone={isLocked ? 'sunken' : openTone}
       onPress={() => onPress(grade)}
-      style={[styles.grade, !isShort && { minHeight: isTablet ? 76 : 56 }]}
+      style={[styles.grade, { borderRadius: radius.md }, isTablet && { minHeight: 76 }]}
     >
-      <Text variant="title" color={isLocked ? 'inkSoft' : openColor}>
+      <Text variant={isTablet ? 'title' : 'heading'} color={isLocked ? 'inkSoft' : openColor}>
         {grade}
       </Text>
       {isLocked && (
@@ -100,8 +100,8 @@ function GradeButton({
         </View>
       )}
       {isPassed && (
-        <View testID={`ring-${grade}`} style={[styles.ring, { backgroundColor: palette.card }]}>
-          <Mark kind="right" size={isTablet ? 22 : 15} />
+        <View testID={`ring-${grade}`} style={styles.ring}>
+          <UnitStamp size={isTablet ? 32 : 21} />
         </View>
       )}
     </Tappable>
@@ -110,7 +110,7 @@ function GradeButton({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  grade: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  grade: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   lock: { position: 'absolute', top: 6, right: 6 },
-  ring: { position: 'absolute', top: -3, left: -3, padding: 2, borderRadius: radius.round },
+  ring: { position: 'absolute', top: -3, left: -3 },
 });

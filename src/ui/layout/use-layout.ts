@@ -39,3 +39,8 @@ export function useBySize<Value>(values: Record<'short' | 'phone' | 'tablet', Va
 export function useGutter(): number {
   return useBySize({ short: space.sm, phone: space.md, tablet: space.xl });
 }
+
+/** The space between the cells of a grid. */
+export function useGridGap(): number {
+  return useBySize({ short: space.xs, phone: space.sm, tablet: space.md });
+}

@@ -12,6 +12,7 @@ const variants = {
   title: { size: 23, leading: 1.3, font: fonts.bold, maxScale: 1.4 },
   heading: { size: 19, leading: 1.3, font: fonts.bold, maxScale: 1.5 },
   label: { size: 16, leading: 1.35, font: fonts.bold, maxScale: 1.6 },
+  tag: { size: 13, leading: 1.2, font: fonts.bold, maxScale: 1.4 },
   body: { size: 16, leading: 1.45, font: fonts.regular, maxScale: 2 },
   caption: { size: 13, leading: 1.4, font: fonts.regular, maxScale: 2 },
 } as const;

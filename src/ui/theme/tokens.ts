@@ -74,4 +74,7 @@ export const COLUMN_WIDTH = 640;
 /** An even share of a row. A view that gains `flex: 1` at a rotation keeps its old basis in Yoga. */
 export const EVEN_SHARE = { width: 0, flexGrow: 1 } as const;
 
+/** One hop of the companion, up and down. */
+export const HOP_MS = 440;
+
 export const fonts = { regular: 'MPLUS1p-Medium', bold: 'MPLUS1p-Bold' } as const;
