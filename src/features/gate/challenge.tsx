@@ -1,3 +1,4 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -5,6 +6,7 @@ import { seededRandom } from '@/core/number/random';
 import { useTranslation } from '@/i18n';
 import { numberWords } from '@/i18n/number-words';
 import { newSeed } from '@/platform/ids';
+import { IconDisc } from '@/ui/art/icon-disc';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { FittedKeypad } from '@/ui/controls/fitted-keypad';
@@ -15,6 +17,7 @@ import { Screen } from '@/ui/layout/screen';
 import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
 import { useNumberEntry } from '@/ui/controls/use-number-entry';
+import { useLayout } from '@/ui/layout/use-layout';
 import { Workbench } from '@/ui/layout/workbench';
 
 const TRIES = 3;
@@ -29,6 +32,7 @@ function drawNumbers(): number[] {
 
 export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
   const { t, language } = useTranslation();
+  const { isShort } = useLayout();
   const [[number = 0, ...spare], setNumbers] = useState(drawNumbers);
   const [text, setText] = useState('');
   const entry = useNumberEntry(text, setText);
@@ -50,6 +54,7 @@ export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
         panel={
           <>
             <Card style={styles.card}>
+              {!isShort && <IconDisc icon={KeyRound} tint="amber" size={64} style={styles.key} />}
               <Text role="status" color={hasMissed ? 'vermilion' : 'inkSoft'} centered>
                 {t(hasMissed ? 'pro.gate.wrong' : 'pro.gate.ask')}
               </Text>
@@ -81,5 +86,6 @@ export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center', padding: space.sm },
+  key: { alignSelf: 'center' },
   fill: { flex: 1 },
 });

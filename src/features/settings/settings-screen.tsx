@@ -5,6 +5,8 @@ import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import Volume from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
 
 import { AnimalDialog } from '@/features/learners';
@@ -33,7 +35,7 @@ export function SettingsScreen(): ReactElement {
     <ScrollScreen header={<Header title={t('settings.title')} />}>
       <LinkRow
         testID="my-animal"
-        picture={<Portrait animal={picture} size={52} />}
+        picture={<Portrait animal={picture} size={40} />}
         label={t('learners.pickAnimal')}
         detail={t(`learners.pictures.${picture}`)}
         onPress={() => setPicking(true)}
@@ -41,12 +43,14 @@ export function SettingsScreen(): ReactElement {
       {isPicking && <AnimalDialog onClose={() => setPicking(false)} />}
       <SwitchRow
         testID="vibration"
+        icon={Vibrate}
         label={t('settings.vibration')}
         value={settings.vibration}
         onChange={(vibration) => change({ vibration })}
       />
       <SwitchRow
         testID="sound"
+        icon={Volume}
         label={t('settings.sound')}
         value={settings.sound}
         onChange={(sound) => change({ sound })}
@@ -67,6 +71,7 @@ export function SettingsScreen(): ReactElement {
         <LinkRow
           testID="pro-status"
           icon={KeyRound}
+          tint="amber"
           label={t(pro.active ? 'pro.active' : 'pro.inactive')}
           detail={pro.active ? proDetail(t, pro) : t('pro.pitch')}
           onPress={open('/pro')}
@@ -74,6 +79,7 @@ export function SettingsScreen(): ReactElement {
         <LinkRow
           testID="restore-purchases"
           icon={RotateCcw}
+          tint="amber"
           label={t('settings.restore')}
           onPress={open('/pro')}
         />
@@ -82,6 +88,7 @@ export function SettingsScreen(): ReactElement {
         <LinkRow
           testID="learners"
           icon={Users}
+          tint="pine"
           label={t('learners.title')}
           detail={t('learners.detail')}
           onPress={open('/learners')}
@@ -89,12 +96,14 @@ export function SettingsScreen(): ReactElement {
         <LinkRow
           testID="worksheets"
           icon={Printer}
+          tint="pine"
           label={t('print.worksheets')}
           onPress={open('/worksheets')}
         />
         <LinkRow
           testID="reset-records"
           icon={Trash}
+          tint="vermilion"
           label={t('learners.reset')}
           onPress={open('/reset')}
         />

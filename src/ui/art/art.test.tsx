@@ -1,18 +1,16 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { PICTURES } from '@/records';
-
 import { palettes } from '../theme/tokens';
-import { animalSvg } from './animals';
+import { ANIMALS, animalSvg } from './animals';
 import { Companion } from './companion';
 import { EMBLEMS, emblemSvg } from './emblems';
 import { LANDSCAPES } from './landscapes';
 
-const animals = PICTURES.flatMap((animal) =>
+const animals = ANIMALS.flatMap((animal) =>
   ['waiting', 'thinking', 'pleased'].map((mood) => animalSvg(animal, mood)),
 );
 
-test('every learner’s animal has three moods of its own', () => {
+test('each of the six animals has three moods of its own', () => {
   expect(new Set(animals).size).toBe(18);
 });
 

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 
+import { IconDisc, type Tint } from '../art/icon-disc';
 import { ROW, RowWords } from '../layout/row';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from '../theme/text';
@@ -10,6 +11,7 @@ import type { ColorName } from '../theme/tokens';
 
 interface LinkRowProps extends Omit<TappableProps, 'children'> {
   icon?: LucideIcon;
+  tint?: Tint;
   /** Stands where the icon would. */
   picture?: ReactNode;
   detail?: string;
@@ -19,7 +21,8 @@ interface LinkRowProps extends Omit<TappableProps, 'children'> {
 
 /** A row that leads somewhere. */
 export function LinkRow({
-  icon: Icon,
+  icon,
+  tint,
   picture,
   detail,
   badge,
@@ -33,7 +36,7 @@ export function LinkRow({
       label={[props.label, detail, badge?.text].filter(Boolean).join(', ')}
       style={[ROW, style]}
     >
-      {Icon && <Icon aria-hidden color={palette.accent} size={24} />}
+      {icon && <IconDisc icon={icon} tint={tint} />}
       {picture}
       <RowWords label={props.label} detail={detail} />
       {badge && (

@@ -1,12 +1,15 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconDisc } from '../art/icon-disc';
 import { ROW, RowWords } from '../layout/row';
 import { Tappable } from './tappable';
 import { usePalette } from '../theme/theme';
 import { radius } from '../theme/tokens';
 
 interface SwitchRowProps {
+  icon?: LucideIcon;
   label: string;
   detail?: string;
   value: boolean;
@@ -16,6 +19,7 @@ interface SwitchRowProps {
 
 /** A switch whose whole row is the target, since a bare switch is too small for a child. */
 export function SwitchRow({
+  icon,
   label,
   detail,
   value,
@@ -32,6 +36,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={ROW}
     >
+      {icon && <IconDisc icon={icon} />}
       <RowWords label={label} detail={detail} />
       <View
         style={[

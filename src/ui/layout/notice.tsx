@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconDisc } from '../art/icon-disc';
 import { Landscape } from '../art/landscape';
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
@@ -17,18 +18,18 @@ interface NoticeProps {
 }
 
 /** Fills an empty or blocked screen with what happened and a way on. */
-export function Notice({ icon: Icon, title, message, children }: NoticeProps): ReactElement {
+export function Notice({ icon, title, message, children }: NoticeProps): ReactElement {
   const palette = usePalette();
   const height = useBySize({ short: 72, phone: 120, tablet: 160 });
   return (
     <View style={styles.notice}>
       <View style={styles.picture}>
         <Landscape view="country" style={[styles.vignette, { width: 2.4 * height, height }]} />
-        <View
-          style={[styles.disc, { backgroundColor: palette.accentWash, borderColor: palette.paper }]}
-        >
-          <Icon aria-hidden color={palette.accent} size={height / 3} />
-        </View>
+        <IconDisc
+          icon={icon}
+          size={0.55 * height}
+          style={[styles.disc, { borderColor: palette.paper }]}
+        />
       </View>
       <Text role="heading" aria-level={1} variant="title" centered>
         {title}
@@ -58,8 +59,6 @@ const styles = StyleSheet.create({
   disc: {
     position: 'absolute',
     bottom: -space.xs,
-    padding: space.md,
     borderWidth: space.xs,
-    borderRadius: radius.round,
   },
 });

@@ -12,6 +12,7 @@ const FIGURES = { cat, rabbit, turtle, bird, fish, squirrel };
 
 export type Animal = keyof typeof FIGURES;
 export type { Mood };
+export const ANIMALS = Object.keys(FIGURES) as Animal[];
 
 const { ink, cream, kaki } = PAINT;
 
