@@ -1,4 +1,4 @@
-export type { Offering, Plan, Pro } from './entitlement-service';
+export { PurchasesForbidden, type Offering, type Plan, type Pro } from './entitlement-service';
 export {
   ShopProvider,
   startShop,

@@ -2,11 +2,10 @@ import { readEntitlement, writeEntitlement, type Records } from '@/records';
 
 import { proOfRow, rowOfPro } from './cache';
 import {
-  NO_PRO,
   PLANS,
   PRODUCT_IDS,
   type EntitlementService,
-  type Outcome,
+  type PurchaseResult,
 } from './entitlement-service';
 import products from './local-products.json';
 
@@ -41,7 +40,7 @@ export function createService(records: Records): EntitlementService {
     });
   }
 
-  async function transact(id?: string): Promise<Outcome> {
+  async function transact(id?: string): Promise<PurchaseResult> {
     const ending = rehearsed;
     rehearsed = undefined;
     if (ending === 'failed') throw new Error('A rehearsed failure');
@@ -60,10 +59,7 @@ export function createService(records: Records): EntitlementService {
 
   return {
     source: 'local',
-    async checkEntitlements() {
-      const pro = proOfRow(await read());
-      return { pro: pro.expiresAt && Date.parse(pro.expiresAt) <= Date.now() ? NO_PRO : pro };
-    },
+    checkEntitlements: async () => ({ pro: proOfRow(await read()) }),
     async offerings() {
       const trialUsed = (await read())?.trialUsed ?? false;
       return catalogue.map(({ plan, id, price, trialDays }) => ({

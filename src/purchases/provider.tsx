@@ -1,11 +1,5 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { gradeNeedsPro, HARDEST_FREE_GRADE, type Grade } from '@/core/syllabus/grades';
 import { onForegroundChange } from '@/platform/foreground';
@@ -13,6 +7,9 @@ import { useLearner, type Records } from '@/records';
 
 import { createService } from './local-service';
 import { openShop, type Shop, type ShopState } from './shop';
+
+/** One long timer would miss a plan's end, since timers stand still while a device sleeps. */
+const CLOCK_WATCH_MS = 60_000;
 
 const ShopContext = createContext<Shop | undefined>(undefined);
 
@@ -35,6 +32,14 @@ export function ShopProvider({
     ];
     return () => stops.forEach((stop) => stop());
   }, [shop]);
+
+  const hasPlan = useStore(shop.store, ({ pro }) => pro.productId !== null);
+  useEffect(() => {
+    if (!hasPlan) return;
+    const timer = setInterval(() => shop.isOutdated() && void shop.refresh(), CLOCK_WATCH_MS);
+    return () => clearInterval(timer);
+  }, [shop, hasPlan]);
+
   return <ShopContext value={shop}>{children}</ShopContext>;
 }
 
@@ -45,12 +50,11 @@ export function useShop(): Shop {
 }
 
 export function useShopState(): ShopState {
-  const { subscribe, state } = useShop();
-  return useSyncExternalStore(subscribe, state);
+  return useStore(useShop().store);
 }
 
 export function useIsPro(): boolean {
-  return useShopState().pro.active;
+  return useStore(useShop().store, ({ pro }) => pro.active);
 }
 
 /** The learner's grade, or the nearest free one while that is locked. The choice itself is kept. */

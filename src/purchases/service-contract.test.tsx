@@ -100,6 +100,42 @@ describe('the store version alone', () => {
     expect([(await pro()).active, appStore.finished]).toEqual([true, ['pro_yearly']]);
   });
 
+  test('a restore with no connection fails', async () => {
+    appStore.isOffline = true;
+    await expect(service.restore()).rejects.toBeDefined();
+  });
+
+  if (Platform.OS === 'ios') {
+    test('a subscription in its grace period is active', async () => {
+      appStore.own('pro_yearly', { expirationDateIOS: Date.now() - 1000 });
+      expect(await pro()).toMatchObject({ active: true, productId: 'pro_yearly' });
+    });
+
+    test('dismissing the sign-in for a restore is no failure', async () => {
+      appStore.ending = 'cancelled';
+      expect(await service.restore()).toBe('cancelled');
+    });
+
+    test('a replayed transaction ends the wait, and is finished so that the next try buys', async () => {
+      appStore.replay('pro_monthly', { expirationDateIOS: Date.now() - 1000 });
+      expect([await service.purchase('pro_monthly'), (await pro()).active]).toEqual([
+        'done',
+        false,
+      ]);
+      expect([await service.purchase('pro_monthly'), (await pro()).active]).toEqual(['done', true]);
+    });
+
+    test('another call’s error does not end a purchase whose sheet is still up', async () => {
+      appStore.ending = 'undecided';
+      const result = service.purchase('pro_monthly');
+      await new Promise(setImmediate);
+      appStore.isOffline = true;
+      await expect(service.offerings()).rejects.toBeDefined();
+      Object.assign(appStore, { isOffline: false }).approve();
+      expect(await result).toBe('done');
+    });
+  }
+
   test('asks for the trial offer', async () => {
     await service.purchase('pro_yearly');
     expect(JSON.stringify(appStore.requests)).toMatch(

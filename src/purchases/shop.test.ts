@@ -29,13 +29,13 @@ beforeEach(async () => {
 test('an error keeps the cache, and a successful empty answer ends Pro', async () => {
   const answers = [];
   for (const pro of [undefined, PRO, undefined, NO_PRO, undefined])
-    answers.push((await launch(pro)).shop.state().pro.active);
+    answers.push((await launch(pro)).shop.store.getState().pro.active);
   expect(answers).toEqual([false, true, true, false, false]);
 });
 
 test('the store version ignores what the local version cached', async () => {
   await launch(PRO, 'local');
-  expect((await launch(undefined, 'store')).shop.state().pro.active).toBe(false);
+  expect((await launch(undefined, 'store')).shop.store.getState().pro.active).toBe(false);
 });
 
 test('a check gives up after ten seconds, and its late answer still counts', async () => {
@@ -44,9 +44,9 @@ test('a check gives up after ten seconds, and its late answer still counts', asy
   const refreshed = jest.fn();
   void shop.refresh().then(refreshed);
   await wait(PATIENCE_MS);
-  expect([refreshed.mock.calls.length, shop.state().pro.active]).toEqual([1, true]);
+  expect([refreshed.mock.calls.length, shop.store.getState().pro.active]).toEqual([1, true]);
   await wait(5000);
-  expect(shop.state().pro.active).toBe(false);
+  expect(shop.store.getState().pro.active).toBe(false);
 });
 
 test('an old answer never undoes a newer one', async () => {
@@ -57,7 +57,7 @@ test('an old answer never undoes a newer one', async () => {
   void shop.refresh();
   await shop.refresh();
   await wait(5000);
-  expect(shop.state().pro.active).toBe(true);
+  expect(shop.store.getState().pro.active).toBe(true);
 });
 
 test.each([
@@ -66,14 +66,14 @@ test.each([
 ])('a minute in the store’s sheet to %s shows no failure, and unlocks', async (action, call) => {
   const { service, shop } = await launch(NO_PRO);
   const statuses = new Set();
-  shop.subscribe(() => statuses.add(shop.state().status));
+  shop.store.subscribe(() => statuses.add(shop.store.getState().status));
   service[call].mockReturnValue(after(60_000, 'done'));
   service.checkEntitlements.mockResolvedValue({ pro: PRO });
   void shop[action]('pro_yearly');
   void shop[action]('pro_yearly');
   await wait(60_000);
   expect([...statuses]).toEqual(['busy', 'slow', 'idle']);
-  expect([service[call].mock.calls.length, shop.state().pro.active]).toEqual([1, true]);
+  expect([service[call].mock.calls.length, shop.store.getState().pro.active]).toEqual([1, true]);
 });
 
 test.each([
@@ -83,7 +83,7 @@ test.each([
   const { service, shop } = await launch(pro);
   service.restore.mockResolvedValue('done');
   await shop.restore();
-  expect(shop.state().status).toBe(status);
+  expect(shop.store.getState().status).toBe(status);
 });
 
 test('the end of an abandoned purchase does not hide how a later one stands', async () => {
@@ -93,5 +93,19 @@ test('the end of an abandoned purchase does not hide how a later one stands', as
   await wait(PATIENCE_MS);
   await shop.buy('pro_monthly');
   await wait(30_000);
-  expect(shop.state().status).toBe('pending');
+  expect(shop.store.getState().status).toBe('pending');
+});
+
+test.each([
+  ['lists it a moment late', PRO, 'idle'],
+  ['never lists it', NO_PRO, 'failed'],
+  ['then goes quiet', undefined, 'slow'],
+])('a store that sells a plan and %s', async (_, pro, status) => {
+  const { service, shop } = await launch(pro);
+  shop.store.setState({ pro: NO_PRO });
+  service.purchase.mockResolvedValue('done');
+  service.checkEntitlements.mockResolvedValueOnce({ pro: NO_PRO });
+  void shop.buy('pro_yearly');
+  await wait(2 * PATIENCE_MS);
+  expect(shop.store.getState()).toEqual({ pro: pro ?? NO_PRO, status });
 });

@@ -1,54 +1,60 @@
 import pTimeout from 'p-timeout';
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { readEntitlement, writeEntitlement, type Records } from '@/records';
 
 import { proOfRow, rowOfPro } from './cache';
-import type { EntitlementService, Offering, Outcome, Pro } from './entitlement-service';
+import type { EntitlementService, Offering, PurchaseResult, Pro } from './entitlement-service';
 
 export const PATIENCE_MS = 10_000;
 
+/** Google Play gives no end date, so an answer is trusted only for so long. */
+const TRUST_MS = 60 * 60_000;
+
 const STATUS_OF = { pending: 'pending', cancelled: 'idle' } as const;
+
+/** How a Buy or Restore stands. It is `slow` once it has been `busy` for ten seconds. */
+type Status = 'idle' | 'busy' | 'slow' | 'pending' | 'failed' | 'nothingToRestore';
 
 export interface ShopState {
   readonly pro: Pro;
-  /** How the last Buy or Restore stands. It is `slow` once it has been `busy` for ten seconds. */
-  readonly status: 'idle' | 'busy' | 'slow' | 'pending' | 'failed' | 'nothingToRestore';
+  readonly status: Status;
 }
 
 /** The purchase rules that hold whichever service is behind them. */
 export interface Shop {
   readonly service: EntitlementService;
-  state(): ShopState;
-  subscribe(listener: () => void): () => void;
+  readonly store: StoreApi<ShopState>;
   /** False for an error or no answer, which leave the cached value. A late answer still counts. */
   refresh(): Promise<boolean>;
+  /** Whether the plan's end, or an hour, has gone by since the last check. */
+  isOutdated(): boolean;
   offerings(): Promise<Offering[]>;
   buy(id: string): Promise<void>;
   restore(): Promise<void>;
+  /** Forgets how the last Buy or Restore ended. No store says when that stops being true. */
+  clearStatus(): void;
 }
 
 export async function openShop(service: EntitlementService, records: Records): Promise<Shop> {
-  let state: ShopState = {
-    pro: proOfRow(await readEntitlement(records, service.source)),
-    status: 'idle',
-  };
-  const listeners = new Set<() => void>();
+  const cached = proOfRow(await readEntitlement(records, service.source));
+  const store = createStore<ShopState>(() => ({ pro: cached, status: 'idle' }));
+  const { getState, setState } = store;
   let checksAsked = 0;
   let newestAnswered = 0;
+  let askedAtMs = 0;
   let transactions = 0;
-
-  function update(patch: Partial<ShopState>): void {
-    state = { ...state, ...patch };
-    listeners.forEach((listener) => listener());
-  }
+  let isTransacting = false;
 
   async function check(): Promise<void> {
     const turn = ++checksAsked;
+    askedAtMs = Date.now();
     const { pro } = await service.checkEntitlements();
     if (turn < newestAnswered) return;
     newestAnswered = turn;
-    if (JSON.stringify(pro) === JSON.stringify(state.pro)) return;
-    update(pro.active ? { pro, status: 'idle' } : { pro });
+    if (shallow(pro, getState().pro)) return;
+    setState(pro.active ? { pro, status: 'idle' } : { pro });
     await writeEntitlement(records, rowOfPro(service.source, pro));
   }
 
@@ -58,45 +64,55 @@ export async function openShop(service: EntitlementService, records: Records): P
       () => false,
     );
 
+  /** A store can be a moment late to list what it sold. It can also replay a lapsed purchase. */
+  async function confirmPurchase(): Promise<Status> {
+    await isAnswered();
+    if (getState().pro.active) return 'idle';
+    await new Promise((resolve) => setTimeout(resolve, PATIENCE_MS));
+    return (await isAnswered()) ? 'failed' : 'slow';
+  }
+
+  const confirmRestore = async (): Promise<Status> =>
+    (await isAnswered()) ? 'nothingToRestore' : 'failed';
+
   /** A parent may stay in the store's sheet for minutes, so slowness is never called a failure. */
   async function transact(
-    call: () => Promise<Outcome>,
-    ifStillLocked: (wasAnswered: boolean) => ShopState['status'],
+    call: () => Promise<PurchaseResult>,
+    confirm: () => Promise<Status>,
   ): Promise<void> {
-    if (state.status === 'busy') return;
+    if (getState().status === 'busy') return;
     const turn = ++transactions;
-    update({ status: 'busy' });
+    isTransacting = true;
+    setState({ status: 'busy' });
     const timer = setTimeout(
-      () => state.status === 'busy' && update({ status: 'slow' }),
+      () => getState().status === 'busy' && setState({ status: 'slow' }),
       PATIENCE_MS,
     );
     const status = await call().then(
-      async (outcome) =>
-        outcome === 'done' ? ifStillLocked(await isAnswered()) : STATUS_OF[outcome],
+      (result) => (result === 'done' ? confirm() : STATUS_OF[result]),
       () => 'failed' as const,
     );
     clearTimeout(timer);
-    if (turn === transactions) update({ status: state.pro.active ? 'idle' : status });
+    if (turn !== transactions) return;
+    isTransacting = false;
+    setState(({ pro }) => ({ status: pro.active ? 'idle' : status }));
   }
 
   return {
     service,
-    state: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    store,
     refresh: isAnswered,
+    isOutdated() {
+      const { expiresAt } = getState().pro;
+      const endMs = expiresAt ? Date.parse(expiresAt) : Infinity;
+      const nowMs = Date.now();
+      return (askedAtMs < endMs && endMs <= nowMs) || Math.abs(nowMs - askedAtMs) >= TRUST_MS;
+    },
     offerings: () => pTimeout(service.offerings(), { milliseconds: PATIENCE_MS }),
-    buy: (id) =>
-      transact(
-        () => service.purchase(id),
-        () => 'slow',
-      ),
-    restore: () =>
-      transact(
-        () => service.restore(),
-        (wasAnswered) => (wasAnswered ? 'nothingToRestore' : 'failed'),
-      ),
+    buy: (id) => transact(() => service.purchase(id), confirmPurchase),
+    restore: () => transact(() => service.restore(), confirmRestore),
+    clearStatus() {
+      if (!isTransacting) setState({ status: 'idle' });
+    },
   };
 }

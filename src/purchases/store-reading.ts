@@ -1,6 +1,6 @@
 import type { ProductSubscription, Purchase, SubscriptionOffer } from 'expo-iap';
 
-import { NO_PRO, PRODUCT_IDS, type Outcome, type Pro } from './entitlement-service';
+import { NO_PRO, PRODUCT_IDS, type PurchaseResult, type Pro } from './entitlement-service';
 
 export const SKUS: string[] = Object.values(PRODUCT_IDS);
 
@@ -24,7 +24,7 @@ export function proOfPurchases(purchases: readonly Purchase[]): Pro {
 }
 
 /** The stores report a cancellation and Ask to Buy as errors. A real error is thrown again. */
-export function outcomeOfError(error: unknown): Outcome {
+export function resultOfError(error: unknown): PurchaseResult {
   const { code } = error as { code?: string };
   if (code === 'user-cancelled') return 'cancelled';
   if (code === 'deferred-payment' || code === 'pending') return 'pending';

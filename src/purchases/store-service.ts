@@ -1,11 +1,19 @@
+import Constants from 'expo-constants';
 import * as iap from 'expo-iap';
+import { Platform } from 'react-native';
 
-import { PLANS, PRODUCT_IDS, type EntitlementService, type Outcome } from './entitlement-service';
+import {
+  PLANS,
+  PRODUCT_IDS,
+  PurchasesForbidden,
+  type EntitlementService,
+  type PurchaseResult,
+} from './entitlement-service';
 import {
   billedPriceOf,
   isFreeTrial,
   isPaidFor,
-  outcomeOfError,
+  resultOfError,
   playOfferOf,
   proOfPurchases,
   SKUS,
@@ -19,8 +27,21 @@ async function finish(purchase: iap.Purchase): Promise<void> {
   await iap.finishTransaction({ purchase, isConsumable: false }).catch(() => undefined);
 }
 
+async function connect(): Promise<void> {
+  if (!(await iap.initConnection())) throw new PurchasesForbidden();
+}
+
+async function fetchPurchases(): Promise<iap.Purchase[]> {
+  await connect();
+  const purchases = await iap.getAvailablePurchases();
+  if (Platform.OS !== 'ios' || purchases.some(isPaidFor)) return purchases;
+  // That list drops whatever is past its date, though Apple's grace period keeps it in force.
+  const entitlements = await Promise.all(SKUS.map((sku) => iap.currentEntitlementIOS(sku)));
+  return entitlements.filter((entitlement) => entitlement !== null);
+}
+
 async function fetchPlans(): Promise<iap.ProductSubscription[]> {
-  await iap.initConnection();
+  await connect();
   const products: readonly (iap.Product | iap.ProductSubscription)[] =
     (await iap.fetchProducts({ skus: SKUS, type: 'subs' })) ?? [];
   return products.filter((product) => product.type === 'subs');
@@ -36,24 +57,51 @@ async function hasTrial(product: iap.ProductSubscription): Promise<boolean> {
   );
 }
 
+/**
+ * The call itself gives the result. The listeners are no guide here: they drop a transaction that
+ * they have seen before, and also carry the errors of other calls.
+ */
+async function buyFromApple({ id: sku }: iap.ProductSubscription): Promise<PurchaseResult> {
+  const bought = await iap.requestPurchase({ type: 'subs', request: { apple: { sku } } });
+  await Promise.all([bought ?? []].flat().map(finish));
+  return 'done';
+}
+
 /** The result comes through the listeners, whenever the parent is done with the store's sheet. */
-async function purchase(sku: string): Promise<Outcome> {
-  const product = (await fetchPlans()).find(({ id }) => id === sku);
-  if (!product) throw new Error(`The store does not sell ${sku}`);
+function buyFromGoogle(product: iap.ProductSubscription): Promise<PurchaseResult> {
+  const sku = product.id;
   const offerToken = playOfferOf(product)?.offerTokenAndroid;
   const google = { skus: [sku], subscriptionOffers: offerToken ? [{ sku, offerToken }] : [] };
   const listening: { remove(): void }[] = [];
-  return new Promise<Outcome>((resolve, reject) => {
+  return new Promise<PurchaseResult>((resolve, reject) => {
     listening.push(
       iap.purchaseErrorListener(reject),
       iap.purchaseUpdatedListener(({ productId, purchaseState }) => {
         if (productId === sku) resolve(purchaseState === 'pending' ? 'pending' : 'done');
       }),
     );
-    iap.requestPurchase({ type: 'subs', request: { apple: { sku }, google } }).catch(reject);
-  })
-    .catch(outcomeOfError)
-    .finally(() => listening.forEach((listener) => listener.remove()));
+    iap.requestPurchase({ type: 'subs', request: { google } }).catch(reject);
+  }).finally(() => listening.forEach((listener) => listener.remove()));
+}
+
+async function purchase(sku: string): Promise<PurchaseResult> {
+  const product = (await fetchPlans()).find(({ id }) => id === sku);
+  if (!product) throw new Error(`The store does not sell ${sku}`);
+  const buy = product.platform === 'ios' ? buyFromApple : buyFromGoogle;
+  return buy(product).catch(resultOfError);
+}
+
+async function restore(): Promise<PurchaseResult> {
+  await connect();
+  try {
+    await iap.restorePurchases();
+    return 'done';
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'ERR_UNEXPECTED') return resultOfError(error);
+    // On iOS expo-iap loses the cause. If the store still answers, its sign-in was dismissed.
+    await fetchPlans();
+    return 'cancelled';
+  }
 }
 
 /** StoreKit and Play Billing directly, with no server between. Only the store build holds this. */
@@ -61,8 +109,7 @@ export function createService(): EntitlementService {
   return {
     source: 'store',
     async checkEntitlements() {
-      await iap.initConnection();
-      const purchases = await iap.getAvailablePurchases();
+      const purchases = await fetchPurchases();
       await Promise.all(purchases.map(finish));
       return { pro: proOfPurchases(purchases) };
     },
@@ -82,15 +129,20 @@ export function createService(): EntitlementService {
       );
     },
     purchase,
-    async restore() {
-      await iap.initConnection();
-      return iap.restorePurchases().then((): Outcome => 'done', outcomeOfError);
-    },
+    restore,
     onChange(listener) {
       const subscription = iap.purchaseUpdatedListener(
         (updated) => void finish(updated).then(listener),
       );
       return () => subscription.remove();
+    },
+    links: {
+      ...Constants.expoConfig?.extra?.storeLinks,
+      manage: (productId) =>
+        iap.deepLinkToSubscriptions({
+          skuAndroid: productId,
+          packageNameAndroid: Constants.expoConfig?.android?.package,
+        }),
     },
   };
 }

@@ -1,33 +1,35 @@
 import { useQuery } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { useShop, useShopState, type Plan } from '@/purchases';
+import { PurchasesForbidden, useShop, useShopState, type Plan } from '@/purchases';
 import { Button } from '@/ui/controls/button';
-import { Card } from '@/ui/layout/card';
 import { Header } from '@/ui/layout/header';
 import { ScrollScreen } from '@/ui/layout/screen';
+import { useLayout } from '@/ui/layout/use-layout';
 import { Text } from '@/ui/theme/text';
-import { usePalette } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 
+import { Benefits } from './benefits';
 import { PlanCard } from './plan-card';
+import { StoreLinks } from './store-links';
 
 export function Offer(): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const { isShort, isLandscape } = useLayout();
   const shop = useShop();
   const { status } = useShopState();
   const {
     data: offerings,
+    error,
     isPending,
     refetch,
   } = useQuery({ queryKey: ['offerings'], queryFn: shop.offerings, gcTime: 0 });
   const [plan, setPlan] = useState<Plan>('yearly');
   const chosen = offerings?.find((offering) => offering.plan === plan) ?? offerings?.[0];
   const isBusy = status === 'busy';
+  useEffect(() => shop.clearStatus, [shop]);
   return (
     <ScrollScreen
       header={<Header title={t('pro.title')} />}
@@ -64,39 +66,39 @@ export function Offer(): ReactElement {
         </>
       }
     >
-      <Card>
-        <Text variant="title" color="accent">
-          {t('pro.pitch')}
-        </Text>
-        {(['grades', 'flash', 'family'] as const).map((benefit) => (
-          <View key={benefit} style={styles.row}>
-            <Check aria-hidden color={palette.vermilion} size={22} />
-            <Text style={styles.fill}>{t(`pro.benefits.${benefit}`)}</Text>
-          </View>
-        ))}
-      </Card>
-      <View role="radiogroup" aria-label={t('pro.plans')} style={styles.plans}>
+      {/* Where only one of them fits, the prices come before the benefits. */}
+      {!isShort && <Benefits />}
+      <View
+        role="radiogroup"
+        aria-label={t('pro.plans')}
+        style={[styles.plans, isLandscape && styles.beside]}
+      >
         {offerings?.map((offering) => (
           <PlanCard
             key={offering.id}
             offering={offering}
             isChosen={offering === chosen}
             onPress={() => setPlan(offering.plan)}
+            style={isLandscape && styles.fill}
           />
         ))}
       </View>
       {!isPending && !chosen && (
         <>
-          <Text centered>{t('pro.noPlans')}</Text>
+          <Text testID="no-plans" role="alert" centered>
+            {t(error instanceof PurchasesForbidden ? 'pro.forbidden' : 'pro.noPlans')}
+          </Text>
           <Button kind="secondary" label={t('common.tryAgain')} onPress={refetch} />
         </>
       )}
+      {isShort && <Benefits />}
       <Text role="note">{t(`pro.terms.${shop.service.source}`)}</Text>
       {(['terms', 'privacy'] as const).map((part) => (
         <Text key={part} role="note" variant="caption" color="inkSoft">
           {`${t(`settings.about.${part}.title`)}: ${t(`settings.about.${part}.body`)}`}
         </Text>
       ))}
+      <StoreLinks />
       {Object.entries(shop.service.rehearsals ?? {}).map(([name, rehearse]) => (
         <Button
           key={name}
@@ -113,6 +115,7 @@ export function Offer(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
   plans: { gap: space.sm },
+  beside: { flexDirection: 'row' },
   fill: { flex: 1 },
   main: { flex: 1.6 },
 });

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import type { Offering } from '@/purchases';
@@ -15,12 +15,14 @@ interface PlanCardProps {
   offering: Offering;
   isChosen: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function PlanCard({
   offering: { plan, price, hasTrial },
   isChosen,
   onPress,
+  style,
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -33,18 +35,16 @@ export function PlanCard({
       aria-checked={isChosen}
       label={[t(`pro.${plan}`), billed, hasTrial && t('pro.trial')].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.card, { borderColor: isChosen ? palette.accent : palette.card }]}
+      style={[styles.card, { borderColor: isChosen ? palette.accent : palette.card }, style]}
     >
       <Tick aria-hidden color={palette.accent} size={24} style={styles.tick} />
       <View style={styles.words}>
-        <Text color="inkSoft">{t(`pro.${plan}`)}</Text>
+        <View style={styles.name}>
+          <Text color="inkSoft">{t(`pro.${plan}`)}</Text>
+          {hasTrial && <Badge testID="trial-badge">{t('pro.trial')}</Badge>}
+        </View>
         <Text variant="heading">{billed}</Text>
       </View>
-      {hasTrial && (
-        <Badge testID="trial-badge" style={styles.badge}>
-          {t('pro.trial')}
-        </Badge>
-      )}
     </Tappable>
   );
 }
@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   tick: { flexShrink: 0 },
-  words: { flexGrow: 1 },
-  badge: { flexShrink: 1 },
+  words: { flex: 1 },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

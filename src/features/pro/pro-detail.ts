@@ -4,5 +4,8 @@ import type { Pro } from '@/purchases';
 
 export function proDetail(t: TFunction, { familyShared, expiresAt }: Pro): string | undefined {
   if (familyShared) return t('pro.shared');
-  return expiresAt ? t('pro.until', { date: dateName(t, expiresAt) }) : undefined;
+  // In a grace period, or while the store is silent, Pro outlives its date.
+  return expiresAt && Date.now() < Date.parse(expiresAt)
+    ? t('pro.until', { date: dateName(t, expiresAt) })
+    : undefined;
 }
