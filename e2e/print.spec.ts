@@ -18,7 +18,9 @@ function problemsOn(sheet: Page): Promise<string[][]> {
     );
 }
 
-test('a worksheet is one page of problems and one of their right answers', async ({ page }) => {
+test('a worksheet is a page of problems, a blank back, and a page of right answers', async ({
+  page,
+}) => {
   await page.goto('/');
   await buyPro(page);
   await shown(page, 'settings').tap();
@@ -45,7 +47,8 @@ test('a worksheet is one page of problems and one of their right answers', async
       await expect(sheet.locator('.lists i, .paper td:last-child')).toHaveText(
         problems.map(() => ''),
       );
-      expect(await pdfPages(sheet)).toEqual([SIZES[paper], SIZES[paper]]);
+      expect(await pdfPages(sheet)).toEqual(Array(3).fill(SIZES[paper]));
+      await expect(sheet.locator('section').nth(1)).toBeEmpty();
       await sheet.close();
     });
   }

@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { shown } from './play';
 
@@ -15,11 +15,25 @@ export async function printOut(page: Page): Promise<Page> {
   return sheet;
 }
 
-/** The size of each page of the PDF. */
+function pageSizes(pdf: Buffer): number[][] {
+  return [...pdf.toString('latin1').matchAll(/\/MediaBox \[0 0 (\S+) (\S+)\]/g)].map(
+    ([, ...sides]) => sides.map((side) => Math.round(Number(side))),
+  );
+}
+
+/** WebKit lays a page out at 1.25 px a point, and shrinks only what is wider than that. */
+async function pageCountAsInWebKit(sheet: Page, [width, height]: number[]): Promise<number> {
+  const content = `@page { size: ${width * 1.25}px ${height * 1.25}px }`;
+  const style = await sheet.addStyleTag({ content });
+  const pages = pageSizes(await sheet.pdf({ preferCSSPageSize: true }));
+  await style.evaluate((element) => element.remove());
+  return pages.length;
+}
+
+/** The size of each page of the PDF. It fails if the pages would spill at the scale of iOS. */
 export async function pdfPages(sheet: Page): Promise<number[][]> {
   const path = test.info().outputPath(`${await sheet.title()}.pdf`.replace(':', ''));
-  const pdf = (await sheet.pdf({ path, preferCSSPageSize: true })).toString('latin1');
-  return [...pdf.matchAll(/\/MediaBox \[0 0 (\S+) (\S+)\]/g)].map(([, ...sides]) =>
-    sides.map((side) => Math.round(Number(side))),
-  );
+  const pages = pageSizes(await sheet.pdf({ path, preferCSSPageSize: true }));
+  expect(await pageCountAsInWebKit(sheet, pages[0])).toBe(pages.length);
+  return pages;
 }

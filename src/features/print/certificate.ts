@@ -26,8 +26,7 @@ export function certificateOf(
   paper: Paper,
 ): Printout {
   const title = t('print.certificate.title');
-  return printoutOf(paper, title, STYLE, [
-    markup`<main style="height: ${PAPERS[paper].height - MARGINS_PT}pt">
+  const page = markup`<main style="height: ${PAPERS[paper].height - MARGINS_PT}pt">
       <h1>${title}</h1>
       ${new Markup(abacusPictureSvg(grade, 9, 900).svg)}
       <div>${t('print.certificate.awardedTo')}<p class="name" dir="auto">${name}</p></div>
@@ -35,6 +34,6 @@ export function certificateOf(
       <p class="stamp">${t('practice.result.passed')}</p>
       <p>${dateName(t, localDate)}</p>
       <small>${t('print.certificate.notOfficial')}</small>
-    </main>`,
-  ]);
+    </main>`;
+  return printoutOf(paper, title, STYLE, [[page]]);
 }

@@ -29,26 +29,34 @@ export function PrintPage({ title, compose, children }: PrintPageProps): ReactEl
   const [paper, setPaper] = useState<Paper>(() =>
     LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'Letter' : 'A4',
   );
-  const [hasFailed, setFailed] = useState(false);
-  const start = (): void =>
-    void compose(paper)
+  const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
+  function start(): void {
+    setStatus('busy');
+    compose(paper)
       .then(print)
       .then(
-        () => setFailed(false),
-        () => setFailed(true),
+        () => setStatus('idle'),
+        () => setStatus('failed'),
       );
+  }
   return (
     <ParentalGate>
       <ScrollScreen
         header={<Header title={title} />}
         footer={
           <>
-            {hasFailed && (
+            {status === 'failed' && (
               <Text role="alert" color="vermilion" centered>
                 {t('print.failed')}
               </Text>
             )}
-            <Button testID="print" icon={Printer} label={t('print.print')} onPress={start} />
+            <Button
+              testID="print"
+              icon={Printer}
+              label={t('print.print')}
+              disabled={status === 'busy'}
+              onPress={start}
+            />
           </>
         }
       >

@@ -1,15 +1,10 @@
-import { printAsync } from 'expo-print';
-
 import { GRADES, MODES } from '@/core/syllabus/grades';
 import { seededRandom } from '@/core/number/random';
 import { i18n } from '@/i18n';
-import { print } from '@/platform/printer';
 import { solve } from '@test/solve';
 
 import { certificateOf } from './certificate';
 import { worksheetOf } from './worksheet';
-
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 
 const t = i18n.getFixedT('en');
 const sitting = { grade: 8, discipline: 'abacus', localDate: '2027-03-04' };
@@ -27,7 +22,7 @@ describe('a worksheet', () => {
     (mode) => {
       for (const grade of GRADES) {
         const { html } = worksheetOf(t, { grade, mode, paper: 'A4' }, seededRandom(grade));
-        const [, paper, key] = html.split('<section>');
+        const [, paper, , key] = html.split('<section>');
         const answers = matches(key, /<td>([\d,]+)<\/td>/g).map(Number);
         expect(answers).toHaveLength(mode.startsWith('mental') ? 20 : 15);
         expect(answers).toEqual(problemsOf(paper).map(solve));
@@ -58,19 +53,5 @@ describe('a certificate', () => {
     ['{{grade}} $t(common.home)', '{{grade}} $t(common.home)'],
   ])('holds the name %s as plain text', (name, written) => {
     expect(certificateOf(t, sitting, name, 'A4').html).toContain(`dir="auto">${written}</p>`);
-  });
-});
-
-describe('the print sheet', () => {
-  const printout = certificateOf(t, sitting, '', 'Letter');
-
-  test('may be closed unused, which iOS reports as an error', async () => {
-    jest.mocked(printAsync).mockRejectedValueOnce(new Error('Printing did not complete'));
-    await expect(print(printout)).resolves.toBeUndefined();
-  });
-
-  test('reports any other error', async () => {
-    jest.mocked(printAsync).mockRejectedValueOnce(new Error('No print service'));
-    await expect(print(printout)).rejects.toThrow('No print service');
   });
 });

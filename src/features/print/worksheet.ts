@@ -47,7 +47,7 @@ function lineTable(problems: readonly Problem[], isKey: boolean): Markup {
   return markup`<table class="${isKey ? 'key' : 'paper'}">${problems.map(row)}</table>`;
 }
 
-/** One examination paper, and its answers on a second page. */
+/** One examination paper, and its answers on a second sheet. */
 export function worksheetOf(
   t: TFunction,
   { grade, mode, paper }: { grade: Grade; mode: Mode; paper: Paper },
@@ -63,8 +63,7 @@ export function worksheetOf(
     (blank) => markup`<span>${t(`print.${blank}`)}</span>`,
   );
   const body = problems[0]?.op === 'list' ? listGrid(problems) : lineTable(problems, false);
-  return printoutOf(paper, title, STYLE, [
-    markup`${header(paperTerms(t, discipline).join(' · '))}<div class="blanks">${blanks}</div>${body}${footer}`,
-    markup`${header(t('print.answers'))}${lineTable(problems, true)}${footer}`,
-  ]);
+  const questions = markup`${header(paperTerms(t, discipline).join(' · '))}<div class="blanks">${blanks}</div>${body}${footer}`;
+  const answers = markup`${header(t('print.answers'))}${lineTable(problems, true)}${footer}`;
+  return printoutOf(paper, title, STYLE, [[questions], [answers]]);
 }
