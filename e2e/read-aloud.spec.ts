@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { numberOfWords } from '../test/gate-words';
+import { totalOfCalls } from '../test/total-of-calls';
 import { setForeground } from './support/foreground';
 import { checkAndGoOn, enter, playSession, shown } from './support/play';
 
@@ -56,14 +56,10 @@ test('a session is worked by ear alone, and never read by a remote voice', async
   await installVoices(page, [...REMOTE, ...LOCAL]);
   await choose(page, 'pace-fast', 'start');
   for (let problem = 0; problem < 10; problem++) {
-    let total = 0;
-    for (let line = ''; !line.endsWith('That is all.');) {
-      line = await finishLine(page);
-      const [, lead, words] = /^(Starting with|Plus|Minus) (.+?)\./.exec(line);
-      total += numberOfWords(words) * (lead === 'Minus' ? -1 : 1);
-    }
+    const lines = [];
+    while (!lines.at(-1)?.endsWith('That is all.')) lines.push(await finishLine(page));
     await expect(shown(page, 'term')).toHaveCount(0);
-    await enter(page, total);
+    await enter(page, totalOfCalls(lines));
     await checkAndGoOn(page);
   }
   await expect(shown(page, 'score')).toHaveText('10 / 10');

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { numberOfWords } from '../test/gate-words';
+import { totalOfCalls } from '../test/total-of-calls';
 import { checkAndGoOn, enter, shown } from './support/play';
 import { spokenLines, testWithVoice as test } from './support/voice';
 
@@ -19,12 +19,7 @@ async function hearAList(page, language: string) {
 }
 
 test('a real voice reads a list in English, and what it says adds up', async ({ page }) => {
-  let total = 0;
-  for (const line of await hearAList(page, 'en')) {
-    const [, lead, words] = /^(Starting with|Plus|Minus) (.+?)\./.exec(line);
-    total += numberOfWords(words) * (lead === 'Minus' ? -1 : 1);
-  }
-  await enter(page, total);
+  await enter(page, totalOfCalls(await hearAList(page, 'en')));
   await checkAndGoOn(page);
   await expect(shown(page, 'counter')).toHaveText('2/10');
 });

@@ -11,9 +11,9 @@ export function NoVoiceNote({ language }: { language: Language }): ReactElement 
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <View testID="no-voice" role="status" style={styles.note}>
+    <View testID="no-voice" style={styles.note}>
       <VolumeOff aria-hidden color={palette.inkSoft} size={20} />
-      <Text variant="caption" color="inkSoft" style={styles.words}>
+      <Text role="status" variant="caption" color="inkSoft" style={styles.words}>
         {t('readAloud.noVoice', { language: t(`readAloud.languages.${language}`) })}
       </Text>
     </View>

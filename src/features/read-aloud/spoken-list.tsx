@@ -55,7 +55,13 @@ function Hearing({
           <Ear aria-hidden color={palette.accent} size={40} />
         </View>
       )}
-      <Text testID="reading-status" variant="heading" centered>
+      {/* Only a stop is announced, or a screen reader would talk over the list. */}
+      <Text
+        testID="reading-status"
+        role={status === 'stopped' ? 'alert' : undefined}
+        variant="heading"
+        centered
+      >
         {t(`readAloud.status.${status}`)}
       </Text>
       <View
