@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 
 import { openApp, restartApp, tap, wait } from '@test/app';
@@ -12,12 +13,6 @@ jest.mock('@/purchases/local-service', () => ({
   createService: (records) =>
     jest.requireActual(`@/purchases/${mockVersion}-service`).createService(records),
 }));
-
-// A store build carries the configuration that it was made with.
-jest.mock('expo-constants/build/ExponentConstants', () => {
-  Object.assign(process.env, jest.requireActual('../../../scripts/store-env').STORE_ENV);
-  return { manifest: jest.requireActual('../../../app.config').default };
-});
 
 const DAY_MS = 86_400_000;
 const LINKS = { privacyUrl: 'https://example.com/privacy', termsUrl: 'https://example.com/terms' };
@@ -70,6 +65,10 @@ test('a status is announced and ends with the visit, but a hung store is still w
 });
 
 test('the terms, the privacy policy and cancelling are behind the gate', async () => {
+  Constants.__rawManifest_TEST = {
+    extra: { storeLinks: LINKS },
+    android: { package: 'app.example' },
+  };
   const openURL = jest.mocked(Linking.openURL).mockResolvedValue(true);
   appStore.own('pro_monthly');
   await openApp('/pro');
