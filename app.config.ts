@@ -13,6 +13,20 @@ const BLOCKED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+/** Both stores reject a subscription that does not link to these pages. */
+function pageAddress(variable: string): string {
+  const address = process.env[variable]?.trim() ?? '';
+  if (URL.canParse(address) && new URL(address).protocol === 'https:') return address;
+  throw new Error(`A store build needs ${variable} set to an https address. See docs/shipping.md.`);
+}
+
+const storeExtra = () => ({
+  storeLinks: {
+    privacyUrl: pageAddress('ABACUS_PRIVACY_URL'),
+    termsUrl: pageAddress('ABACUS_TERMS_URL'),
+  },
+});
+
 const accessed = (category: string, reason: string) => ({
   NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
   NSPrivacyAccessedAPITypeReasons: [reason],
@@ -53,6 +67,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   experiments: { reactCompiler: true },
+  extra: process.env.ABACUS_STORE === '1' ? storeExtra() : {},
   plugins: [
     ['expo-router', { sitemap: false }],
     [
@@ -69,6 +84,8 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#11182B' },
       },
     ],
+    // Built with the iOS 27 SDK, an app without the scene life cycle dies at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-iap',
     './plugins/keep-records-on-device',
   ],

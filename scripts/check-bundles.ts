@@ -5,9 +5,9 @@ import { readFileSync } from 'node:fs';
 import { expo } from './expo';
 import { filesIn } from './files';
 import { scratchFolder } from './scratch';
+import { STORE_ENV } from './store-env';
 
 const output = scratchFolder();
-const { env } = JSON.parse(readFileSync('eas.json', 'utf8')).build.store;
 expo(
   [
     'export',
@@ -20,7 +20,7 @@ expo(
     '--output-dir',
     output,
   ],
-  env,
+  STORE_ENV,
 );
 
 for (const platform of ['ios', 'android']) {

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
-/** Runs Expo's command line with no telemetry and no call to Expo's servers. */
+/** Runs Expo's command line with no telemetry. */
 export function expo(
   args: readonly string[],
   env: Record<string, string> = {},
@@ -10,6 +10,6 @@ export function expo(
   execFileSync(process.execPath, [resolve('node_modules/expo/bin/cli'), ...args], {
     cwd,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
   });
 }
