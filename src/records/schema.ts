@@ -8,13 +8,14 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import type { TechniqueTally } from '../core/session/answer';
-import type { Exercise } from '../core/planners/exercise';
-import type { Grade, Mode } from '../core/syllabus/grades';
-import type { Problem } from '../core/tasks/task';
-import type { Trace } from '../core/soroban/trace';
+import type { Wish } from '../core/planners/wish';
+import type { Ending } from '../core/session/session';
+import type { Source } from '../core/session/source';
+import type { Syllabus } from '../core/syllabus/exam';
+import type { Discipline, Grade, Mode } from '../core/syllabus/grades';
 
 // Times are ISO 8601 in UTC. A local date is YYYY-MM-DD where the device was at that moment.
+// JSON and exact numbers are plain text here, and pass through their schemas as they are read.
 
 const flag = () => integer({ mode: 'boolean' }).notNull();
 const owner = () =>
@@ -32,6 +33,7 @@ export const learners = sqliteTable('learners', {
   grade: integer().$type<Grade>().notNull().default(10),
   lastTutorialStep: integer().notNull().default(0),
   createdAt: text().notNull(),
+  preferences: text().notNull().default('{}'),
 });
 
 /** One row. */
@@ -50,37 +52,75 @@ export const settings = sqliteTable('settings', {
   readAloudLanguage: text({ enum: ['en', 'ja'] }),
 });
 
+export const chains = sqliteTable(
+  'chains',
+  {
+    id: text().primaryKey(),
+    learnerId: owner(),
+    wish: text().notNull(),
+    /** Repeats the wish, so that it can be indexed. */
+    kind: text().$type<Wish['kind']>().notNull(),
+    /** Open while it is on the screen, until the child leaves it halfway or sees its result. */
+    state: text({ enum: ['open', 'left', 'done'] }).notNull(),
+    startedAt: text().notNull(),
+    /** That on which its latest session began. */
+    localDate: text().notNull(),
+  },
+  (table) => [
+    index('chains_by_time').on(table.learnerId, table.startedAt),
+    index('chains_by_kind').on(table.learnerId, table.kind, table.startedAt),
+    index('chains_by_state').on(table.state),
+  ],
+);
+
 export const sessions = sqliteTable(
   'sessions',
   {
     id: text().primaryKey(),
     learnerId: owner(),
-    exercise: text({ mode: 'json' }).$type<Exercise>().notNull(),
-    // The next three repeat the exercise, so that they can be indexed.
-    kind: text().$type<Exercise['kind']>().notNull(),
+    chainId: text()
+      .notNull()
+      .references(() => chains.id, { onDelete: 'cascade' }),
+    /** Its place in the chain, from 0. */
+    part: integer().notNull(),
+    // The next five repeat the plan, so that lists and indexes need not read it.
+    source: text().notNull(),
+    kind: text().$type<Source['kind']>().notNull(),
     grade: integer().$type<Grade>(),
-    mode: text().$type<Mode>().notNull(),
-    isRetry: flag(),
+    mode: text().$type<Mode>(),
     parentSessionId: text(),
+    isRetry: flag(),
     startedAt: text().notNull(),
     endedAt: text(),
+    ending: text().$type<Ending>(),
     /** That of its last answer. */
     localDate: text().notNull(),
     activeMs: integer().notNull(),
-    correct: integer().notNull().default(0),
+    correct: integer().notNull(),
+    answered: integer().notNull(),
     total: integer().notNull(),
     passed: flag(),
     passesGrade: flag(),
+    /** Null once it has ended. */
+    draft: text(),
   },
   (table) => [
-    index('sessions_by_time').on(table.learnerId, table.startedAt),
+    index('sessions_by_chain').on(table.chainId, table.part),
     index('sessions_by_kind').on(table.learnerId, table.kind, table.startedAt),
-    index('sessions_by_end').on(table.endedAt),
+    index('sessions_by_day').on(table.learnerId, table.localDate, table.activeMs),
   ],
 );
 
-/** SQLite uses a partial index only for a query that repeats its condition literally. */
-export const hasTallies = sql`tallies != '[]'`;
+export const plans = sqliteTable('plans', {
+  sessionId: text()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  plan: text().notNull(),
+});
+
+// SQLite uses a partial index only for a query that repeats its condition literally.
+export const isAnswered = sql`userAnswer is not null`;
+export const awaitsCoach = sql`isCoached = 0`;
 
 export const attempts = sqliteTable(
   'attempts',
@@ -91,18 +131,19 @@ export const attempts = sqliteTable(
       .references(() => sessions.id, { onDelete: 'cascade' }),
     learnerId: owner(),
     order: integer().notNull(),
-    problemJson: text({ mode: 'json' }).$type<Problem>().notNull(),
-    correctAnswer: integer().notNull(),
-    userAnswer: integer(),
-    unitRod: integer().notNull(),
-    leftOver: integer().notNull(),
+    problemJson: text().notNull(),
+    correctAnswer: text().notNull(),
+    userAnswer: text(),
+    /** What the whole abacus read. */
+    beads: text(),
     isCorrect: flag(),
     isRetry: flag(),
+    /** Whether the coach has drawn its evidence from it. */
+    isCoached: flag(),
     answeredAt: text().notNull(),
     localDate: text().notNull(),
     activeMs: integer().notNull(),
-    trace: text({ mode: 'json' }).$type<Trace>(),
-    tallies: text({ mode: 'json' }).$type<readonly TechniqueTally[]>().notNull(),
+    trace: text(),
   },
   (table) => [
     uniqueIndex('attempts_by_session').on(table.sessionId, table.order),
@@ -112,10 +153,29 @@ export const attempts = sqliteTable(
       table.localDate,
       table.isRetry,
       table.isCorrect,
-      table.activeMs,
+      table.userAnswer,
     ),
-    // Partial, so that years of mental practice need not be read past to find work on the beads.
-    index('attempts_with_tallies').on(table.learnerId, table.answeredAt).where(hasTallies),
+    index('attempts_to_coach').on(table.answeredAt).where(awaitsCoach),
+  ],
+);
+
+/** What the coach saw of one skill in one attempt. */
+export const evidence = sqliteTable(
+  'evidence',
+  {
+    attemptId: text()
+      .notNull()
+      .references(() => attempts.id, { onDelete: 'cascade' }),
+    learnerId: owner(),
+    skill: text().notNull(),
+    answeredAt: text().notNull(),
+    tries: integer().notNull(),
+    slips: integer().notNull(),
+    activeMs: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.attemptId, table.skill] }),
+    index('evidence_by_skill').on(table.learnerId, table.skill, table.answeredAt),
   ],
 );
 
@@ -130,6 +190,17 @@ export const gradePasses = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.learnerId, table.grade, table.mode] })],
 );
+
+/** One for each sitting that was passed. It belongs to the learner of its chain. */
+export const certificates = sqliteTable('certificates', {
+  chainId: text()
+    .primaryKey()
+    .references(() => chains.id, { onDelete: 'cascade' }),
+  syllabus: text().$type<Syllabus>().notNull(),
+  grade: integer().$type<Grade>().notNull(),
+  discipline: text().$type<Discipline>().notNull(),
+  localDate: text().notNull(),
+});
 
 /** One row for each version of the purchase service, so that neither can read the other's. */
 export const entitlementCache = sqliteTable('entitlement_cache', {

@@ -1,4 +1,4 @@
-import { digitAt } from '../soroban/rods';
+import { digitAt } from '../number/digits';
 import { departure, lastSlipShown, type Diagnosis, type Stage } from './stages';
 
 /**
@@ -35,9 +35,11 @@ function ownValues(
   const last = stage.parts.at(-1);
   if (rod === undefined || !last) return values;
   const set = values.findIndex(
-    (value, at) => digitAt(value, rod) > 0 && digitAt(values[at - 1] ?? 0, rod) === 0,
+    (value, at) => digitAt(`${value}`, rod) > 0 && digitAt(`${values[at - 1] ?? 0}`, rod) === 0,
   );
   // A number entered twice, or a rod too far left, can itself spill onto that rod.
-  const spills = [2, 10].map((times) => last.before + times * (last.after - last.before));
+  const spills = [2, 10].map(
+    (times) => Number(last.before) + times * (Number(last.after) - Number(last.before)),
+  );
   return values.filter((value, at) => set === -1 || at < set || spills.includes(value));
 }

@@ -1,5 +1,5 @@
 import { movesBetween } from '../soroban/moves';
-import { sum } from '../tasks/task';
+import { sum } from '../number/counts';
 import { blame, departure, lastSlipShown, type Diagnosis, type Stage } from './stages';
 
 /**
@@ -32,7 +32,7 @@ export function diagnoseSum(
 }
 
 function workAlong(totals: readonly number[]): number {
-  return sum(totals.map((total, at) => movesBetween(totals[at - 1] ?? 0, total).length));
+  return sum(totals.map((total, at) => movesBetween(`${totals[at - 1] ?? 0}`, `${total}`).length));
 }
 
 /** How many of the totals appear among the values, in order. A value may serve twice running. */

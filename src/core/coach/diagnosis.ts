@@ -1,5 +1,4 @@
-import type { Answer } from '../session/answer';
-import { beadsOf } from '../session/marking';
+import type { Attempt } from '../session/attempt';
 import { answerOf } from '../tasks/task';
 import { momentsOf } from '../soroban/trace';
 import { diagnoseDivision } from './diagnose-division';
@@ -10,12 +9,12 @@ import { stagesOf, type Diagnosis, type Stage } from './stages';
 export type { Diagnosis };
 
 /** Finds where a wrong answer first went wrong. When unsure, it blames nothing. */
-export function diagnose({ problem, reading, trace, isCorrect }: Answer): Diagnosis | undefined {
-  if (isCorrect || !reading) return undefined;
-  const stages = stagesOf(problem);
-  const values = trace && momentsOf(trace).map(({ value }) => value);
-  if (problem.op === 'div') return values ? diagnoseDivision(stages, values) : undefined;
-  const error = beadsOf(reading) - answerOf(problem);
+export function diagnose({ task, given, beads, trace, isCorrect }: Attempt): Diagnosis | undefined {
+  if (isCorrect || given === null) return undefined;
+  const stages = stagesOf(task);
+  const values = trace && momentsOf(trace).map(({ value }) => Number(value));
+  if (task.op === 'div') return values ? diagnoseDivision(stages, values) : undefined;
+  const error = Number(beads ?? given) - Number(answerOf(task));
   return values ? diagnoseSum(stages, values, error) : onlyExplanation(stages, error);
 }
 

@@ -1,25 +1,27 @@
+import type { Decimal } from '../number/decimal';
+import { digitAt, placesOf } from '../number/digits';
 import { movesOnRod, strokeAt, valueAfter, type BeadMove, type DigitStep } from '../soroban/moves';
-import { digitAt, isFiveDown, onesUp, placesOf } from '../soroban/rods';
+import { isFiveDown, onesUp } from '../soroban/rods';
 
 /** Where a guided child stands among a problem's steps. */
 export interface GuidePosition {
   /** The step in hand; the number of steps once all are done. */
   readonly index: number;
   /** The last reading that was on the way, which Undo goes back to. */
-  readonly goodValue: number;
+  readonly goodValue: Decimal;
   readonly isOff: boolean;
   /** Where the child stood before Clear, until the next move. */
   readonly cleared?: GuidePosition;
 }
 
-export const GUIDE_START: GuidePosition = { index: 0, goodValue: 0, isOff: false };
+export const GUIDE_START: GuidePosition = { index: 0, goodValue: '0', isOff: false };
 
 /** The beads of one step may move in any order, and one at a time. */
-function isOnTheWay(value: number, step: DigitStep): boolean {
+function isOnTheWay(value: Decimal, step: DigitStep): boolean {
   const after = valueAfter(step.before, step);
-  return placesOf(Math.max(value, step.before, after)).every((rod) => {
+  return placesOf(value, step.before, after).every((rod) => {
     const isBetween = (read: (digit: number) => number | boolean): boolean => {
-      const at = (reading: number): number => Number(read(digitAt(reading, rod)));
+      const at = (reading: Decimal): number => Number(read(digitAt(reading, rod)));
       return (at(value) - at(step.before)) * (at(value) - at(after)) <= 0;
     };
     return isBetween(onesUp) && isBetween(isFiveDown);
@@ -29,14 +31,14 @@ function isOnTheWay(value: number, step: DigitStep): boolean {
 export function followBeads(
   steps: readonly DigitStep[],
   position: GuidePosition,
-  value: number,
+  value: Decimal,
   isJump = false,
 ): GuidePosition {
   const { index, goodValue, cleared } = position;
-  if (isJump && cleared) return value === 0 ? position : cleared;
+  if (isJump && cleared) return value === '0' ? position : cleared;
   // Clear starts again. Undo can land on 0 too, halfway through a carry such as 6 + 4.
   const isUndo = position.isOff && value === goodValue;
-  if (isJump && value === 0 && !isUndo) return { ...GUIDE_START, cleared: position };
+  if (isJump && value === '0' && !isUndo) return { ...GUIDE_START, cleared: position };
   const step = steps[index];
   if (step && value === valueAfter(step.before, step))
     return { index: index + 1, goodValue: value, isOff: false };
@@ -46,7 +48,7 @@ export function followBeads(
 }
 
 /** The next stroke of a step, from beads that are on the way. */
-export function nextStroke(step: DigitStep, value: number): BeadMove[] {
+export function nextStroke(step: DigitStep, value: Decimal): BeadMove[] {
   const after = valueAfter(step.before, step);
   const rods = [...new Set(step.moves.map(({ rod }) => rod))];
   return strokeAt(

@@ -1,5 +1,7 @@
+import { abs, type Decimal } from '../number/decimal';
+import { digitAt, placesOf } from '../number/digits';
 import { digitStep, valueAfter, type DigitStep } from '../soroban/moves';
-import { digitAt, placesOf } from '../soroban/rods';
+
 import type { Part } from './solution';
 
 /** When two kinds fit one error, the earlier is the likelier story. */
@@ -45,8 +47,8 @@ export function slipsIn(parts: readonly Part[]): Slip[] {
 }
 
 function slipsOfNumber({ purpose, amount, rod }: Part): Possibility[] {
-  const sign = Math.sign(amount);
-  const right = amount * 10 ** rod;
+  const sign = Math.sign(Number(amount));
+  const right = Number(amount) * 10 ** rod;
   const instead = (kind: SlipKind, ...values: number[]): Possibility[] =>
     values.map((value) => ({ kind, error: value - right }));
   const misremembered =
@@ -57,10 +59,7 @@ function slipsOfNumber({ purpose, amount, rod }: Part): Possibility[] {
             (off) => right + off * 10 ** rod,
           ),
         )
-      : instead(
-          'misread',
-          ...swapsOf(Math.abs(amount)).map((swapped) => sign * swapped * 10 ** rod),
-        );
+      : instead('misread', ...swapsOf(abs(amount)).map((swapped) => sign * swapped * 10 ** rod));
   return [
     ...instead('skipped', 0),
     ...instead('twice', 2 * right),
@@ -80,10 +79,13 @@ function stepsFromRight({ before, steps }: Part): DigitStep[] {
   });
 }
 
-function swapsOf(value: number): number[] {
+function swapsOf(value: Decimal): number[] {
   return placesOf(value)
     .slice(1)
-    .map((place) => value + 9 * (digitAt(value, place) - digitAt(value, place + 1)) * 10 ** place);
+    .map(
+      (place) =>
+        Number(value) + 9 * (digitAt(value, place) - digitAt(value, place + 1)) * 10 ** place,
+    );
 }
 
 function slipsOfStep(step: DigitStep): Possibility[] {

@@ -1,6 +1,7 @@
+import { decimal, plus, shift, type Decimal } from '../number/decimal';
+import { digitAt, digitCount, placesOf } from '../number/digits';
 import { termSteps, type DigitStep } from '../soroban/moves';
-import type { Problem } from '../tasks/task';
-import { digitAt, digitCount, placesOf } from '../soroban/rods';
+import { answerOf, type Task } from '../tasks/task';
 
 /** Why a number goes on or off the abacus. */
 export type Purpose =
@@ -14,46 +15,50 @@ export type Purpose =
 /** One number added or subtracted at its place. */
 export interface Part {
   readonly purpose: Purpose;
-  readonly amount: number;
+  readonly amount: Decimal;
   /** The rod of the amount's last digit. */
   readonly rod: number;
   /** What a slip here is blamed on: a term, a table product, or a quotient digit. From 0. */
   readonly stage: number;
-  readonly before: number;
-  readonly after: number;
+  readonly before: Decimal;
+  readonly after: Decimal;
   readonly steps: readonly DigitStep[];
 }
 
 type Entry = Pick<Part, 'purpose' | 'amount' | 'rod' | 'stage'>;
 
 /** The teacher's way through a problem. With `guesses` off, each quotient digit is right at once. */
-export function solve(problem: Problem, { guesses = true } = {}): Part[] {
-  let value = 0;
-  return entriesOf(problem, guesses).map((entry) => {
+export function solve(task: Task, { guesses = true } = {}): Part[] {
+  let value: Decimal = '0';
+  return entriesOf(task, guesses).map((entry) => {
     const before = value;
-    value += entry.amount * 10 ** entry.rod;
+    value = plus(before, shift(entry.amount, entry.rod));
     return { ...entry, before, after: value, steps: termSteps(before, entry.amount, entry.rod) };
   });
 }
 
-function entriesOf(problem: Problem, guesses: boolean): Entry[] {
-  switch (problem.op) {
+function entriesOf(task: Task, guesses: boolean): Entry[] {
+  switch (task.op) {
+    case 'pair':
+      return entriesOf({ op: 'list', operands: [task.operands[0], answerOf(task)] }, guesses);
     case 'list':
-      return problem.operands.map((amount, stage) => ({
+    case 'set':
+    case 'read':
+      return task.operands.map((amount, stage) => ({
         purpose: { kind: 'term' },
         amount,
         rod: 0,
         stage,
       }));
     case 'mul':
-      return multiply(...problem.operands);
+      return multiply(...task.operands);
     case 'div':
-      return divide(...problem.operands, guesses);
+      return divide(...task.operands, guesses);
   }
 }
 
 /** 両落とし: neither factor is set, and both are read from the left. */
-function multiply(leftFactor: number, rightFactor: number): Entry[] {
+function multiply(leftFactor: Decimal, rightFactor: Decimal): Entry[] {
   return placesOf(leftFactor)
     .flatMap((leftPlace) =>
       placesOf(rightFactor).map((rightPlace) => ({
@@ -65,28 +70,29 @@ function multiply(leftFactor: number, rightFactor: number): Entry[] {
     .filter(({ left, right }) => left * right > 0)
     .map(({ left, right, rod }, stage) => ({
       purpose: { kind: 'product', left, right },
-      amount: left * right,
+      amount: decimal(left * right),
       rod,
       stage,
     }));
 }
 
 /** 商除法. A guess from the divisor's first digit can be too big, but never too small. */
-function divide(dividend: number, divisor: number, guesses: boolean): Entry[] {
+function divide(dividend: Decimal, divisor: Decimal, guesses: boolean): Entry[] {
   const entries: Entry[] = [{ purpose: { kind: 'dividend' }, amount: dividend, rod: 0, stage: 0 }];
   const length = digitCount(divisor);
   const by = digitAt(divisor, length - 1);
-  let remainder = dividend;
+  const whole = Number(divisor);
+  let remainder = Number(dividend);
 
   for (let stage = 1; remainder > 0; stage++) {
-    const place = digitCount(Math.floor(remainder / divisor)) - 1;
+    const place = digitCount(decimal(Math.floor(remainder / whole))) - 1;
     const quotientRod = place + length + 1;
     const into = Math.floor(remainder / 10 ** (place + length - 1));
     let digit = guesses
       ? Math.min(9, Math.floor(into / by))
-      : Math.floor(remainder / (divisor * 10 ** place));
+      : Math.floor(remainder / (whole * 10 ** place));
     const work = (purpose: Purpose, amount: number, rod: number): void => {
-      if (amount !== 0) entries.push({ purpose, amount, rod, stage });
+      if (amount !== 0) entries.push({ purpose, amount: decimal(amount), rod, stage });
       if (rod !== quotientRod) remainder += amount * 10 ** rod;
     };
 
@@ -96,7 +102,7 @@ function divide(dividend: number, divisor: number, guesses: boolean): Entry[] {
       const rod = place + divisorPlace;
       for (; digit * right * 10 ** rod > remainder; digit--) {
         work({ kind: 'lower' }, -1, quotientRod);
-        work({ kind: 'giveBack' }, Math.floor(divisor / 10 ** (divisorPlace + 1)), rod + 1);
+        work({ kind: 'giveBack' }, Math.floor(whole / 10 ** (divisorPlace + 1)), rod + 1);
       }
       work({ kind: 'product', left: digit, right }, -digit * right, rod);
     }

@@ -1,4 +1,4 @@
-import type { Problem } from '../tasks/task';
+import type { Task } from '../tasks/task';
 import { slipsIn, type Slip } from './slips';
 import { solve, type Part } from './solution';
 
@@ -18,14 +18,14 @@ export interface Diagnosis {
   readonly slip: Slip | undefined;
 }
 
-export function stagesOf(problem: Problem): Stage[] {
-  const parts = solve(problem, { guesses: false });
+export function stagesOf(task: Task): Stage[] {
+  const parts = solve(task, { guesses: false });
   return parts
     .filter((part, at) => part.stage !== parts[at + 1]?.stage)
     .map(({ stage, after }) => ({
       index: stage,
       parts: parts.filter((part) => part.stage === stage),
-      after,
+      after: Number(after),
     }));
 }
 

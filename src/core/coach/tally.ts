@@ -1,19 +1,27 @@
-import type { Answer, TechniqueTally } from '../session/answer';
+import { sum } from '../number/counts';
+import type { Attempt } from '../session/attempt';
 import { TECHNIQUES, valueAfter, type DigitStep, type Technique } from '../soroban/moves';
-import { sum } from '../tasks/task';
 import { momentsOf, type Moment } from '../soroban/trace';
 import { diagnose } from './diagnosis';
 import { solve } from './solution';
 
+/** How one attempt went for one technique. */
+export interface TechniqueTally {
+  readonly technique: Technique;
+  readonly tries: number;
+  readonly slips: number;
+  readonly activeMs: number;
+}
+
 /** What one attempt on the beads says about each technique. A mistake that is unexplained says nothing. */
-export function talliesOf(answer: Answer): TechniqueTally[] {
-  const diagnosis = diagnose(answer);
-  if (!answer.trace || !(answer.isCorrect || diagnosis)) return [];
-  const rightSteps = solve(answer.problem, { guesses: false })
+export function talliesOf(attempt: Attempt): TechniqueTally[] {
+  const diagnosis = diagnose(attempt);
+  if (!attempt.trace || !(attempt.isCorrect || diagnosis)) return [];
+  const rightSteps = solve(attempt.task, { guesses: false })
     .filter(({ stage }) => stage < (diagnosis?.stage ?? Infinity))
     .flatMap(({ steps }) => steps);
   const slipped = diagnosis?.slip?.step?.technique;
-  const times = stepTimes(rightSteps, momentsOf(answer.trace));
+  const times = stepTimes(rightSteps, momentsOf(attempt.trace));
   return TECHNIQUES.map((technique) => {
     const own = times.filter((_, index) => rightSteps[index]?.technique === technique);
     const slips = Number(technique === slipped);
@@ -57,10 +65,10 @@ export function standingOf(tally: TechniqueTally): Standing {
 
 /** The one drill worth suggesting: the earliest technique that slipped today and has before. */
 export function drillToSuggest(
-  answers: readonly Answer[],
+  attempts: readonly Attempt[],
   record: readonly TechniqueTally[],
 ): Technique | undefined {
-  const slipped = answers.map((answer) => diagnose(answer)?.slip?.step?.technique);
+  const slipped = attempts.map((attempt) => diagnose(attempt)?.slip?.step?.technique);
   return record.find(
     (tally) => slipped.includes(tally.technique) && standingOf(tally) === 'needsWork',
   )?.technique;

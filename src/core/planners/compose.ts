@@ -1,30 +1,13 @@
-import { composeLists } from '../tasks/compose-lists';
-import { composeProducts } from '../tasks/compose-products';
+import type { Random } from '../number/random';
 import type { Grade, Mode } from '../syllabus/grades';
 import { LADDER } from '../syllabus/ladder';
-import { isLaterThan, type Technique } from '../soroban/moves';
-import type { Problem } from '../tasks/task';
-import type { Random } from '../number/random';
+import { composeLists } from '../tasks/compose-lists';
+import { composeProducts } from '../tasks/compose-products';
+import type { Task } from '../tasks/task';
 
-/** The first grades' abacus lists keep to the techniques taught so far. */
-const LATEST_TECHNIQUE: Partial<Record<Grade, Technique>> = { 10: 'ten', 9: 'across50' };
-
-export function composeProblems(
-  grade: Grade,
-  mode: Mode,
-  count: number,
-  random: Random,
-): Problem[] {
+export function composeTasks(grade: Grade, mode: Mode, count: number, random: Random): Task[] {
   switch (mode) {
-    case 'mitori': {
-      const latest = LATEST_TECHNIQUE[grade];
-      return composeLists(
-        LADDER[mode][grade],
-        count,
-        random,
-        latest && ((hardest) => !isLaterThan(hardest, latest)),
-      );
-    }
+    case 'mitori':
     case 'mental_mitori':
     case 'flash':
       return composeLists(LADDER[mode][grade], count, random);

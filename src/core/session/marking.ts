@@ -1,13 +1,19 @@
-import { answerOf, type Problem } from '../tasks/task';
-import { digitAt, digitCount } from '../soroban/rods';
+import { decimal, shift, type Decimal } from '../number/decimal';
+import { digitAt, digitCount, placesOf } from '../number/digits';
+import { parseTypedNumber } from '../number/typed-number';
+import { lastValueOf } from '../soroban/trace';
+import { answerOf, type Task } from '../tasks/task';
+import type { Attempt } from './attempt';
+import { frameOf, isProblem, type Item } from './item';
+import type { Work } from './work';
 
-/** An answer as read from the beads or the keypad. */
-export interface Reading {
-  readonly value: number;
-  /** The rod that holds the answer's last digit. */
-  readonly unitRod: number;
+/** An answer as it stands on the beads. */
+export interface BeadAnswer {
+  readonly value: Decimal;
+  /** The rod that holds its ones. */
+  readonly onesRod: number;
   /** What the beads to the right of that rod still show. */
-  readonly leftOver: number;
+  readonly leftOver: Decimal;
 }
 
 export interface WrongDigit {
@@ -15,44 +21,53 @@ export interface WrongDigit {
   readonly correctDigit: number;
 }
 
-/** Where the proper division method leaves the last digit of the quotient. */
-export function quotientRod(problem: Problem): number | undefined {
-  return problem.op === 'div' ? digitCount(problem.operands[1]) + 1 : undefined;
-}
-
-export function readTyped(value: number): Reading {
-  return { value, unitRod: 0, leftOver: 0 };
+/** Where the proper division method leaves the ones of the quotient. */
+export function quotientRod(task: Task): number | undefined {
+  return task.op === 'div' ? digitCount(task.operands[1]) + 1 : undefined;
 }
 
 /** A quotient may stand at the unit rod or at the quotient rod; its length tells which is meant. */
-export function readBeads(problem: Problem, beads: number): Reading {
-  const unitRod = quotientRod(problem);
-  if (unitRod === undefined || digitCount(beads) < digitCount(answerOf(problem)) + 2) {
-    return readTyped(beads);
+export function readBeads(task: Task, beads: Decimal): BeadAnswer {
+  const onesRod = quotientRod(task);
+  if (onesRod === undefined || digitCount(beads) < digitCount(answerOf(task)) + 2)
+    return { value: beads, onesRod: 0, leftOver: '0' };
+  return {
+    value: decimal(beads.slice(0, -onesRod) || 0),
+    onesRod,
+    leftOver: decimal(beads.slice(-onesRod)),
+  };
+}
+
+export function isRightOnBeads(task: Task, beads: Decimal): boolean {
+  const { value, leftOver } = readBeads(task, beads);
+  return value === answerOf(task) && leftOver === '0';
+}
+
+/** Lines both answers up at their ones and lists the rods that differ. */
+export function wrongDigits(task: Task, beads: Decimal): WrongDigit[] {
+  const correct = shift(answerOf(task), readBeads(task, beads).onesRod);
+  return placesOf(beads, correct)
+    .map((rod) => ({ rod, correctDigit: digitAt(correct, rod) }))
+    .filter(({ rod, correctDigit }) => digitAt(beads, rod) !== correctDigit);
+}
+
+/** Marks the work as it stands. Beads where they started, or text that is no number, give no answer. */
+export function mark(item: Item, work: Work): Omit<Attempt, 'order' | 'activeMs'> {
+  const { input } = item;
+  const task = work.freshTask ?? item.task;
+  const trace = frameOf(item) && isProblem(item) ? work.trace : null;
+  const beads = trace && lastValueOf(trace);
+  const blank = { task, trace, beads, given: null, isCorrect: false };
+
+  if (input.kind === 'beads') {
+    if (beads === null || beads === (input.start ?? '0')) return blank;
+    return {
+      ...blank,
+      given: readBeads(task, beads).value,
+      isCorrect: isRightOnBeads(task, beads),
+    };
   }
-  return { value: Math.floor(beads / 10 ** unitRod), unitRod, leftOver: beads % 10 ** unitRod };
-}
-
-/** What the whole abacus showed. */
-export function beadsOf({ value, unitRod, leftOver }: Reading): number {
-  return value * 10 ** unitRod + leftOver;
-}
-
-export function isRight(problem: Problem, { value, leftOver }: Reading): boolean {
-  return value === answerOf(problem) && leftOver === 0;
-}
-
-/** Lines both answers up at their last digit and lists the rods that differ. */
-export function wrongDigits(problem: Problem, reading: Reading): WrongDigit[] {
-  const given = beadsOf(reading);
-  const correct = answerOf(problem) * 10 ** reading.unitRod;
-  return Array.from({ length: digitCount(Math.max(given, correct)) }, (_, rod) => ({
-    rod,
-    correctDigit: digitAt(correct, rod),
-  })).filter(({ rod, correctDigit }) => digitAt(given, rod) !== correctDigit);
-}
-
-/** A whole percentage, or undefined when there is nothing to divide by. */
-export function accuracyPercent(correct: number, problems: number): number | undefined {
-  return problems === 0 ? undefined : Math.round((correct * 100) / problems);
+  const typed = parseTypedNumber(work.typed, input.kind === 'keypad' ? input : {});
+  if (typed.kind !== 'number') return blank;
+  return { ...blank, given: typed.value, isCorrect: typed.value === answerOf(task) };
 }

@@ -1,4 +1,8 @@
-import { digitAt, isFiveDown, onesUp, placesOf } from './rods';
+import { isNegative, plus, shift, type Decimal } from '../number/decimal';
+import { digitAt, digitCount, placesOf } from '../number/digits';
+import { isFiveDown, onesUp } from './rods';
+
+// A rod is named by its place: 0 is the unit rod, and −1 the tenths.
 
 /** In teaching order. */
 export const TECHNIQUES = ['direct', 'five', 'ten', 'combined', 'across50', 'across100'] as const;
@@ -21,7 +25,7 @@ export interface DigitStep {
   readonly rod: number;
   readonly amount: number;
   /** What the whole abacus reads before the step. */
-  readonly before: number;
+  readonly before: Decimal;
   /** The hardest technique that the step needs, carry or borrow included. */
   readonly technique: Technique;
   readonly moves: readonly BeadMove[];
@@ -31,8 +35,8 @@ export function fingerOf({ amount }: BeadMove): Finger {
   return amount > 0 && amount < 5 ? 'thumb' : 'index';
 }
 
-export function valueAfter(value: number, { rod, amount }: BeadMove | DigitStep): number {
-  return value + amount * 10 ** rod;
+export function valueAfter(value: Decimal, { rod, amount }: BeadMove | DigitStep): Decimal {
+  return plus(value, shift(amount, rod));
 }
 
 /** The move at `index`, with the other half of its pinch. */
@@ -54,8 +58,9 @@ export function movesOnRod(rod: number, from: number, to: number): BeadMove[] {
 }
 
 /** The proper way to add a digit of −9 to 9 to a rod. The result must not be negative. */
-export function digitStep(before: number, rod: number, amount: number): DigitStep {
-  if (before + amount * 10 ** rod < 0) throw new RangeError('An abacus cannot go below zero');
+export function digitStep(before: Decimal, rod: number, amount: number): DigitStep {
+  if (amount < 0 && rod >= digitCount(before))
+    throw new RangeError('An abacus cannot go below zero');
   const from = digitAt(before, rod);
   const to = (from + amount + 10) % 10;
   const here = movesOnRod(rod, from, to);
@@ -79,21 +84,23 @@ function techniqueWithCarry(exchangesFive: boolean, onNextRod: Technique): Techn
   return onNextRod === 'five' ? 'across50' : 'across100';
 }
 
-/** Adds a term, or subtracts a negative one, from the left, with its last digit on `unitRod`. */
-export function termSteps(before: number, term: number, unitRod = 0): DigitStep[] {
+/** Adds a term, or subtracts a negative one, from the left, with its ones on `unitRod`. */
+export function termSteps(before: Decimal, term: Decimal, unitRod = 0): DigitStep[] {
   let value = before;
   return placesOf(term)
     .filter((place) => digitAt(term, place) !== 0)
     .map((place) => {
-      const step = digitStep(value, unitRod + place, Math.sign(term) * digitAt(term, place));
+      const step = digitStep(
+        value,
+        unitRod + place,
+        (isNegative(term) ? -1 : 1) * digitAt(term, place),
+      );
       value = valueAfter(value, step);
       return step;
     });
 }
 
-/** The plainest way from one reading to another, rod by rod from the left. */
-export function movesBetween(from: number, to: number): BeadMove[] {
-  return placesOf(Math.max(from, to)).flatMap((rod) =>
-    movesOnRod(rod, digitAt(from, rod), digitAt(to, rod)),
-  );
+/** The plainest way from one value to another, rod by rod from the left. */
+export function movesBetween(from: Decimal, to: Decimal): BeadMove[] {
+  return placesOf(from, to).flatMap((rod) => movesOnRod(rod, digitAt(from, rod), digitAt(to, rod)));
 }

@@ -1,5 +1,4 @@
-import type { Exercise } from '../planners/exercise';
-import { LADDER, type FlashRow } from './ladder';
+import type { FlashRow } from './ladder';
 
 /** Each dan as [digits, terms, seconds for them all]. */
 const DAN_LADDER = [
@@ -32,18 +31,4 @@ export function danRow(dan: number): FlashRow {
   if (!row) throw new RangeError(`There is no dan ${dan}`);
   const [digits, terms, seconds] = row;
   return freeFlashRow(digits, terms, Math.round((seconds * 1000) / terms));
-}
-
-/** Undefined for an exercise that is not flashed. */
-export function flashRowOf(exercise: Exercise): FlashRow | undefined {
-  switch (exercise.kind) {
-    case 'dan':
-      return danRow(exercise.dan);
-    case 'free-flash':
-      return freeFlashRow(exercise.digits, exercise.terms, exercise.intervalMs);
-    case 'drill':
-      return undefined;
-    default:
-      return exercise.mode === 'flash' ? LADDER.flash[exercise.grade] : undefined;
-  }
 }

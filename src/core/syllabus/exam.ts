@@ -1,5 +1,9 @@
 import { MODES_OF, type Discipline, type Grade, type Mode } from './grades';
 
+/** The examining bodies that the mock papers are modelled on. */
+export const SYLLABUSES = ['zenshuren'] as const;
+export type Syllabus = (typeof SYLLABUSES)[number];
+
 export interface PaperRules {
   readonly problems: number;
   readonly passScore: number;

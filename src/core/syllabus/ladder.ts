@@ -1,25 +1,10 @@
+import type { ListRow } from '../tasks/compose-lists';
+import type { ProductRow } from '../tasks/compose-products';
 import type { Grade, Mode } from './grades';
-
-export interface ListRow {
-  readonly digitsMin: number;
-  readonly digitsMax: number;
-  readonly terms: number;
-  /** The lengths of the terms add up to this, so that a grade’s problems are equally long. */
-  readonly totalDigits?: number;
-  /** How many terms are subtracted in a problem that has subtraction. */
-  readonly minusTerms?: number;
-}
 
 export interface FlashRow extends ListRow {
   /** From the appearance of one term to that of the next. */
   readonly flashIntervalMs: number;
-}
-
-export interface ProductRow {
-  /** Digits of [left factor, right factor], or of [quotient, divisor]. */
-  readonly shapes: readonly (readonly [number, number])[];
-  /** The range of a one-digit right factor or divisor, where it is narrower than 2 to 9. */
-  readonly singleDigit?: readonly [number, number];
 }
 
 type RowOf<M extends Mode> = M extends 'flash'
@@ -31,8 +16,22 @@ type RowOf<M extends Mode> = M extends 'flash'
 /** What each grade asks, modelled on Japanese examinations. These are not official questions. */
 export const LADDER: { readonly [M in Mode]: Readonly<Record<Grade, RowOf<M>>> } = {
   mitori: {
-    10: { digitsMin: 1, digitsMax: 2, terms: 4, totalDigits: 6, minusTerms: 1 },
-    9: { digitsMin: 1, digitsMax: 2, terms: 5, totalDigits: 8, minusTerms: 2 },
+    10: {
+      digitsMin: 1,
+      digitsMax: 2,
+      terms: 4,
+      totalDigits: 6,
+      minusTerms: 1,
+      hardest: ['direct', 'ten'],
+    },
+    9: {
+      digitsMin: 1,
+      digitsMax: 2,
+      terms: 5,
+      totalDigits: 8,
+      minusTerms: 2,
+      hardest: ['direct', 'across50'],
+    },
     8: { digitsMin: 2, digitsMax: 2, terms: 5, minusTerms: 2 },
     7: { digitsMin: 2, digitsMax: 3, terms: 5, totalDigits: 12, minusTerms: 2 },
     6: { digitsMin: 2, digitsMax: 3, terms: 7, totalDigits: 19, minusTerms: 3 },

@@ -1,11 +1,12 @@
+import { decimal, type Decimal } from '../number/decimal';
 import { termSteps, type BeadMove } from '../soroban/moves';
 
 export interface TutorialStep {
   readonly index: number;
   /** Where the beads start: the left-hand number of a sum, otherwise 0. */
-  readonly start: number;
-  readonly change: number;
-  readonly targetValue: number;
+  readonly start: Decimal;
+  readonly change: Decimal;
+  readonly targetValue: Decimal;
   readonly rods: number;
 }
 
@@ -26,9 +27,9 @@ const TASKS = [
 
 export const TUTORIAL_STEPS: readonly TutorialStep[] = TASKS.map(([start, change], at) => ({
   index: at + 1,
-  start,
-  change,
-  targetValue: start + change,
+  start: decimal(start),
+  change: decimal(change),
+  targetValue: decimal(start + change),
   rods: 7,
 }));
 

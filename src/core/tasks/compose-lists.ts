@@ -1,34 +1,49 @@
-import { createDealer } from './dealer';
-import { distinctProblems } from './distinct-problems';
-import type { ListRow } from '../syllabus/ladder';
-import { isLaterThan, termSteps, type Technique } from '../soroban/moves';
-import { runningTotals, sum, type Problem } from './task';
+import { sum } from '../number/counts';
+import { abs, isNegative, minus, runningTotals, type Decimal } from '../number/decimal';
+import { digitCount } from '../number/digits';
 import type { Random } from '../number/random';
+import { isLaterThan, termSteps, type Technique } from '../soroban/moves';
+import { drawDistinct, drawNumber, drawUntil } from './draw';
+import { answerOf, type Task } from './task';
+
+export interface ListRow {
+  readonly digitsMin: number;
+  readonly digitsMax: number;
+  readonly terms: number;
+  /** The lengths of the terms add up to this, so that a grade’s problems are equally long. */
+  readonly totalDigits?: number;
+  /** How many terms are subtracted in a problem that has subtraction. */
+  readonly minusTerms?: number;
+  /** The hardest technique that a list needs lies between these two, both included. */
+  readonly hardest?: readonly [Technique, Technique];
+  /** For a row so narrow that one answer would otherwise keep coming. */
+  readonly spreadsAnswers?: boolean;
+}
 
 const SUBTRACTION_SHARE = 0.4;
-/** Reordering keeps the deal even, so it is tried this often before the terms are dealt anew. */
-const ARRANGEMENTS_PER_DEAL = 60;
+/** Reordering keeps the digits even, so it is tried this often before the terms are drawn anew. */
+const ARRANGEMENTS_PER_DRAW = 60;
+/** Each time that an answer has come already makes it this much less likely to come again. */
+const REPEAT_ODDS = 4;
 
-/** Lists of the row's shape, kept to those whose hardest technique `suits`, where that is given. */
-export function composeLists(
-  row: ListRow,
-  count: number,
-  random: Random,
-  suits?: (hardest: Technique) => boolean,
-): Problem[] {
-  const dealer = createDealer(random);
+export function composeLists(row: ListRow, count: number, random: Random): Task[] {
   const minusCounts = Array.from({ length: count }, (_, index) =>
     index < Math.round(count * SUBTRACTION_SHARE) ? (row.minusTerms ?? 0) : 0,
   );
-  return distinctProblems(random.shuffle(minusCounts), (minusCount) => {
-    const dealt = termLengths(row, random).map(dealer.number);
-    for (let tries = 0; tries < ARRANGEMENTS_PER_DEAL; tries++) {
-      const operands = arrange(dealt, minusCount, random);
-      if (isWorkable(operands) && (!suits || suits(hardestTechnique(operands)))) {
-        return { op: 'list', operands };
-      }
-    }
-    return undefined;
+  return drawDistinct(random.shuffle(minusCounts), (minusCount, earlier) => {
+    const list = drawList(termLengths(row, random), minusCount, random);
+    if (!list || (row.hardest && !isWithin(list.operands, row.hardest))) return undefined;
+    if (!row.spreadsAnswers) return list;
+    const repeats = earlier.filter((task) => answerOf(task) === answerOf(list)).length;
+    return random.int(1, REPEAT_ODDS ** Math.min(2, repeats)) === 1 ? list : undefined;
+  });
+}
+
+/** Other terms of the same lengths, all added. */
+export function listLike({ operands }: Task, random: Random): Task {
+  return drawUntil(() => {
+    const list = drawList(operands.map(digitCount), 0, random);
+    return list?.operands.join() === operands.join() ? undefined : list;
   });
 }
 
@@ -36,30 +51,44 @@ function termLengths(
   { terms, digitsMin, digitsMax, totalDigits }: ListRow,
   random: Random,
 ): number[] {
-  for (;;) {
+  return drawUntil(() => {
     const lengths = Array.from({ length: terms }, () => random.int(digitsMin, digitsMax));
-    if (totalDigits === undefined || sum(lengths) === totalDigits) return lengths;
+    return totalDigits === undefined || sum(lengths) === totalDigits ? lengths : undefined;
+  });
+}
+
+function drawList(
+  lengths: readonly number[],
+  minusCount: number,
+  random: Random,
+): Task | undefined {
+  const numbers = lengths.map((length) => drawNumber(length, random));
+  for (let tries = 0; tries < ARRANGEMENTS_PER_DRAW; tries++) {
+    const isMinus = random.shuffle(numbers.slice(1).map((_, index) => index < minusCount));
+    const operands = random
+      .shuffle(numbers)
+      .map((term, index) => (isMinus[index - 1] ? minus('0', term) : term));
+    if (isWorkable(operands)) return { op: 'list', operands };
   }
+  return undefined;
 }
 
-function arrange(dealt: readonly number[], minusCount: number, random: Random): number[] {
-  const laterSigns = random.shuffle(
-    dealt.slice(1).map((_, index) => (index < minusCount ? -1 : 1)),
-  );
-  return random.shuffle(dealt).map((term, index) => term * (laterSigns[index - 1] ?? 1));
+function isWorkable(terms: readonly Decimal[]): boolean {
+  if (terms.some((term, index) => abs(term) === abs(terms[index - 1] ?? '0'))) return false;
+  const totals = runningTotals(terms);
+  return totals.at(-1) !== '0' && !totals.some(isNegative);
 }
 
-function isWorkable(terms: readonly number[]): boolean {
+function isWithin(
+  terms: readonly Decimal[],
+  [least, most]: readonly [Technique, Technique],
+): boolean {
+  const totals = runningTotals(terms);
+  const techniques = terms
+    .flatMap((term, index) => termSteps(totals[index - 1] ?? '0', term))
+    .map(({ technique }) => technique);
   return (
-    sum(terms) > 0 &&
-    runningTotals(terms).every((total) => total >= 0) &&
-    terms.every((term, index) => Math.abs(term) !== Math.abs(terms[index - 1] ?? 0))
+    techniques.some((technique) => !isLaterThan(least, technique)) &&
+    !techniques.some((technique) => isLaterThan(technique, most))
   );
-}
-
-function hardestTechnique(terms: readonly number[]): Technique {
-  return terms
-    .flatMap((term, index) => termSteps(sum(terms.slice(0, index)), term))
-    .map(({ technique }) => technique)
-    .reduce((hardest, technique) => (isLaterThan(technique, hardest) ? technique : hardest));
 }

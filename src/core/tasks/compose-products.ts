@@ -1,8 +1,14 @@
-import { createDealer } from './dealer';
-import { distinctProblems } from './distinct-problems';
-import type { ProductRow } from '../syllabus/ladder';
-import type { Problem } from './task';
+import { decimal, times } from '../number/decimal';
 import type { Random } from '../number/random';
+import { drawDistinct, drawFactor } from './draw';
+import type { Task } from './task';
+
+export interface ProductRow {
+  /** Digits of [left factor, right factor], or of [quotient, divisor]. */
+  readonly shapes: readonly (readonly [number, number])[];
+  /** The range of a one-digit right factor or divisor, where it is narrower than 2 to 9. */
+  readonly singleDigit?: readonly [number, number];
+}
 
 /** Multiplications, or divisions that come out exactly, with the row's shapes taking turns. */
 export function composeProducts(
@@ -10,15 +16,16 @@ export function composeProducts(
   { shapes, singleDigit = [2, 9] }: ProductRow,
   count: number,
   random: Random,
-): Problem[] {
-  const dealer = createDealer(random);
+): Task[] {
   const turns = Array.from({ length: count }, () => shapes)
     .flat()
     .slice(0, count);
-  return distinctProblems(random.shuffle(turns), ([leftLength, rightLength]) => {
-    const left = dealer.factor(leftLength);
-    const right = rightLength === 1 ? random.int(...singleDigit) : dealer.factor(rightLength);
+
+  return drawDistinct(random.shuffle(turns), ([leftLength, rightLength]) => {
+    const left = drawFactor(leftLength, random);
+    const right =
+      rightLength === 1 ? decimal(random.int(...singleDigit)) : drawFactor(rightLength, random);
     if (op === 'mul') return { op, operands: [left, right] };
-    return left % 100 === 0 ? undefined : { op, operands: [left * right, right] };
+    return left.endsWith('00') ? undefined : { op, operands: [times(left, right), right] };
   });
 }

@@ -1,32 +1,76 @@
-export type Problem =
-  /** A subtracted term is negative. */
-  | { readonly op: 'list'; readonly operands: readonly number[] }
-  | { readonly op: 'mul' | 'div'; readonly operands: readonly [number, number] };
+import * as z from 'zod/mini';
 
-export function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
+import {
+  abs,
+  decimalSchema,
+  divide,
+  isNegative,
+  minus,
+  plus,
+  roundHalfUp,
+  times,
+  type Decimal,
+} from '../number/decimal';
+import { writeNumber } from '../number/digits';
+
+const two = z.tuple([decimalSchema, decimalSchema]);
+
+/** The arithmetic of an item, apart from how it is shown or answered. */
+export const taskSchema = z.discriminatedUnion('op', [
+  // A subtracted term is negative.
+  z.object({ op: z.literal('list'), operands: z.array(decimalSchema).check(z.minLength(1)) }),
+  z.object({
+    op: z.enum(['mul', 'div']),
+    operands: two.check(z.refine(([, right]) => right !== '0')),
+    /** The answer is rounded half up to this many places. */
+    places: z.optional(z.int()),
+  }),
+  // A number to set on the beads, or to read from them.
+  z.object({ op: z.enum(['set', 'read']), operands: z.tuple([decimalSchema]) }),
+  // One part and the whole, as in 3 + ? = 5.
+  z.object({ op: z.literal('pair'), operands: two }),
+]);
+export type Task = z.infer<typeof taskSchema>;
+
+export function answerOf(task: Task): Decimal {
+  switch (task.op) {
+    case 'list':
+      return task.operands.reduce(plus);
+    case 'mul':
+    case 'div': {
+      const exact = (task.op === 'mul' ? times : divide)(...task.operands);
+      return task.places === undefined ? exact : roundHalfUp(exact, task.places);
+    }
+    case 'set':
+    case 'read':
+      return task.operands[0];
+    case 'pair':
+      return minus(task.operands[1], task.operands[0]);
+  }
 }
 
-export function answerOf(problem: Problem): number {
-  if (problem.op === 'list') return sum(problem.operands);
-  const [left, right] = problem.operands;
-  return problem.op === 'mul' ? left * right : left / right;
+export function signOf(term: Decimal): '+' | '−' {
+  return isNegative(term) ? '−' : '+';
 }
 
-/** The total after each term. */
-export function runningTotals(terms: readonly number[]): number[] {
-  let total = 0;
-  return terms.map((term) => (total += term));
+/** A term after the first: "+ 2" or "− 4". */
+export function writeTerm(term: Decimal): string {
+  return `${signOf(term)} ${writeNumber(abs(term))}`;
 }
 
-export function signOf(term: number): '+' | '−' {
-  return term < 0 ? '−' : '+';
-}
-
-/** The problem on one line: "16 + 2 − 4" or "84 ÷ 2". */
-export function writeProblem({ op, operands }: Problem): string {
-  if (op !== 'list') return operands.join(op === 'mul' ? ' × ' : ' ÷ ');
-  return operands
-    .map((term, index) => (index === 0 ? term : `${signOf(term)} ${Math.abs(term)}`))
-    .join(' ');
+/** The task on one line: "16 + 2 − 4", "84 ÷ 2" or "3 + ? = 5". */
+export function writeTask({ op, operands }: Task): string {
+  const [first, second] = operands.map(writeNumber);
+  switch (op) {
+    case 'list':
+    case 'set':
+    case 'read':
+      return [first, ...operands.slice(1).map(writeTerm)].join(' ');
+    case 'mul':
+      return `${first} × ${second}`;
+    case 'div':
+      return `${first} ÷ ${second}`;
+    case 'pair':
+      return `${first} + ? = ${second}`;
+  }
 }

@@ -1,38 +1,35 @@
-import { answerOf, runningTotals, signOf, type Problem } from './task';
-import { digitAt, placesOf } from '../soroban/rods';
+import { abs, runningTotals, shift, times, type Decimal } from '../number/decimal';
+import { digitAt, placesOf, writeNumber } from '../number/digits';
+import { answerOf, signOf, writeTask, type Task } from './task';
 
-/** One line of a problem worked on paper, and the answer so far. */
+/** One line of a task worked on paper, and the answer so far. */
 export interface WorkedLine {
   readonly step: string;
-  readonly total: number;
+  readonly total: Decimal;
 }
 
 /** A list term by term, and a product or a quotient place by place, in the order of the beads. */
-export function workingOf(problem: Problem): WorkedLine[] {
-  const amounts = amountsOf(problem);
-  return runningTotals(amounts).map((total, index) => ({
-    step: writeStep(problem, amounts[index] ?? 0, index),
-    total,
-  }));
+export function workingOf(task: Task): WorkedLine[] {
+  if (task.op !== 'mul' && task.op !== 'div') {
+    const steps = task.operands.map(
+      (term, index) => `${index === 0 ? '' : signOf(term)}${writeNumber(abs(term))}`,
+    );
+    return withTotals(steps, task.operands);
+  }
+  const { op } = task;
+  const [left, right] = task.operands;
+  const lefts =
+    op === 'mul' ? byPlace(left) : byPlace(answerOf(task)).map((part) => times(part, right));
+  const parts = lefts.map((part): Task => ({ op, operands: [part, right] }));
+  return withTotals(parts.map(writeTask), parts.map(answerOf));
 }
 
-/** What each line adds to the answer. */
-function amountsOf(problem: Problem): readonly number[] {
-  if (problem.op === 'list') return problem.operands;
-  const [left, right] = problem.operands;
-  return problem.op === 'div'
-    ? byPlace(answerOf(problem))
-    : byPlace(left).map((part) => part * right);
+function withTotals(steps: readonly string[], amounts: readonly Decimal[]): WorkedLine[] {
+  return runningTotals(amounts).map((total, index) => ({ step: steps[index] ?? '', total }));
 }
 
-function writeStep(problem: Problem, amount: number, index: number): string {
-  if (problem.op === 'list') return `${index === 0 ? '' : signOf(amount)}${Math.abs(amount)}`;
-  const [, right] = problem.operands;
-  return problem.op === 'div' ? `${amount * right} ÷ ${right}` : `${amount / right} × ${right}`;
-}
-
-function byPlace(value: number): number[] {
+function byPlace(value: Decimal): Decimal[] {
   return placesOf(value)
-    .map((place) => digitAt(value, place) * 10 ** place)
-    .filter((part) => part > 0);
+    .map((place) => shift(digitAt(value, place), place))
+    .filter((part) => part !== '0');
 }

@@ -1,0 +1,25 @@
+import { abs, type Decimal } from './decimal';
+
+// A place is a power of ten: 0 for the ones, 1 for the tens, −1 for the tenths.
+
+export function digitAt(value: Decimal, place: number): number {
+  const point = value.includes('.') ? value.indexOf('.') : value.length;
+  return Number(value[point - place - Number(place >= 0)]) || 0;
+}
+
+/** How many digits stand before the point. */
+export function digitCount(value: Decimal): number {
+  return abs(value).replace(/\..*/, '').length;
+}
+
+/** Every place that any of the numbers is written on, from the left, as an abacus is worked. */
+export function placesOf(...values: Decimal[]): number[] {
+  const whole = Math.max(...values.map(digitCount));
+  const fraction = Math.max(...values.map((value) => value.split('.')[1]?.length ?? 0));
+  return Array.from({ length: whole + fraction }, (_, index) => whole - 1 - index);
+}
+
+/** As on a paper: "−1,562.9". */
+export function writeNumber(value: Decimal): string {
+  return value.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ',')).replace('-', '−');
+}

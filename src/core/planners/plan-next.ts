@@ -1,0 +1,43 @@
+import type { Random } from '../number/random';
+import type { Plan } from '../session/plan';
+import type { Session } from '../session/session';
+import { planDrill } from './drill';
+import { planPaper } from './exam';
+import { planFlash } from './flash';
+import { planGraded } from './graded';
+import { planRetry } from './retry';
+import type { Wish } from './wish';
+
+/** What a planner needs of the learner's records. Most need nothing. */
+export interface LearnerRecord {
+  /** The session that a retry goes over. */
+  readonly retried?: Session;
+}
+
+/** Whether the finished parts of this wish are kept for the day, when it is left halfway. */
+export function hasParts({ kind }: Wish): boolean {
+  return kind === 'exam';
+}
+
+/** The next plan of a chain, from its sessions so far. Undefined once the wish is fulfilled. */
+export function planNext(
+  wish: Wish,
+  earlier: readonly Session[],
+  record: LearnerRecord,
+  random: Random,
+): Plan | undefined {
+  if (earlier.length > 0 && !hasParts(wish)) return undefined;
+  switch (wish.kind) {
+    case 'graded':
+      return planGraded(wish, random);
+    case 'drill':
+      return planDrill(wish, random);
+    case 'dan':
+    case 'free-flash':
+      return planFlash(wish, random);
+    case 'exam':
+      return planPaper(wish, earlier, random);
+    case 'retry':
+      return record.retried && planRetry(wish.sessionId, record.retried);
+  }
+}

@@ -1,0 +1,18 @@
+import * as z from 'zod/mini';
+
+import { FADES } from '../session/item';
+import { freeFlashSchema } from '../session/source';
+
+/** How a learner likes to practise. A value that is missing or unreadable takes its default. */
+export const preferencesSchema = z.object({
+  // Guided and Read aloud last for one visit, or a child could stay in them and never pass a grade.
+  abacusStyle: z.catch(z.enum(['plain', 'own-soroban']), 'plain'),
+  mentalStyle: z.catch(z.enum(['plain', ...FADES]), 'plain'),
+  freeFlash: z.catch(freeFlashSchema, {
+    kind: 'free-flash',
+    digits: 1,
+    terms: 5,
+    intervalMs: 1000,
+  }),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,0 +1,40 @@
+import * as z from 'zod/mini';
+
+import { FADES } from '../session/item';
+import {
+  danSchema,
+  drillSchema,
+  examFields,
+  freeFlashSchema,
+  gradedSchema,
+  type Style,
+} from '../session/source';
+import { disciplineOf, type Mode } from '../syllabus/grades';
+
+export function stylesOf(mode: Mode): readonly Style[] {
+  switch (disciplineOf(mode)) {
+    case 'abacus':
+      return [
+        'plain',
+        'guided',
+        'own-soroban',
+        ...(mode === 'mitori' ? (['read-aloud'] as const) : []),
+      ];
+    case 'mental':
+      return ['plain', ...FADES];
+    case 'flash':
+      return ['plain'];
+  }
+}
+
+/** What the child asked to practise. A link carries it, and its chain stores it. */
+export const wishSchema = z.discriminatedUnion('kind', [
+  gradedSchema.check(z.refine(({ mode, style }) => stylesOf(mode).includes(style))),
+  drillSchema,
+  danSchema,
+  freeFlashSchema,
+  z.object({ kind: z.literal('exam'), ...examFields }),
+  z.object({ kind: z.literal('retry'), sessionId: z.string() }),
+]);
+export type Wish = z.infer<typeof wishSchema>;
+export type WishFor<Kind extends Wish['kind']> = Extract<Wish, { kind: Kind }>;

@@ -1,0 +1,43 @@
+import * as z from 'zod/mini';
+
+import { MODES } from '../syllabus/grades';
+import { itemSchema } from './item';
+import { examFields, gradeSchema, sourceSchema } from './source';
+
+/** What a pass earns. It is stored at that moment, and never worked out again. */
+const awardSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('grade'), grade: gradeSchema, mode: z.enum(MODES) }),
+  z.object({ kind: z.literal('certificate'), ...examFields }),
+]);
+export type Award = z.infer<typeof awardSchema>;
+
+const policySchema = z.object({
+  /** When the marks show. */
+  marks: z.enum(['each', 'end']),
+  /** In free order an item can be skipped or changed, until the whole is handed in. */
+  order: z.enum(['fixed', 'free']),
+  /** For the whole plan. */
+  limitMs: z.optional(z.int()),
+  /** For each answer. */
+  answerLimitMs: z.optional(z.int()),
+  /** Without one, the plan cannot be passed. */
+  passScore: z.optional(z.int()),
+  earns: z.optional(awardSchema),
+});
+export type Policy = z.infer<typeof policySchema>;
+
+/** All that a session needs. It is fixed once it starts, and stored whole. */
+export const planSchema = z.object({
+  source: sourceSchema,
+  /** The session whose mistakes these are. */
+  retryOf: z.optional(z.string()),
+  items: z.array(itemSchema).check(z.minLength(1)),
+  policy: policySchema,
+});
+export type Plan = z.infer<typeof planSchema>;
+
+export const PRACTICE: Policy = { marks: 'each', order: 'fixed' };
+
+export function isTimed({ limitMs, answerLimitMs }: Policy): boolean {
+  return limitMs !== undefined || answerLimitMs !== undefined;
+}
