@@ -14,14 +14,19 @@ const layers = [
   'platform',
   'core',
 ];
+const coreLayers = ['planners', 'coach', 'session', 'syllabus', 'tasks', 'soroban', 'number'];
 const features = readdirSync(`${__dirname}/src/features`);
 
+const pointDown = (root, order) =>
+  order.slice(1).map((layer, index) => ({
+    target: `${root}/${layer}`,
+    from: order.slice(0, index + 1).map((above) => `${root}/${above}`),
+    message: `Imports point down: ${order.join(' > ')}.`,
+  }));
+
 const zones = [
-  ...layers.slice(1).map((layer, index) => ({
-    target: `./src/${layer}`,
-    from: layers.slice(0, index + 1).map((above) => `./src/${above}`),
-    message: `Imports point down: ${layers.join(' > ')}.`,
-  })),
+  ...pointDown('./src', layers),
+  ...pointDown('./src/core', coreLayers),
   {
     target: './src/abacus',
     from: ['./src/records', './src/purchases'],
@@ -122,7 +127,10 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
-            { regex: '^(?!\\.|pure-rand/|big\\.js$)', message: 'The rules are plain TypeScript.' },
+            {
+              regex: '^(?!\\.|pure-rand/|(big\\.js|zod/mini|ts-fsrs)$)',
+              message: 'The rules are plain TypeScript.',
+            },
           ],
         },
       ],

@@ -27,7 +27,10 @@ function eyeOnStage(): () => Glance {
       /^flash-(term|countdown)$/,
       HIDDEN_TOO,
     ).props;
-    return { slide, shows: testID === 'flash-term' ? { term: children } : { count: children } };
+    return {
+      slide,
+      shows: testID === 'flash-term' ? { term: Number(children) } : { count: children },
+    };
   });
   return () => slides.find(({ slide }) => getAnimatedStyle(slide).opacity === 1)?.shows ?? {};
 }

@@ -1,49 +1,96 @@
-import type { Answer } from '@/core/session/answer';
-import { newLearner, startRecords, type SessionState } from '@/records';
+import { seededRandom } from '@/core/number/random';
+import { planNext } from '@/core/planners/plan-next';
+import { answer, handIn, moveBeads } from '@/core/session/answering';
+import { itemOf, nextOpenIndex, restore, withWork, type Session } from '@/core/session/session';
+import { comeBack, touch } from '@/core/session/timing';
+import { answerOf } from '@/core/tasks/task';
+import { closeChain, createSessionSaver, newLearner, startRecords } from '@/records';
 import { saveLearner } from '@/records/household';
-import { createSessionLog } from '@/records/session-log';
 
 import { disk } from './stand-ins/sqlite';
 
-export function sampleAnswer(isCorrect: boolean): Answer {
-  return {
-    problem: { op: 'list', operands: [40, 5, -2] },
-    reading: { value: isCorrect ? 43 : 34, unitRod: 0, leftOver: 0 },
-    isCorrect,
-    activeMs: 4000,
-    trace: [{ atMs: 900, rod: 1, digit: 4 }],
-  };
+export const gradedWish = (mode = 'mitori', style = 'plain', grade = 10) => ({
+  kind: 'graded',
+  grade,
+  mode,
+  style,
+});
+
+export const examWish = (discipline = 'abacus', grade = 10) => ({
+  kind: 'exam',
+  syllabus: 'zenshuren',
+  grade,
+  discipline,
+});
+
+/** Four seconds on, answers the item in hand, rightly or one too high, and turns to the next. */
+export function answered(session: Session, isRight = true): Session {
+  const monotonicMs = (session.stopwatch.readAt?.monotonicMs ?? 0) + 4000;
+  const { task, input } = itemOf(session);
+  const value = String(Number(answerOf(task)) + Number(!isRight));
+  const later = touch(session, { monotonicMs, wallMs: Date.now() });
+  const marked = answer(
+    input.kind === 'beads' ? moveBeads(later, { value }) : withWork(later, { typed: value }),
+  );
+  return { ...marked, index: nextOpenIndex(marked) ?? marked.index };
+}
+
+/** A plan worked to its end, with that many right answers first. */
+export function playedOut(plan, rightCount = Infinity): Session {
+  const session = plan.items.reduce(
+    (before, _, index) => answered(before, index < rightCount),
+    restore(plan),
+  );
+  return handIn(session, 'finished');
 }
 
 /** Launches the records without any screen, with short ways to fill them. */
 export async function launchRecords(onDamage = () => {}) {
   disk.kill();
   const open = await startRecords(onDamage);
-  const log = createSessionLog(open.outbox);
-  const learnerId = open.household.learners[0].id;
+  const learnerId = open.household.getState().learners[0].id;
+  const chains = new Map();
 
-  const sessionOf = (id: string, patch: Partial<SessionState> = {}): SessionState => ({
-    id,
-    learnerId,
-    exercise: { kind: 'graded', grade: 10, mode: 'mitori', style: 'plain' },
-    parentSessionId: null,
-    startedAt: new Date().toISOString(),
-    endedAt: null,
-    activeMs: 4000,
-    total: 10,
-    passed: false,
-    passesGrade: false,
-    ...patch,
-  });
+  /** Begins the chain's next session. The first has the chain's id, and later ones "id-2" and so on. */
+  function begin(id: string, details = {}) {
+    const before = chains.get(id) ?? {
+      id,
+      learnerId,
+      wish: gradedWish(),
+      sessions: [],
+      ...details,
+    };
+    const { wish, sessions: earlier } = before;
+    const retried = [...chains.values()]
+      .flatMap(({ sessions }) => sessions)
+      .find((session) => session.id === wish.sessionId);
+    const plan = details.plan ?? planNext(wish, earlier, { retried }, seededRandom(chains.size));
+    const first = { ...restore(plan), id: earlier.length ? `${id}-${earlier.length + 1}` : id };
+    const save = createSessionSaver(
+      open.outbox,
+      { ...before, sessions: [...earlier, first] },
+      first,
+    );
+    const run = {
+      session: comeBack(first, { monotonicMs: 0, wallMs: Date.now() }),
+      change(rule) {
+        run.session = rule(run.session);
+        chains.set(id, { ...before, sessions: [...earlier, run.session] });
+        return save(run.session);
+      },
+      async answer(...marks: boolean[]) {
+        for (const isRight of marks) await run.change((session) => answered(session, isRight));
+      },
+    };
+    return run;
+  }
 
-  /** Ten answers, of which the first is wrong. */
-  async function passSession(id: string, patch: Partial<SessionState> = {}) {
-    const session = sessionOf(id, patch);
-    for (let order = 0; order < 9; order++) {
-      await log.saveAnswers(session, [answerAt(order, order > 0)]);
-    }
-    const end = { endedAt: new Date().toISOString(), passed: true, passesGrade: true };
-    await log.saveAnswers({ ...session, ...end, ...patch }, [answerAt(9, true)]);
+  /** Works a whole session, wrongly at first. */
+  async function finishSession(id: string, { wrongCount = 1, ...details } = {}) {
+    const run = begin(id, details);
+    await run.answer(...run.session.plan.items.map((_, index) => index >= wrongCount));
+    await run.change((session) => handIn(session, 'finished'));
+    await open.outbox.post((tx) => closeChain(tx, id, 'done'));
   }
 
   async function addLearner(name: string): Promise<string> {
@@ -52,9 +99,5 @@ export async function launchRecords(onDamage = () => {}) {
     return learner.id;
   }
 
-  return { ...open, log, learnerId, sessionOf, passSession, addLearner };
-}
-
-export function answerAt(order: number, isCorrect: boolean) {
-  return { order, answer: sampleAnswer(isCorrect), tallies: [] };
+  return { ...open, learnerId, begin, finishSession, addLearner };
 }

@@ -1,5 +1,6 @@
 /** Works out a problem from its text on screen, without the app's own rules. */
-export function solve(lines: string[]): number {
+export function solve(written: string[]): number {
+  const lines = written.map((line) => line.replaceAll(',', ''));
   const [left, sign, right] = lines.join(' ').split(' ');
   if (sign === '×') return Number(left) * Number(right);
   if (sign === '÷') return Number(left) / Number(right);

@@ -36,7 +36,11 @@ jest.mock('react-native-reanimated', () => {
 const worklets = compileWorklets();
 
 function pinchOnUiThread() {
-  render(createElement(() => createElement(Abacus, { controller: useAbacus(2) })));
+  render(
+    createElement(() =>
+      createElement(Abacus, { controller: useAbacus({ rodCount: 2, unitRod: 0 }) }),
+    ),
+  );
   const { handlers } = getByGestureTestId('beads');
   const call = (name, ...changedTouches) =>
     act(() =>
@@ -53,7 +57,7 @@ function pinchOnUiThread() {
 function flashOnUiThread() {
   const cues = [];
   const onCue = ({ kind }) => cues.push(kind);
-  render(createElement(Projector, { terms: [4, 9], intervalMs: 200, termSize: 80, onCue }));
+  render(createElement(Projector, { terms: ['4', '9'], intervalMs: 200, termSize: 80, onCue }));
   for (let timestamp = 0; timestamp < 3000; timestamp += 16) mockFrames.draw({ timestamp });
   return cues.filter((kind) => kind !== 'blank');
 }

@@ -1,6 +1,7 @@
 import { useContext, type ReactElement } from 'react';
 
-import { rodsOf } from '@/core/soroban/rods';
+import type { Decimal } from '@/core/number/decimal';
+import { sorobanOf, wholeFrame } from '@/core/soroban/soroban';
 import { Drawing, type DrawingProps } from '@/ui/art/drawing';
 import { SchemeContext } from '@/ui/theme/theme';
 import type { Scheme } from '@/ui/theme/tokens';
@@ -12,14 +13,15 @@ import { fitGeometry } from './geometry';
 const PICTURE_HEIGHT = 5.6;
 
 export function abacusPictureSvg(
-  value: number,
+  value: Decimal,
   rodCount: number,
   width: number,
   scheme: Scheme = 'light',
 ): DrawingProps {
   const height = (PICTURE_HEIGHT * width) / (rodCount + 0.45);
-  const geometry = fitGeometry({ width, height }, { rodCount, unitRod: 0 });
-  return { svg: stillAbacusSvg(geometry, rodsOf(value, rodCount), scheme), width, height };
+  const frame = wholeFrame(rodCount);
+  const geometry = fitGeometry({ width, height }, frame);
+  return { svg: stillAbacusSvg(geometry, sorobanOf(value, frame).digits, scheme), width, height };
 }
 
 /** A still abacus, which brings none of the touch handling with it. */
@@ -28,7 +30,7 @@ export function AbacusPicture({
   rodCount,
   width,
 }: {
-  value: number;
+  value: Decimal;
   rodCount: number;
   width: number;
 }): ReactElement {

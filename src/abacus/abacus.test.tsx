@@ -27,7 +27,7 @@ async function mount(initialValue = 0, props = {}, rodCount = 3) {
   let controller: AbacusController;
   const onRender = jest.fn((rendered) => (controller = rendered));
   function Owner() {
-    const abacus = useAbacus(rodCount, initialValue);
+    const abacus = useAbacus({ rodCount, unitRod: 0 }, `${initialValue}`);
     onRender(abacus);
     return (
       <>
@@ -205,7 +205,7 @@ test('a touch that was on its way when the beads were set does not spoil them', 
   const { controller } = await mount();
   const finger = fingerOn(0, 1);
   await touchBeads('down', finger);
-  act(() => controller.set(500));
+  act(() => controller.set('500'));
   await touchBeads('up', finger);
   await settle();
   expect(readBeads()).toBe(500);

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { Decimal } from '@/core/number/decimal';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { useStateFor } from '@/ui/state/use-state-for';
@@ -10,40 +11,34 @@ import type { AbacusController } from './controller';
 /** Clears the beads, then offers to bring them back until the next move. */
 export function ClearButton({
   controller,
+  locked = false,
   style,
 }: {
   controller: AbacusController;
+  locked?: boolean;
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
   const { t } = useTranslation();
-  const [cleared, setCleared] = useStateFor(controller, () => 0);
+  const [cleared, setCleared] = useStateFor<Decimal>(controller, () => '0');
+  const canUndo = cleared !== '0';
   useEffect(
-    () => (cleared === 0 ? undefined : controller.subscribe(() => setCleared(() => 0))),
-    [controller, cleared, setCleared],
+    () => (canUndo ? controller.subscribe(() => setCleared(() => '0')) : undefined),
+    [controller, canUndo, setCleared],
   );
 
-  function clear(): void {
+  function swap(): void {
+    if (locked) return;
     const before = controller.value();
-    controller.set(0);
+    controller.set(cleared);
     setCleared(() => before);
   }
 
-  return cleared === 0 ? (
+  return (
     <Button
-      key="clear"
       testID="clear"
       kind="secondary"
-      label={t('common.clear')}
-      onPress={clear}
-      style={style}
-    />
-  ) : (
-    <Button
-      key="undo"
-      testID="clear"
-      kind="secondary"
-      label={t('common.undo')}
-      onPress={() => controller.set(cleared)}
+      label={t(canUndo ? 'common.undo' : 'common.clear')}
+      onPress={swap}
       style={style}
     />
   );

@@ -1,63 +1,59 @@
-import { useSyncExternalStore } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { digitAt, rodsOf, type Rods } from '@/core/soroban/rods';
+import type { Decimal } from '@/core/number/decimal';
+import type { Rods } from '@/core/soroban/rods';
+import { sorobanOf, valueOf, type Frame, type Soroban } from '@/core/soroban/soroban';
 import { useStateFor } from '@/ui/state/use-state-for';
 
-/** `before` and `value` are what the whole abacus read, and now reads. */
-export type BeadChange = { readonly before: number; readonly value: number } & (
+/** The beads and their last change. `before` and `value` are what they read, and `rod` is a place. */
+export type AbacusState = {
+  readonly soroban: Soroban;
+  readonly before: Decimal;
+  readonly value: Decimal;
+} & (
   | { readonly cause: 'touch'; readonly rod: number; readonly digit: number }
   | { readonly cause: 'set' }
 );
 
 /** The state of an abacus, kept outside React so that a bead move renders nothing. */
-export interface AbacusController {
-  readonly rodCount: number;
-  /** How many rods stand to the right of the unit rod. */
-  readonly unitRod: number;
-  value(): number;
+export interface AbacusController extends Readonly<Frame> {
+  readonly store: StoreApi<AbacusState>;
+  value(): Decimal;
   rods(): Rods;
   /** Slides all the beads to a value. */
-  set(value: number): void;
-  /** Notes that the child has changed a rod. */
-  commit(rod: number, digit: number): void;
-  subscribe(listener: (change: BeadChange) => void): () => void;
+  set(value: Decimal): void;
+  /** Notes that the child has changed the rod at this index, counted from the right edge. */
+  commit(index: number, digit: number): void;
+  subscribe(listener: (state: AbacusState) => void): () => void;
 }
 
-function createController(rodCount: number, initialValue: number): AbacusController {
-  let value = initialValue;
-  const listeners = new Set<(change: BeadChange) => void>();
-
-  function announce(change: BeadChange): void {
-    value = change.value;
-    listeners.forEach((listener) => listener(change));
-  }
-
+function createController(frame: Frame, start: Decimal): AbacusController {
+  const setTo = (value: Decimal, before: Decimal): AbacusState => ({
+    cause: 'set',
+    soroban: sorobanOf(value, frame),
+    before,
+    value,
+  });
+  const store = createStore(() => setTo(start, start));
+  const { getState, setState, subscribe } = store;
   return {
-    rodCount,
-    unitRod: 0,
-    value: () => value,
-    rods: () => rodsOf(value, rodCount),
-    set: (next) => announce({ cause: 'set', before: value, value: next }),
-    commit(rod, digit) {
-      const next = value + (digit - digitAt(value, rod)) * 10 ** rod;
-      if (next !== value) announce({ cause: 'touch', rod, digit, before: value, value: next });
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    ...frame,
+    store,
+    subscribe,
+    value: () => getState().value,
+    rods: () => getState().soroban.digits,
+    set: (value) => setState(setTo(value, getState().value), true),
+    commit(index, digit) {
+      const { soroban: old, value: before } = getState();
+      if (old.digits[index] === digit) return;
+      const soroban = { ...old, digits: old.digits.map((own, at) => (at === index ? digit : own)) };
+      const rod = index - frame.unitRod;
+      setState({ cause: 'touch', soroban, before, value: valueOf(soroban), rod, digit }, true);
     },
   };
 }
 
-/** A new `task` gets fresh beads, which an `Abacus` shows without being drawn again from nothing. */
-export function useAbacus(rodCount: number, initialValue = 0, task?: unknown): AbacusController {
-  return useStateFor(task, () => createController(rodCount, initialValue))[0];
-}
-
-export function useAbacusValue({ subscribe, value }: AbacusController): number {
-  return useSyncExternalStore(subscribe, value);
-}
-
-export function useRodDigit({ subscribe, value }: AbacusController, rod: number): number {
-  return useSyncExternalStore(subscribe, () => digitAt(value(), rod));
+/** A new `subject` gets fresh beads, which an `Abacus` shows without being drawn again from nothing. */
+export function useAbacus(frame: Frame, start: Decimal = '0', subject?: unknown): AbacusController {
+  return useStateFor(subject, () => createController(frame, start))[0];
 }

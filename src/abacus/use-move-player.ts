@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect } from 'react';
 
+import type { Decimal } from '@/core/number/decimal';
 import { strokeAt, valueAfter, type BeadMove } from '@/core/soroban/moves';
 import { useStateFor } from '@/ui/state/use-state-for';
 
@@ -9,7 +10,7 @@ const STROKE_MS = 1400;
 
 export interface MoveScript {
   /** What the beads read before the first move. */
-  readonly startValue: number;
+  readonly startValue: Decimal;
   readonly moves: readonly BeadMove[];
   /** The move to begin playing at. */
   readonly startIndex?: number;
@@ -30,7 +31,7 @@ export interface MovePlayer {
 
 /** Plays a script on the beads. A new one starts afresh, and without one the beads are left alone. */
 export function useMovePlayer(controller: AbacusController, script?: MoveScript): MovePlayer {
-  const { startValue = 0, moves = [], startIndex = 0 } = script ?? {};
+  const { startValue = '0', moves = [], startIndex = 0 } = script ?? {};
   const [{ index, isPlaying }, setPlace] = useStateFor(script, () => ({
     index: startIndex,
     isPlaying: script !== undefined,

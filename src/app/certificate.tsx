@@ -1,8 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import * as z from 'zod/mini';
 
 import { CertificateScreen } from '@/features/print';
+import { LostScreen } from '@/ui/navigation/lost-screen';
+import { useLink } from '@/ui/navigation/use-link';
+
+const linkSchema = z.object({ sitting: z.string() });
 
 export default function CertificateRoute(): ReactElement {
-  return <CertificateScreen sittingId={String(useLocalSearchParams().sitting)} />;
+  const link = useLink(linkSchema);
+  return link ? <CertificateScreen sittingId={link.sitting} /> : <LostScreen />;
 }

@@ -1,18 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { oneOf } from '@/core/planners/exercise-params';
-import { DISCIPLINES, GRADES } from '@/core/syllabus/grades';
+import { wishSchema } from '@/core/planners/wish';
+import { SYLLABUSES } from '@/core/syllabus/exam';
 import { ExamScreen } from '@/features/exam';
 import { LostScreen } from '@/ui/navigation/lost-screen';
+import { useLink } from '@/ui/navigation/use-link';
 
 export default function ExamRoute(): ReactElement {
-  const params = useLocalSearchParams();
-  const grade = oneOf(GRADES, params.grade);
-  const discipline = oneOf(DISCIPLINES, params.discipline);
-  return grade && discipline ? (
-    <ExamScreen grade={grade} discipline={discipline} />
-  ) : (
-    <LostScreen />
-  );
+  const wish = useLink(wishSchema, { kind: 'exam', syllabus: SYLLABUSES[0] });
+  return wish?.kind === 'exam' ? <ExamScreen wish={wish} /> : <LostScreen />;
 }

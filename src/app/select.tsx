@@ -1,12 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import * as z from 'zod/mini';
 
-import { oneOf } from '@/core/planners/exercise-params';
 import { DISCIPLINES } from '@/core/syllabus/grades';
 import { SelectScreen } from '@/features/select';
 import { LostScreen } from '@/ui/navigation/lost-screen';
+import { useLink } from '@/ui/navigation/use-link';
+
+const linkSchema = z.object({ discipline: z.enum(DISCIPLINES) });
 
 export default function SelectRoute(): ReactElement {
-  const discipline = oneOf(DISCIPLINES, useLocalSearchParams().discipline);
-  return discipline ? <SelectScreen key={discipline} discipline={discipline} /> : <LostScreen />;
+  const link = useLink(linkSchema);
+  return link ? <SelectScreen key={link.discipline} {...link} /> : <LostScreen />;
 }

@@ -1,8 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { wishSchema } from '@/core/planners/wish';
 import { PracticeScreen } from '@/features/practice';
+import { sessionPath } from '@/ui/navigation/session-links';
+import { LostScreen } from '@/ui/navigation/lost-screen';
+import { useLink } from '@/ui/navigation/use-link';
 
 export default function SessionRoute(): ReactElement {
-  return <PracticeScreen params={useLocalSearchParams()} />;
+  const wish = useLink(wishSchema, { kind: 'graded', style: 'plain' });
+  return wish && sessionPath(wish) === '/session' ? <PracticeScreen wish={wish} /> : <LostScreen />;
 }

@@ -1,92 +1,84 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, exists, getTableColumns, inArray, sql } from 'drizzle-orm';
 
-import type { Answer, TechniqueTally } from '@/core/session/answer';
-import type { Exercise } from '@/core/planners/exercise';
-import type { Grade, Mode } from '@/core/syllabus/grades';
-import { TECHNIQUES } from '@/core/soroban/moves';
-import { sum } from '@/core/tasks/task';
+import { wishSchema, type Wish } from '@/core/planners/wish';
+import { sourceSchema, type Source } from '@/core/session/source';
 
 import type { Records } from './database';
-import { attempts, gradePasses, hasTallies, sessions } from './schema';
+import { certificates, chains, sessions } from './schema';
+import { readJson } from './stored-json';
 
-export type StoredSession = typeof sessions.$inferSelect;
-export type GradePass = typeof gradePasses.$inferSelect;
+const { draft: _draft, ...summaryColumns } = getTableColumns(sessions);
 
-export function loadSession(
-  records: Records,
-  id: string,
-): Promise<(StoredSession & { answers: Answer[] }) | undefined> {
-  return records.read(async (db) => {
-    const session = await db.select().from(sessions).where(eq(sessions.id, id)).get();
-    const rows = await db
-      .select()
-      .from(attempts)
-      .where(eq(attempts.sessionId, id))
-      .orderBy(attempts.order);
-    const answers = rows.map(
-      ({ problemJson, userAnswer, unitRod, leftOver, isCorrect, activeMs, trace }) => ({
-        problem: problemJson,
-        reading: userAnswer === null ? null : { value: userAnswer, unitRod, leftOver },
-        isCorrect,
-        activeMs,
-        trace,
-      }),
-    );
-    return session && { ...session, answers };
-  });
+/** A session's figures as they were stored, without its plan. */
+export type SessionSummary = Omit<typeof sessions.$inferSelect, 'source' | 'draft'> & {
+  readonly source: Source;
+};
+
+/** One row of Progress. */
+export interface ChainSummary {
+  readonly id: string;
+  readonly learnerId: string;
+  readonly wish: Wish;
+  readonly hasCertificate: boolean;
+  readonly sessions: readonly [SessionSummary, ...SessionSummary[]];
 }
+
+/** A session that was only opened and left is in no list and no figure. */
+export const wasPractised = sql`(${sessions.answered} > 0 or ${sessions.ending} in ('finished', 'timeUp'))`;
 
 /** Newest first. */
-export function recentSessions(
+export async function chainSummaries(
   records: Records,
-  learnerId: string,
-  { limit, kind }: { limit: number; kind?: Exercise['kind'] },
-): Promise<StoredSession[]> {
-  return records.read((db) =>
-    db
-      .select()
-      .from(sessions)
-      .where(and(eq(sessions.learnerId, learnerId), kind && eq(sessions.kind, kind)))
-      .orderBy(desc(sessions.startedAt))
-      .limit(limit),
-  );
-}
-
-/** Newest first. */
-export function passesOf(records: Records, learnerId: string): Promise<GradePass[]> {
-  return records.read((db) =>
-    db
-      .select()
-      .from(gradePasses)
-      .where(eq(gradePasses.learnerId, learnerId))
-      .orderBy(desc(gradePasses.firstPassedAt)),
-  );
-}
-
-export function hasPass(passes: readonly GradePass[], grade: Grade, mode: Mode): boolean {
-  return passes.some((pass) => pass.grade === grade && pass.mode === mode);
-}
-
-/** Old slips say little about today, and a bound keeps the cost flat. */
-const RECENT_ATTEMPTS = 200;
-
-/** Each technique's tally over the learner's latest work on the abacus. */
-export async function techniqueRecord(
-  records: Records,
-  learnerId: string,
-): Promise<TechniqueTally[]> {
-  const rows = await records.read((db) =>
-    db
-      .select({ tallies: attempts.tallies })
-      .from(attempts)
-      .where(and(eq(attempts.learnerId, learnerId), hasTallies))
-      .orderBy(desc(attempts.answeredAt))
-      .limit(RECENT_ATTEMPTS),
-  );
-  const tallies = rows.flatMap((row) => row.tallies);
-  return TECHNIQUES.map((technique) => {
-    const total = (field: 'tries' | 'slips' | 'activeMs'): number =>
-      sum(tallies.filter((tally) => tally.technique === technique).map((tally) => tally[field]));
-    return { technique, tries: total('tries'), slips: total('slips'), activeMs: total('activeMs') };
+  { limit = 1, ...own }: { id?: string; learnerId?: string; kind?: Wish['kind']; limit?: number },
+): Promise<ChainSummary[]> {
+  const [found, parts] = await records.read((db) => {
+    const newest = db
+      .select({ id: chains.id })
+      .from(chains)
+      .where(
+        and(
+          own.id === undefined ? undefined : eq(chains.id, own.id),
+          own.learnerId === undefined ? undefined : eq(chains.learnerId, own.learnerId),
+          own.kind && eq(chains.kind, own.kind),
+          exists(
+            db
+              .select({ id: sessions.id })
+              .from(sessions)
+              .where(and(eq(sessions.chainId, chains.id), wasPractised)),
+          ),
+        ),
+      )
+      .orderBy(desc(chains.startedAt))
+      .limit(limit);
+    return Promise.all([
+      db
+        .select({ ...getTableColumns(chains), certificate: certificates.chainId })
+        .from(chains)
+        .leftJoin(certificates, eq(certificates.chainId, chains.id))
+        .where(inArray(chains.id, newest)),
+      db
+        .select(summaryColumns)
+        .from(sessions)
+        .where(and(inArray(sessions.chainId, newest), wasPractised))
+        .orderBy(sessions.chainId, sessions.part),
+    ]);
   });
+
+  return found
+    .sort((one, other) => other.startedAt.localeCompare(one.startedAt))
+    .flatMap(({ id, learnerId, certificate, ...row }) => {
+      const wish = readJson(wishSchema, row.wish);
+      const [first, ...later] = parts.flatMap((part) => {
+        const source = part.chainId === id && readJson(sourceSchema, part.source);
+        return source ? { ...part, source } : [];
+      });
+      if (!wish || !first) return [];
+      return {
+        id,
+        learnerId,
+        wish,
+        hasCertificate: certificate !== null,
+        sessions: [first, ...later],
+      };
+    });
 }

@@ -1,35 +1,42 @@
+import { useStore } from 'zustand';
+
+import type { Preferences } from '@/core/planners/preferences';
+
 import {
   deleteLearner,
+  preferencesOf,
   saveLearner,
   saveSettings,
   type Household,
   type Learner,
   type Settings,
 } from './household';
-import { useStore } from './provider';
+import { useOpenRecords } from './provider';
 
 // Each change shows at once and is written behind it.
 
 export function useSettings(): Settings {
-  return useStore().household.settings;
+  return useStore(useOpenRecords().household, ({ settings }) => settings);
 }
 
 export function useChangeSettings(): (patch: Partial<Settings>) => void {
-  const { outbox, setHousehold } = useStore();
+  const { outbox, household } = useOpenRecords();
   return (patch) => {
-    setHousehold((household) => ({ ...household, settings: { ...household.settings, ...patch } }));
+    household.setState(({ settings }) => ({ settings: { ...settings, ...patch } }));
     void outbox.post((tx) => saveSettings(tx, patch));
   };
 }
 
 export function useLearners(): Household['learners'] {
-  return useStore().household.learners;
+  return useStore(useOpenRecords().household, ({ learners }) => learners);
 }
 
 /** The learner who is practising now. */
 export function useLearner(): Learner {
-  const { settings, learners } = useStore().household;
-  return learners.find(({ id }) => id === settings.learnerId) ?? learners[0];
+  return useStore(
+    useOpenRecords().household,
+    ({ settings, learners }) => learners.find(({ id }) => id === settings.learnerId) ?? learners[0],
+  );
 }
 
 interface LearnerEditor {
@@ -40,11 +47,11 @@ interface LearnerEditor {
 }
 
 export function useLearnerEditor(): LearnerEditor {
-  const { outbox, household, setHousehold } = useStore();
-  const { learners } = household;
+  const { outbox, household } = useOpenRecords();
+  const learners = useLearners();
 
   function show([first, ...others]: readonly Learner[]): boolean {
-    if (first) setHousehold(({ settings }) => ({ settings, learners: [first, ...others] }));
+    if (first) household.setState({ learners: [first, ...others] });
     return first !== undefined;
   }
 
@@ -69,4 +76,14 @@ export function useChangeLearner(): (patch: Partial<Learner>) => void {
   const learner = useLearner();
   const editor = useLearnerEditor();
   return (patch) => editor.save({ ...learner, ...patch });
+}
+
+/** How the current learner likes to practise, and the way to change that. */
+export function usePreferences(): [Preferences, (patch: Partial<Preferences>) => void] {
+  const preferences = preferencesOf(useLearner());
+  const changeLearner = useChangeLearner();
+  return [
+    preferences,
+    (patch) => changeLearner({ preferences: JSON.stringify({ ...preferences, ...patch }) }),
+  ];
 }

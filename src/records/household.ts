@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
 
+import { preferencesSchema, type Preferences } from '@/core/planners/preferences';
 import { newId } from '@/platform/ids';
 
 import type { Transaction } from './connection';
 import type { Records } from './database';
 import { learners, settings } from './schema';
+import { readJson } from './stored-json';
 
 export type Learner = typeof learners.$inferSelect;
 export type Settings = typeof settings.$inferSelect;
@@ -25,7 +27,12 @@ export function newLearner(name: string, picture: Learner['picture']): Learner {
     grade: 10,
     lastTutorialStep: 0,
     createdAt: new Date().toISOString(),
+    preferences: '{}',
   };
+}
+
+export function preferencesOf({ preferences }: Learner): Preferences {
+  return readJson(preferencesSchema, preferences) ?? preferencesSchema.parse({});
 }
 
 /** Creates the first learner on a new install. */

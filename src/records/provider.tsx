@@ -1,51 +1,41 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type Dispatch,
-  type ReactElement,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { openRecords, type Records } from './database';
+import { startCoach } from './evidence';
 import { loadHousehold, type Household } from './household';
 import { createOutbox, type Outbox } from './outbox';
-import { closeOpenSessions } from './session-log';
 
 export interface OpenRecords {
   readonly records: Records;
   readonly outbox: Outbox;
-  readonly household: Household;
+  readonly household: StoreApi<Household>;
+  readonly queries: QueryClient;
 }
 
 export async function startRecords(onDamage: () => void): Promise<OpenRecords> {
   const records = await openRecords(onDamage);
   const household = await loadHousehold(records);
   const outbox = createOutbox(records);
-  void outbox.post(closeOpenSessions);
-  return { records, outbox, household };
-}
-
-interface Store extends OpenRecords {
-  readonly setHousehold: Dispatch<SetStateAction<Household>>;
-}
-
-const StoreContext = createContext<Store | undefined>(undefined);
-
-export function useStore(): Store {
-  const store = useContext(StoreContext);
-  if (!store) throw new Error('The records are used outside their provider');
-  return store;
-}
-
-const createQueryClient = (): QueryClient =>
-  new QueryClient({
+  const queries = new QueryClient({
     // The database is on the device: it is never offline, and changes only when we write to it.
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
   });
+  outbox.state.subscribe(({ outdated }) =>
+    new Set(outdated).forEach((topic) => void queries.invalidateQueries({ queryKey: [topic] })),
+  );
+  startCoach(records, outbox);
+  return { records, outbox, household: createStore(() => household), queries };
+}
+
+const RecordsContext = createContext<OpenRecords | undefined>(undefined);
+
+export function useOpenRecords(): OpenRecords {
+  const open = useContext(RecordsContext);
+  if (!open) throw new Error('The records are used outside their provider');
+  return open;
+}
 
 export function RecordsProvider({
   open,
@@ -54,12 +44,9 @@ export function RecordsProvider({
   open: OpenRecords;
   children: ReactNode;
 }): ReactElement {
-  const [household, setHousehold] = useState(open.household);
-  const [queries] = useState(createQueryClient);
-  useEffect(() => open.outbox.subscribe(() => void queries.invalidateQueries()), [open, queries]);
   return (
-    <StoreContext value={{ ...open, household, setHousehold }}>
-      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
-    </StoreContext>
+    <RecordsContext value={open}>
+      <QueryClientProvider client={open.queries}>{children}</QueryClientProvider>
+    </RecordsContext>
   );
 }

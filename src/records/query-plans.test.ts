@@ -1,11 +1,12 @@
-import { answerAt, launchRecords } from '@test/sample-records';
+import { examWish, launchRecords } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
 
+import { loadChain, unfinishedChain } from './chains';
 import { dailyStats } from './daily-stats';
+import { techniqueRecord } from './evidence';
 import { flashBests } from './flash-bests';
-import { loadSession, recentSessions, techniqueRecord } from './history';
-import { closeOpenSessions } from './session-log';
-import { loadSitting, recentSittings } from './sittings';
+import { chainSummaries } from './history';
+import { loadCertificate } from './passes';
 
 // The app never gathers statistics, so SQLite plans alike for an empty database and a full one.
 function plannedSteps(): string[] {
@@ -15,7 +16,7 @@ function plannedSteps(): string[] {
     .map(({ detail }) => detail);
 }
 
-const UNBOUNDED = /SCAN (attempts|sessions)|TEMP B-TREE/;
+const UNBOUNDED = /SCAN (attempts|sessions|chains|evidence)|TEMP B-TREE/;
 
 beforeEach(() => disk.wipe());
 
@@ -27,38 +28,34 @@ test.each([
   ],
   [
     'recent sessions',
-    ({ records }) => recentSessions(records, 'a', { limit: 8 }),
-    'sessions_by_time (learnerId=?)',
+    ({ records }) => chainSummaries(records, { learnerId: 'a', limit: 8 }),
+    'chains_by_time (learnerId=?)',
   ],
   [
     'examinations',
-    ({ records }) => recentSittings(records, 'a', 3),
-    'sessions_by_kind (learnerId=? AND kind=?)',
+    ({ records }) => chainSummaries(records, { learnerId: 'a', kind: 'exam' }),
+    'chains_by_kind (learnerId=? AND kind=?)',
   ],
   [
     'a certificate',
-    ({ records }) => loadSitting(records, 'a', 'b'),
-    'sessions_by_kind (learnerId=? AND kind=?)',
+    ({ records }) => loadCertificate(records, 'a', 'b'),
+    'certificates_1 (chainId=?)',
   ],
-  ['one session', ({ records }) => loadSession(records, 'a'), 'attempts_by_session (sessionId=?)'],
+  ['one session', ({ records }) => loadChain(records, 'a'), 'attempts_by_session (sessionId=?)'],
   [
     'techniques',
     ({ records }) => techniqueRecord(records, 'a'),
-    'attempts_with_tallies (learnerId=?)',
+    'evidence_by_skill (learnerId=? AND skill=?)',
   ],
+  ['saving an answer', ({ begin }) => begin('a').answer(true), 'chains_by_state (state=?)'],
   [
-    'saving an answer',
-    ({ log, sessionOf }) => log.saveAnswers(sessionOf('a'), [answerAt(0, true)]),
-    'attempts_by_session (sessionId=?)',
-  ],
-  [
-    'closing sessions at launch',
-    ({ records }) => records.write(closeOpenSessions),
-    'sessions_by_end (endedAt=?)',
+    'the day’s unfinished sitting',
+    ({ records }) => unfinishedChain(records, 'a', examWish(), '2026-03-01'),
+    'chains_by_kind (learnerId=? AND kind=? AND startedAt>?)',
   ],
 ])('%s: reads through an index, and sorts nothing', async (_, query, index) => {
   const open = await launchRecords();
-  await open.passSession('first');
+  await open.finishSession('first');
   disk.log = [];
   await query(open);
   expect(plannedSteps()).toContainEqual(expect.stringContaining(index));
@@ -75,7 +72,9 @@ test('personal bests read only the sessions that can hold one', async () => {
 test('a launch neither scans the history nor checks the whole file', async () => {
   await launchRecords();
   disk.log = [];
-  await (await launchRecords()).passSession('a');
-  expect(plannedSteps()).not.toContainEqual(expect.stringMatching(/SCAN (attempts|sessions)/));
+  await (await launchRecords()).finishSession('a');
+  expect(plannedSteps()).not.toContainEqual(
+    expect.stringMatching(/SCAN (attempts|sessions|chains|evidence)/),
+  );
   expect(disk.log.filter(({ sql }) => /_check|vacuum|analyze/i.test(sql))).toEqual([]);
 });

@@ -1,136 +1,171 @@
-import { answerAt, launchRecords, sampleAnswer } from '@test/sample-records';
+import { examWish, launchRecords } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
 
+import { answer, handIn, moveBeads } from '@/core/session/answering';
+import { draftOf, restore } from '@/core/session/session';
+import { touch } from '@/core/session/timing';
+
+import { loadChain } from './chains';
 import { dailyStats } from './daily-stats';
-import { loadSession, passesOf, recentSessions, techniqueRecord } from './history';
+import { chainSummaries } from './history';
+import { loadCertificate, passesOf } from './passes';
 
 const at = (day: number, hour: number, minute = 0) => new Date(2026, 2, day, hour, minute);
+const daysOf = ({ records, learnerId }) =>
+  dailyStats(records, learnerId, '2026-03-01', '2026-03-02');
+const spend = (ms: number) => (session) =>
+  touch(session, { monotonicMs: session.stopwatch.readAt.monotonicMs + ms, wallMs: Date.now() });
 
 beforeEach(() => {
   disk.wipe();
   jest.useFakeTimers({ now: at(1, 16) });
 });
 
-test('answers come back as they were given, in the order of the problems', async () => {
-  const { records, log, sessionOf } = await launchRecords();
-  const blank = { ...sampleAnswer(false), reading: null, trace: null };
-  const largest = {
-    ...sampleAnswer(false),
-    reading: { value: 9_999_999_999_999, unitRod: 3, leftOver: 7 },
-  };
-  await log.saveAnswers(sessionOf('a'), [{ order: 2, answer: blank, tallies: [] }]);
-  await log.saveAnswers(sessionOf('a'), [answerAt(0, true)]);
-  await log.saveAnswers(sessionOf('a'), [{ order: 1, answer: largest, tallies: [] }]);
-
-  expect(await loadSession(records, 'a')).toMatchObject({
-    correct: 1,
-    answers: [sampleAnswer(true), largest, blank],
-  });
-  expect(await loadSession(records, 'missing')).toBeUndefined();
+test('a session comes back with its plan, its attempts and the work in hand', async () => {
+  const run = (await launchRecords()).begin('a');
+  await run.answer(true, false);
+  await run.change((session) => moveBeads(session, { rod: 1, digit: 4 }));
+  const { plan, attempts } = run.session;
+  const { records } = await launchRecords();
+  expect((await loadChain(records, 'a')).sessions).toEqual([
+    { ...restore(plan, attempts.slice(0, 2), draftOf(run.session)), id: 'a' },
+  ]);
+  expect(await loadChain(records, 'missing')).toBeUndefined();
 });
 
-test('a session without an answer is not stored', async () => {
-  const { records, log, sessionOf, learnerId } = await launchRecords();
-  await log.saveSession(sessionOf('a', { endedAt: new Date().toISOString() }));
-  expect(await recentSessions(records, learnerId, { limit: 5 })).toEqual([]);
+test('a session without an answer is in no list and no figure', async () => {
+  const open = await launchRecords();
+  await open.begin('a').change(spend(60_000));
+  expect(await chainSummaries(open.records, { learnerId: open.learnerId })).toEqual([]);
+  expect(await daysOf(open)).toEqual([]);
+});
+
+test('a day has all the time of its sessions, and only the problems that were answered', async () => {
+  const open = await launchRecords();
+  const practice = open.begin('a');
+  await practice.answer(false);
+  await practice.change(spend(100_000));
+  const paper = open.begin('b', { wish: examWish('flash') });
+  await paper.answer(true, true);
+  await paper.change((session) => handIn(answer(spend(10_000)(session)), 'longBreak'));
+  expect(await daysOf(open)).toMatchObject([{ problems: 3, correct: 2, activeMs: 122_000 }]);
 });
 
 test('a second pass leaves the date of the first', async () => {
-  const { records, passSession, learnerId } = await launchRecords();
-  await passSession('a');
+  const { records, finishSession, learnerId } = await launchRecords();
+  await finishSession('a');
   jest.setSystemTime(at(9, 16));
-  await passSession('b');
+  await finishSession('b');
   expect(await passesOf(records, learnerId)).toMatchObject([
     { grade: 10, mode: 'mitori', localDate: '2026-03-01' },
   ]);
 });
 
-test('the technique record sums the latest 200 attempts that tell of one', async () => {
-  const { records, log, sessionOf, learnerId } = await launchRecords();
-  const slip = { technique: 'five', tries: 1, slips: 1, activeMs: 0 } as const;
-  const clean = { technique: 'five', tries: 2, slips: 0, activeMs: 10 } as const;
-  const history = [[slip], ...Array(200).fill([clean]), [], []];
-  for (const [order, tallies] of history.entries()) {
-    jest.advanceTimersByTime(1000);
-    await log.saveAnswers(sessionOf('a'), [{ order, answer: sampleAnswer(true), tallies }]);
-  }
-  expect(await techniqueRecord(records, learnerId)).toContainEqual({
-    technique: 'five',
-    tries: 400,
-    slips: 0,
-    activeMs: 2000,
-  });
+test.each([
+  [[0], false],
+  [[5, 5], true],
+  [[6, 0], false],
+  [[0, 6], false],
+])('a grade 9 sitting with %j wrong has a certificate: %s', async (wrongCounts, hasCertificate) => {
+  const { records, finishSession, learnerId } = await launchRecords();
+  for (const wrongCount of wrongCounts)
+    await finishSession('a', { wish: examWish('abacus', 9), wrongCount });
+  expect(await chainSummaries(records, { learnerId, limit: 5 })).toMatchObject([
+    { hasCertificate, sessions: wrongCounts.map((wrong) => ({ correct: 15 - wrong })) },
+  ]);
+  expect((await loadCertificate(records, learnerId, 'a')) !== null).toBe(hasCertificate);
+  expect(await loadCertificate(records, 'sibling', 'a')).toBeNull();
 });
 
-describe('a killed app', () => {
-  test('leaves a session that the next launch ends, unfinished, at its last answer', async () => {
-    const { log, sessionOf } = await launchRecords();
-    await log.saveAnswers(sessionOf('a'), [answerAt(0, true)]);
-    jest.setSystemTime(at(1, 16, 2));
-    await log.saveAnswers(sessionOf('a'), [answerAt(1, true)]);
-    jest.setSystemTime(at(1, 16, 3));
-    await log.saveAnswers(sessionOf('b'), [answerAt(0, true)]);
+test('a new session ends the one that was left open, at its last answer', async () => {
+  const { begin } = await launchRecords();
+  await begin('a').answer(true);
+  jest.setSystemTime(at(1, 16, 3));
+  await begin('b').answer(true);
+  expect(disk.query('select endedAt, ending from sessions order by id')).toEqual([
+    { endedAt: at(1, 16).toISOString(), ending: 'quit' },
+    { endedAt: null, ending: null },
+  ]);
+});
 
-    jest.setSystemTime(at(2, 8));
-    await launchRecords();
+test('a write refreshes only the queries that it outdates', async () => {
+  const { queries, begin } = await launchRecords();
+  const run = begin('a');
+  await run.answer(...Array(8).fill(true));
+  async function outdatedBy(write) {
+    for (const topic of ['practice', 'passes']) queries.setQueryData([topic], 1);
+    await write();
+    return ['practice', 'passes'].filter((topic) => queries.getQueryState([topic]).isInvalidated);
+  }
+  expect(await outdatedBy(() => run.change(spend(1000)))).toEqual([]);
+  expect(await outdatedBy(() => run.answer(true))).toEqual(['practice']);
+  expect(await outdatedBy(() => run.answer(true))).toEqual(['practice', 'passes']);
+});
+
+test.each([
+  [`attempts set trace = '[{' where sessionId = 'a' and "order" = 0`, 2, 2],
+  [`attempts set problemJson = '{"op":"root"}' where sessionId = 'a' and "order" = 0`, 2, 1],
+  [`sessions set draft = '7' where id = 'a'`, 2, 2],
+  [`plans set plan = '' where sessionId = 'a'`, 2, undefined],
+  [`sessions set source = 'null' where id = 'a'`, 1, 2],
+  [`chains set wish = '{"kind":"x"}' where id = 'a'`, 1, undefined],
+])('%s leaves %d rows in the list, and %p attempts of its own', async (damage, rows, attempts) => {
+  const { records, begin, finishSession, learnerId } = await launchRecords();
+  await finishSession('sound');
+  await begin('a').answer(true, false);
+  disk.query(`update ${damage}`);
+  const attemptsOf = async (id) =>
+    (await loadChain(records, id))?.sessions[0]?.attempts.filter(Boolean).length;
+  expect(await chainSummaries(records, { learnerId, limit: 5 })).toHaveLength(rows);
+  expect([await attemptsOf('a'), await attemptsOf('sound')]).toEqual([attempts, 10]);
+});
+
+test('a kill at any statement stores an answer with its score, time and pass, or none', async () => {
+  const outcomes = new Set();
+  for (let statements = 0; statements <= 6; statements++) {
+    disk.wipe();
+    const run = (await launchRecords()).begin('a');
+    await run.answer(...Array(9).fill(true));
+    disk.killAfter(statements);
+    void run.answer(true);
     await jest.advanceTimersByTimeAsync(0);
-    expect(disk.query('select endedAt, passed, correct from sessions order by id')).toEqual([
-      { endedAt: at(1, 16, 2).toISOString(), passed: 0, correct: 2 },
-      { endedAt: at(1, 16, 3).toISOString(), passed: 0, correct: 1 },
-    ]);
-  });
 
-  test('stores an answer with its score, time and pass, or none of them, at every statement', async () => {
-    const outcomes = [];
-    for (let statements = 0; statements <= 6; statements++) {
-      disk.wipe();
-      const { log, sessionOf } = await launchRecords();
-      await log.saveAnswers(sessionOf('a'), [answerAt(0, true)]);
-      disk.killAfter(statements);
-      const passed = sessionOf('a', { activeMs: 8000, passed: true, passesGrade: true });
-      void log.saveAnswers(passed, [answerAt(1, true)]);
-      await jest.advanceTimersByTimeAsync(0);
-
-      await launchRecords();
-      const [row] = disk.query(`select correct, activeMs, passed,
-        (select count(*) from attempts) as attempts, (select count(*) from grade_passes) as passes
-        from sessions`);
-      outcomes.push(row);
-    }
-    const none = { correct: 1, activeMs: 4000, passed: 0, attempts: 1, passes: 0 };
-    const all = { correct: 2, activeMs: 8000, passed: 1, attempts: 2, passes: 1 };
-    expect(outcomes).toEqual([none, none, none, none, none, all, all]);
-  });
+    await launchRecords();
+    const [row] = disk.query(`select correct, activeMs, passed,
+      (select count(*) from attempts) as attempts, (select count(*) from grade_passes) as passes
+      from sessions`);
+    outcomes.add(Object.values(row).join());
+  }
+  expect([...outcomes]).toEqual(['9,36000,0,9,0', '10,40000,1,10,1']);
 });
 
 describe('a full disk', () => {
   test('keeps answers waiting, and writes each once under the day it was given', async () => {
-    const { records, outbox, log, sessionOf, learnerId } = await launchRecords();
-    await log.saveAnswers(sessionOf('a'), [answerAt(0, true)]);
+    const open = await launchRecords();
+    const unsavedCount = () => open.outbox.state.getState().unsavedCount;
     disk.setFull(true);
-    await log.saveAnswers(sessionOf('a'), [answerAt(1, true)]);
-    await log.saveAnswers(sessionOf('a'), [answerAt(2, false)]);
+    const run = open.begin('a');
+    await run.answer(true, false);
+    await run.change(spend(1000));
     await jest.advanceTimersByTimeAsync(10_000);
-    expect(outbox.unsavedCount()).toBe(2);
+    expect(unsavedCount()).toBe(2);
 
     jest.setSystemTime(at(2, 8));
     disk.setFull(false);
     await jest.advanceTimersByTimeAsync(3000);
-    expect(outbox.unsavedCount()).toBe(0);
-    expect(await dailyStats(records, learnerId, '2026-03-01', '2026-03-02')).toMatchObject([
-      { date: '2026-03-01', problems: 3, correct: 2 },
-    ]);
+    expect(unsavedCount()).toBe(0);
+    expect(await daysOf(open)).toMatchObject([{ date: '2026-03-01', problems: 2, correct: 1 }]);
   });
 
   test('is reported as SQLite reports it, and not as a failed rollback', async () => {
     const onDamage = jest.fn();
-    const { records, passSession } = await launchRecords(onDamage);
-    await passSession('a');
+    const { records, finishSession } = await launchRecords(onDamage);
+    await finishSession('a');
     disk.query('pragma max_page_count = 1');
-    const growing = records.write((tx) => tx.run(`update attempts set trace = zeroblob(99999)`));
+    const growing = records.write((tx) => tx.run(`update attempts set trace = zeroblob(999999)`));
     const error = await growing.catch((thrown) => thrown);
     expect(String(error.cause)).toMatch('database or disk is full');
     expect(onDamage).not.toHaveBeenCalled();
-    expect((await loadSession(records, 'a'))?.answers[9]).toEqual(sampleAnswer(true));
+    expect((await loadChain(records, 'a')).sessions[0].attempts[9].trace).toHaveLength(1);
   });
 });

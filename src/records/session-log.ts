@@ -1,118 +1,176 @@
-import { eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 
-import type { Answer, TechniqueTally } from '@/core/session/answer';
-import { gradeOf, modeOf, type Exercise } from '@/core/planners/exercise';
+import { wishSchema } from '@/core/planners/wish';
+import type { Attempt } from '@/core/session/attempt';
+import type { Award } from '@/core/session/plan';
+import { isPassed, scoreOf } from '@/core/session/score';
+import { draftOf, type Session } from '@/core/session/session';
+import { gradeOf, modeOf, sourceSchema } from '@/core/session/source';
 import { answerOf } from '@/core/tasks/task';
 import { newId } from '@/platform/ids';
 import { localDateOf } from '@/platform/local-day';
 
+import type { Chain, ChainSession } from './chains';
 import type { Transaction } from './connection';
+import { leaveDraft } from './drafts';
 import type { Outbox } from './outbox';
-import { attempts, gradePasses, sessions } from './schema';
+import { attempts, certificates, chains, gradePasses, plans, sessions } from './schema';
+import type { Topic } from './topics';
 
-export interface SessionState {
-  readonly id: string;
-  readonly learnerId: string;
-  readonly exercise: Exercise;
-  readonly parentSessionId: string | null;
-  readonly startedAt: string;
-  readonly endedAt: string | null;
-  readonly activeMs: number;
-  readonly total: number;
-  readonly passed: boolean;
-  readonly passesGrade: boolean;
+/**
+ * Stores whatever has changed in a session, all or nothing: its attempts, its draft and anything
+ * that it has earned. It never rejects, since a write that fails waits in the outbox.
+ */
+export type SaveSession = (session: Session) => Promise<void>;
+
+/** When the child was last there, so that a write that is made tomorrow still tells of today. */
+interface When {
+  readonly time: string;
+  readonly localDate: string;
 }
 
-export interface LoggedAnswer {
-  /** Its problem's place in the session, from 0. */
-  readonly order: number;
-  readonly answer: Answer;
-  readonly tallies: readonly TechniqueTally[];
-}
+/** `first` is the chain's last session, as it was restored. */
+export function createSessionSaver(outbox: Outbox, chain: Chain, first: ChainSession): SaveSession {
+  const { id } = first;
+  let saved: Session = first;
 
-type Attempt = typeof attempts.$inferSelect;
+  return (session) => {
+    const before = saved;
+    const { ending, stopwatch, plan } = session;
+    const isNew = before.stopwatch.readAt === null;
+    const marked = session.attempts.flatMap((attempt, order) =>
+      attempt && attempt !== before.attempts[order] ? attempt : [],
+    );
+    const isDraftOnly = !isNew && marked.length === 0 && !ending;
+    const isFailing = outbox.state.getState().unsavedCount > 0;
+    if (stopwatch.readAt === null || (isDraftOnly && isFailing)) return Promise.resolve();
+    saved = session;
 
-/** Neither call rejects: a write that fails waits in the outbox. */
-export interface SessionLog {
-  /** Stores the attempts, their session and any pass that they earn, together. */
-  saveAnswers(session: SessionState, answers: readonly LoggedAnswer[]): Promise<void>;
-  /** Updates the time and the end. A session without an answer is never stored. */
-  saveSession(session: SessionState): Promise<void>;
-}
+    const { wallMs } = stopwatch.readAt;
+    const when = { time: new Date(wallMs).toISOString(), localDate: localDateOf(wallMs) };
+    const hasJustEnded = ending !== undefined && !before.ending;
+    const award = isPassed(session) ? plan.policy.earns : undefined;
+    const row = {
+      ...scoreOf(session),
+      activeMs: stopwatch.activeMs,
+      passed: isPassed(session),
+      passesGrade: award?.kind === 'grade',
+      ending: ending ?? null,
+      draft: ending ? null : JSON.stringify(draftOf(session)),
+      ...(hasJustEnded && { endedAt: when.time }),
+      ...(marked.length > 0 && { localDate: when.localDate }),
+    };
+    const outdates: Topic[] = isDraftOnly ? [] : ['practice'];
+    if (award && hasJustEnded) outdates.push('passes');
+    if (isDraftOnly && !stopwatch.isRunning) leaveDraft(id, draftOf(session));
 
-export function createSessionLog(outbox: Outbox): SessionLog {
-  return {
-    saveAnswers(session, answers) {
-      // Fixed now, so that a write that succeeds tomorrow still tells of today.
-      const rows = answers.map((logged) => attemptOf(session, logged, new Date()));
-      return outbox.post((tx) => insertAttempts(tx, session, rows));
-    },
-    saveSession: ({ id, activeMs, endedAt }) =>
-      outbox.post((tx) =>
-        tx.update(sessions).set({ activeMs, endedAt }).where(eq(sessions.id, id)),
-      ),
+    return outbox.post(async (tx) => {
+      if (isNew) await begin(tx, chain, first, when);
+      await tx.update(sessions).set(row).where(eq(sessions.id, id));
+      for (const attempt of marked) await saveAttempt(tx, chain.learnerId, id, attempt, when);
+      if (award && hasJustEnded) await saveAward(tx, chain, award, when);
+    }, outdates);
   };
 }
 
-function attemptOf(
-  session: SessionState,
-  { order, answer, tallies }: LoggedAnswer,
-  now: Date,
-): Attempt {
-  const { problem, reading, isCorrect, activeMs, trace } = answer;
-  return {
-    id: newId(),
-    sessionId: session.id,
-    learnerId: session.learnerId,
-    order,
-    problemJson: problem,
-    correctAnswer: answerOf(problem),
-    userAnswer: reading?.value ?? null,
-    unitRod: reading?.unitRod ?? 0,
-    leftOver: reading?.leftOver ?? 0,
-    isCorrect,
-    isRetry: session.parentSessionId !== null,
-    answeredAt: now.toISOString(),
-    localDate: localDateOf(now.getTime()),
-    activeMs,
-    trace,
-    tallies,
-  };
+export function closeChain(tx: Transaction, id: string, state: 'left' | 'done'): Promise<unknown> {
+  return tx.update(chains).set({ state }).where(eq(chains.id, id));
 }
 
-async function insertAttempts(
+async function begin(
   tx: Transaction,
-  session: SessionState,
-  rows: Attempt[],
+  chain: Chain,
+  session: ChainSession,
+  { time, localDate }: When,
 ): Promise<void> {
-  const last = rows.at(-1);
-  if (!last) return;
-  const { exercise, learnerId } = session;
-  const { localDate, isRetry, answeredAt } = last;
-  const grade = gradeOf(exercise);
-  const mode = modeOf(exercise);
-  const row = { ...session, kind: exercise.kind, grade, mode, isRetry, localDate };
-  const isEarlier = notInArray(
-    attempts.id,
-    rows.map(({ id }) => id),
-  );
-  // Counted from the attempts, so that writing the same attempt twice changes nothing.
-  const correct = sql`(select count(*) from ${attempts} where ${attempts.sessionId} = ${session.id} and ${attempts.isCorrect} and ${isEarlier}) + ${rows.filter(({ isCorrect }) => isCorrect).length}`;
+  const { id, plan } = session;
+  const { source, retryOf } = plan;
+  const start = { learnerId: chain.learnerId, startedAt: time, localDate };
+  await leaveOtherChains(tx, chain.id);
+  // A schema puts the keys in one order, so that equal wishes and sources are equal text.
+  const wish = JSON.stringify(wishSchema.parse(chain.wish));
   await tx
-    .insert(sessions)
-    .values({ ...row, correct })
-    .onConflictDoUpdate({ target: sessions.id, set: { ...row, correct } });
-  await tx.insert(attempts).values(rows).onConflictDoNothing();
-  if (session.passesGrade && grade) {
-    await tx
-      .insert(gradePasses)
-      .values({ learnerId, grade, mode, firstPassedAt: answeredAt, localDate })
-      .onConflictDoNothing();
-  }
+    .insert(chains)
+    .values({ ...start, id: chain.id, wish, kind: chain.wish.kind, state: 'open' })
+    .onConflictDoUpdate({ target: chains.id, set: { state: 'open', localDate } });
+  await tx.insert(sessions).values({
+    ...start,
+    ...scoreOf(session),
+    id,
+    chainId: chain.id,
+    part: chain.sessions.length - 1,
+    source: JSON.stringify(sourceSchema.parse(source)),
+    kind: source.kind,
+    grade: gradeOf(source),
+    mode: modeOf(source),
+    parentSessionId: retryOf,
+    isRetry: retryOf !== undefined,
+    activeMs: 0,
+    passed: false,
+    passesGrade: false,
+  });
+  await tx.insert(plans).values({ sessionId: id, plan: JSON.stringify(plan) });
 }
 
-/** A session that a killed app left open ends, unfinished, at its last answer. */
-export function closeOpenSessions(tx: Transaction): Promise<unknown> {
+/** Only one thing is practised at a time, so whatever else was still open has been left. */
+async function leaveOtherChains(tx: Transaction, ownId: string): Promise<void> {
+  const isOther = and(eq(chains.state, 'open'), ne(chains.id, ownId));
+  const others = tx.select({ id: chains.id }).from(chains).where(isOther);
   const lastAnswer = sql`(select max(${attempts.answeredAt}) from ${attempts} where ${attempts.sessionId} = ${sessions.id})`;
-  return tx.update(sessions).set({ endedAt: lastAnswer }).where(isNull(sessions.endedAt));
+  await tx
+    .update(sessions)
+    .set({
+      ending: 'quit',
+      draft: null,
+      endedAt: sql`coalesce(${lastAnswer}, ${sessions.startedAt})`,
+    })
+    .where(and(inArray(sessions.chainId, others), isNull(sessions.ending)));
+  await tx.update(chains).set({ state: 'left' }).where(isOther);
+}
+
+/** On a paper, a later answer to the same item takes the place of the earlier. */
+function saveAttempt(
+  tx: Transaction,
+  learnerId: string,
+  sessionId: string,
+  { task, given, trace, order, ...attempt }: Attempt,
+  { time, localDate }: When,
+): Promise<unknown> {
+  const answer = {
+    ...attempt,
+    problemJson: JSON.stringify(task),
+    correctAnswer: answerOf(task),
+    userAnswer: given,
+    trace: trace && JSON.stringify(trace),
+    isCoached: false,
+    answeredAt: time,
+    localDate,
+  };
+  const isRetry = sql`(select ${sessions.isRetry} from ${sessions} where ${sessions.id} = ${sessionId})`;
+  return tx
+    .insert(attempts)
+    .values({ ...answer, id: newId(), sessionId, learnerId, order, isRetry })
+    .onConflictDoUpdate({ target: [attempts.sessionId, attempts.order], set: answer });
+}
+
+function saveAward(
+  tx: Transaction,
+  { id, learnerId }: Chain,
+  award: Award,
+  { time, localDate }: When,
+): Promise<unknown> {
+  switch (award.kind) {
+    case 'grade':
+      return tx
+        .insert(gradePasses)
+        .values({ learnerId, grade: award.grade, mode: award.mode, firstPassedAt: time, localDate })
+        .onConflictDoNothing();
+    case 'certificate': {
+      const { syllabus, grade, discipline } = award;
+      return tx
+        .insert(certificates)
+        .values({ chainId: id, syllabus, grade, discipline, localDate })
+        .onConflictDoNothing();
+    }
+  }
 }

@@ -1,4 +1,4 @@
-import type { Fade } from '@/core/planners/exercise';
+import type { Fade } from '@/core/session/item';
 
 import type { AbacusController } from '../controller';
 import type { Geometry } from '../geometry';

@@ -1,11 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import * as z from 'zod/mini';
 
-import { oneOf } from '@/core/planners/exercise-params';
 import { LESSONS, LessonScreen } from '@/features/lessons';
 import { LostScreen } from '@/ui/navigation/lost-screen';
+import { useLink } from '@/ui/navigation/use-link';
+
+const linkSchema = z.object({ op: z.enum(LESSONS) });
 
 export default function LessonRoute(): ReactElement {
-  const lesson = oneOf(LESSONS, useLocalSearchParams().op);
-  return lesson ? <LessonScreen lesson={lesson} /> : <LostScreen />;
+  const link = useLink(linkSchema);
+  return link ? <LessonScreen lesson={link.op} /> : <LostScreen />;
 }

@@ -1,8 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import * as z from 'zod/mini';
 
 import { SessionDetailScreen } from '@/features/progress';
+import { LostScreen } from '@/ui/navigation/lost-screen';
+import { useLink } from '@/ui/navigation/use-link';
+
+const linkSchema = z.object({ session: z.string() });
 
 export default function SessionDetailRoute(): ReactElement {
-  return <SessionDetailScreen sessionId={String(useLocalSearchParams().session)} />;
+  const link = useLink(linkSchema);
+  return link ? <SessionDetailScreen chainId={link.session} /> : <LostScreen />;
 }

@@ -1,11 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import * as z from 'zod/mini';
 
 import { TUTORIAL_STEPS } from '@/core/syllabus/tutorial';
 import { StepScreen } from '@/features/tutorial';
 import { LostScreen } from '@/ui/navigation/lost-screen';
+import { useLink } from '@/ui/navigation/use-link';
+
+const linkSchema = z.object({ step: z.int() });
 
 export default function TutorialStepRoute(): ReactElement {
-  const step = TUTORIAL_STEPS[Number(useLocalSearchParams().step) - 1];
+  const link = useLink(linkSchema);
+  const step = link && TUTORIAL_STEPS[link.step - 1];
   return step ? <StepScreen key={step.index} step={step} /> : <LostScreen />;
 }

@@ -1,6 +1,6 @@
-import { isRight, readBeads } from '../session/marking';
+import { mark } from '../session/marking';
 import { movesBetween } from '../soroban/moves';
-import { digitAt } from '../soroban/rods';
+import { digitAt } from '../number/digits';
 import { diagnose } from './diagnosis';
 import { drillToSuggest, standingOf, talliesOf } from './tally';
 
@@ -10,15 +10,15 @@ const list = (...operands) => ({ op: 'list', operands });
 function attempt(problem, values) {
   const trace = values.flatMap((value, index) => {
     const atMs = (index + 1) * 1000;
-    if (value === 0) return { atMs, value };
-    return movesBetween(values[index - 1] ?? 0, value).map(({ rod }) => ({
+    if (value === 0) return { atMs, value: '0' };
+    return movesBetween(`${values[index - 1] ?? 0}`, `${value}`).map(({ rod }) => ({
       atMs,
       rod,
-      digit: digitAt(value, rod),
+      digit: digitAt(`${value}`, rod),
     }));
   });
-  const reading = readBeads(problem, values.at(-1));
-  return { problem, reading, trace, isCorrect: isRight(problem, reading), activeMs: 0 };
+  const task = { ...problem, operands: problem.operands.map(String) };
+  return mark({ task, input: { kind: 'beads', frame: {} } }, { trace });
 }
 const typed = (problem, value) => ({ ...attempt(problem, [value]), trace: null });
 const verdict = (answer) =>

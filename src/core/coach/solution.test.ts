@@ -1,6 +1,8 @@
-import { composeProblems } from '../planners/compose';
+import { listOf, taskOf } from '@test/tasks';
+
+import { composeTasks } from '../planners/compose';
 import { GRADES, MODES, rodCountOf } from '../syllabus/grades';
-import { isRight, readBeads } from '../session/marking';
+import { isRightOnBeads } from '../session/marking';
 import { valueAfter } from '../soroban/moves';
 import { seededRandom } from '../number/random';
 import { followBeads, GUIDE_START, nextStroke } from './guide';
@@ -8,7 +10,7 @@ import { solve } from './solution';
 
 const problemsOf = (grade, mode, sessions) =>
   Array.from({ length: sessions }, (_, seed) =>
-    composeProblems(grade, mode, 10, seededRandom(seed)),
+    composeTasks(grade, mode, 10, seededRandom(seed)),
   ).flat();
 
 /** Moves real beads, and throws if one is not there to be moved. */
@@ -34,14 +36,14 @@ test.each(MODES.flatMap((mode) => GRADES.map((grade) => [mode, grade])))(
   (mode, grade) => {
     const refused = problemsOf(grade, mode, 10).filter((problem) => {
       const moves = solve(problem).flatMap(({ steps }) => steps.flatMap((step) => step.moves));
-      return !isRight(problem, readBeads(problem, play(moves, rodCountOf(grade))));
+      return !isRightOnBeads(problem, `${play(moves, rodCountOf(grade))}`);
     });
     expect(refused).toEqual([]);
   },
 );
 
 const story = (op, ...operands) =>
-  solve({ op, operands }).map(({ purpose, after }) => `${purpose.kind} ${after}`);
+  solve(taskOf(op, ...operands)).map(({ purpose, after }) => `${purpose.kind} ${after}`);
 
 test('multiplication adds each table product at its place, from the left', () => {
   expect(story('mul', 27, 43)).toEqual([
@@ -71,7 +73,7 @@ describe('the guide', () => {
   const stepsOf = (problem) => solve(problem).flatMap(({ steps }) => steps);
   const follow = (operands, values) =>
     values.reduce(
-      (position, value) => followBeads(stepsOf({ op: 'list', operands }), position, value),
+      (position, value) => followBeads(stepsOf(listOf(...operands)), position, `${value}`),
       GUIDE_START,
     );
 
@@ -91,7 +93,7 @@ describe('the guide', () => {
             ),
           );
         }
-        expect([position.isOff, isRight(problem, readBeads(problem, position.goodValue))]).toEqual([
+        expect([position.isOff, isRightOnBeads(problem, position.goodValue)]).toEqual([
           false,
           true,
         ]);
@@ -100,18 +102,22 @@ describe('the guide', () => {
   );
 
   test('takes the beads of a step one at a time and in any order', () => {
-    expect(follow([8, 9], [1, 2, 3, 8, 18, 17])).toEqual({ index: 2, goodValue: 17, isOff: false });
+    expect(follow([8, 9], [1, 2, 3, 8, 18, 17])).toEqual({
+      index: 2,
+      goodValue: '17',
+      isOff: false,
+    });
   });
 
   test('points out a wrong bead at once, and lets it be put right', () => {
-    expect(follow([8, 9], [5, 8, 9])).toEqual({ index: 1, goodValue: 8, isOff: true });
+    expect(follow([8, 9], [5, 8, 9])).toEqual({ index: 1, goodValue: '8', isOff: true });
     expect(follow([8, 9], [5, 8, 9, 8]).isOff).toBe(false);
   });
 
   test('Undo back to an empty rod keeps the step, while Clear starts again', () => {
-    const steps = stepsOf({ op: 'list', operands: [6, 4] });
-    const setToZero = (values) => followBeads(steps, follow([6, 4], values), 0, true);
-    expect(setToZero([6, 0, 100])).toEqual({ index: 1, goodValue: 0, isOff: false });
+    const steps = stepsOf(listOf(6, 4));
+    const setToZero = (values) => followBeads(steps, follow([6, 4], values), '0', true);
+    expect(setToZero([6, 0, 100])).toEqual({ index: 1, goodValue: '0', isOff: false });
     expect(setToZero([6])).toMatchObject(GUIDE_START);
     expect(setToZero([6, 106])).toMatchObject(GUIDE_START);
   });
@@ -121,9 +127,9 @@ describe('the guide', () => {
     ['in the middle of a step', [8, 7]],
     ['off the way', [8, 108]],
   ])('undoing a Clear comes back to where the child stood: %s', (_, values) => {
-    const steps = stepsOf({ op: 'list', operands: [8, 9] });
+    const steps = stepsOf(listOf(8, 9));
     const before = follow([8, 9], values);
-    const cleared = followBeads(steps, before, 0, true);
-    expect(followBeads(steps, cleared, values.at(-1), true)).toEqual(before);
+    const cleared = followBeads(steps, before, '0', true);
+    expect(followBeads(steps, cleared, `${values.at(-1)}`, true)).toEqual(before);
   });
 });

@@ -7,6 +7,7 @@ import {
   examFields,
   freeFlashSchema,
   gradedSchema,
+  type Source,
   type Style,
 } from '../session/source';
 import { disciplineOf, type Mode } from '../syllabus/grades';
@@ -38,3 +39,9 @@ export const wishSchema = z.discriminatedUnion('kind', [
 ]);
 export type Wish = z.infer<typeof wishSchema>;
 export type WishFor<Kind extends Wish['kind']> = Extract<Wish, { kind: Kind }>;
+
+/** More of the same. After a paper's retry, that is ordinary practice of its subject. */
+export function wishToRepeat(source: Source): Wish {
+  if (source.kind !== 'paper') return source;
+  return { kind: 'graded', grade: source.grade, mode: source.mode, style: 'plain' };
+}

@@ -1,7 +1,9 @@
-import { accuracyPercent, isRight, readBeads, readTyped, wrongDigits } from './marking';
+import { listOf, taskOf } from '@test/tasks';
 
-const list = (...operands) => ({ op: 'list', operands });
-const divide = (...operands) => ({ op: 'div', operands });
+import { accuracyPercent } from '../number/counts';
+import { isRightOnBeads, mark, wrongDigits } from './marking';
+
+const divide = (...operands) => taskOf('div', ...operands);
 
 test.each([
   ['at the unit rod', divide(84, 2), 42, true],
@@ -14,23 +16,25 @@ test.each([
   ['that ends in 0, at the quotient rod', divide(120, 3), 4000, true],
   ['never worked', divide(84, 2), 84, false],
 ])('a quotient %s', (_, problem, beads, expected) => {
-  expect(isRight(problem, readBeads(problem, beads))).toBe(expected);
+  expect(isRightOnBeads(problem, `${beads}`)).toBe(expected);
 });
 
 test('only a quotient may stand further left', () => {
-  expect(isRight(list(40, 2), readBeads(list(40, 2), 4200))).toBe(false);
-  expect(isRight(divide(84, 2), readTyped(4200))).toBe(false);
+  expect(isRightOnBeads(listOf(40, 2), '4200')).toBe(false);
+  expect(
+    mark({ task: divide(84, 2), input: { kind: 'keypad' } }, { typed: '4200' }).isCorrect,
+  ).toBe(false);
 });
 
 test.each([
-  [list(40, 3), 34, { 0: 3, 1: 4 }],
-  [list(40, 3), 33, { 1: 4 }],
-  [list(40, 3), 143, { 2: 0 }],
-  [list(100, 3), 3, { 2: 1 }],
+  [listOf(40, 3), 34, { 0: 3, 1: 4 }],
+  [listOf(40, 3), 33, { 1: 4 }],
+  [listOf(40, 3), 143, { 2: 0 }],
+  [listOf(100, 3), 3, { 2: 1 }],
   [divide(84, 2), 4104, { 0: 0, 2: 2 }],
-  [list(40, 3), 43, {}],
+  [listOf(40, 3), 43, {}],
 ])('%j set as %d has the wrong rods %j', (problem, beads, expected) => {
-  const wrong = wrongDigits(problem, readBeads(problem, beads));
+  const wrong = wrongDigits(problem, `${beads}`);
   expect(Object.fromEntries(wrong.map(({ rod, correctDigit }) => [rod, correctDigit]))).toEqual(
     expected,
   );

@@ -1,3 +1,5 @@
+import { abs, isNegative, type Decimal } from '../number/decimal';
+
 export const PACES = ['slow', 'steady', 'fast'] as const;
 export type Pace = (typeof PACES)[number];
 
@@ -12,20 +14,20 @@ export const PACING: Readonly<Record<Pace, { readonly rate: number; readonly gap
 export interface Call {
   /** A Japanese reader names the operation only where it changes. */
   readonly lead: 'open' | 'add' | 'addMore' | 'subtract' | 'subtractMore';
-  readonly amount: number;
+  readonly amount: Decimal;
   readonly isLast: boolean;
 }
 
-export function callsOf(terms: readonly number[]): Call[] {
+export function callsOf(terms: readonly Decimal[]): Call[] {
   return terms.map((term, index) => ({
     lead: leadOf(terms[index - 1], term),
-    amount: Math.abs(term),
+    amount: abs(term),
     isLast: index === terms.length - 1,
   }));
 }
 
-function leadOf(previous: number | undefined, term: number): Call['lead'] {
+function leadOf(previous: Decimal | undefined, term: Decimal): Call['lead'] {
   if (previous === undefined) return 'open';
-  if (term < 0) return previous < 0 ? 'subtractMore' : 'subtract';
-  return previous < 0 ? 'add' : 'addMore';
+  if (isNegative(term)) return isNegative(previous) ? 'subtractMore' : 'subtract';
+  return isNegative(previous) ? 'add' : 'addMore';
 }

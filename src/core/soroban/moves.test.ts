@@ -50,16 +50,16 @@ const cases = Object.entries({ '+': ADDING, '-': SUBTRACTING }).flatMap(([sign, 
 );
 
 test.each(cases)('2$from $sign $digit', ({ sign, from, digit, letter }) => {
-  const step = digitStep(20 + from, 0, Number(sign + digit));
+  const step = digitStep(`${20 + from}`, 0, Number(sign + digit));
   expect([step.technique, strokes(step)]).toEqual([NAMES[letter], RECIPES[sign + letter](digit)]);
-  expect(step.moves.reduce(valueAfter, 20 + from)).toBe(20 + from + Number(sign + digit));
+  expect(step.moves.reduce(valueAfter, step.before)).toBe(`${20 + from + Number(sign + digit)}`);
 });
 
 test.each([1, -1])(
   'of the 90 cases with sign %d, 35 are direct, 10 five, 35 ten and 10 combined',
   (sign) => {
     const techniques = [0, ...DIGITS].flatMap((from) =>
-      DIGITS.map((digit) => digitStep(20 + from, 0, sign * digit).technique),
+      DIGITS.map((digit) => digitStep(`${20 + from}`, 0, sign * digit).technique),
     );
     expect(
       Object.values(NAMES).map(
@@ -75,14 +75,14 @@ test.each([
   [99, 1, 'across100', [-4, -5, -40, -50, 100]],
   [100, -1, 'across100', [-100, 50, 40, 5, 4]],
 ])('%d with %d goes %s', (before, amount, technique, moves) => {
-  const step = digitStep(before, 0, amount);
+  const step = digitStep(`${before}`, 0, amount);
   expect([step.technique, strokes(step)]).toEqual([technique, moves]);
 });
 
 test('the thumb only raises one-beads, and 1 + 7 is a pinch', () => {
-  expect(digitStep(1, 0, 7).moves.map((move) => [fingerOf(move), move.withPrevious])).toEqual([
+  expect(digitStep('1', 0, 7).moves.map((move) => [fingerOf(move), move.withPrevious])).toEqual([
     ['index', undefined],
     ['thumb', true],
   ]);
-  expect(digitStep(9, 0, -6).moves.map(fingerOf)).toEqual(['index', 'index']);
+  expect(digitStep('9', 0, -6).moves.map(fingerOf)).toEqual(['index', 'index']);
 });

@@ -1,8 +1,8 @@
 import { appendEvent, MAX_TRACE_EVENTS, momentsOf } from './trace';
 
-const valuesOf = (trace) => momentsOf(trace).map(({ value }) => value);
+const valuesOf = (trace) => momentsOf(trace).map(({ value }) => Number(value));
 const move = (rod, digit) => ({ atMs: 0, rod, digit });
-const set = (value) => ({ atMs: 0, value });
+const set = (value) => ({ atMs: 0, value: `${value}` });
 
 test('a Clear starts the story again, unless it is undone', () => {
   expect(valuesOf([move(1, 2), move(0, 3), set(0), move(0, 4)])).toEqual([0, 4]);

@@ -3,7 +3,8 @@ import type { ListRow } from '../tasks/compose-lists';
 
 /** The digits of the shortest three terms that give each technique room. */
 const TOTAL_DIGITS: Readonly<Record<Technique, number>> = {
-  direct: 3,
+  // On one rod, too many such lists end at 9.
+  direct: 5,
   five: 3,
   ten: 3,
   combined: 3,

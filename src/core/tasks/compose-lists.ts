@@ -24,7 +24,7 @@ const SUBTRACTION_SHARE = 0.4;
 /** Reordering keeps the digits even, so it is tried this often before the terms are drawn anew. */
 const ARRANGEMENTS_PER_DRAW = 60;
 /** Each time that an answer has come already makes it this much less likely to come again. */
-const REPEAT_ODDS = 4;
+const REPEAT_ODDS = 6;
 
 export function composeLists(row: ListRow, count: number, random: Random): Task[] {
   const minusCounts = Array.from({ length: count }, (_, index) =>

@@ -9,7 +9,7 @@ import { useLayout } from '@/ui/layout/use-layout';
 import { Advice, type AdviceProps } from './advice';
 import { ProblemLine, type ProblemLineProps } from './problem-line';
 
-interface CoachCardProps extends ProblemLineProps, AdviceProps {
+export interface CoachCardProps extends ProblemLineProps, AdviceProps {
   /** Stands under the words, or beside them on a phone that lies on its side. */
   children?: ReactNode;
 }
@@ -19,10 +19,10 @@ export function CoachCard({ lead, detail, children, ...line }: CoachCardProps): 
   const { isShort, isTablet, isLandscape } = useLayout();
   const isBeside = Boolean(children) && isLandscape && !isTablet;
   // Beside the beads of a tablet, a list stays in the column that it was worked from.
-  if (isTablet && isLandscape && !children && line.problem.op === 'list') {
+  if (isTablet && isLandscape && !children && line.task.op === 'list') {
     return (
       <Card style={styles.card}>
-        <ProblemView isQuoted problem={line.problem} activeTerm={line.stage} isSlip={line.isSlip} />
+        <ProblemView isQuoted task={line.task} activeTerm={line.stage} isSlip={line.isSlip} />
         <Advice lead={lead} detail={detail} />
       </Card>
     );

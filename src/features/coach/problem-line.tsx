@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { signOf, writeProblem, type Problem } from '@/core/tasks/task';
+import { writeNumber } from '@/core/number/digits';
+import { writeTask, writeTerm, type Task } from '@/core/tasks/task';
 import { termBox } from '@/ui/figures/term-list';
 import { Text } from '@/ui/theme/text';
 import { usePalette } from '@/ui/theme/theme';
@@ -9,7 +10,7 @@ import { space } from '@/ui/theme/tokens';
 import { useBySize } from '@/ui/layout/use-layout';
 
 export interface ProblemLineProps {
-  problem: Problem;
+  task: Task;
   /** The stage to single out, from 0. */
   stage?: number;
   isSlip?: boolean;
@@ -18,14 +19,14 @@ export interface ProblemLineProps {
 const LONG_LINE = 32;
 
 /** The problem on a line or two, with one term boxed. */
-export function ProblemLine({ problem, stage, isSlip = false }: ProblemLineProps): ReactElement {
+export function ProblemLine({ task, stage, isSlip = false }: ProblemLineProps): ReactElement {
   const palette = usePalette();
-  const line = writeProblem(problem);
+  const line = writeTask(task);
   const size = Math.round(
     useBySize({ short: 20, phone: 28, tablet: 36 }) * (line.length > LONG_LINE ? 0.68 : 1),
   );
   const slipId = isSlip && stage !== undefined ? `slip-at-${stage + 1}` : undefined;
-  if (problem.op !== 'list') {
+  if (task.op !== 'list') {
     return (
       <Text testID={slipId} variant="figure" size={size + 4}>
         {line}
@@ -34,14 +35,14 @@ export function ProblemLine({ problem, stage, isSlip = false }: ProblemLineProps
   }
   return (
     <View style={styles.line}>
-      {problem.operands.map((term, index) => (
+      {task.operands.map((term, index) => (
         <View
           key={index}
           testID={index === stage ? slipId : undefined}
           style={[styles.term, index === stage && termBox(palette, isSlip)]}
         >
           <Text variant="heading" size={size}>
-            {index === 0 ? term : `${signOf(term)} ${Math.abs(term)}`}
+            {index === 0 ? writeNumber(term) : writeTerm(term)}
           </Text>
         </View>
       ))}

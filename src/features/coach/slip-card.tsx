@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Answer } from '@/core/session/answer';
+import type { Attempt } from '@/core/session/attempt';
 import type { Diagnosis } from '@/core/coach/diagnosis';
 import { useTranslation } from '@/i18n';
 import { Working } from '@/ui/figures/working';
@@ -11,21 +11,21 @@ import { diagnosisWords } from './words';
 const SMALLEST_WORKING = 13;
 
 interface SlipCardProps {
-  answer: Answer;
+  attempt: Attempt;
   diagnosis: Diagnosis | undefined;
   /** A typed answer has no beads to look at, so the problem is worked on paper. */
   isTyped: boolean;
 }
 
-export function SlipCard({ answer, diagnosis, isTyped }: SlipCardProps): ReactElement {
+export function SlipCard({ attempt, diagnosis, isTyped }: SlipCardProps): ReactElement {
   const { t } = useTranslation();
-  const { problem } = answer;
+  const { task } = attempt;
   const [lead, detail] = diagnosis
-    ? diagnosisWords(t, problem, diagnosis, answer.trace !== null)
+    ? diagnosisWords(t, task, diagnosis, attempt.trace !== null)
     : ['', t('coach.unsure')];
   return (
-    <CoachCard isSlip problem={problem} stage={diagnosis?.stage} lead={lead} detail={detail}>
-      {isTyped && <Working problem={problem} minSize={SMALLEST_WORKING} />}
+    <CoachCard isSlip task={task} stage={diagnosis?.stage} lead={lead} detail={detail}>
+      {isTyped && <Working task={task} minSize={SMALLEST_WORKING} />}
     </CoachCard>
   );
 }

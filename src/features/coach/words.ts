@@ -1,8 +1,10 @@
+import { abs, isNegative } from '@/core/number/decimal';
+import { writeNumber } from '@/core/number/digits';
 import type { Diagnosis } from '@/core/coach/diagnosis';
 import type { Slip } from '@/core/coach/slips';
 import type { Part } from '@/core/coach/solution';
 import type { BeadMove, DigitStep } from '@/core/soroban/moves';
-import type { Problem } from '@/core/tasks/task';
+import type { Task } from '@/core/tasks/task';
 import type { TFunction } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
 
@@ -22,7 +24,7 @@ const LONGEST_TERM_SAID_BY_VALUE = 999;
 /** "Add 70: take 30 away, carry 100." */
 function stepWords(t: TFunction, part: Part, { rod, amount, technique }: DigitStep): string {
   const isByValue =
-    part.purpose.kind === 'term' && Math.abs(part.amount) <= LONGEST_TERM_SAID_BY_VALUE;
+    part.purpose.kind === 'term' && Math.abs(Number(part.amount)) <= LONGEST_TERM_SAID_BY_VALUE;
   const unit = isByValue ? 10 ** rod : 1;
   const [digit, five, ten] = [Math.abs(amount) * unit, 5 * unit, 10 * unit];
   const way = technique === 'direct' || technique === 'five' ? technique : 'ten';
@@ -38,7 +40,7 @@ function stepWords(t: TFunction, part: Part, { rod, amount, technique }: DigitSt
 export function reasonWords(t: TFunction, part: Part, step: DigitStep): string {
   const { purpose, amount } = part;
   if (purpose.kind === 'term') return stepWords(t, part, step);
-  const why = t(`coach.purpose.${purpose.kind}`, { ...purpose, amount: Math.abs(amount) });
+  const why = t(`coach.purpose.${purpose.kind}`, { ...purpose, amount: writeNumber(abs(amount)) });
   return purpose.kind === 'product' || purpose.kind === 'giveBack'
     ? `${why} ${stepWords(t, part, step)}`
     : why;
@@ -47,11 +49,11 @@ export function reasonWords(t: TFunction, part: Part, step: DigitStep): string {
 function nameOf({ purpose, amount }: Part): string {
   return purpose.kind === 'product'
     ? `${purpose.left} × ${purpose.right}`
-    : String(Math.abs(amount));
+    : writeNumber(abs(amount));
 }
 
 function slipWords(t: TFunction, { kind, part, step }: Slip): string {
-  const isMinus = part.amount < 0;
+  const isMinus = isNegative(part.amount);
   const renamed = {
     sign: isMinus ? 'added' : 'subtracted',
     carryMissed: isMinus ? 'borrowMissed' : 'carryMissed',
@@ -59,14 +61,14 @@ function slipWords(t: TFunction, { kind, part, step }: Slip): string {
   } as const;
   const key =
     kind === 'sign' || kind === 'carryMissed' || kind === 'carryDoubled' ? renamed[kind] : kind;
-  const sentence = t(`coach.slip.${key}`, { what: nameOf(part), product: Math.abs(part.amount) });
+  const sentence = t(`coach.slip.${key}`, { what: nameOf(part), product: abs(part.amount) });
   return step ? `${stepWords(t, part, step)} ${sentence}` : sentence;
 }
 
 /** What went right, then what went wrong. Without beads to go by, the coach only points. */
 export function diagnosisWords(
   t: TFunction,
-  problem: Problem,
+  task: Task,
   { stage, parts, slip }: Diagnosis,
   sawBeads: boolean,
 ): [string, string] {
@@ -77,8 +79,8 @@ export function diagnosisWords(
   if (!sawBeads) return [t('coach.maybe', { what }), cause];
   if (stage === 0) return [t('coach.atStart'), cause];
   return [
-    problem.op === 'list'
-      ? t('coach.rightUpTo', { total: part.before })
+    task.op === 'list'
+      ? t('coach.rightUpTo', { total: writeNumber(part.before) })
       : t('coach.rightUntil', { what }),
     cause,
   ];

@@ -1,22 +1,23 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 
-import type { Answer } from '@/core/session/answer';
 import { drillToSuggest } from '@/core/coach/tally';
-import type { Exercise } from '@/core/planners/exercise';
+import type { Wish } from '@/core/planners/wish';
+import type { Session } from '@/core/session/session';
 import { useTranslation } from '@/i18n';
 import { LinkRow } from '@/ui/controls/link-row';
 
 import { useTechniqueRecord } from './use-technique-record';
 
 interface DrillSuggestionProps {
-  answers: readonly Answer[];
-  onStart: (exercise: Exercise) => void;
+  session: Session;
+  onStart: (wish: Wish) => void;
 }
 
-export function DrillSuggestion({ answers, onStart }: DrillSuggestionProps): ReactElement | null {
+export function DrillSuggestion({ session, onStart }: DrillSuggestionProps): ReactElement | null {
   const { t } = useTranslation();
-  const technique = drillToSuggest(answers, useTechniqueRecord() ?? []);
+  const attempts = session.attempts.filter((attempt) => attempt !== undefined);
+  const technique = drillToSuggest(attempts, useTechniqueRecord() ?? []);
   if (!technique) return null;
   return (
     <LinkRow

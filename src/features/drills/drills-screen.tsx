@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import type { Decimal } from '@/core/number/decimal';
 import { AbacusPicture } from '@/abacus/abacus-picture';
 import { standingOf } from '@/core/coach/tally';
 import { TECHNIQUES, type Technique } from '@/core/soroban/moves';
@@ -15,13 +16,13 @@ import { badgeOf } from './standing-badge';
 import { useTechniqueRecord } from './use-technique-record';
 
 /** The beads are those that the first sum starts from. */
-const EXAMPLES: Record<Technique, { beads: number; sums: string }> = {
-  direct: { beads: 1, sums: '1 + 7,  9 − 6' },
-  five: { beads: 4, sums: '4 + 3,  7 − 3' },
-  ten: { beads: 8, sums: '8 + 9,  12 − 9' },
-  combined: { beads: 6, sums: '6 + 7,  13 − 7' },
-  across50: { beads: 49, sums: '49 + 1,  50 − 1' },
-  across100: { beads: 99, sums: '99 + 1,  100 − 1' },
+const EXAMPLES: Record<Technique, { beads: Decimal; sums: string }> = {
+  direct: { beads: '1', sums: '1 + 7,  9 − 6' },
+  five: { beads: '4', sums: '4 + 3,  7 − 3' },
+  ten: { beads: '8', sums: '8 + 9,  12 − 9' },
+  combined: { beads: '6', sums: '6 + 7,  13 − 7' },
+  across50: { beads: '49', sums: '49 + 1,  50 − 1' },
+  across100: { beads: '99', sums: '99 + 1,  100 − 1' },
 };
 
 export function DrillsScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TechniqueTally } from '@/core/session/answer';
+import type { TechniqueTally } from '@/core/coach/tally';
 import { secondsPerStep, standingOf } from '@/core/coach/tally';
-import { accuracyPercent } from '@/core/session/marking';
+import { accuracyPercent } from '@/core/number/counts';
 import { useTranslation } from '@/i18n';
 import { Card } from '@/ui/layout/card';
 import { Section } from '@/ui/layout/section';

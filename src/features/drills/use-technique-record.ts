@@ -1,7 +1,7 @@
-import type { TechniqueTally } from '@/core/session/answer';
+import type { TechniqueTally } from '@/core/coach/tally';
 import { techniqueRecord, useLearner, useRecordsQuery } from '@/records';
 
 export function useTechniqueRecord(): TechniqueTally[] | undefined {
   const { id } = useLearner();
-  return useRecordsQuery(['techniques', id], (records) => techniqueRecord(records, id)).data;
+  return useRecordsQuery(['skills', id], (records) => techniqueRecord(records, id)).data;
 }

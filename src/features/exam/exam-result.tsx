@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Grade } from '@/core/syllabus/grades';
-import { isComplete, isPassed, WithReview, type Round } from '@/features/practice';
+import type { WishFor } from '@/core/planners/wish';
+import { isComplete, isPassed, scoreOf } from '@/core/session/score';
+import { examPapers } from '@/core/syllabus/exam';
+import { MarkedSession, WithReview } from '@/features/practice';
 import { useTranslation } from '@/i18n';
+import { modeName } from '@/i18n/source-names';
+import type { Chain } from '@/records';
 import { CertificateButton } from '@/ui/navigation/certificate-button';
 import { Header } from '@/ui/layout/header';
 import { HomeButton } from '@/ui/navigation/home-button';
@@ -13,18 +17,18 @@ import { Stamp } from '@/ui/art/stamp';
 import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
 
-import { MarkedPaper } from './marked-paper';
-
 interface ExamResultProps {
-  grade: Grade;
-  sitting: string;
-  papers: readonly Round[];
+  exam: WishFor<'exam'>;
+  chain: Chain;
 }
 
-export function ExamResult({ grade, sitting, papers }: ExamResultProps): ReactElement {
+export function ExamResult({ exam: { grade, discipline }, chain }: ExamResultProps): ReactElement {
   const { t } = useTranslation();
   const title = t('exam.title', { grade });
-  const verdict = papers.every(isComplete) ? 'notYet' : 'interrupted';
+  const modes = examPapers(grade, discipline);
+  const papers = chain.sessions.filter(isComplete);
+  const hasCertificate = papers.some((paper) => isPassed(paper) && paper.plan.policy.earns);
+  const verdict = papers.length === modes.length ? 'notYet' : 'interrupted';
   return (
     <WithReview title={title}>
       {(review) => (
@@ -32,12 +36,12 @@ export function ExamResult({ grade, sitting, papers }: ExamResultProps): ReactEl
           header={<Header exit="quit" title={title} onExit={goHome} />}
           footer={<HomeButton kind="secondary" />}
         >
-          {papers.every(isPassed) ? (
+          {hasCertificate ? (
             <>
               <View style={styles.verdict}>
                 <Stamp testID="pass-mark" label={t('practice.result.passed')} size={160} />
               </View>
-              <CertificateButton sitting={sitting} />
+              <CertificateButton sitting={chain.id} />
             </>
           ) : (
             <View style={styles.verdict}>
@@ -49,14 +53,29 @@ export function ExamResult({ grade, sitting, papers }: ExamResultProps): ReactEl
               </Text>
             </View>
           )}
-          {papers.map((paper) => (
-            <MarkedPaper
-              key={paper.plan.id}
-              grade={grade}
-              paper={paper}
-              onReview={(answer) => review(answer, paper.rules)}
-            />
-          ))}
+          {modes.map((mode, index) => {
+            const paper = papers[index];
+            if (!paper) return null;
+            const { correct, total } = scoreOf(paper);
+            const { ending, plan } = paper;
+            const detail = [
+              isPassed(paper)
+                ? t('exam.paperPassed')
+                : t('exam.passAt', { score: plan.policy.passScore }),
+              (ending === 'timeUp' || ending === 'longBreak') && t(`exam.${ending}`),
+            ];
+            return (
+              <MarkedSession
+                key={mode}
+                testID={`paper-${mode}`}
+                session={paper}
+                title={modeName(t, mode, grade)}
+                detail={detail.filter(Boolean).join(' · ')}
+                score={`${correct} / ${total}`}
+                onReview={review}
+              />
+            );
+          })}
         </ScrollScreen>
       )}
     </WithReview>

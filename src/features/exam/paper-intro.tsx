@@ -1,40 +1,32 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { WishFor } from '@/core/planners/wish';
+import { isComplete } from '@/core/session/score';
 import { examPapers } from '@/core/syllabus/exam';
-import type { Discipline, Grade } from '@/core/syllabus/grades';
-import { QuitDialog } from '@/features/practice';
+import { QuitDialog, type CoverProps } from '@/features/practice';
 import { useTranslation } from '@/i18n';
-import { modeName, paperTerms } from '@/i18n/exercise-names';
+import { modeName, paperTerms } from '@/i18n/source-names';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { Header } from '@/ui/layout/header';
 import { Mark } from '@/ui/art/mark';
 import { ScrollScreen } from '@/ui/layout/screen';
+import { useAskBeforeLeaving } from '@/ui/navigation/use-ask-before-leaving';
 import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
 
-interface PaperIntroProps {
-  grade: Grade;
-  discipline: Discipline;
-  /** How many papers are behind the child. */
-  handedIn: number;
-  onStart: () => void;
-}
-
 /** The breath before each paper. The clock does not run here. */
 export function PaperIntro({
-  grade,
-  discipline,
-  handedIn,
+  exam: { grade, discipline },
+  chain,
   onStart,
-}: PaperIntroProps): ReactElement {
+  onLeave,
+}: CoverProps & { exam: WishFor<'exam'> }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [exit, setExit] = useState<NavigationAction>();
-  usePreventRemove(handedIn > 0, ({ data }) => setExit(data.action));
+  const handedIn = chain.sessions.filter(isComplete).length;
+  const [isAsking, setAsking] = useState(false);
+  useAskBeforeLeaving(handedIn > 0, () => setAsking(true));
 
   return (
     <ScrollScreen
@@ -63,9 +55,7 @@ export function PaperIntro({
           {t('exam.marksAtEnd')}
         </Text>
       </View>
-      {exit && (
-        <QuitDialog onStay={() => setExit(undefined)} onQuit={() => navigation.dispatch(exit)} />
-      )}
+      {isAsking && <QuitDialog onStay={() => setAsking(false)} onQuit={onLeave} />}
     </ScrollScreen>
   );
 }

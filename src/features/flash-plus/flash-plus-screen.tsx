@@ -16,29 +16,26 @@ const BESTS_SHOWN = 5;
 export function FlashPlusScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLearner();
-  const { data: danBests = [] } = useRecordsQuery(['dan-bests', id], (records) =>
+  const { data: danBests = [] } = useRecordsQuery(['practice', 'dan-bests', id], (records) =>
     flashBests(records, id, { kind: 'dan', limit: DANS.length }),
   );
-  const { data: ownBests = [] } = useRecordsQuery(['free-flash-bests', id], (records) =>
+  const { data: ownBests = [] } = useRecordsQuery(['practice', 'free-flash-bests', id], (records) =>
     flashBests(records, id, { kind: 'free-flash', limit: BESTS_SHOWN }),
   );
   return (
     <ScrollScreen header={<Header title={t('home.select.flashPlus')} />}>
       <Section title={t('common.freeFlash')}>
         <FreeSetting />
-        {ownBests.map(({ exercise, correct }) => (
-          <FlashRow key={JSON.stringify(exercise)} exercise={exercise} best={correct} />
+        {ownBests.map(({ wish, correct }) => (
+          <FlashRow key={JSON.stringify(wish)} wish={wish} best={correct} />
         ))}
       </Section>
       <Section title={t('flash.plus.dans')}>
         {DANS.map((dan) => (
           <FlashRow
             key={dan}
-            exercise={{ kind: 'dan', dan }}
-            best={
-              danBests.find(({ exercise }) => exercise.kind === 'dan' && exercise.dan === dan)
-                ?.correct
-            }
+            wish={{ kind: 'dan', dan }}
+            best={danBests.find(({ wish }) => wish.kind === 'dan' && wish.dan === dan)?.correct}
           />
         ))}
       </Section>

@@ -1,11 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FREE_FLASH_LIMITS } from '@/core/syllabus/dan';
 import { HARDEST_FREE_GRADE } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
+import { usePreferences } from '@/records';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { Text } from '@/ui/theme/text';
@@ -21,15 +22,16 @@ const DIALS = [
 
 export function FreeSetting(): ReactElement {
   const { t } = useTranslation();
-  const [setting, setSetting] = useState({ digits: 1, terms: 5, intervalMs: 1000 });
-  const { isLocked, start } = useFlashStart({ kind: 'free-flash', ...setting });
+  const [{ freeFlash: setting }, prefer] = usePreferences();
+  const { isLocked, start } = useFlashStart(setting);
   return (
     <Card>
       {DIALS.map(({ dial, step, unit }) => {
         const name = t(`flash.plus.${dial}`);
         const value = setting[dial];
         const { min, max } = FREE_FLASH_LIMITS[dial];
-        const turn = (by: number) => () => setSetting({ ...setting, [dial]: value + by });
+        const turn = (by: number) => () =>
+          prefer({ freeFlash: { ...setting, [dial]: value + by } });
         return (
           <View key={dial} style={styles.dial}>
             <Text variant="label" style={styles.name}>

@@ -3,6 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Decimal } from '@/core/number/decimal';
 import { useTranslation } from '@/i18n';
 import { onForegroundChange } from '@/platform/foreground';
 import { Button } from '@/ui/controls/button';
@@ -15,7 +16,7 @@ import { Working } from '@/ui/figures/working';
 import { FlashStage } from './flash-stage';
 
 interface FlashReviewProps {
-  terms: readonly number[];
+  terms: readonly Decimal[];
   intervalMs: number;
 }
 
@@ -35,7 +36,7 @@ export function FlashReview({ terms, intervalMs }: FlashReviewProps): ReactEleme
             <FlashStage terms={terms} intervalMs={intervalMs} onDone={() => setReplaying(false)} />
           </SchemeContext>
         ) : (
-          <Working problem={{ op: 'list', operands: terms }} />
+          <Working task={{ op: 'list', operands: [...terms] }} />
         )}
       </Card>
       <Button

@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Decimal } from '@/core/number/decimal';
 import type { FlashCue } from '@/core/session/flash-schedule';
 import { useSound } from '@/platform/sound';
 import { useSize } from '@/ui/layout/use-size';
@@ -10,7 +11,7 @@ import { Projector } from './projector';
 import { termSize } from './term-size';
 
 interface FlashStageProps {
-  terms: readonly number[];
+  terms: readonly Decimal[];
   intervalMs: number;
   /** Called as the first term appears. */
   onShowing?: () => void;

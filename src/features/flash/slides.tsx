@@ -1,13 +1,14 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type Text as NativeText } from 'react-native';
 
+import type { Decimal } from '@/core/number/decimal';
 import type { FlashCue } from '@/core/session/flash-schedule';
 import { Text } from '@/ui/theme/text';
 import { usePalette } from '@/ui/theme/theme';
 import { radius } from '@/ui/theme/tokens';
 
 export interface ProjectorProps {
-  terms: readonly number[];
+  terms: readonly Decimal[];
   intervalMs: number;
   termSize: number;
   /** Told of each cue just after it is drawn, so that nothing it does can delay the drawing. */
@@ -15,7 +16,7 @@ export interface ProjectorProps {
 }
 
 interface SlideProps {
-  value?: number;
+  value?: number | Decimal;
   ref?: Ref<NativeText>;
 }
 

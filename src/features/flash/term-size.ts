@@ -1,4 +1,5 @@
-import { digitCount } from '@/core/soroban/rods';
+import type { Decimal } from '@/core/number/decimal';
+import { digitCount } from '@/core/number/digits';
 import { fitFigures } from '@/ui/figures/fit-figures';
 import type { Size } from '@/ui/layout/use-size';
 
@@ -10,7 +11,7 @@ const STAGE_SHARE = 0.7;
 const LARGEST_SIZE = 240;
 
 /** One type size for all the terms of a flash. */
-export function termSize(stage: Size, terms: readonly number[], intervalMs: number): number {
+export function termSize(stage: Size, terms: readonly Decimal[], intervalMs: number): number {
   const limit = intervalMs < SAFE_INTERVAL_MS ? SAFE_SIDE : Infinity;
   const box = {
     width: Math.min(stage.width * STAGE_SHARE, limit),

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Abacus, ClearButton, LiveBox, LiveText, useAbacus } from '@/abacus';
+import { wholeFrame } from '@/core/soroban/soroban';
 import { useTranslation } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
 import { Header } from '@/ui/layout/header';
@@ -19,7 +20,7 @@ const ROD_COUNT = 13;
 export function FreePlayScreen(): ReactElement {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
-  const abacus = useAbacus(ROD_COUNT);
+  const abacus = useAbacus(wholeFrame(ROD_COUNT));
   const [showsValue, setShowsValue] = useState(true);
   const card = surface(usePalette(), 'card');
   const gap = useGutter();

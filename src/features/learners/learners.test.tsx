@@ -21,8 +21,8 @@ async function openPastGate(url: string) {
 /** Two learners, each with a passed session. */
 async function seedFamily() {
   const open = await launchRecords();
-  await open.passSession('first');
-  await open.passSession('second', { learnerId: await open.addLearner('はな') });
+  await open.finishSession('first');
+  await open.finishSession('second', { learnerId: await open.addLearner('はな') });
   return open;
 }
 

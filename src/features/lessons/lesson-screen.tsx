@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { wholeFrame } from '@/core/soroban/soroban';
 import { Abacus, useAbacus } from '@/abacus';
 import type { Grade } from '@/core/syllabus/grades';
 import { quotientRod } from '@/core/session/marking';
-import type { Problem } from '@/core/tasks/task';
-import { CoachCard, useDemonstration } from '@/features/coach';
+import type { Task } from '@/core/tasks/task';
+import { CoachCard, PlayerControls, useDemonstration } from '@/features/coach';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Header } from '@/ui/layout/header';
@@ -16,15 +17,15 @@ import { ACTION, Workbench } from '@/ui/layout/workbench';
 export const LESSONS = ['mul', 'div'] as const;
 type Lesson = (typeof LESSONS)[number];
 
-const EXAMPLES: Record<Lesson, readonly [Problem, Problem]> = {
+const EXAMPLES: Record<Lesson, readonly [Task, Task]> = {
   mul: [
-    { op: 'mul', operands: [34, 6] },
-    { op: 'mul', operands: [27, 43] },
+    { op: 'mul', operands: ['34', '6'] },
+    { op: 'mul', operands: ['27', '43'] },
   ],
   // In the second, the first guess is too big and has to be corrected.
   div: [
-    { op: 'div', operands: [84, 2] },
-    { op: 'div', operands: [864, 27] },
+    { op: 'div', operands: ['84', '2'] },
+    { op: 'div', operands: ['864', '27'] },
   ],
 };
 const ROD_COUNT = 7;
@@ -35,9 +36,9 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
   const [index, setIndex] = useState(-1);
   const examples = EXAMPLES[lesson];
-  const abacus = useAbacus(ROD_COUNT);
+  const abacus = useAbacus(wholeFrame(ROD_COUNT));
   const demonstration = useDemonstration(abacus, examples[index]);
-  const problem = examples[index] ?? examples[0];
+  const task = examples[index] ?? examples[0];
   const isLast = index === examples.length - 1;
   const advance = (): void => setIndex(index + 1);
   const practise = (): void =>
@@ -48,22 +49,24 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
     <Screen header={<Header title={t(`coach.lessons.${lesson}`)} />}>
       <Workbench
         panel={
-          demonstration?.card ?? (
-            <CoachCard problem={problem} detail={t(`coach.lessons.${lesson}Intro`)} />
+          demonstration ? (
+            <CoachCard {...demonstration.card} />
+          ) : (
+            <CoachCard task={task} detail={t(`coach.lessons.${lesson}Intro`)} />
           )
         }
         instrument={
           <Abacus
             locked
             controller={abacus}
-            markedRod={quotientRod(problem)}
-            cues={demonstration?.cues}
+            markedRod={quotientRod(task)}
+            cues={demonstration?.player.cues}
           />
         }
         actions={
           demonstration ? (
             <>
-              {demonstration.controls}
+              <PlayerControls player={demonstration.player} />
               <Button
                 testID="next"
                 label={t(isLast ? 'coach.lessons.try' : 'common.next')}

@@ -1,14 +1,6 @@
-export { Lock } from './lock';
+export { ChainRunner, type CoverProps, type ResultProps } from './chain/chain-runner';
+export { ResumeAtLaunch } from './chain/resume-at-launch';
 export { PracticeScreen } from './practice-screen';
+export { MarkedSession } from './result/marked-session';
 export { WithReview } from './review/with-review';
-export { SessionRunner } from './session-runner';
-export { planSession } from './session/plan-session';
-export {
-  givenAnswers,
-  isComplete,
-  isPassed,
-  outcomeOf,
-  type Round,
-  type SessionPlan,
-} from './session/round';
-export { QuitDialog } from './quit-dialog';
+export { QuitDialog } from './session/quit-dialog';

@@ -2,20 +2,21 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { loadSitting, useLearner, useRecordsQuery } from '@/records';
+import { loadCertificate, useLearner, useRecordsQuery } from '@/records';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { Notice } from '@/ui/layout/notice';
 
 import { PrintPage } from './print-page';
 
-/** Made from the stored sitting, so that no link can award one. */
+/** Made from the stored award, so that no link can award one. */
 export function CertificateScreen({ sittingId }: { sittingId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { id, name } = useLearner();
-  const { data: sitting, isFetching } = useRecordsQuery(['sitting', id, sittingId], (records) =>
-    loadSitting(records, id, sittingId),
+  const { data: sitting, isFetching } = useRecordsQuery(
+    ['passes', 'certificate', id, sittingId],
+    (records) => loadCertificate(records, id, sittingId),
   );
-  if (!sitting?.isPassed) return isFetching ? null : <LostScreen />;
+  if (!sitting) return isFetching ? null : <LostScreen />;
   return (
     <PrintPage
       title={t('print.certificate.title')}

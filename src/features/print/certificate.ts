@@ -2,7 +2,7 @@ import { abacusPictureSvg } from '@/abacus/abacus-picture';
 import type { TFunction } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { Printout } from '@/platform/printer';
-import type { Sitting } from '@/records';
+import type { Certificate } from '@/records';
 
 import { markup, Markup, PAPERS, printoutOf, type Paper } from './html';
 
@@ -21,14 +21,14 @@ const STYLE = markup`
 /** With no name, the line is left for a pen. */
 export function certificateOf(
   t: TFunction,
-  { grade, discipline, localDate }: Sitting,
+  { grade, discipline, localDate }: Certificate,
   name: string,
   paper: Paper,
 ): Printout {
   const title = t('print.certificate.title');
   const page = markup`<main style="height: ${PAPERS[paper].height - MARGINS_PT}pt">
       <h1>${title}</h1>
-      ${new Markup(abacusPictureSvg(grade, 9, 900).svg)}
+      ${new Markup(abacusPictureSvg(`${grade}`, 9, 900).svg)}
       <div>${t('print.certificate.awardedTo')}<p class="name" dir="auto">${name}</p></div>
       <div>${t('print.certificate.body')}<h2>${t('common.grade', { grade })} · ${t(`common.discipline.${discipline}`)}</h2></div>
       <p class="stamp">${t('practice.result.passed')}</p>

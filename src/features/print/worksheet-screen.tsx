@@ -10,7 +10,7 @@ import {
 } from '@/core/syllabus/grades';
 import { seededRandom } from '@/core/number/random';
 import { useTranslation } from '@/i18n';
-import { modeName } from '@/i18n/exercise-names';
+import { modeName } from '@/i18n/source-names';
 import { newSeed } from '@/platform/ids';
 import { useChosenGrade, useIsPro } from '@/purchases';
 import { Choices } from '@/ui/controls/choices';

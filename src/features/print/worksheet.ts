@@ -1,10 +1,12 @@
-import { composeProblems } from '@/core/planners/compose';
+import type { Decimal } from '@/core/number/decimal';
+import { writeNumber } from '@/core/number/digits';
+import { composeTasks } from '@/core/planners/compose';
 import { EXAM } from '@/core/syllabus/exam';
 import { disciplineOf, type Grade, type Mode } from '@/core/syllabus/grades';
-import { answerOf, writeProblem, type Problem } from '@/core/tasks/task';
+import { answerOf, writeTask, type Task } from '@/core/tasks/task';
 import type { Random } from '@/core/number/random';
 import type { TFunction } from '@/i18n';
-import { exerciseName, paperTerms } from '@/i18n/exercise-names';
+import { sourceName, paperTerms } from '@/i18n/source-names';
 import type { Printout } from '@/platform/printer';
 
 import { markup, printoutOf, type Markup, type Paper } from './html';
@@ -30,20 +32,17 @@ const STYLE = markup`
 /** The height that the terms and answer boxes share on Letter, the shorter sheet. */
 const LISTS_HEIGHT_PT = 490;
 
-const grouped = (text: number | string): string => String(text).replace(/\B(?=(\d{3})+\b)/g, ',');
-
-function listGrid(problems: readonly Problem[]): Markup {
-  const line = (term: number): Markup =>
-    markup`<p>${term < 0 ? '−' : ''}${grouped(Math.abs(term))}</p>`;
+function listGrid(problems: readonly Task[]): Markup {
+  const line = (term: Decimal): Markup => markup`<p>${writeNumber(term)}</p>`;
   // Short lists are for the youngest, and get the largest figures that fill the page.
   const lineHeights = (problems[0]?.operands.length ?? 0) * 1.25 + 2.2;
   const sizePt = Math.min(22, LISTS_HEIGHT_PT / (problems.length / LIST_COLUMNS) / lineHeights);
   return markup`<div class="lists" style="font-size: ${Math.floor(sizePt)}pt">${problems.map(({ operands }, index) => markup`<div><b>${index + 1}</b>${operands.map(line)}<i></i></div>`)}</div>`;
 }
 
-function lineTable(problems: readonly Problem[], isKey: boolean): Markup {
-  const row = (problem: Problem, index: number): Markup =>
-    markup`<tr><th>${index + 1}</th><td>${grouped(writeProblem(problem))} =</td><td>${isKey ? grouped(answerOf(problem)) : ''}</td></tr>`;
+function lineTable(problems: readonly Task[], isKey: boolean): Markup {
+  const row = (problem: Task, index: number): Markup =>
+    markup`<tr><th>${index + 1}</th><td>${writeTask(problem)} =</td><td>${isKey ? writeNumber(answerOf(problem)) : ''}</td></tr>`;
   return markup`<table class="${isKey ? 'key' : 'paper'}">${problems.map(row)}</table>`;
 }
 
@@ -54,8 +53,8 @@ export function worksheetOf(
   random: Random,
 ): Printout {
   const discipline = disciplineOf(mode);
-  const problems = composeProblems(grade, mode, EXAM[discipline].problems, random);
-  const title = exerciseName(t, { kind: 'graded', grade, mode, style: 'plain' });
+  const problems = composeTasks(grade, mode, EXAM[discipline].problems, random);
+  const title = sourceName(t, { kind: 'graded', grade, mode, style: 'plain' });
   const header = (note: string): Markup =>
     markup`<header><h1>${title}</h1><span>${note}</span></header>`;
   const footer = markup`<footer>${t('common.appName')} · ${t('common.notOfficial')}</footer>`;

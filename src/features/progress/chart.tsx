@@ -6,7 +6,7 @@ import SvgChart, { SVGRenderer } from '@wuba/react-native-echarts/svgChart';
 import { init, use as register } from 'echarts/core';
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { accuracyPercent } from '@/core/session/marking';
+import { accuracyPercent } from '@/core/number/counts';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';

@@ -2,10 +2,11 @@ import { DateTime } from 'luxon';
 
 import {
   dailyStats,
-  recentSessions,
+  chainSummaries,
+  idleDay,
   type DailyStat,
   type Records,
-  type StoredSession,
+  type ChainSummary,
 } from '@/records';
 
 export const SPANS = [7, 30] as const;
@@ -14,7 +15,7 @@ const SESSIONS_SHOWN = 8;
 export interface Overview {
   /** The last thirty days, today last, with the idle ones as zeros. */
   readonly days: readonly DailyStat[];
-  readonly sessions: readonly StoredSession[];
+  readonly chains: readonly ChainSummary[];
 }
 
 /** Counted on the calendar, where daylight saving cannot add or lose a day. */
@@ -25,10 +26,6 @@ export function datesUpTo(today: string, count: number): string[] {
   );
 }
 
-export function idleDay(date: string): DailyStat {
-  return { date, problems: 0, correct: 0, firstTries: 0, firstTryCorrect: 0, activeMs: 0 };
-}
-
 /** Every query is bounded, so ten years of records cost what one month's do. */
 export async function loadOverview(
   records: Records,
@@ -36,12 +33,12 @@ export async function loadOverview(
   today: string,
 ): Promise<Overview> {
   const dates = datesUpTo(today, Math.max(...SPANS));
-  const [stats, sessions] = await Promise.all([
+  const [stats, chains] = await Promise.all([
     dailyStats(records, learnerId, dates[0] ?? today, today),
-    recentSessions(records, learnerId, { limit: SESSIONS_SHOWN }),
+    chainSummaries(records, { learnerId, limit: SESSIONS_SHOWN }),
   ]);
   return {
     days: dates.map((date) => stats.find((stat) => stat.date === date) ?? idleDay(date)),
-    sessions,
+    chains,
   };
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DISCIPLINES, GRADES, MODES_OF, signOfMode } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
-import { exerciseName } from '@/i18n/exercise-names';
+import { sourceName } from '@/i18n/source-names';
 import { hasPass, type GradePass } from '@/records';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
@@ -28,7 +28,7 @@ export function Passes({ passes }: { passes: readonly GradePass[] }): ReactEleme
         {shown.map(({ grade, mode, localDate }) => (
           <View key={`${grade} ${mode}`} testID={`pass-${grade}-${mode}`} style={styles.pass}>
             <Text variant="label" style={styles.fill}>
-              {exerciseName(t, { kind: 'graded', grade, mode, style: 'plain' })}
+              {sourceName(t, { kind: 'graded', grade, mode, style: 'plain' })}
             </Text>
             <Text variant="caption" color="inkSoft">
               {dateName(t, localDate)}

@@ -5,7 +5,7 @@ import { TechniqueReport } from '@/features/drills';
 import { LearnerSwitcher } from '@/features/learners';
 import { useTranslation } from '@/i18n';
 import { useToday } from '@/platform/local-day';
-import { useLearner, usePasses, useRecordsQuery } from '@/records';
+import { idleDay, useLearner, usePasses, useRecordsQuery } from '@/records';
 import { Button } from '@/ui/controls/button';
 import { Header } from '@/ui/layout/header';
 import { ScrollScreen } from '@/ui/layout/screen';
@@ -14,9 +14,9 @@ import { Text } from '@/ui/theme/text';
 import { COLUMN_WIDTH, space } from '@/ui/theme/tokens';
 import { useLayout } from '@/ui/layout/use-layout';
 
-import { idleDay, loadOverview } from './overview';
+import { loadOverview } from './overview';
 import { Passes } from './passes';
-import { SessionRow } from './session-row';
+import { ChainRow } from './session-row';
 import { Sittings } from './sittings';
 import { Today } from './today';
 import { Trend } from './trend';
@@ -30,9 +30,11 @@ export function ProgressScreen(): ReactElement {
     data: overview,
     isError,
     refetch,
-  } = useRecordsQuery(['overview', id, today], (records) => loadOverview(records, id, today));
+  } = useRecordsQuery(['practice', 'overview', id, today], (records) =>
+    loadOverview(records, id, today),
+  );
   const passes = usePasses();
-  const latest = overview?.sessions[0];
+  const latest = overview?.chains[0]?.sessions.at(-1);
   // Today's figures are drawn first, and the rest of the long page behind them.
   const showsRest = useDeferredValue(overview !== undefined, false);
   const isWide = (isTablet || isLandscape) && latest !== undefined;
@@ -62,8 +64,8 @@ export function ProgressScreen(): ReactElement {
           {showsRest && latest && (
             <View style={column}>
               <Section title={t('progress.sessions')}>
-                {overview.sessions.map((session) => (
-                  <SessionRow key={session.id} testID="recent-session" session={session} />
+                {overview.chains.map((chain) => (
+                  <ChainRow key={chain.id} chain={chain} />
                 ))}
               </Section>
               <TechniqueReport />

@@ -1,23 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { sum } from '@/core/number/counts';
 import { useTranslation, type TFunction } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import { clockTime } from '@/i18n/durations';
-import { exerciseName } from '@/i18n/exercise-names';
-import type { StoredSession } from '@/records';
-import { LinkRow } from '@/ui/controls/link-row';
+import { sourceName } from '@/i18n/source-names';
+import type { ChainSummary, SessionSummary } from '@/records';
 import { Mark } from '@/ui/art/mark';
+import { LinkRow } from '@/ui/controls/link-row';
 
 export function sessionDetails(
   t: TFunction,
-  { exercise, localDate, activeMs, isRetry, passed }: StoredSession,
+  { source, localDate, activeMs, isRetry, passed }: SessionSummary,
 ): string {
   return [
     dateName(t, localDate, 'short'),
     t('progress.took', { time: clockTime(activeMs) }),
-    exercise.kind === 'graded' && exercise.style !== 'plain' && t(`common.style.${exercise.style}`),
-    exercise.kind === 'exam' && t('common.exam'),
+    source.kind === 'graded' && source.style !== 'plain' && t(`common.style.${source.style}`),
     isRetry && t('progress.retry'),
     passed && t('progress.examPassed'),
   ]
@@ -25,20 +25,44 @@ export function sessionDetails(
     .join(' · ');
 }
 
-export function SessionRow({
-  session,
-  testID,
-}: {
-  session: StoredSession;
+export function chainName(t: TFunction, { wish, sessions }: ChainSummary): string {
+  return wish.kind === 'exam' ? t('exam.title', wish) : sourceName(t, sessions[0].source);
+}
+
+/** A chain's figures, as if it were one session. */
+function totalOf({ wish, sessions, hasCertificate }: ChainSummary): SessionSummary {
+  const last = sessions.at(-1) ?? sessions[0];
+  const total = (field: 'activeMs' | 'correct' | 'total'): number =>
+    sum(sessions.map((session) => session[field]));
+  return {
+    ...last,
+    activeMs: total('activeMs'),
+    correct: total('correct'),
+    total: total('total'),
+    passed: wish.kind === 'exam' ? hasCertificate : last.passed,
+  };
+}
+
+export function ChainRow({ chain }: { chain: ChainSummary }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SessionRow testID="recent-session" label={chainName(t, chain)} session={totalOf(chain)} />
+  );
+}
+
+interface SessionRowProps {
+  session: SessionSummary;
+  label: string;
   testID: string;
-}): ReactElement {
+}
+
+export function SessionRow({ session, ...row }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <LinkRow
-      testID={testID}
-      label={exerciseName(t, session.exercise)}
+      {...row}
       detail={sessionDetails(t, session)}
-      onPress={() => router.navigate(`/progress/${session.id}`)}
+      onPress={() => router.navigate(`/progress/${session.chainId}`)}
       picture={<Mark kind={session.passed ? 'right' : 'waiting'} />}
       badge={{ text: `${session.correct}/${session.total}`, color: 'ink' }}
     />

@@ -2,7 +2,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { recentSittings, useRecordsQuery } from '@/records';
+import { sourceName } from '@/i18n/source-names';
+import { chainSummaries, useRecordsQuery } from '@/records';
 import { Button } from '@/ui/controls/button';
 import { CertificateButton } from '@/ui/navigation/certificate-button';
 import { Section } from '@/ui/layout/section';
@@ -19,29 +20,37 @@ export function Sittings({ learnerId }: { learnerId: string }): ReactElement | n
   const [count, setCount] = useState(FIRST_SHOWN);
   // One more than is shown tells whether there are more.
   const { data: sittings = [] } = useRecordsQuery(
-    ['sittings', learnerId, count],
-    (records) => recentSittings(records, learnerId, count + 1),
+    ['practice', 'sittings', learnerId, count],
+    (records) => chainSummaries(records, { learnerId, kind: 'exam', limit: count + 1 }),
     { placeholderData: keepPreviousData },
   );
   const shown = sittings.slice(0, count);
   if (sittings.length === 0) return null;
   return (
     <Section title={t('progress.exams')}>
-      {shown.map(({ id, grade, discipline, papers, isPassed }) => (
-        <Fragment key={id}>
-          <Text testID="sitting" variant="label" style={{ margin: space.xs }}>
-            {[
-              t('common.grade', { grade }),
-              t(`common.discipline.${discipline}`),
-              t(isPassed ? 'progress.examPassed' : 'progress.examNotYet'),
-            ].join(' · ')}
-          </Text>
-          {papers.map((paper) => (
-            <SessionRow key={paper.id} testID="exam-paper" session={paper} />
-          ))}
-          {isPassed && <CertificateButton sitting={id} />}
-        </Fragment>
-      ))}
+      {shown.map(
+        ({ id, wish, sessions, hasCertificate }) =>
+          wish.kind === 'exam' && (
+            <Fragment key={id}>
+              <Text testID="sitting" variant="label" style={{ margin: space.xs }}>
+                {[
+                  t('common.grade', wish),
+                  t(`common.discipline.${wish.discipline}`),
+                  t(hasCertificate ? 'progress.examPassed' : 'progress.examNotYet'),
+                ].join(' · ')}
+              </Text>
+              {sessions.map((paper) => (
+                <SessionRow
+                  key={paper.id}
+                  testID="exam-paper"
+                  label={sourceName(t, paper.source)}
+                  session={paper}
+                />
+              ))}
+              {hasCertificate && <CertificateButton sitting={id} />}
+            </Fragment>
+          ),
+      )}
       {shown.length < sittings.length && (
         <Button
           kind="quiet"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { accuracyPercent } from '@/core/session/marking';
+import { accuracyPercent } from '@/core/number/counts';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';

@@ -1,8 +1,8 @@
 import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { accuracyPercent } from '@/core/session/marking';
-import { sum } from '@/core/tasks/task';
+import { accuracyPercent } from '@/core/number/counts';
+import { sum } from '@/core/number/counts';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';

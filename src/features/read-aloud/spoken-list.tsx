@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Decimal } from '@/core/number/decimal';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { ProblemView } from '@/ui/figures/problem-view';
@@ -17,7 +18,7 @@ import { useReading } from './use-reading';
 import { useReadingChoices } from './use-reading-choices';
 
 interface SpokenListProps {
-  terms: readonly number[];
+  terms: readonly Decimal[];
   /** Holds the reading, as behind a dialog. */
   isPaused?: boolean;
 }
@@ -44,7 +45,7 @@ function Hearing({
     return (
       <>
         {status === 'noVoice' && <NoVoiceNote language={language} />}
-        <ProblemView problem={{ op: 'list', operands: terms }} />
+        <ProblemView task={{ op: 'list', operands: [...terms] }} />
       </>
     );
   }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { composeProblems } from '@/core/planners/compose';
+import { composeTasks } from '@/core/planners/compose';
 import { signOfMode, type Grade, type Mode } from '@/core/syllabus/grades';
 import { LADDER } from '@/core/syllabus/ladder';
-import { writeProblem } from '@/core/tasks/task';
+import { writeTask } from '@/core/tasks/task';
 import { seededRandom } from '@/core/number/random';
 import { useTranslation } from '@/i18n';
-import { subjectName } from '@/i18n/exercise-names';
+import { subjectName } from '@/i18n/source-names';
 import { Mark } from '@/ui/art/mark';
 import { Tappable } from '@/ui/controls/tappable';
 import { Text } from '@/ui/theme/text';
@@ -35,7 +35,7 @@ export function ModeCard({
   const palette = usePalette();
   const { isShort, isTablet, isLandscape } = useLayout();
   const subject = subjectName(t, mode, grade);
-  const sample = composeProblems(grade, mode, 1, seededRandom(grade)).map(writeProblem).join();
+  const sample = composeTasks(grade, mode, 1, seededRandom(grade)).map(writeTask).join();
   const color = isChosen ? 'onPrimary' : 'ink';
   const signSize = isTablet ? 52 : 32;
   return (

@@ -4,8 +4,6 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Style } from '@/core/planners/exercise';
-import { stylesOf } from '@/core/planners/exercise-params';
 import { MODES_OF, type Discipline } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade } from '@/purchases';
@@ -21,6 +19,7 @@ import { useLayout } from '@/ui/layout/use-layout';
 
 import { ModeCard } from './mode-card';
 import { StyleOptions } from './style-options';
+import { useStyle } from './use-style';
 
 export function SelectScreen({ discipline }: { discipline: Discipline }): ReactElement {
   const { t } = useTranslation();
@@ -28,8 +27,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
   const grade = useChosenGrade();
   const passes = usePasses() ?? [];
   const [mode, setMode] = useState(MODES_OF[discipline][0]);
-  const [wishedStyle, setStyle] = useState<Style>('plain');
-  const style = stylesOf(mode).includes(wishedStyle) ? wishedStyle : 'plain';
+  const [style, setStyle] = useStyle(mode);
   // A tablet on its side has the height for one column, unless there are many options.
   const isSplit = isLandscape && (!isTablet || discipline === 'abacus');
   const half = [styles.stack, isSplit && EVEN_SHARE];

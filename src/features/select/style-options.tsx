@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { FADES, type Style } from '@/core/planners/exercise';
-import { stylesOf } from '@/core/planners/exercise-params';
+import { FADES } from '@/core/session/item';
+import { type Style } from '@/core/session/source';
+import { stylesOf } from '@/core/planners/wish';
 import { disciplineOf, type Mode } from '@/core/syllabus/grades';
 import { ReadAloudOptions } from '@/features/read-aloud';
 import { useTranslation } from '@/i18n';

@@ -45,7 +45,7 @@ export async function launch(): Promise<void> {
     await claimStorage(() => block('elsewhere'));
     const open = await startRecords(() => block('damaged'));
     const [shop] = await Promise.all([startShop(open.records), typeface]);
-    applyLanguage(open.household.settings.language);
+    applyLanguage(open.household.getState().settings.language);
     const now = startup.getState();
     // A write that nothing here waits for may have met damage in the meantime.
     if (now.stage !== 'blocked' || now.cause !== 'damaged') report({ stage: 'ready', open, shop });

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { ResumeAtLaunch } from '@/features/practice';
 import { FeedbackSettingsContext } from '@/platform/feedback-settings';
 import { usePreloadedSounds } from '@/platform/sound';
 import { useSettings } from '@/records';
@@ -44,6 +45,7 @@ export function Screens(): ReactElement {
           gestureEnabled: !BEAD_ROUTES.includes(route.name),
         })}
       />
+      <ResumeAtLaunch />
       <UnsavedBanner />
     </FeedbackSettingsContext>
   );

@@ -1,5 +1,6 @@
 import { assign, setup } from 'xstate';
 
+import type { Decimal } from '@/core/number/decimal';
 import type { TutorialStep } from '@/core/syllabus/tutorial';
 
 const RING_MS = 900;
@@ -7,10 +8,10 @@ const RING_MS = 900;
 interface Context {
   readonly step: TutorialStep;
   /** What the beads read at the last wrong Check. */
-  readonly missedWith: number | undefined;
+  readonly missedWith: Decimal | undefined;
 }
 
-type TutorialEvent = { type: 'WATCH' | 'TRY' } | { type: 'CHECK'; value: number };
+type TutorialEvent = { type: 'WATCH' | 'TRY' } | { type: 'CHECK'; value: Decimal };
 
 /** One step of the tutorial. Its screen provides the two actions. */
 export const tutorialMachine = setup({

@@ -10,7 +10,9 @@ export const exam = {
   notYet: 'Not this time',
   notYetDetail: 'Look at the crosses, then try them again.',
   interrupted: 'The exam has ended',
-  interruptedDetail: 'That was a long break. Your answers are kept.',
+  interruptedDetail: 'Not every paper was sat. Your answers are kept.',
+  timeUp: 'The time ran out',
+  longBreak: 'Handed in after a long break',
   paperPassed: 'Passed',
   line: '{{problem}}. Your answer: {{given}}. {{mark}}.',
 };

@@ -18,6 +18,8 @@ export const practice = {
   handIn: {
     title: 'That was the last one',
     message: 'Not answered yet: {{open}}',
+    allAnswered: 'Every problem has an answer.',
+    lookAgain: 'Look again',
     goBack: 'Go back to them',
     confirm: 'Hand it in',
   },
@@ -27,7 +29,7 @@ export const practice = {
     finished: 'Well worked',
     passAt: '{{score}} right is a pass',
     ended: 'Welcome back',
-    endedDetail: 'That was a long break, so this round has ended.',
+    endedDetail: 'That was a long break, so this session has ended.',
     time: 'Time',
     retry: 'Retry wrong ones',
     again: 'Again',

@@ -12,7 +12,9 @@ export const exam: Catalogue['exam'] = {
   notYet: 'あと すこし',
   notYetDetail: 'まちがいを みて、やりなおして みよう。',
   interrupted: 'けんていは おしまいです',
-  interruptedDetail: 'ながい おやすみだったね。こたえは のこっているよ。',
+  interruptedDetail: 'うけていない しゅもくが あるよ。こたえは のこっているよ。',
+  timeUp: 'じかんに なりました',
+  longBreak: 'ながい おやすみで ていしゅつ',
   paperPassed: 'ごうかく',
   line: '{{problem}}。あなたの こたえ {{given}}。{{mark}}。',
 };

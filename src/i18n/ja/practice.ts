@@ -20,6 +20,8 @@ export const practice: Catalogue['practice'] = {
   handIn: {
     title: 'さいごの もんだいです',
     message: 'まだの もんだい：{{open}}もん',
+    allAnswered: 'ぜんぶ こたえたよ。',
+    lookAgain: 'みなおす',
     goBack: 'もどって とく',
     confirm: 'ていしゅつする',
   },

@@ -2,8 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Answer } from '@/core/session/answer';
-import { answerOf, writeProblem } from '@/core/tasks/task';
+import { writeNumber } from '@/core/number/digits';
+import type { Line } from '@/core/session/score';
+import { answerOf, writeTask } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 
 import { Mark } from '../art/mark';
@@ -14,38 +15,39 @@ import { space, TOUCH_SIZE } from '../theme/tokens';
 
 /** A problem with its mark and answer. A wrong one opens its review. */
 export function MarkedLine({
-  answer,
+  line: { item, attempt },
   onReview,
 }: {
-  answer: Answer;
+  line: Line;
   onReview: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const problem = writeProblem(answer.problem);
-  const given = answer.reading?.value ?? t('practice.noAnswer');
+  const problem = writeTask(item.task);
+  const isCorrect = attempt?.isCorrect;
+  const given = attempt?.given ? writeNumber(attempt.given) : t('practice.noAnswer');
   const label = t('exam.line', {
     problem,
     given,
-    mark: t(answer.isCorrect ? 'common.right' : 'common.wrong'),
+    mark: t(isCorrect ? 'common.right' : 'common.wrong'),
   });
   const style = [styles.line, { borderColor: palette.edge }];
   const content = (
     <>
-      <Mark kind={answer.isCorrect ? 'right' : 'wrong'} />
+      <Mark kind={isCorrect ? 'right' : 'wrong'} />
       <Text style={styles.words}>{problem}</Text>
       <View style={styles.answers}>
-        <Text variant={answer.reading ? 'label' : 'caption'}>{given}</Text>
-        {!answer.isCorrect && (
+        <Text variant={attempt?.given ? 'label' : 'caption'}>{given}</Text>
+        {!isCorrect && (
           <Text variant="label" color="vermilion">
-            {answerOf(answer.problem)}
+            {writeNumber(answerOf(item.task))}
           </Text>
         )}
       </View>
     </>
   );
-  const testID = answer.isCorrect ? 'line-right' : 'line-wrong';
-  return answer.isCorrect ? (
+  const testID = isCorrect ? 'line-right' : 'line-wrong';
+  return isCorrect ? (
     <View testID={testID} accessible role="group" aria-label={label} style={style}>
       {content}
     </View>

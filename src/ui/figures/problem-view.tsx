@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { writeProblem, type Problem } from '@/core/tasks/task';
+import { writeTask, type Task } from '@/core/tasks/task';
 
 import { fitFigures } from './fit-figures';
 import { Fitted } from '../layout/fitted';
@@ -10,18 +10,15 @@ import { Text } from '../theme/text';
 import { useLayout } from '../layout/use-layout';
 
 /** Writes a problem as large as its box allows: a list in a column, anything else on a line. */
-export function ProblemView({
-  problem,
-  ...listProps
-}: TermListProps & { problem: Problem }): ReactElement {
+export function ProblemView({ task, ...listProps }: TermListProps & { task: Task }): ReactElement {
   const { isTablet } = useLayout();
   const maxSize = isTablet ? 72 : 48;
-  const line = writeProblem(problem);
+  const line = writeTask(task);
   return (
     <Fitted style={styles.box}>
       {(box) =>
-        problem.op === 'list' ? (
-          <TermList terms={problem.operands} box={box} maxSize={maxSize} {...listProps} />
+        task.op === 'list' ? (
+          <TermList terms={task.operands} box={box} maxSize={maxSize} {...listProps} />
         ) : (
           <Text
             testID="problem"

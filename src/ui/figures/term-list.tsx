@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { digitCount } from '@/core/soroban/rods';
+import type { Decimal } from '@/core/number/decimal';
+import { writeNumber } from '@/core/number/digits';
 
 import { FIGURE_EM, fitList, inColumns } from './fit-figures';
 import { Text } from '../theme/text';
@@ -35,9 +36,9 @@ export function TermList({
   maxSize,
   activeTerm,
   ...marks
-}: TermListProps & { terms: readonly number[]; box: Size; maxSize: number }): ReactElement {
+}: TermListProps & { terms: readonly Decimal[]; box: Size; maxSize: number }): ReactElement {
   const palette = usePalette();
-  const characters = Math.max(...terms.map((term) => digitCount(term) + Number(term < 0)));
+  const characters = Math.max(...terms.map((term) => writeNumber(term).length));
   const { rows, size } = fitList(box, terms.length, characters, maxSize);
   const lines = terms.map((term, index) => (
     <Term
@@ -70,7 +71,7 @@ export function TermList({
 }
 
 interface TermProps extends Omit<TermListProps, 'activeTerm'> {
-  term: number;
+  term: Decimal;
   index: number;
   size: number;
   isActive: boolean;
@@ -93,7 +94,7 @@ function Term({
   ];
   const figure = (
     <Text testID={isQuoted ? undefined : 'term'} variant="figure" size={size}>
-      {term < 0 ? `−${-term}` : term}
+      {writeNumber(term)}
     </Text>
   );
   return onTermPress ? (

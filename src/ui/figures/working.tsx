@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sum, type Problem } from '@/core/tasks/task';
-import { digitCount } from '@/core/soroban/rods';
+import { sum } from '@/core/number/counts';
+import type { Task } from '@/core/tasks/task';
+import { writeNumber } from '@/core/number/digits';
 import { workingOf } from '@/core/tasks/working';
 import { useTranslation } from '@/i18n';
 
@@ -17,7 +18,7 @@ const ARROW_WIDTH = 2;
 const SPACE_WIDTH = 0.5;
 
 interface WorkingProps {
-  problem: Problem;
+  task: Task;
   /** Nothing is written if it would have to be smaller than this. */
   minSize?: number;
 }
@@ -31,12 +32,12 @@ function widthOf(step: string): number {
   return sum([...step].map((character) => (character === ' ' ? SPACE_WIDTH : 1)));
 }
 
-function Lines({ problem, minSize = 0, box }: WorkingProps & { box: Size }): ReactElement | null {
+function Lines({ task, minSize = 0, box }: WorkingProps & { box: Size }): ReactElement | null {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const working = workingOf(problem);
+  const working = workingOf(task);
   const stepWidth = Math.max(...working.map(({ step }) => widthOf(step)));
-  const totalWidth = Math.max(...working.map(({ total }) => digitCount(total)));
+  const totalWidth = Math.max(...working.map(({ total }) => writeNumber(total).length));
   const characters = stepWidth + ARROW_WIDTH + totalWidth;
   const { rows, size } = fitList(box, working.length, characters, isTablet ? 52 : 36);
   if (size < minSize) return null;
@@ -63,7 +64,7 @@ function Lines({ problem, minSize = 0, box }: WorkingProps & { box: Size }): Rea
         color={index === working.length - 1 ? 'vermilion' : 'accent'}
         style={[styles.figure, cell(totalWidth)]}
       >
-        {total}
+        {writeNumber(total)}
       </Text>
     </View>
   ));

@@ -1,12 +1,12 @@
 import type { Href } from 'expo-router';
 
-import type { Exercise } from '@/core/planners/exercise';
+import type { Wish } from '@/core/planners/wish';
 
-export function sessionHref(exercise: Exercise): Href {
-  return { pathname: '/session', params: { ...exercise } };
+export function sessionPath({ kind }: Wish): string {
+  return kind === 'exam' ? '/exam' : '/session';
 }
 
-/** Retries the wrong problems of a stored session. */
-export function retryHref(sessionId: string): Href {
-  return { pathname: '/session', params: { retry: sessionId } };
+/** Starts the wish, or with `chain` goes back to the one that it has already led to. */
+export function sessionHref(wish: Wish, chain?: string): Href {
+  return { pathname: sessionPath(wish), params: { ...wish, ...(chain && { chain }) } };
 }

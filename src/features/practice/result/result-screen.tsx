@@ -1,11 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Exercise } from '@/core/planners/exercise';
-import { nextFadeExercise, rulesOf } from '@/core/planners/rules';
+import { fainterAfter } from '@/core/planners/fading';
+import { wishToRepeat, type Wish } from '@/core/planners/wish';
+import { mistakesOf } from '@/core/session/score';
 import { DrillSuggestion } from '@/features/drills';
 import { useTranslation } from '@/i18n';
-import { exerciseName } from '@/i18n/exercise-names';
+import { sourceName } from '@/i18n/source-names';
+import type { ChainSession } from '@/records';
+import { sessionHref } from '@/ui/navigation/session-links';
 import { Button } from '@/ui/controls/button';
 import { Header } from '@/ui/layout/header';
 import { HomeButton } from '@/ui/navigation/home-button';
@@ -14,33 +18,26 @@ import { ScrollScreen } from '@/ui/layout/screen';
 import { space } from '@/ui/theme/tokens';
 import { useLayout } from '@/ui/layout/use-layout';
 
-import { givenAnswers, outcomeOf, type Round } from '../session/round';
 import { ScoreBoard } from './score-board';
 
-interface ResultScreenProps {
-  round: Round;
-  onRetry: () => void;
-  onStart: (exercise: Exercise) => void;
-}
+const start = (wish: Wish): void => router.replace(sessionHref(wish));
 
-export function ResultScreen({ round, onRetry, onStart }: ResultScreenProps): ReactElement {
+export function ResultScreen({ session }: { session: ChainSession }): ReactElement {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
-  const { exercise } = round.plan;
-  const answers = givenAnswers(round);
-  const hasWrong = answers.some(({ isCorrect }) => !isCorrect);
-  const fainter = nextFadeExercise(exercise, outcomeOf(round));
-  const nextFade = fainter && rulesOf(fainter).fade;
+  const { source } = session.plan;
+  const hasWrong = mistakesOf(session).length > 0;
+  const fainter = fainterAfter(session);
   return (
     <ScrollScreen
-      header={<Header exit="quit" title={exerciseName(t, exercise)} onExit={goHome} />}
+      header={<Header exit="quit" title={sourceName(t, source)} onExit={goHome} />}
       footer={
         <View style={styles.actions}>
           {hasWrong && (
             <Button
               testID="retry"
               label={t('practice.result.retry')}
-              onPress={onRetry}
+              onPress={() => start({ kind: 'retry', sessionId: session.id })}
               style={isLandscape ? styles.wide : styles.ownRow}
             />
           )}
@@ -48,25 +45,28 @@ export function ResultScreen({ round, onRetry, onStart }: ResultScreenProps): Re
             testID="again"
             kind={hasWrong ? 'secondary' : 'primary'}
             label={t('practice.result.again')}
-            onPress={() => onStart(exercise)}
+            onPress={() => start(wishToRepeat(source))}
             style={styles.half}
           />
           <HomeButton kind="secondary" style={styles.half} />
         </View>
       }
     >
-      <ScoreBoard round={round} />
+      <ScoreBoard session={session} />
       {fainter ? (
         <Button
           testID="next-fade"
           kind="secondary"
           label={t('practice.result.tryFade', {
-            level: nextFade ? t(`common.style.${nextFade}`) : t('practice.result.noBeads'),
+            level:
+              fainter.style === 'plain'
+                ? t('practice.result.noBeads')
+                : t(`common.style.${fainter.style}`),
           })}
-          onPress={() => onStart(fainter)}
+          onPress={() => start(fainter)}
         />
       ) : (
-        <DrillSuggestion answers={answers} onStart={onStart} />
+        <DrillSuggestion session={session} onStart={start} />
       )}
     </ScrollScreen>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isPass } from '@/core/planners/rules';
+import { isComplete, isPassed, scoreOf } from '@/core/session/score';
+import type { Session } from '@/core/session/session';
 import { useTranslation } from '@/i18n';
 import { clockTime } from '@/i18n/durations';
 import { MarksRow } from '@/ui/figures/marks-row';
@@ -11,32 +12,31 @@ import { space } from '@/ui/theme/tokens';
 import { useBySize, useLayout } from '@/ui/layout/use-layout';
 
 import { marksOf } from '../marks-of';
-import { isComplete, isPassed, outcomeOf, type Round } from '../session/round';
 
-export function ScoreBoard({ round }: { round: Round }): ReactElement {
+export function ScoreBoard({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
-  const { correct, total } = outcomeOf(round);
+  const { correct, total } = scoreOf(session);
   const scale = useBySize({ short: 0.7, phone: 1, tablet: 1.4 });
   return (
     <View style={[styles.board, isLandscape && styles.beside, { gap: space.xl * scale }]}>
-      {isPassed(round) ? (
+      {isPassed(session) ? (
         <Stamp testID="pass-mark" label={t('practice.result.passed')} size={176 * scale} />
       ) : (
-        <Verdict round={round} />
+        <Verdict session={session} />
       )}
       <View style={[styles.centred, { gap: space.sm * scale }]}>
         <Text testID="score" variant="figure" size={76 * scale}>
           {correct}
           <Text variant="figure" color="inkSoft" size={34 * scale}>{` / ${total}`}</Text>
         </Text>
-        <MarksRow marks={marksOf(round)} />
+        <MarksRow marks={marksOf(session)} />
         <View style={[styles.centred, { marginTop: space.md * scale }]}>
           <Text variant="caption" color="inkSoft">
             {t('practice.result.time')}
           </Text>
           <Text testID="time-taken" variant="title">
-            {clockTime(round.stopwatch.bankedMs)}
+            {clockTime(session.stopwatch.activeMs)}
           </Text>
         </View>
       </View>
@@ -45,14 +45,14 @@ export function ScoreBoard({ round }: { round: Round }): ReactElement {
 }
 
 /** A few kind words in place of the stamp. */
-function Verdict({ round }: { round: Round }): ReactElement {
+function Verdict({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
-  const outcome = outcomeOf(round);
-  const couldHavePassed = isPass(round.plan.exercise, { ...outcome, correct: outcome.total });
-  const [title, detail] = isComplete(round)
+  const { correct, total } = scoreOf(session);
+  const { passScore } = session.plan.policy;
+  const [title, detail] = isComplete(session)
     ? [
-        t(`practice.result.${outcome.correct === outcome.total ? 'allRight' : 'finished'}`),
-        couldHavePassed && t('practice.result.passAt', { score: round.rules.passScore }),
+        t(`practice.result.${correct === total ? 'allRight' : 'finished'}`),
+        passScore !== undefined && t('practice.result.passAt', { score: passScore }),
       ]
     : [t('practice.result.ended'), t('practice.result.endedDetail')];
   return (

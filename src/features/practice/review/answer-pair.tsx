@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Answer } from '@/core/session/answer';
+import { writeNumber } from '@/core/number/digits';
+import type { Attempt } from '@/core/session/attempt';
+import type { Item } from '@/core/session/item';
+import { readBeads } from '@/core/session/marking';
 import { answerOf } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 import { Card } from '@/ui/layout/card';
@@ -12,12 +15,13 @@ import { useBySize, useLayout } from '@/ui/layout/use-layout';
 import { useSize } from '@/ui/layout/use-size';
 
 /** "Your answer" beside "Correct answer", in one size of type. */
-export function AnswerPair({ answer: { problem, reading } }: { answer: Answer }): ReactElement {
+export function AnswerPair({ item, attempt }: { item: Item; attempt: Attempt }): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const [box, measured] = useSize();
-  const given = reading ? String(reading.value) : '—';
-  const correct = String(answerOf(problem));
+  const { task, beads } = attempt;
+  const given = attempt.given === null ? '—' : writeNumber(attempt.given);
+  const correct = writeNumber(answerOf(task));
   const maxSize = useBySize({ short: 24, phone: 36, tablet: 52 });
   const room = { width: box ? box.width / 2 - space.lg : Infinity, height: Infinity };
   const size = fitFigures(room, 1, Math.max(given.length, correct.length), maxSize);
@@ -53,9 +57,9 @@ export function AnswerPair({ answer: { problem, reading } }: { answer: Answer })
     </Card>
   );
 
-  const leftOver = reading?.leftOver
-    ? t('practice.leftOver', { beads: reading.leftOver })
-    : undefined;
+  const spare = item.input.kind === 'beads' && beads ? readBeads(task, beads).leftOver : '0';
+  const leftOver =
+    spare === '0' ? undefined : t('practice.leftOver', { beads: writeNumber(spare) });
   return (
     <View style={styles.pair} {...measured}>
       {side('your-answer', t('practice.yourAnswer'), given, 'ink', leftOver)}

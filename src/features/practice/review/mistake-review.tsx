@@ -1,19 +1,37 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useAbacus } from '@/abacus';
-import type { Rules } from '@/core/planners/rules';
-import { Workbench } from '@/ui/layout/workbench';
+import { mark } from '@/core/session/marking';
+import type { Line } from '@/core/session/score';
+import { freshWork } from '@/core/session/work';
+import { useTranslation } from '@/i18n';
 
-import { useAnswerOnBeads } from '../use-answer-on-beads';
-import { useReview, type Mistake } from './use-review';
+import { Bench } from '../bench/bench';
+import { benchFrame } from '../bench/bench-frame';
+import { ReviewActions } from './review-actions';
+import { ReviewPanel } from './review-panel';
+import { useReview } from './use-review';
 
-/** A review on a screen of its own. */
+/** The review of a past mistake, or of a blank, on a screen of its own. */
 export function MistakeReview({
-  rules,
-  ...mistake
-}: Mistake & { rules: Rules }): ReactElement | undefined {
-  const abacus = useAbacus(rules.rodCount);
-  useAnswerOnBeads(abacus, mistake.answer);
-  const review = useReview(mistake, rules, abacus);
-  return review && <Workbench {...review} />;
+  line: { item, attempt },
+  onBack,
+}: {
+  line: Line;
+  onBack: () => void;
+}): ReactElement | undefined {
+  const { t } = useTranslation();
+  const [shown] = useState(
+    () => attempt ?? { ...mark(item, freshWork(item)), order: 0, activeMs: 0 },
+  );
+  const review = useReview(item, shown, useAbacus(benchFrame(item), shown.beads ?? '0'));
+  return (
+    review && (
+      <Bench
+        panel={<ReviewPanel review={review} />}
+        beads={review.beads}
+        actions={<ReviewActions review={review} nextLabel={t('common.back')} onNext={onBack} />}
+      />
+    )
+  );
 }

@@ -2,9 +2,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Answer } from '@/core/session/answer';
-import type { Rules } from '@/core/planners/rules';
-import { useTranslation } from '@/i18n';
+import type { Line } from '@/core/session/score';
 import { Header } from '@/ui/layout/header';
 import { Screen } from '@/ui/layout/screen';
 
@@ -12,24 +10,21 @@ import { MistakeReview } from './mistake-review';
 
 interface WithReviewProps {
   title: string;
-  children: (review: (answer: Answer, rules: Rules) => void) => ReactNode;
+  children: (review: (line: Line) => void) => ReactNode;
 }
 
 /** Lets a page of marked answers open the review of any of them. */
 export function WithReview({ title, children }: WithReviewProps): ReactElement {
-  const { t } = useTranslation();
-  const [reviewed, setReviewed] = useState<{ answer: Answer; rules: Rules }>();
+  const [reviewed, setReviewed] = useState<Line>();
   const close = (): void => setReviewed(undefined);
   usePreventRemove(reviewed !== undefined, close);
   return (
     <>
       {/* Stays mounted under a review, so that the child comes back to the same place. */}
-      <View style={reviewed ? styles.hidden : styles.fill}>
-        {children((answer, rules) => setReviewed({ answer, rules }))}
-      </View>
+      <View style={reviewed ? styles.hidden : styles.fill}>{children(setReviewed)}</View>
       {reviewed && (
         <Screen header={<Header title={title} onExit={close} />}>
-          <MistakeReview {...reviewed} nextLabel={t('common.back')} onNext={close} />
+          <MistakeReview line={reviewed} onBack={close} />
         </Screen>
       )}
     </>

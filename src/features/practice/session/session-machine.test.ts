@@ -1,210 +1,285 @@
+import { examWish, gradedWish } from '@test/sample-records';
 import { createActor } from 'xstate';
 
-import { readTyped } from '@/core/session/marking';
+import { seededRandom } from '@/core/number/random';
+import { planNext } from '@/core/planners/plan-next';
+import { isPassed, scoreOf } from '@/core/session/score';
+import { draftOf, itemOf, restore, workOf } from '@/core/session/session';
+import { timeLeftMs } from '@/core/session/timing';
+import { lastValueOf } from '@/core/soroban/trace';
 import { answerOf } from '@/core/tasks/task';
+import { now } from '@/platform/clock';
 
-import { planRetry, planSession } from './plan-session';
-import { currentProblem, givenAnswers } from './round';
 import { sessionMachine } from './session-machine';
+import { viewOf } from './session-view';
 
 jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 const MINUTE = 60_000;
-const graded = (mode) => ({ kind: 'graded', grade: 10, mode, style: 'plain' });
-const exam = (mode) => ({ kind: 'exam', grade: 10, mode, sitting: 'one' });
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+const setClock = (byMs) => jest.setSystemTime(Date.now() + byMs);
+const planOf = (wish) => planNext(wish, [], {}, seededRandom(1));
 
-function start(exercise, plan = planSession('learner', exercise)) {
-  const saved = { attempts: [], session: undefined, gate: Promise.resolve() };
-  const log = {
-    async saveAnswers(session, answers) {
-      await saved.gate;
-      saved.session = session;
-      for (const { order, answer } of answers) saved.attempts[order] = answer;
-    },
-    async saveSession(session) {
-      saved.session = session;
-    },
+function run(session, isInForeground = true) {
+  const store = { session, gate: undefined };
+  const save = async (changed) => {
+    await store.gate;
+    store.session = changed;
   };
-  const actor = createActor(sessionMachine, {
-    input: { plan, log, now: () => Date.now() },
-  }).start();
-  const round = () => actor.getSnapshot().context;
-  const submit = (offBy = 0) =>
-    actor.send({
-      type: 'ANSWER',
-      reading: readTyped(answerOf(currentProblem(round())) + offBy),
-      trace: null,
-    });
+  const input = { session, save, now, random: seededRandom(2), isInForeground };
+  const actor = createActor(sessionMachine, { input }).start();
+  const current = () => actor.getSnapshot().context.session;
+  const task = () => workOf(current()).freshTask ?? itemOf(current()).task;
+  const send = (...types) => types.forEach((type) => actor.send({ type }));
+
+  function enter(offBy = 0) {
+    const value = String(Number(answerOf(task())) + offBy);
+    actor.send({ type: 'MOVE_BEADS', index: current().index, change: { value } });
+    actor.send({ type: 'TYPE', change: () => value });
+    return value;
+  }
+
   return {
-    saved,
-    round,
-    submit,
-    send: (...types) => types.forEach((type) => actor.send({ type })),
-    sendBlank: () => actor.send({ type: 'ANSWER', reading: null, trace: null }),
-    state: () => actor.getSnapshot().value,
+    store,
+    current,
+    task,
+    send,
+    enter,
+    view: () => viewOf(actor.getSnapshot()),
+    /** A second for each. */
     async play(offsets) {
       for (const offBy of offsets) {
-        submit(offBy);
+        send('LAST_TERM');
+        enter(offBy);
+        send('CHECK');
         await wait(1000);
-        actor.send({ type: 'NEXT' });
+        send('NEXT');
       }
+    },
+    async goAway(ms) {
+      send('BACKGROUND');
+      setClock(ms);
+      send('FOREGROUND');
+      await wait(0);
+    },
+    /** Goes on from what was stored, that much later. */
+    async kill(ms) {
+      actor.stop();
+      setClock(ms);
+      const { plan, attempts } = store.session;
+      const next = run(restore(plan, attempts.filter(Boolean), draftOf(store.session)));
+      await wait(0);
+      return next;
     },
   };
 }
 
-test('an answer is written before it is marked', async () => {
-  const session = start(graded('mitori'));
+const start = (wish) => run(restore(planOf(wish)));
+
+test('an answer is written before it is marked, and no late key changes it', async () => {
+  const session = start(gradedWish('mental_mul'));
   let finishWriting;
-  session.saved.gate = new Promise((resolve) => (finishWriting = resolve));
-  session.submit(1);
+  session.store.gate = new Promise((resolve) => (finishWriting = resolve));
+  const given = session.enter();
+  session.send('CHECK');
+  session.enter(1);
   await wait(1000);
-  expect(session.state()).toEqual({ running: 'writing' });
+  expect(session.view().phase).toBe('writing');
   finishWriting();
   await wait(0);
-  expect(session.state()).toEqual({ running: 'review' });
-  expect(session.saved.attempts).toMatchObject([{ isCorrect: false }]);
+  session.enter(2);
+  expect(session.view()).toMatchObject({ phase: 'ringed', typed: given });
+  expect(session.store.session.attempts[0]).toMatchObject({ given, isCorrect: true });
 });
 
-test('a repeated answer or Next acts once', async () => {
-  const session = start(graded('mitori'));
-  session.submit(1);
-  session.submit(0);
-  await wait(0);
-  session.submit(0);
-  session.send('NEXT', 'NEXT');
-  expect(session.round().index).toBe(1);
-  expect(givenAnswers(session.round())).toMatchObject([{ isCorrect: false }]);
+test('Check with no answer, a repeated answer and a repeated Next do nothing', async () => {
+  const session = start(gradedWish());
+  session.send('CHECK', 'NEXT', 'SKIP', 'HAND_IN');
+  await session.play([1]);
+  session.send('NEXT', 'CHECK');
+  expect(session.view()).toMatchObject({ phase: 'answering', index: 1 });
+  expect(scoreOf(session.current())).toMatchObject({ answered: 1, correct: 0 });
 });
 
-test('the pass is stored with the last answer, before its review is left', async () => {
-  const session = start(graded('mul'));
-  await session.play([0, 0, 0, 1, 0, 0, 1, 0, 0]);
-  expect(session.saved.session).toMatchObject({ passed: false, endedAt: null });
-  session.submit(1);
-  await wait(0);
-  expect(session.saved.session).toMatchObject({
-    passed: true,
-    passesGrade: true,
-    endedAt: expect.any(String),
-  });
-});
-
-test('a retry holds the wrong problems in order and passes nothing', async () => {
-  const first = start(graded('div'));
-  await first.play([1, 1, 1, 1, 1, 1, 1, 0, 1, 1]);
-  const { plan } = first.round();
-  const retry = start(
-    plan.exercise,
-    planRetry('learner', { ...plan, answers: givenAnswers(first.round()) }),
+test('one plan can mix an example, beads, a keypad and a flash', async () => {
+  const [beads, typed, flashed] = ['mitori', 'mental_div', 'flash'].map(
+    (mode) => planOf(gradedWish(mode)).items[0],
   );
-  expect(retry.round().plan.problems).toEqual(plan.problems.filter((_, index) => index !== 7));
-  await retry.play(Array(9).fill(0));
-  expect(retry.state()).toBe('result');
-  expect(retry.saved.session).toMatchObject({
-    parentSessionId: plan.id,
-    passed: false,
-    passesGrade: false,
-  });
-});
-
-test('quitting keeps the answers and does not pass', async () => {
-  const session = start(graded('mitori'));
-  await session.play(Array(8).fill(0));
-  session.send('ASK_TO_QUIT', 'QUIT');
-  expect(session.saved.attempts).toHaveLength(8);
-  expect(session.saved.session).toMatchObject({ passed: false, endedAt: expect.any(String) });
-});
-
-test('the clock stops in the background, and five minutes there end nothing', async () => {
-  const session = start(graded('mitori'));
-  await wait(2000);
-  session.send('BACKGROUND');
-  await wait(5 * MINUTE);
-  session.send('FOREGROUND');
-  await wait(1000);
-  session.submit();
+  const zero = { ...typed, task: { op: 'list', operands: ['4', '-4'] } };
+  const items = [{ ...beads, help: 'watch' }, beads, zero, flashed];
+  const session = run(restore({ ...planOf(gradedWish()), items }));
+  session.send('NEXT');
   await wait(0);
-  expect(session.saved.attempts[0].activeMs).toBe(3000);
-  expect(session.saved.session).toMatchObject({ activeMs: 3000, endedAt: null });
-});
-
-test('a longer pause ends the session at the moment it was left', async () => {
-  const session = start(graded('mitori'));
-  await session.play([0]);
-  const leftAt = new Date().toISOString();
-  session.send('BACKGROUND');
-  await wait(3 * MINUTE);
-  session.send('BACKGROUND');
-  await wait(2 * MINUTE + 1);
-  session.send('FOREGROUND');
-  expect(session.state()).toBe('result');
-  expect(session.saved.session).toMatchObject({ activeMs: 1000, endedAt: leftAt, passed: false });
+  await session.play([0, 0, 1]);
+  await wait(0);
+  expect(session.view().phase).toBe('result');
+  expect(scoreOf(session.store.session)).toMatchObject({ correct: 2, answered: 3, total: 3 });
 });
 
 test.each([
-  ['BACKGROUND', 'FOREGROUND'],
-  ['ASK_TO_QUIT', 'STAY'],
-])('%s restarts a flash from its countdown', (leave, comeBack) => {
-  const session = start(graded('flash'));
-  session.send('FIRST_TERM');
-  expect(session.state()).toEqual({ running: { flashing: 'showing' } });
-  session.send(leave, 'LAST_TERM');
-  expect(session.state()).toEqual({ running: 'held' });
-  session.send(comeBack);
-  expect(session.state()).toEqual({ running: { flashing: 'countdown' } });
-  expect(session.round().index).toBe(0);
+  ['a kill', (session) => session.kill(60 * MINUTE)],
+  ['Stop', async (session) => (session.send('ASK_TO_QUIT', 'QUIT'), await wait(0), session)],
+])('%s during the last review leads to the result, with its pass', async (_, close) => {
+  const session = start(gradedWish('mul'));
+  await session.play([0, 0, 0, 1, 0, 0, 1, 0, 0]);
+  expect(isPassed(session.store.session)).toBe(false);
+  session.enter(1);
+  session.send('CHECK');
+  await wait(0);
+  const after = await close(session);
+  expect([after.view().phase, isPassed(after.store.session)]).toEqual(['result', true]);
+});
+
+test('stopping keeps the answers and does not pass', async () => {
+  const session = start(gradedWish());
+  await session.play(Array(8).fill(0));
+  session.send('ASK_TO_QUIT', 'QUIT');
+  await wait(0);
+  const stored = session.store.session;
+  expect([stored.ending, scoreOf(stored).correct, isPassed(stored)]).toEqual(['quit', 8, false]);
+});
+
+test('after a kill the same item stands with its work, or its review', async () => {
+  const first = start(gradedWish('mental_mitori', 'faint'));
+  await first.play([0]);
+  const value = first.enter(1);
+  await wait(1000);
+  const second = await first.kill(5 * MINUTE - 1000);
+  expect(second.view()).toMatchObject({ phase: 'answering', index: 1, typed: value });
+  expect(lastValueOf(workOf(second.current()).trace)).toBe(value);
+  second.send('CHECK');
+  await wait(0);
+  expect((await second.kill(0)).view()).toMatchObject({ phase: 'review', index: 1 });
+});
+
+describe('practice time', () => {
+  test.each([
+    ['five minutes away', (session) => session.goAway(5 * MINUTE), 0],
+    ['a day set back while away', (session) => session.goAway(-1440 * MINUTE), 0],
+    ['a clock set a day on', () => setClock(1440 * MINUTE), 0],
+    ['a clock set a day back', () => setClock(-1440 * MINUTE), 0],
+    ['two idle hours', () => wait(120 * MINUTE), 3 * MINUTE],
+    [
+      'a long review with touches',
+      async (session) => {
+        session.enter(1);
+        for (const type of ['CHECK', 'TOUCH']) await (session.send(type), wait(2 * MINUTE));
+        session.send('NEXT');
+      },
+      4 * MINUTE,
+    ],
+  ])('of %s', async (_, spend, countedMs) => {
+    const session = start(gradedWish());
+    await session.play([1]);
+    await spend(session);
+    await session.play([1]);
+    expect(session.current().stopwatch.activeMs).toBe(2000 + countedMs);
+  });
+
+  test('begins when a session that was opened unseen comes to the front', async () => {
+    const session = run(restore(planOf(examWish())), false);
+    await wait(60 * MINUTE);
+    session.send('FOREGROUND');
+    await wait(3000);
+    await session.play([0]);
+    expect(session.store.session.attempts[0].activeMs).toBe(3000);
+    expect(timeLeftMs(session.store.session)).toBe(7 * MINUTE - 3000);
+  });
+
+  test('ends with the session after more than five minutes away', async () => {
+    const session = start(gradedWish());
+    await session.play([1]);
+    session.enter();
+    await session.goAway(5 * MINUTE + 1);
+    expect(session.view().phase).toBe('result');
+    expect(session.store.session).toMatchObject({
+      ending: 'longBreak',
+      stopwatch: { activeMs: 1000 },
+    });
+    expect(scoreOf(session.store.session).answered).toBe(1);
+  });
+});
+
+describe.each([
+  ['the background', async (session) => (await session.goAway(1000), session)],
+  ['Keep going', async (session) => (session.send('ASK_TO_QUIT', 'LAST_TERM', 'STAY'), session)],
+  ['a kill', (session) => session.kill(1000)],
+])('after %s a flash starts again', (_, interrupt) => {
+  test.each([
+    [examWish('flash'), false],
+    [gradedWish('flash', 'plain', 7), false],
+    [{ kind: 'free-flash', digits: 2, terms: 3, intervalMs: 1000 }, true],
+  ])('%j, with the same terms: %s', async (wish, isSame) => {
+    const before = start(wish);
+    const seen = before.task().operands;
+    before.send('FIRST_TERM');
+    await wait(0);
+    const after = await interrupt(before);
+    const terms = after.task().operands;
+    expect(after.view()).toMatchObject({ phase: 'flashing', index: 0 });
+    expect([terms.join() === seen.join(), terms.join('').length]).toEqual([
+      isSame,
+      seen.join('').length,
+    ]);
+    await after.play([0]);
+    expect(after.store.session.attempts[0]).toMatchObject({
+      isCorrect: true,
+      task: { operands: terms },
+    });
+  });
 });
 
 describe('an examination paper', () => {
-  test('shows no marks, and comes back to what was skipped', async () => {
-    const paper = start(exam('mitori'));
+  test('shows no marks, keeps skipped work, and counts it when handed in', async () => {
+    const paper = start(examWish());
+    const skipped = paper.enter();
     paper.send('SKIP');
     await paper.play(Array(14).fill(1));
-    expect(paper.state()).toEqual({ running: { answering: 'timed' } });
-    expect(paper.round().index).toBe(0);
-    await paper.play([0]);
-    expect(paper.state()).toBe('result');
+    expect(paper.view()).toMatchObject({ phase: 'answering', index: 0 });
+    expect(lastValueOf(workOf(paper.current()).trace)).toBe(skipped);
+    paper.send('SKIP');
+    expect(paper.view().asking).toBe('handIn');
+    paper.send('HAND_IN');
+    await wait(0);
+    expect(scoreOf(paper.store.session)).toMatchObject({ correct: 1, answered: 15 });
   });
 
-  test('counts only foreground time, and keeps the answer in hand when time runs out', async () => {
-    const paper = start(exam('mitori'));
-    await paper.play(Array(9).fill(0));
-    await wait(6 * MINUTE);
-    paper.send('BACKGROUND');
-    await wait(4 * MINUTE);
-    paper.send('FOREGROUND');
+  test('runs on while the app is away or dead, and takes the answer in hand at its end', async () => {
+    const first = start(examWish());
+    await first.play(Array(9).fill(0));
+    await first.goAway(4 * MINUTE);
+    const paper = await first.kill(2 * MINUTE);
+    paper.enter();
     await wait(MINUTE - 9001);
-    expect(paper.state()).toEqual({ running: { answering: 'timed' } });
+    expect(paper.view().phase).toBe('answering');
     await wait(1);
-    expect(paper.state()).toEqual({ running: { answering: 'due' } });
-    paper.submit();
-    await wait(0);
-    expect(paper.state()).toBe('result');
-    expect(paper.saved.attempts.map(({ isCorrect }) => isCorrect)).toEqual([
-      ...Array(10).fill(true),
-      ...Array(5).fill(false),
-    ]);
-    expect(paper.saved.session).toMatchObject({
-      passed: true,
-      passesGrade: false,
-      activeMs: 7 * MINUTE,
-    });
+    const stored = paper.store.session;
+    expect(stored).toMatchObject({ ending: 'timeUp', stopwatch: { activeMs: MINUTE } });
+    expect([scoreOf(stored).answered, isPassed(stored)]).toEqual([10, true]);
+  });
+
+  test.each([
+    ['abacus', 6 * MINUTE, 'longBreak'],
+    ['mental', 4 * MINUTE, 'timeUp'],
+    ['flash', 6 * MINUTE, 'longBreak'],
+  ])('of %s is marked as it stands after %d ms away', async (discipline, awayMs, ending) => {
+    const paper = start(examWish(discipline));
+    await paper.play(Array(14).fill(0));
+    await paper.goAway(awayMs);
+    expect([paper.store.session.ending, isPassed(paper.store.session)]).toEqual([ending, true]);
   });
 
   test('of flash allows ten seconds for each answer, from the last term', async () => {
-    const paper = start(exam('flash'));
+    const paper = start(examWish('flash'));
     for (const index of [0, 1]) {
       await wait(20_000);
       paper.send('LAST_TERM');
       await wait(9999);
-      expect(paper.state()).toEqual({ running: { answering: 'timed' } });
+      expect(paper.view()).toMatchObject({ phase: 'answering', index });
       await wait(1);
-      expect(paper.state()).toEqual({ running: { answering: 'due' } });
-      paper.sendBlank();
-      await wait(0);
-      expect(paper.saved.attempts[index]).toMatchObject({ reading: null, isCorrect: false });
+      expect(paper.store.session.attempts[index]).toMatchObject({ given: null, isCorrect: false });
     }
-    expect(paper.state()).toEqual({ running: { flashing: 'countdown' } });
+    expect(paper.view().phase).toBe('flashing');
   });
 });

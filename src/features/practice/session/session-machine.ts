@@ -1,174 +1,251 @@
-import { and, assign, fromPromise, not, setup, type SnapshotFrom } from 'xstate';
-
-import type { SessionLog } from '@/records';
-
 import {
-  answersWith,
-  answersWithBlanks,
-  isComplete,
-  nextOpenIndex,
-  startRound,
-  timeLeftMs,
-  type Round,
-  type SessionPlan,
-  type Submission,
-} from './round';
-import { loggedAnswers, recordOf } from './round-records';
-import { elapsedMs, pausedForMs, withRunning } from './stopwatch';
+  assign,
+  cancel,
+  enqueueActions,
+  fromCallback,
+  fromPromise,
+  not,
+  setup,
+  type ActorRefFrom,
+  type SnapshotFrom,
+} from 'xstate';
 
-export const PAUSE_LIMIT_MS = 5 * 60_000;
+import type { Random } from '@/core/number/random';
+import { answer, handIn, hasAnswer, interruptFlash, moveBeads } from '@/core/session/answering';
+import { isProblem } from '@/core/session/item';
+import { itemOf, nextOpenIndex, withWork, workOf, type Session } from '@/core/session/session';
+import type { Instant } from '@/core/session/stopwatch';
+import { comeBack, goAway, openAnswer, tick, timeLeftMs, touch } from '@/core/session/timing';
+import type { BeadChange } from '@/core/soroban/trace';
+import type { SaveSession } from '@/records';
+
 export const RING_MS = 550;
+/** Work in hand is stored once the hands have rested this long. */
+const REST_MS = 400;
+/** And this often in any case, so that after a kill the time away is known. */
+const HEARTBEAT_MS = 10_000;
 
-interface Services {
-  readonly log: SessionLog;
-  readonly now: () => number;
+interface Input {
+  readonly session: Session;
+  readonly save: SaveSession;
+  readonly now: () => Instant;
+  readonly random: Random;
+  readonly isInForeground: boolean;
 }
 
-interface Context extends Round, Services {
-  /** The problems whose answers are about to be written. */
-  readonly unwritten: readonly number[];
-  readonly isAskingToQuit: boolean;
+interface Context extends Omit<Input, 'isInForeground'> {
+  /** The question that stands over the session. */
+  readonly asking?: 'quit' | 'handIn';
 }
 
 export type SessionEvent =
-  | ({ type: 'ANSWER' } & Submission)
-  | { type: 'FIRST_TERM' | 'LAST_TERM' | 'NEXT' | 'SKIP' | 'HAND_IN' }
-  | { type: 'BACKGROUND' | 'FOREGROUND' | 'ASK_TO_QUIT' | 'STAY' | 'QUIT' };
+  /** `index` keeps the last item's beads from reaching the next. */
+  | { type: 'MOVE_BEADS'; index: number; change: BeadChange }
+  | { type: 'TYPE'; change: (text: string) => string }
+  | { type: 'KEEP_PLACE'; place: number | undefined }
+  | { type: 'CHECK' | 'NEXT' | 'SKIP' | 'GO_ROUND' | 'HAND_IN' | 'FIRST_TERM' | 'LAST_TERM' }
+  | { type: 'TOUCH' | 'SAVE' | 'BACKGROUND' | 'FOREGROUND' | 'ASK_TO_QUIT' | 'STAY' | 'QUIT' };
 
-/** Every way of practising runs on this machine; the exercise's rules choose the path. */
+type Rule = (session: Session, context: Context) => Session;
+
+/** Applies a rule to the session, as something that the child did. */
+const byHand = (rule: Rule) => ({ type: 'apply', params: { clock: touch, rule } }) as const;
+/** Applies a rule that time alone has brought about. */
+const byItself = (rule: Rule) => ({ type: 'apply', params: { clock: tick, rule } }) as const;
+
+const unchanged: Rule = (session) => session;
+const poseNext: Rule = (session) => ({
+  ...session,
+  index: nextOpenIndex(session) ?? session.index,
+});
+
+/** Every way of practising runs on this machine. It knows items and a policy, and nothing else. */
 export const sessionMachine = setup({
-  types: {} as { context: Context; events: SessionEvent; input: Services & { plan: SessionPlan } },
+  types: {} as { context: Context; events: SessionEvent; input: Input },
   actors: {
-    writeAnswers: fromPromise<void, Context>(({ input: round }) =>
-      round.log.saveAnswers(recordOf(round, round.now()), loggedAnswers(round, round.unwritten)),
-    ),
+    write: fromPromise<void, Context>(({ input: { save, session } }) => save(session)),
+    heartbeat: fromCallback(({ sendBack }) => {
+      const timer = setInterval(() => sendBack({ type: 'SAVE' }), HEARTBEAT_MS);
+      return () => clearInterval(timer);
+    }),
   },
   guards: {
-    isFlashed: ({ context }) => context.rules.flashIntervalMs !== undefined,
-    marksAtEnd: ({ context }) => context.rules.marksAtEnd,
-    hasPaperLimit: ({ context }) => context.rules.limitMs !== undefined,
-    isComplete: ({ context }) => isComplete(context),
-    isRight: ({ context }) => context.answers[context.index]?.isCorrect === true,
-    isTimed: ({ context }) => context.dueAtMs !== undefined && context.stopwatch.isRunning,
-    isOutOfTime: ({ context }) => timeLeftMs(context, context.now()) === 0,
-    isInterrupted: ({ context }) => context.isAskingToQuit || !context.stopwatch.isRunning,
-    wasPausedTooLong: ({ context }) =>
-      pausedForMs(context.stopwatch, context.now()) > PAUSE_LIMIT_MS,
+    hasEnded: ({ context }) => context.session.ending !== undefined,
+    wasCutShort: ({ context: { session } }) => (session.ending ?? 'finished') !== 'finished',
+    isFreeOrder: ({ context }) => context.session.plan.policy.order === 'free',
+    hasPaperLimit: ({ context }) => context.session.plan.policy.limitMs !== undefined,
+    isMarked: ({ context: { session } }) =>
+      session.plan.policy.order === 'fixed' && session.attempts[session.index] !== undefined,
+    hidesMark: ({ context: { session } }) =>
+      session.plan.policy.marks === 'end' || !isProblem(itemOf(session)),
+    isExample: ({ context }) => !isProblem(itemOf(context.session)),
+    hasAnswer: ({ context }) => hasAnswer(context.session),
+    isRight: ({ context: { session } }) => session.attempts[session.index]?.isCorrect === true,
+    isAllAnswered: ({ context }) => nextOpenIndex(context.session) === undefined,
+    isLastOpen: ({ context: { session } }) => (nextOpenIndex(session) ?? 0) <= session.index,
+    awaitsFlash: ({ context: { session } }) =>
+      itemOf(session).prompt.kind === 'flashed' && !workOf(session).wasFlashed,
+    isInterrupted: ({ context }) => Boolean(context.asking) || !context.session.stopwatch.isRunning,
+    isPresent: ({ context }) => context.session.stopwatch.isRunning,
+    isTimed: ({ context: { session } }) =>
+      session.stopwatch.isRunning && timeLeftMs(session) !== Infinity,
   },
-  delays: { timeLeft: ({ context }) => timeLeftMs(context, context.now()), ring: RING_MS },
+  delays: { timeLeft: ({ context }) => timeLeftMs(tick(context.session, context.now())) },
   actions: {
-    stopClock: assign({
-      stopwatch: ({ context }) => withRunning(context.stopwatch, false, context.now()),
+    apply: assign(({ context }, { clock, rule }: { clock: typeof tick; rule: Rule }) => ({
+      session: rule(clock(context.session, context.now()), context),
+    })),
+    work: enqueueActions(({ context, enqueue }, { rule }: { rule: Rule }) => {
+      enqueue.assign({ session: rule(touch(context.session, context.now()), context) });
+      enqueue.cancel('rest');
+      enqueue.raise({ type: 'SAVE' }, { id: 'rest', delay: REST_MS });
     }),
-    startClock: assign({
-      stopwatch: ({ context }) => withRunning(context.stopwatch, true, context.now()),
-    }),
-    startAnswerLimit: assign(({ context: { rules, stopwatch, now } }) =>
-      rules.answerLimitMs ? { dueAtMs: elapsedMs(stopwatch, now()) + rules.answerLimitMs } : {},
-    ),
-    // A timer may fire a moment early by the stopwatch.
-    expire: assign({ dueAtMs: 0 }),
-    poseNext: assign(({ context }) => ({
-      index: nextOpenIndex(context),
-      posedAtMs: elapsedMs(context.stopwatch, context.now()),
-    })),
-    mark: assign(({ context }, submission: Submission) => ({
-      answers: answersWith(context, submission, context.now()),
-      unwritten: [context.index],
-    })),
-    markBlanks: assign(({ context }) => ({
-      answers: answersWithBlanks(context),
-      unwritten: context.answers.flatMap((answer, index) => (answer ? [] : [index])),
-    })),
-    saveTime: ({ context }) => void context.log.saveSession(recordOf(context, context.now())),
-    saveEnd: ({ context }) => void context.log.saveSession(recordOf(context, context.now(), true)),
+    save: ({ context }) => void context.save(context.session),
   },
 }).createMachine({
   id: 'session',
-  context: ({ input: { plan, log, now } }) => ({
-    ...startRound(plan, now()),
-    log,
-    now,
-    unwritten: [],
-    isAskingToQuit: false,
-  }),
+  context: ({ input: { session, isInForeground, ...services } }) => {
+    const taken = session.stopwatch.readAt ? interruptFlash(session, services.random) : session;
+    return { ...services, session: isInForeground ? comeBack(taken, services.now()) : taken };
+  },
   initial: 'running',
   states: {
     running: {
       initial: 'posing',
-      exit: ['stopClock', 'saveEnd'],
+      invoke: { src: 'heartbeat' },
+      always: { guard: 'wasCutShort', target: 'ending' },
       on: {
-        BACKGROUND: { actions: ['stopClock', 'saveTime'] },
-        FOREGROUND: [{ guard: 'wasPausedTooLong', target: 'result' }, { actions: 'startClock' }],
-        ASK_TO_QUIT: { actions: assign({ isAskingToQuit: true }) },
-        STAY: { actions: assign({ isAskingToQuit: false }) },
-        QUIT: 'left',
+        TOUCH: { actions: byHand(unchanged) },
+        SAVE: { guard: 'isPresent', actions: [byItself(unchanged), 'save'] },
+        BACKGROUND: { actions: [byItself((session, { now }) => goAway(session, now())), 'save'] },
+        FOREGROUND: { actions: [byItself((session, { now }) => comeBack(session, now())), 'save'] },
+        ASK_TO_QUIT: { actions: [byHand(unchanged), assign({ asking: 'quit' })] },
+        STAY: { actions: [byHand(unchanged), assign({ asking: undefined })] },
+        QUIT: {
+          target: 'ending',
+          actions: byHand((session) => ({ ...session, ending: session.ending ?? 'quit' })),
+        },
       },
       states: {
-        posing: { always: [{ guard: 'isFlashed', target: 'flashing' }, { target: 'answering' }] },
+        posing: {
+          entry: 'save',
+          always: [
+            { guard: 'hasEnded', target: '#session.ending' },
+            { guard: 'isMarked', target: 'marking' },
+            { guard: 'awaitsFlash', target: 'flashing' },
+            { target: 'answering' },
+          ],
+        },
         flashing: {
           initial: 'countdown',
           always: { guard: 'isInterrupted', target: 'held' },
           states: { countdown: { on: { FIRST_TERM: 'showing' } }, showing: {} },
-          on: { LAST_TERM: 'answering' },
+          on: {
+            // A write could delay a term.
+            SAVE: {},
+            LAST_TERM: {
+              target: 'posing',
+              actions: byItself((session) => openAnswer(withWork(session, { wasFlashed: true }))),
+            },
+          },
         },
-        held: { always: { guard: not('isInterrupted'), target: 'flashing' } },
+        held: {
+          entry: byItself((session, { random }) => interruptFlash(session, random)),
+          always: { guard: not('isInterrupted'), target: 'flashing' },
+        },
         answering: {
-          entry: 'startAnswerLimit',
+          entry: byItself(openAnswer),
+          exit: cancel('rest'),
           initial: 'untimed',
           states: {
             untimed: { always: { guard: 'isTimed', target: 'timed' } },
             timed: {
               always: { guard: not('isTimed'), target: 'untimed' },
-              after: { timeLeft: 'due' },
+              after: {
+                timeLeft: [
+                  {
+                    guard: 'hasPaperLimit',
+                    target: '#session.ending',
+                    actions: byItself((session) => handIn(session, 'timeUp')),
+                  },
+                  { target: '#session.running.writing', actions: byItself(answer) },
+                ],
+              },
             },
-            // The screen now sends whatever stands on the beads or in the field.
-            due: { entry: 'expire' },
           },
           on: {
-            ANSWER: { target: 'writing', actions: { type: 'mark', params: ({ event }) => event } },
-            SKIP: { guard: 'hasPaperLimit', target: 'advancing' },
-            HAND_IN: { guard: 'hasPaperLimit', target: 'handingIn' },
+            MOVE_BEADS: {
+              guard: ({ context, event }) => event.index === context.session.index,
+              actions: {
+                type: 'work',
+                params: ({ event }) => ({ rule: (session) => moveBeads(session, event.change) }),
+              },
+            },
+            TYPE: {
+              actions: {
+                type: 'work',
+                params: ({ event }) => ({
+                  rule: (session) =>
+                    withWork(session, { typed: event.change(workOf(session).typed) }),
+                }),
+              },
+            },
+            KEEP_PLACE: {
+              actions: {
+                type: 'work',
+                params: ({ event: { place } }) => ({
+                  rule: (session) => withWork(session, { place }),
+                }),
+              },
+            },
+            CHECK: { guard: 'hasAnswer', target: 'writing', actions: byHand(answer) },
+            NEXT: { guard: 'isExample', target: 'writing', actions: byHand(answer) },
+            SKIP: [
+              { guard: not('isFreeOrder') },
+              { guard: 'isLastOpen', actions: assign({ asking: 'handIn' }) },
+              { target: 'posing', actions: byHand(poseNext) },
+            ],
+            GO_ROUND: {
+              guard: 'isFreeOrder',
+              target: 'posing',
+              actions: [byHand(poseNext), assign({ asking: undefined })],
+            },
+            HAND_IN: {
+              guard: 'isFreeOrder',
+              target: '#session.ending',
+              actions: byHand((session) => handIn(session, 'finished')),
+            },
           },
         },
         writing: {
           tags: 'writing',
-          invoke: {
-            src: 'writeAnswers',
-            input: ({ context }) => context,
-            onDone: [
-              {
-                guard: and(['hasPaperLimit', 'isOutOfTime']),
-                target: 'handingIn',
-              },
-              { guard: 'marksAtEnd', target: 'advancing' },
-              { guard: 'isRight', target: 'ringed' },
-              { target: 'review' },
-            ],
-          },
+          invoke: { src: 'write', input: ({ context }) => context, onDone: 'marking' },
         },
-        ringed: { after: { ring: 'advancing' } },
-        review: { on: { NEXT: 'advancing' } },
-        advancing: {
+        marking: {
           always: [
-            { guard: 'isComplete', target: '#session.result' },
-            { target: 'posing', actions: 'poseNext' },
+            { guard: 'hidesMark', target: 'advancing' },
+            { guard: 'isRight', target: 'ringed' },
+            { target: 'review' },
           ],
         },
-        handingIn: {
-          tags: 'writing',
-          entry: 'markBlanks',
-          invoke: {
-            src: 'writeAnswers',
-            input: ({ context }) => context,
-            onDone: '#session.result',
-          },
+        ringed: { after: { [RING_MS]: 'advancing' } },
+        review: { on: { NEXT: { target: 'advancing', actions: byHand(unchanged) } } },
+        advancing: {
+          always: [
+            { guard: 'hasEnded', target: '#session.ending', actions: byItself(unchanged) },
+            { guard: 'isAllAnswered', target: 'answering', actions: assign({ asking: 'handIn' }) },
+            { target: 'posing', actions: byItself(poseNext) },
+          ],
         },
       },
     },
+    ending: {
+      tags: 'writing',
+      invoke: { src: 'write', input: ({ context }) => context, onDone: 'result' },
+    },
     result: {},
-    left: {},
   },
 });
 
+export type SessionActor = ActorRefFrom<typeof sessionMachine>;
 export type SessionSnapshot = SnapshotFrom<typeof sessionMachine>;

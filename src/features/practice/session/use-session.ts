@@ -1,45 +1,47 @@
-import { useActorRef, useSelector } from '@xstate/react';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { shallowEqual, useActorRef, useSelector } from '@xstate/react';
+import { useEffect, useState } from 'react';
 
-import { onForegroundChange } from '@/platform/foreground';
-import { useSessionLog } from '@/records';
-import { goBack } from '@/ui/navigation/navigation';
+import { seededRandom } from '@/core/number/random';
+import type { Session } from '@/core/session/session';
+import { now } from '@/platform/clock';
+import { isInForeground, onForegroundChange } from '@/platform/foreground';
+import { newSeed } from '@/platform/ids';
+import type { SaveSession } from '@/records';
+import { useAskBeforeLeaving } from '@/ui/navigation/use-ask-before-leaving';
 
-import type { SessionPlan } from './round';
-import { sessionMachine, type SessionEvent, type SessionSnapshot } from './session-machine';
+import { sessionMachine, type SessionActor } from './session-machine';
+import { viewOf, type SessionView } from './session-view';
 
-export interface Session {
-  readonly state: SessionSnapshot;
-  readonly send: (event: SessionEvent) => void;
+export interface RunningSession {
+  readonly actor: SessionActor;
+  readonly view: SessionView;
 }
 
-/** Runs the plan that it is first given, and ties it to the app's life and the back button. */
-export function useSession(plan: SessionPlan): Session {
-  const log = useSessionLog();
-  const actor = useActorRef(sessionMachine, { input: { plan, log, now: () => Date.now() } });
-  const { send } = actor;
-  // The screen stands still while an answer is written, so its mark cannot show before it is safe.
-  const state = useSelector(
-    actor,
-    (snapshot) => snapshot,
-    (shown, next) => shown === next || next.hasTag('writing'),
-  );
+/** The screen stands still while an answer is written, so its mark cannot show before it is safe. */
+function looksTheSame(shown: SessionView, next: SessionView): boolean {
+  return next.phase === 'writing' || shallowEqual(shown, next);
+}
+
+/** Runs the session that it is first given, and ties it to the app's life and to every way out. */
+export function useSession(session: Session, save: SaveSession): RunningSession {
+  const [input] = useState(() => ({
+    session,
+    save,
+    now,
+    random: seededRandom(newSeed()),
+    isInForeground: isInForeground(),
+  }));
+  const actor = useActorRef(sessionMachine, { input });
+  const view = useSelector(actor, viewOf, looksTheSame);
 
   useEffect(
     () =>
       onForegroundChange((inForeground) =>
-        send({ type: inForeground ? 'FOREGROUND' : 'BACKGROUND' }),
+        actor.send({ type: inForeground ? 'FOREGROUND' : 'BACKGROUND' }),
       ),
-    [send],
+    [actor],
   );
+  useAskBeforeLeaving(true, () => actor.send({ type: 'ASK_TO_QUIT' }));
 
-  usePreventRemove(state.matches('running'), () => send({ type: 'ASK_TO_QUIT' }));
-
-  const hasLeft = state.matches('left');
-  useEffect(() => {
-    if (hasLeft) goBack();
-  }, [hasLeft]);
-
-  return { state, send };
+  return { actor, view };
 }

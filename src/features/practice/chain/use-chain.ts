@@ -1,0 +1,56 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import * as z from 'zod/mini';
+
+import type { Wish } from '@/core/planners/wish';
+import type { Session } from '@/core/session/session';
+import { newId } from '@/platform/ids';
+import { closeChain, useLearner, useOpenRecords } from '@/records';
+import { goBack } from '@/ui/navigation/navigation';
+import { useLink } from '@/ui/navigation/use-link';
+
+import { firstStep, stepAfter, type ChainStep } from './next-step';
+
+interface RunningChain {
+  /** Undefined while the records are read. */
+  readonly step: ChainStep | undefined;
+  readonly endSession: (session: Session) => void;
+  /** Between two sessions. */
+  readonly leave: () => void;
+}
+
+const linkSchema = z.object({ chain: z.string() });
+
+/** Runs the wish that it is first given, one planned session after another. */
+export function useChain(wish: Wish): RunningChain {
+  const { records, outbox } = useOpenRecords();
+  const { showBoundary } = useErrorBoundary();
+  const navigation = useNavigation<{ setParams(params: object): void }>();
+  const learner = useLearner();
+  const linkedId = useLink(linkSchema)?.chain;
+  const [pending, setStep] = useState(() =>
+    firstStep(records, { id: newId(), learnerId: learner.id, wish, sessions: [] }, linkedId),
+  );
+
+  useEffect(() => {
+    if ('then' in pending) return void pending.then(setStep, showBoundary);
+    const { kind, chain } = pending;
+    // The link names the chain, so that a reload comes back to it.
+    if (kind === 'session') return navigation.setParams({ chain: chain.id });
+    void outbox.post((tx) => closeChain(tx, chain.id, kind === 'done' ? 'done' : 'left'));
+    if (kind === 'left') goBack();
+  }, [pending, outbox, navigation, showBoundary]);
+
+  const step = 'then' in pending ? undefined : pending;
+  return {
+    step,
+    endSession(session) {
+      if (step?.kind !== 'session') return;
+      const { chain } = step;
+      const sessions = [...chain.sessions.slice(0, -1), { ...session, id: step.session.id }];
+      setStep(stepAfter(records, { ...chain, sessions }));
+    },
+    leave: () => step && setStep({ kind: 'left', chain: step.chain }),
+  };
+}

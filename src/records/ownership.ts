@@ -1,0 +1,47 @@
+import { and, eq, inArray, min, sql } from 'drizzle-orm';
+
+import type { Grade } from '@/core/syllabus/grades';
+
+import type { Transaction } from './connection';
+import { attempts, chains, evidence, gradePasses, sessions } from './schema';
+
+/** Deletes sessions, attempts and passes. Settings, tutorial ticks and purchases stay. */
+export async function deleteRecords(tx: Transaction, learnerIds: readonly string[]): Promise<void> {
+  await tx.delete(chains).where(inArray(chains.learnerId, learnerIds));
+  await tx.delete(gradePasses).where(inArray(gradePasses.learnerId, learnerIds));
+}
+
+/** Gives a chain to another learner, with all that it has earned and shown. */
+export async function moveChain(tx: Transaction, id: string, learnerId: string): Promise<void> {
+  const chain = await tx.select().from(chains).where(eq(chains.id, id)).get();
+  if (!chain) return;
+  const isOwnSession = eq(sessions.chainId, id);
+  const isOwnAttempt = inArray(
+    attempts.sessionId,
+    tx.select({ id: sessions.id }).from(sessions).where(isOwnSession),
+  );
+  const attemptIds = tx.select({ id: attempts.id }).from(attempts).where(isOwnAttempt);
+  await tx.update(evidence).set({ learnerId }).where(inArray(evidence.attemptId, attemptIds));
+  await tx.update(attempts).set({ learnerId }).where(isOwnAttempt);
+  await tx.update(sessions).set({ learnerId }).where(isOwnSession);
+  await tx.update(chains).set({ learnerId }).where(eq(chains.id, id));
+  await recountPasses(tx, [chain.learnerId, learnerId]);
+}
+
+async function recountPasses(tx: Transaction, learnerIds: readonly string[]): Promise<void> {
+  await tx.delete(gradePasses).where(inArray(gradePasses.learnerId, learnerIds));
+  await tx.insert(gradePasses).select(
+    tx
+      .select({
+        learnerId: sessions.learnerId,
+        grade: sql<Grade>`${sessions.grade}`.as('grade'),
+        mode: sessions.mode,
+        // Beside min(), SQLite takes the other columns from the row that holds the minimum.
+        firstPassedAt: min(sessions.endedAt).as('firstPassedAt'),
+        localDate: sessions.localDate,
+      })
+      .from(sessions)
+      .where(and(inArray(sessions.learnerId, learnerIds), eq(sessions.passesGrade, true)))
+      .groupBy(sessions.learnerId, sessions.grade, sessions.mode),
+  );
+}
