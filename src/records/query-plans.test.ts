@@ -41,7 +41,7 @@ test.each([
     ({ records }) => loadCertificate(records, 'a', 'b'),
     'certificates_1 (chainId=?)',
   ],
-  ['one session', ({ records }) => loadChain(records, 'a'), 'attempts_by_session (sessionId=?)'],
+  ['one session', ({ records }) => loadChain(records, 'first'), 'attempts_in_order (sessionId=?)'],
   [
     'techniques',
     ({ records }) => techniqueRecord(records, 'a'),

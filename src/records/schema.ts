@@ -146,7 +146,7 @@ export const attempts = sqliteTable(
     trace: text(),
   },
   (table) => [
-    uniqueIndex('attempts_by_session').on(table.sessionId, table.order),
+    uniqueIndex('attempts_in_order').on(table.sessionId, table.order),
     // Covers the daily figures, so that they never read a row's trace.
     index('attempts_by_day').on(
       table.learnerId,
@@ -171,6 +171,8 @@ export const evidence = sqliteTable(
     answeredAt: text().notNull(),
     tries: integer().notNull(),
     slips: integer().notNull(),
+    doubts: integer().notNull().default(0),
+    slipKind: text(),
     activeMs: integer().notNull(),
   },
   (table) => [
