@@ -1,10 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { SEED_FOR_43 } from '../../test/seed-for-43';
 import { readBeads, setBeads } from '../support/beads';
 import { checkAndGoOn, playSession, readProblem, shown, startSession } from '../support/play';
-
-// The first grade 10 list that this seed deals adds up to 43.
-const SEED_FOR_43 = 288;
 
 test('3. setting 34 for 43 shows both answers, tints both rods and shows 4 and 3 in red', async ({
   page,

@@ -35,6 +35,7 @@ export function ClearButton({
 
   return (
     <Button
+      key={String(canUndo)}
       testID="clear"
       kind="secondary"
       label={t(canUndo ? 'common.undo' : 'common.clear')}

@@ -47,6 +47,7 @@ test('9. offline, a fresh install has only the free grades and a cached Pro open
   expect(locks()).toBe(6);
   await startSession(7, 'mul');
   expect(screen.getByTestId('counter')).toHaveTextContent('1/10');
+  for (const handle of ['quit', 'quit-confirm']) await tap(handle);
 
   Object.assign(appStore, { isOffline: false }).own('pro_monthly');
   await restartApp();

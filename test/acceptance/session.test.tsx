@@ -10,10 +10,9 @@ import { readBeads, setBeads } from '../beads';
 import { playSession, readProblem, startSession } from '../play';
 import { disk } from '../stand-ins/sqlite';
 
-// The first grade 10 list that this seed deals adds up to 43.
 jest.mock('@/platform/ids', () => ({
   ...jest.requireActual('@/platform/ids'),
-  newSeed: () => 288,
+  newSeed: () => jest.requireActual('../seed-for-43').SEED_FOR_43,
 }));
 
 const resize = (width, height) =>

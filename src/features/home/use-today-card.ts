@@ -35,7 +35,7 @@ export function useTodayCard(): Pick<TodayCardProps, 'parts' | 'week' | 'onStart
   const today = useToday();
   const dates = weekOf(today);
   const [monday = today] = dates;
-  const practised = useRecordsQuery(['days', id, monday, today], (records) =>
+  const practised = useRecordsQuery(['practice', 'days', id, monday, today], (records) =>
     dailyStats(records, id, monday, today),
   ).data;
   const next = useNextHref();

@@ -1,6 +1,6 @@
 import { scriptOf } from './script';
 
-const TERMS = [1984, 7, -16, -5, 92];
+const TERMS = [1984, 7, -16, -5, 92].map(String);
 
 test('Japanese names the operation only where it changes, and closes with 円では', () => {
   expect(scriptOf(TERMS, 'ja')).toEqual([

@@ -37,5 +37,5 @@ test.each([
   [300, 3, 'That is 300. Look at the hundreds rod. Slide 3 beads back.'],
   [61, 62, 'That is 61. Look at the ones rod. Slide one more bead up.'],
 ])('the hint for %i in place of %i is "%s"', (value, target, hint) => {
-  expect(hintWords(t, value, target)).toBe(hint);
+  expect(hintWords(t, `${value}`, `${target}`)).toBe(hint);
 });
