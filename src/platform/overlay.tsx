@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { TouchRoot } from './touch-area';
 
@@ -14,7 +14,7 @@ export interface OverlayProps {
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
   return (
     <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onDismiss}>
-      <TouchRoot>{children}</TouchRoot>
+      {Platform.OS === 'android' ? <TouchRoot>{children}</TouchRoot> : children}
     </Modal>
   );
 }

@@ -16,6 +16,7 @@ const LONGEST_HOLD_MS = 60_000;
  */
 export function TouchArea({
   disabled = false,
+  isMain: _isMain,
   onFinger,
   onActivate,
   ...props

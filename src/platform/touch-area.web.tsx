@@ -1,10 +1,21 @@
-import { Fragment, useRef, type DOMAttributes, type MouseEvent, type ReactElement } from 'react';
+import {
+  useEffect,
+  type ReactNode,
+  useRef,
+  type DOMAttributes,
+  type MouseEvent,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 
 import { isCoasting } from './coasting.web';
+import { guideKeyboardFocus } from './keyboard-focus.web';
 import type { Finger, TouchAreaProps } from './touch-area-props';
 
-export const TouchRoot = Fragment;
+export function TouchRoot({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => guideKeyboardFocus(), []);
+  return children;
+}
 
 const PHASES = [
   ['touchmove', 'move'],
@@ -43,6 +54,7 @@ function follow(start: Touch, onFinger: TouchAreaProps['onFinger']): void {
 /** A browser makes no click while two fingers are down, so fingers are followed one by one. */
 export function TouchArea({
   disabled = false,
+  isMain,
   onFinger,
   onActivate,
   ...props
@@ -78,11 +90,12 @@ export function TouchArea({
     // A long press is still a press.
     onContextMenu: (event) => event.preventDefault(),
   };
+  const browserProps: object = { ...handlers, dataSet: { main: isMain || undefined } };
   return (
     <View
       tabIndex={disabled ? -1 : 0}
       aria-disabled={disabled}
-      {...(disabled ? {} : (handlers as object))}
+      {...(disabled ? {} : browserProps)}
       {...props}
     />
   );

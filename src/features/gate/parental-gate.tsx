@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { onForegroundChange } from '@/platform/foreground';
+import { LeadsKeyboardContext } from '@/ui/controls/button';
 
 import { Challenge } from './challenge';
 
@@ -32,5 +33,6 @@ export function ParentalGate({
   }, [holdOpen]);
 
   if (!isFocused) return null;
-  return isPassed ? <>{children}</> : <Challenge onPass={() => setPassed(true)} />;
+  if (!isPassed) return <Challenge onPass={() => setPassed(true)} />;
+  return <LeadsKeyboardContext value={false}>{children}</LeadsKeyboardContext>;
 }

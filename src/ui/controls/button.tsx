@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Tappable, type TappableProps } from './tappable';
@@ -15,6 +15,9 @@ const kinds = {
   quiet: { tone: 'bare', color: 'accent', variant: 'label' },
 } as const;
 
+/** False where a stray Enter could buy or delete something, so no button may take it unasked. */
+export const LeadsKeyboardContext = createContext(true);
+
 export interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: keyof typeof kinds;
   icon?: LucideIcon;
@@ -28,10 +31,12 @@ export function Button({
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const { isShort, isTablet } = useLayout();
+  const leadsKeyboard = useContext(LeadsKeyboardContext);
   const { tone, color, variant } = kinds[kind];
   return (
     <Tappable
       tone={tone}
+      isMain={kind === 'primary' && leadsKeyboard}
       {...props}
       style={[
         styles.button,
@@ -79,6 +84,6 @@ const styles = StyleSheet.create({
   },
   icon: { flexShrink: 0 },
   tight: { paddingHorizontal: space.xs },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });

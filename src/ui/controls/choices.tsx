@@ -54,7 +54,7 @@ export function Choices<Value extends string | number>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   half: { width: '40%', paddingHorizontal: space.xs },
   option: {
     flexGrow: 1,

@@ -1,13 +1,15 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-
-import { useTypingFocus } from '@/platform/typing-focus';
 
 import { Badge } from '../layout/badge';
 import { usePalette } from '../theme/theme';
 import { fonts, radius, space, TOUCH_SIZE } from '../theme/tokens';
 import { useBySize } from '../layout/use-layout';
+import { notePress } from './tap-guard';
 import type { NumberEntry } from './use-number-entry';
+
+/** The characters that the narrowest field holds at full size. */
+const ROOM = 10;
 
 interface NumberFieldProps {
   label: string;
@@ -20,18 +22,19 @@ interface NumberFieldProps {
 /** Shows what the `Keypad` or a hardware keyboard types. It never raises the system keyboard. */
 export function NumberField({ label, entry, onSubmit, testID }: NumberFieldProps): ReactElement {
   const palette = usePalette();
-  const input = useRef<TextInput>(null);
-  useTypingFocus(input);
-  const fontSize = useBySize({ short: 26, phone: 32, tablet: 44 });
+  const fullSize = useBySize({ short: 26, phone: 32, tablet: 44 });
+  const fontSize = fullSize * Math.max(0.5, Math.min(1, ROOM / entry.text.length));
   return (
     <View>
       <TextInput
-        ref={input}
         testID={testID}
         aria-label={label}
         value={entry.text}
         onChangeText={entry.setText}
-        onSubmitEditing={onSubmit}
+        onSubmitEditing={() => {
+          notePress();
+          onSubmit();
+        }}
         placeholder="?"
         placeholderTextColor={palette.inkSoft}
         submitBehavior="submit"
@@ -49,7 +52,7 @@ export function NumberField({ label, entry, onSubmit, testID }: NumberFieldProps
           styles.input,
           {
             fontSize,
-            height: Math.max(TOUCH_SIZE, fontSize * 1.8),
+            height: Math.max(TOUCH_SIZE, fullSize * 1.8),
             color: palette.ink,
             backgroundColor: palette.card,
             borderColor: entry.complaint ? palette.vermilion : palette.accent,

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TouchArea } from '@/platform/touch-area';
+import type { TouchAreaProps } from '@/platform/touch-area-props';
 
 import { surface, type Tone } from '../theme/surface';
 import { usePalette } from '../theme/theme';
 import { TOUCH_SIZE } from '../theme/tokens';
 import { usePress, type PressKind } from './use-press';
 
-export interface TappableProps extends ViewProps {
+export interface TappableProps extends Omit<TouchAreaProps, 'onFinger' | 'onActivate'> {
   /** What a screen reader says. Nothing can be made tappable without it. */
   label: string;
   onPress: () => void;
   worksAs?: PressKind;
   tone?: Tone;
-  disabled?: boolean;
 }
 
 /** Every control is one of these, so that all of them stand up to extra fingers and double taps. */
@@ -35,6 +35,7 @@ export function Tappable({
       aria-label={label}
       {...props}
       {...touches}
+      isMain={props.isMain && !isResting}
       style={[
         styles.base,
         surface(palette, tone),
