@@ -8,7 +8,12 @@ test('both prices and Buy are in view with no scroll, even beside a message', as
   await passGate(page);
   await shown(page, 'restore').tap();
   await expect(shown(page, 'purchase-status')).toContainText('No purchase');
-  for (const [width, height] of [[568, 320], [320, 568], [390, 844], [1024, 768]]) {
+  for (const [width, height] of [
+    [568, 320],
+    [320, 568],
+    [390, 844],
+    [1024, 768],
+  ]) {
     await page.setViewportSize({ width, height });
     for (const handle of ['plan-monthly', 'plan-yearly', 'buy'])
       await expect(shown(page, handle), `${handle} at ${width}`).toBeInViewport({ ratio: 1 });

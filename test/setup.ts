@@ -4,7 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 Object.assign(globalThis, { self: globalThis, navigator: { product: 'ReactNative' } });
 
 // The preset's mock returns zeros, which would make every id collide.
-jest.mock('expo-crypto', () => ({
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
 }));
 
