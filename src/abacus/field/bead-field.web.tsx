@@ -11,6 +11,9 @@ import { beadName, type BeadFieldProps } from './bead-field-props';
 import { bindBeads } from './bind-beads.web';
 import { SETTLE_MS } from './touches';
 
+/** A glide starts this far in, or its first frame would show the bead where it was. */
+const HEAD_START_MS = 21;
+
 const wood = (name: Wood): string =>
   `background-position-x: ${(100 * SHEET_WOODS.indexOf(name)) / (SHEET_WOODS.length - 1)}%;`;
 
@@ -18,13 +21,13 @@ const wood = (name: Wood): string =>
 // bead would slow each frame.
 const STYLE = `
 .beads { position: absolute; inset: 0; touch-action: none; user-select: none; -webkit-user-select: none; contain: strict; }
-.beads > div { position: absolute; top: 0; bottom: 0; outline-offset: -3px; cursor: pointer; contain: strict; }
+.beads > div { position: absolute; top: 0; bottom: 0; outline-offset: -3px; cursor: pointer; }
 .beads i { position: absolute; width: 100%; background: url("${svgUrl(BEAD_SHEET_SVG)}") 0 0 / ${100 * SHEET_WOODS.length}% 100% no-repeat; pointer-events: none; }
 .beads-light i { ${wood('light')} }
 .beads-dark i { ${wood('dark')} }
 .beads .counted { ${wood('counted')} }
 .beads .touched { will-change: transform; transform: translateY(0); }
-@media (prefers-reduced-motion: no-preference) { .beads i { transition: transform ${SETTLE_MS}ms ease-out; } }`;
+@media (prefers-reduced-motion: no-preference) { .beads i { transition: transform ${SETTLE_MS}ms ease-out -${HEAD_START_MS}ms; } }`;
 
 /** React draws the beads once; from then on `bindBeads` moves them. */
 export const BeadField = memo(function BeadField({

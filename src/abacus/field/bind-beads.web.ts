@@ -1,7 +1,11 @@
 import { beadTop, isCounted } from '../geometry';
+import { afterBeads, reserveFrame } from '../live/beads-first.web';
 import { beadOpacity, type BeadFieldProps } from './bead-field-props';
 import { interceptorFor } from './intercept.web';
 import { applyTouch, restingBoard, viewOf, type RodView, type TouchPhase } from './touches';
+
+/** As a share of the travel. A whole glide covers more than this in one frame. */
+const SHORTEST_GLIDE = 0.25;
 
 const KEY_STEPS: Readonly<Record<string, number>> = {
   ArrowUp: 1,
@@ -18,28 +22,37 @@ export function bindBeads(
   { controller, geometry, locked, fade }: BeadFieldProps,
 ): () => void {
   const rods = [...field.querySelectorAll<HTMLElement>('[role=slider]')].reverse();
+  const beads = rods.map((rod) => [...rod.querySelectorAll('i')]);
   const drawn: RodView[] = [];
   let board = restingBoard(controller.rods());
   let origin = { left: 0, top: 0 };
 
+  function showDigit({ rod, digit }: RodView): void {
+    rods[rod]?.setAttribute('aria-valuenow', String(digit));
+    afterBeads(() =>
+      beads[rod]?.forEach(({ classList }, bead) =>
+        classList.toggle('counted', isCounted(digit, bead)),
+      ),
+    );
+  }
+
   /** Writes only what changed, as every write costs a style pass. */
   function draw(view: RodView): void {
     const before = drawn[view.rod];
-    const element = rods[view.rod];
     drawn[view.rod] = view;
-    if (view.digit !== before?.digit) element?.setAttribute('aria-valuenow', String(view.digit));
     const opacity = beadOpacity(fade, view.isHeld);
     const isFading = !before || opacity !== beadOpacity(fade, before.isHeld);
-    view.positions.forEach((position, bead) => {
-      const { style, classList } = element?.children[bead] as HTMLElement;
+    beads[view.rod]?.forEach(({ style }, bead) => {
+      const [from, to = 0] = [before?.positions[bead], view.positions[bead]];
       if (isFading) style.opacity = String(opacity);
-      if (position === before?.positions[bead]) return;
-      classList.toggle('counted', isCounted(view.digit, bead));
-      // Under a finger a bead follows at once; on its own it glides.
-      style.transition = view.isHeld || !before ? 'none' : '';
-      const shift = beadTop(geometry, bead, position) - beadTop(geometry, bead, 0);
+      if (to === from) return;
+      // Under a finger a bead follows at once; on its own it glides, unless it is all but there.
+      const glides = !view.isHeld && Math.abs(to - (from ?? to)) > SHORTEST_GLIDE;
+      style.transitionProperty = glides ? '' : 'none';
+      const shift = beadTop(geometry, bead, to) - beadTop(geometry, bead, 0);
       style.transform = shift ? `translateY(${shift}px)` : '';
     });
+    if (view.digit !== before?.digit) showDigit(view);
   }
 
   function rest(): void {
@@ -61,9 +74,11 @@ export function bindBeads(
     const view = applyTouch(board, geometry, phase, touch);
     if (!view) return;
     const grip = board.grips.at(-1);
-    if (phase === 'down' && grip) rods[grip.rod]?.children[grip.bead]?.classList.add('touched');
+    if (phase === 'down' && grip) beads[grip.rod]?.[grip.bead]?.classList.toggle('touched', true);
+    const commits = view.digit !== drawn[view.rod]?.digit;
+    if (commits) reserveFrame();
     draw(view);
-    controller.commit(view.rod, view.digit);
+    if (commits) controller.commit(view.rod, view.digit);
   }
 
   function onKey(event: KeyboardEvent): void {
