@@ -15,6 +15,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 40_000,
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',

@@ -1,2 +1,11 @@
-/** A phone has no history but the router's own. */
-export function useHeldHistory(_isHeld: boolean, _onBack: () => void): void {}
+export interface Hold {
+  /** Of the screen that must stay. */
+  readonly path: string;
+  readonly hasScreenBehind: boolean;
+  readonly onBack: () => void;
+}
+
+/** A phone has no history but the router's own. Returns the function that lets go. */
+export function holdHistory(_hold: Hold): () => void {
+  return () => undefined;
+}

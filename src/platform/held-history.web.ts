@@ -1,33 +1,28 @@
-import { router } from 'expo-router';
-import { useRoute } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent } from 'react';
+import type { Hold } from './held-history';
 
+let held: Hold | undefined;
 let hasHomeBehind = false;
+
+// The browser's Back cannot be refused, so it is kept from the router and undone. The entry point
+// loads this first, since a window calls its listeners in the order that they were added.
+window.addEventListener('popstate', (event) => {
+  if (!held) return;
+  event.stopImmediatePropagation();
+  if (location.pathname === held.path) return;
+  history.forward();
+  held.onBack();
+});
 
 /** From a page's first entry, Back leaves the site and no script is asked. */
 function putHomeBehind(): void {
-  if (hasHomeBehind || router.canGoBack()) return;
-  hasHomeBehind = true;
   const [state, url] = [history.state, location.href];
   history.replaceState(null, '', '/');
   history.pushState(state, '', url);
+  hasHomeBehind = true;
 }
 
-/** The browser's Back cannot be refused, so it is kept from the router and undone. */
-export function useHeldHistory(isHeld: boolean, onBack: () => void): void {
-  const path = `/${useRoute().name}`;
-  const reportBack = useEffectEvent(onBack);
-
-  useEffect(() => {
-    if (!isHeld) return;
-    putHomeBehind();
-    function hold(event: PopStateEvent): void {
-      event.stopImmediatePropagation();
-      if (location.pathname === path) return;
-      history.forward();
-      reportBack();
-    }
-    window.addEventListener('popstate', hold, true);
-    return () => window.removeEventListener('popstate', hold, true);
-  }, [isHeld, path]);
+export function holdHistory(hold: Hold): () => void {
+  if (!hold.hasScreenBehind && !hasHomeBehind) putHomeBehind();
+  held = hold;
+  return () => (held = undefined);
 }
