@@ -8,12 +8,16 @@ jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
 }));
 
-// By its path, since the package does not export its native module.
+// By their paths, since these packages do not export their native modules.
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
   __esModule: true,
   default: jest.requireActual('./stand-ins/sqlite').nativeModule,
 }));
-// In development the library would look for Expo's server.
+jest.mock('../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
+  __esModule: true,
+  default: jest.requireActual('./stand-ins/file-system').nativeModule,
+}));
+// In development expo-sqlite would look for Expo's server.
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 
 jest.mock(

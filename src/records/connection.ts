@@ -1,8 +1,30 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+import {
+  openDatabaseAsync,
+  type SQLiteBindValue,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 export type Database = SqliteRemoteDatabase;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+/** Never shared, since Android frees a shared connection when any one of its handles is collected. */
+export function openFile(name: string): Promise<SQLiteDatabase> {
+  return openDatabaseAsync(name, { useNewConnection: true });
+}
+
+export async function withFile<T>(
+  name: string,
+  task: (sqlite: SQLiteDatabase) => Promise<T>,
+): Promise<T> {
+  const sqlite = await openFile(name);
+  try {
+    return await task(sqlite);
+  } finally {
+    await sqlite.closeAsync();
+  }
+}
 
 /** drizzle over the asynchronous API, which is the one that behaves alike on every platform. */
 export function connect(sqlite: SQLiteDatabase): Database {

@@ -1,48 +1,50 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import PQueue from 'p-queue';
 
-import { connect, type Database, type Transaction } from './connection';
+import { connect, openFile, type Database, type Transaction } from './connection';
+import { currentFile } from './file-choice';
 import { migrate } from './migrate';
 import migrations from './migrations/migrations';
-import { troubleOf } from './trouble';
+import { KEEP_JOURNAL, spendReserve } from './reserve';
+import { storageStatus } from './storage-status';
+import { isOutOfRoom, troubleOf } from './trouble';
+
+type Change = (tx: Transaction) => Promise<unknown>;
 
 /** The open database. One thing runs on it at a time, as overlapping transactions would fail. */
 export interface Records {
   read<T>(query: (db: Database) => Promise<T>): Promise<T>;
-  /** All or nothing. */
-  write(change: (tx: Transaction) => Promise<unknown>): Promise<void>;
+  /** All or nothing. On a full disk, `change` runs a second time. */
+  write(change: Change): Promise<void>;
 }
 
-// The number of the records file in use is kept outside it, so a damaged one is never written to.
-async function withFileChoice<T>(
-  task: (choice: SQLiteDatabase, number: number) => Promise<T>,
-): Promise<T> {
-  const choice = await openDatabaseAsync('file-choice.db');
+async function openCurrentFile(): Promise<Database> {
+  const sqlite = await openFile(await currentFile());
   try {
-    const row = await choice.getFirstAsync<{ user_version: number }>('pragma user_version');
-    return await task(choice, row?.user_version ?? 0);
+    await migrate(sqlite, migrations, (migrated) => storageStatus.setState({ migrated }));
+    await sqlite.execAsync(KEEP_JOURNAL);
+    return connect(sqlite);
+  } catch (error) {
+    await sqlite.closeAsync();
+    throw error;
   } finally {
-    await choice.closeAsync();
+    storageStatus.setState({}, true);
   }
 }
 
-/** Leaves the present file as it is, and makes the next launch begin a new one. */
-export function setRecordsAside(): Promise<void> {
-  return withFileChoice((choice, number) =>
-    choice.execAsync(`pragma user_version = ${number + 1}`),
-  );
+async function writeOrSpendReserve(db: Database, change: Change): Promise<void> {
+  try {
+    await db.transaction(change);
+  } catch (error) {
+    if (!isOutOfRoom(error)) throw error;
+    await db.transaction(spendReserve);
+    storageStatus.setState({ isFull: true });
+    await db.transaction(change);
+  }
 }
 
 /** `onDamage` is called if a later query meets a damaged page. */
 export async function openRecords(onDamage: () => void): Promise<Records> {
-  const sqlite = await withFileChoice((_, number) => openDatabaseAsync(`records-${number}.db`));
-  try {
-    await migrate(sqlite, migrations);
-  } catch (error) {
-    await sqlite.closeAsync();
-    throw error;
-  }
-  const db = connect(sqlite);
+  const db = await openCurrentFile();
   const queue = new PQueue({ concurrency: 1 });
   queue.on('error', (error) => {
     if (troubleOf(error) !== 'damaged') return;
@@ -52,8 +54,6 @@ export async function openRecords(onDamage: () => void): Promise<Records> {
   });
   return {
     read: (query) => queue.add(() => query(db)),
-    write: async (change) => {
-      await queue.add(() => db.transaction(change));
-    },
+    write: (change) => queue.add(() => writeOrSpendReserve(db, change)),
   };
 }

@@ -35,7 +35,7 @@ export function preferencesOf({ preferences }: Learner): Preferences {
   return readJson(preferencesSchema, preferences) ?? preferencesSchema.parse({});
 }
 
-/** Creates the first learner on a new install. */
+/** Creates the first learner and the settings, on a new install or after their loss. */
 export async function loadHousehold(records: Records): Promise<Household> {
   const [stored, [first, ...others]] = await records.read((db) =>
     Promise.all([
@@ -45,7 +45,7 @@ export async function loadHousehold(records: Records): Promise<Household> {
   );
   if (stored && first) return { settings: stored, learners: [first, ...others] };
 
-  const learner = newLearner('', PICTURES[0]);
+  const learner = first ?? newLearner('', PICTURES[0]);
   await records.write(async (tx) => {
     await saveLearner(tx, learner);
     await tx.insert(settings).values({ id: 1, learnerId: learner.id }).onConflictDoNothing();

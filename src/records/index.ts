@@ -8,9 +8,10 @@ export {
   type StoredChain,
 } from './chains';
 export { dailyStats, idleDay, type DailyStat } from './daily-stats';
-export { setRecordsAside, type Records } from './database';
+export type { Records } from './database';
 export { readEntitlement, writeEntitlement, type EntitlementRow } from './entitlement-cache';
 export { techniqueRecord } from './evidence';
+export { setRecordsAside } from './file-choice';
 export { flashBests } from './flash-bests';
 export { chainSummaries, type ChainSummary, type SessionSummary } from './history';
 export { newLearner, PICTURES, type Learner, type Settings } from './household';
@@ -18,5 +19,8 @@ export * from './household-hooks';
 export { hasPass, loadCertificate, type Certificate, type GradePass } from './passes';
 export { RecordsProvider, startRecords, useOpenRecords, type OpenRecords } from './provider';
 export * from './record-hooks';
+export { salvageRecords, type Salvage } from './salvage';
 export { closeChain, createSessionSaver, type SaveSession } from './session-log';
+export { storageStatus } from './storage-status';
 export { troubleOf, type Trouble } from './trouble';
+export { useReserve } from './use-reserve';

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { connect, type Database, type Transaction } from './connection';
-import { NewerDatabaseError } from './trouble';
+import { DamagedDatabaseError, NewerDatabaseError } from './trouble';
 
 /** As drizzle-kit writes them. */
 interface Migrations {
@@ -13,6 +13,7 @@ interface Migrations {
 // drizzle's own table. Its migrator is not used, since it cannot tell how far it has come.
 const CREATE_LOG = `create table if not exists __drizzle_migrations
   (id SERIAL PRIMARY KEY, hash text NOT NULL, created_at numeric)`;
+const PAGES_OF_EMPTY_LOG = 3;
 
 /** A megabyte. */
 const PAGES_PER_SLICE = 256;
@@ -71,6 +72,9 @@ function statementsAfter(applied: number, { journal, migrations }: Migrations): 
 
 /** In one call, since a first launch waits for each. */
 async function createTables(db: Database, statements: readonly string[]): Promise<void> {
+  // A file that has lost its list of tables looks new, but for its size.
+  if ((await readNumber(db, sql`pragma page_count`)) > PAGES_OF_EMPTY_LOG)
+    throw new DamagedDatabaseError();
   await db.transaction((tx) => tx.run(sql.raw([CREATE_LOG, ...statements].join('\n;'))));
 }
 

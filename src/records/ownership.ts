@@ -30,18 +30,26 @@ export async function moveChain(tx: Transaction, id: string, learnerId: string):
 
 async function recountPasses(tx: Transaction, learnerIds: readonly string[]): Promise<void> {
   await tx.delete(gradePasses).where(inArray(gradePasses.learnerId, learnerIds));
-  await tx.insert(gradePasses).select(
-    tx
-      .select({
-        learnerId: sessions.learnerId,
-        grade: sql<Grade>`${sessions.grade}`.as('grade'),
-        mode: sessions.mode,
-        // Beside min(), SQLite takes the other columns from the row that holds the minimum.
-        firstPassedAt: min(sessions.endedAt).as('firstPassedAt'),
-        localDate: sessions.localDate,
-      })
-      .from(sessions)
-      .where(and(inArray(sessions.learnerId, learnerIds), eq(sessions.passesGrade, true)))
-      .groupBy(sessions.learnerId, sessions.grade, sessions.mode),
-  );
+  await restorePasses(tx, learnerIds);
+}
+
+/** Adds each pass that a stored session earned, unless it is there. */
+export async function restorePasses(tx: Transaction, learnerIds: readonly string[]): Promise<void> {
+  await tx
+    .insert(gradePasses)
+    .select(
+      tx
+        .select({
+          learnerId: sessions.learnerId,
+          grade: sql<Grade>`${sessions.grade}`.as('grade'),
+          mode: sessions.mode,
+          // Beside min(), SQLite takes the other columns from the row that holds the minimum.
+          firstPassedAt: min(sessions.endedAt).as('firstPassedAt'),
+          localDate: sessions.localDate,
+        })
+        .from(sessions)
+        .where(and(inArray(sessions.learnerId, learnerIds), eq(sessions.passesGrade, true)))
+        .groupBy(sessions.learnerId, sessions.grade, sessions.mode),
+    )
+    .onConflictDoNothing();
 }

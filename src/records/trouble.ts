@@ -2,13 +2,26 @@
 export type Trouble = 'damaged' | 'newer' | 'unavailable';
 
 export class NewerDatabaseError extends Error {}
+export class DamagedDatabaseError extends Error {}
 
-const DAMAGE = /malformed|not a database/i;
+const DAMAGED_PAGE = /disk image is malformed/;
+const DAMAGED_HEADER = /not a database|unsupported file format|readonly database/;
+const DAMAGED_SCHEMA = /malformed database schema|no such (table|column)|has no column named/;
+const NO_ROOM = /disk is full|disk I\/O error|unable to open database/;
+
+/** drizzle wraps SQLite's error in one that quotes the query and its values. */
+function firstMessage(error: unknown): string {
+  return error instanceof Error && error.cause ? firstMessage(error.cause) : String(error);
+}
 
 export function troubleOf(error: unknown): Trouble {
   if (error instanceof NewerDatabaseError) return 'newer';
-  if (!(error instanceof Error)) return 'unavailable';
-  // drizzle wraps SQLite's error in one that quotes the query and its values.
-  if (error.cause) return troubleOf(error.cause);
-  return DAMAGE.test(error.message) ? 'damaged' : 'unavailable';
+  const isDamaged =
+    error instanceof DamagedDatabaseError ||
+    [DAMAGED_PAGE, DAMAGED_HEADER, DAMAGED_SCHEMA].some((sign) => sign.test(firstMessage(error)));
+  return isDamaged ? 'damaged' : 'unavailable';
+}
+
+export function isOutOfRoom(error: unknown): boolean {
+  return NO_ROOM.test(firstMessage(error));
 }

@@ -2,8 +2,8 @@
 // It gets one try at them, and after a failure nothing works until the page is reloaded.
 import 'expo-sqlite/web/worker';
 
-const FOLDER = 'expo-sqlite';
-const POOL_SIZE = 6;
+import { poolFolder } from './file-pool.web';
+import { mendPool } from './mend-pool.web';
 
 /** A worker keeps its files, and this lock, for up to two seconds after its page has gone. */
 function outliveLastWorker(): Promise<void> {
@@ -15,18 +15,22 @@ function outliveLastWorker(): Promise<void> {
   });
 }
 
-/** expo-sqlite makes its pool of files only in an empty folder, and a reload can cut that short. */
-async function completePool(): Promise<void> {
-  const root = await navigator.storage.getDirectory();
-  const folder = await root.getDirectoryHandle(FOLDER, { create: true });
-  const names = await Array.fromAsync(folder.keys());
-  for (let count = names.length; count > 0 && count < POOL_SIZE; count++)
-    await folder.getFileHandle(`spare-${count}`, { create: true });
+async function prepareFiles(): Promise<FileSystemDirectoryHandle> {
+  const [root] = await Promise.all([navigator.storage.getDirectory(), outliveLastWorker()]);
+  await mendPool(await poolFolder(root));
+  return root;
 }
 
-const answer = self.onmessage;
-// Whatever fails here fails again in expo-sqlite, which reports it to the page.
-const ready = outliveLastWorker()
-  .then(completePool)
-  .catch(() => undefined);
-self.onmessage = (event) => void ready.then(() => answer?.call(self, event));
+// expo-sqlite asks for its folder once its WebAssembly has loaded, so the two go on side by side.
+const prepared = prepareFiles();
+navigator.storage.getDirectory = () => prepared;
+
+// An exception would tear through SQLite in mid-commit. Told of a short write, it rolls back.
+const { write } = FileSystemSyncAccessHandle.prototype;
+FileSystemSyncAccessHandle.prototype.write = function (bytes, options) {
+  try {
+    return write.call(this, bytes, options);
+  } catch {
+    return 0;
+  }
+};

@@ -4,6 +4,7 @@ import { basename } from 'node:path';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 const MAX_PAGES = 2 ** 30;
+const MEMORY = ':memory:';
 
 const engine = initSqlJs();
 const files = new Map();
@@ -16,10 +17,17 @@ let stalled: Promise<void> | undefined;
 
 export const RECORDS_FILE = 'records-0.db';
 
-const limitGrowth = (file) => file.exec(`pragma max_page_count = ${canGrow ? MAX_PAGES : 1}`);
+function limitGrowth(file) {
+  try {
+    file.exec(`pragma max_page_count = ${canGrow ? MAX_PAGES : 1}`);
+  } catch {
+    // A file too damaged to take the limit cannot grow either.
+  }
+}
 
 async function fileNamed(name: string) {
   const { Database } = await engine;
+  if (name === MEMORY) return new Database();
   if (!files.has(name)) limitGrowth(files.set(name, new Database()).get(name));
   return files.get(name);
 }
@@ -29,6 +37,7 @@ function disconnect(connection) {
   connections.delete(connection);
   connection.cursors.forEach((cursor) => cursor.free());
   if (!connection.file) return;
+  if (connection.name === MEMORY) return connection.file.close();
   if (isInTransaction(connection.file)) connection.file.exec('rollback');
   connection.file.exec('pragma foreign_keys = off');
 }
@@ -85,9 +94,18 @@ export const disk = {
   },
   names: (): string[] => [...files.keys()],
   /** A file's committed pages. */
-  read: (name = RECORDS_FILE): Buffer => Buffer.from(files.get(name).export()),
+  read(name = RECORDS_FILE): Buffer {
+    const file = files.get(name);
+    try {
+      return Buffer.from(file.export());
+    } catch {
+      // What SQLite cannot open, it has not changed.
+      return Buffer.from(file.written);
+    }
+  },
   async write(bytes: Uint8Array, name = RECORDS_FILE) {
-    files.set(name, new (await engine).Database(new Uint8Array(bytes)));
+    const file = new (await engine).Database(new Uint8Array(bytes));
+    files.set(name, Object.assign(file, { written: bytes }));
   },
   query(sql: string, params: unknown[] = [], name = RECORDS_FILE) {
     const cursor = files.get(name).prepare(sql, params);

@@ -1,8 +1,7 @@
-import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { accuracyPercent } from '@/core/number/counts';
-import { sum } from '@/core/number/counts';
+import { accuracyPercent, sum } from '@/core/number/counts';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';
@@ -15,9 +14,9 @@ import { Text } from '@/ui/theme/text';
 import { usePalette } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 
+import { LazyChart } from './lazy-chart';
 import { SPANS } from './overview';
 
-const Chart = lazy(() => import('./chart'));
 const CHART_HEIGHT = 180;
 
 export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
@@ -59,11 +58,7 @@ export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
           aria-label={[t('progress.chart'), ...inWords].join('. ')}
           style={styles.chart}
         >
-          {(box) => (
-            <Suspense>
-              <Chart days={shown} {...box} />
-            </Suspense>
-          )}
+          {(box) => <LazyChart days={shown} {...box} />}
         </Fitted>
         <View style={styles.legend}>
           <View

@@ -3,7 +3,7 @@ import { disk } from '@test/stand-ins/sqlite';
 import { act, screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { storageStatus } from '@/records/storage-status';
+import { storageStatus } from '@/records';
 
 test('a database that is opened twice is lost when one handle is collected', async () => {
   await openDatabaseAsync('twice.db');

@@ -5,8 +5,7 @@ import { createStore, useStore } from 'zustand';
 
 import { claimStorage } from '@/platform/claim-storage';
 import { startShop, type Shop } from '@/purchases';
-import { startRecords, troubleOf, type OpenRecords, type Trouble } from '@/records';
-import { storageStatus } from '@/records/storage-status';
+import { startRecords, storageStatus, troubleOf, type OpenRecords, type Trouble } from '@/records';
 import { fonts } from '@/ui/theme/tokens';
 
 import { applyLanguage } from './language';

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { ResumeAtLaunch } from '@/features/practice';
 import { FeedbackSettingsContext } from '@/platform/feedback-settings';
+import { onDeviceLanguageChange } from '@/platform/languages';
 import { usePreloadedSounds } from '@/platform/sound';
 import { useSettings } from '@/records';
 import { goHome } from '@/ui/navigation/navigation';
@@ -11,7 +12,7 @@ import { usePalette } from '@/ui/theme/theme';
 
 import { CrashScreen } from './crash-screen';
 import { applyLanguage } from './language';
-import { UnsavedBanner } from './unsaved-banner';
+import { StorageBanner } from './storage-banner';
 
 /** Where a stroke across the beads must not be taken for a swipe back. */
 const BEAD_ROUTES = ['session', 'exam', 'free-play', 'tutorial/[step]'];
@@ -34,7 +35,10 @@ export function Screens(): ReactElement {
   const { vibration, sound, language } = useSettings();
   const feedback = useMemo(() => ({ vibration, sound }), [vibration, sound]);
   usePreloadedSounds(sound);
-  useEffect(() => applyLanguage(language), [language]);
+  useEffect(() => {
+    applyLanguage(language);
+    return onDeviceLanguageChange(() => applyLanguage(language));
+  }, [language]);
   return (
     <FeedbackSettingsContext value={feedback}>
       <Stack
@@ -46,7 +50,7 @@ export function Screens(): ReactElement {
         })}
       />
       <ResumeAtLaunch />
-      <UnsavedBanner />
+      <StorageBanner />
     </FeedbackSettingsContext>
   );
 }

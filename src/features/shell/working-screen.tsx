@@ -8,7 +8,7 @@ import { Notice } from '@/ui/layout/notice';
 import { ScrollScreen } from '@/ui/layout/screen';
 
 interface WorkingScreenProps {
-  job: 'migrating';
+  job: 'migrating' | 'salvaging';
   fraction: number;
 }
 
