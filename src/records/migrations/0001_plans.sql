@@ -236,9 +236,10 @@ FROM converted
 WHERE kind = 'paper' AND isLastPart AND passedBefore + passed = paperCount AND grade IS NOT NULL;
 --> statement-breakpoint
 
--- Each slice of the old attempts is deleted as it is copied, so that the next reuses its pages.
+-- Problems that were skipped or never reached were not stored, so the plan closes their gaps.
+-- One that cannot be read stays out of the plan, behind the rest.
 WITH tasks AS MATERIALIZED (
-  SELECT old_attempts.*, converted.place, CASE WHEN json_valid(problemJson) THEN (
+  SELECT old_attempts.rowid AS oldRow, place, `order`, CASE WHEN json_valid(problemJson) THEN (
     SELECT json_object('op', problemJson ->> 'op', 'operands', json_group_array(CAST(value AS text)))
     FROM json_each(problemJson, '$.operands')
     HAVING min(type = 'integer') AND (
@@ -248,30 +249,29 @@ WITH tasks AS MATERIALIZED (
   ) END AS task
   FROM converted JOIN old_attempts ON sessionId = converted.id
   WHERE slice = :slice AND old_attempts.learnerId IN (SELECT id FROM learners)
+), ordered AS (
+  SELECT oldRow, task, row_number() OVER (PARTITION BY place ORDER BY task IS NULL, `order`) - 1 AS newOrder
+  FROM tasks
 )
 INSERT INTO attempts (
   id, sessionId, learnerId, `order`, problemJson, correctAnswer, userAnswer, beads,
   isCorrect, isRetry, isCoached, answeredAt, localDate, activeMs, trace
 )
 SELECT
-  id, sessionId, learnerId,
-  -- Problems that were skipped or never reached were not stored, so the plan closes their gaps.
-  -- One that cannot be read stays out of the plan, behind the rest.
-  row_number() OVER (PARTITION BY place ORDER BY task IS NULL, `order`) - 1,
-  coalesce(task, 'null'), correctAnswer, userAnswer,
+  id, sessionId, learnerId, newOrder, coalesce(task, 'null'), correctAnswer, userAnswer,
   CASE WHEN trace IS NOT NULL THEN (userAnswer || substr('000000000', 1, unitRod)) + leftOver END,
   isCorrect, isRetry, userAnswer IS NULL OR id NOT IN to_coach, answeredAt, localDate, max(0, activeMs),
+  -- An event's value is its last field. Quoting it as text is several times faster than as JSON.
   CASE
-    WHEN NOT instr(trace, '"value"') THEN trace
+    WHEN trace NOT GLOB '*value*' THEN trace
     WHEN json_valid(trace) THEN (
-      SELECT json_group_array(json_replace(value, '$.value', CAST(value ->> 'value' AS text)))
+      SELECT '[' || group_concat(
+        iif(value GLOB '*value*', replace(replace(value, '"value":', '"value":"'), '}', '"}'), value)
+      ) || ']'
       FROM json_each(trace)
-      WHERE type = 'object'
     )
   END
-FROM tasks;
-
-DELETE FROM old_attempts WHERE sessionId IN (SELECT id FROM converted WHERE slice = :slice);
+FROM ordered JOIN old_attempts ON old_attempts.rowid = oldRow;
 
 INSERT INTO sessions (
   id, learnerId, chainId, part, source, kind, grade, mode, parentSessionId, isRetry, startedAt,
@@ -290,12 +290,14 @@ FROM converted AS own LEFT JOIN attempts ON sessionId = own.id
 WHERE slice = :slice
 GROUP BY place;
 
+-- Joined as text, since the JSON functions would parse every item three times.
 INSERT INTO plans (sessionId, plan)
-SELECT id, json_patch('{}', json_object(
-  'source', json(source),
-  'retryOf', parentSessionId,
-  'items', json((
-    SELECT json_group_array(json_insert(item, '$.task', json(problemJson)))
+SELECT id, format(
+  '{"source":%s,%s"items":[%s],"policy":%s}',
+  source,
+  '"retryOf":' || nullif(json_quote(parentSessionId), 'null') || ',',
+  (
+    SELECT group_concat('{"task":' || problemJson || ',' || ltrim(item, '{'))
     FROM (
       SELECT `order`, problemJson FROM attempts WHERE sessionId = own.id
       UNION ALL
@@ -304,13 +306,13 @@ SELECT id, json_patch('{}', json_object(
         SELECT row_number() OVER (ORDER BY `order`) - 1 AS mistake, problemJson
         FROM attempts WHERE sessionId = own.parentSessionId AND NOT isCorrect
       )
-      WHERE mistake >= (SELECT count(*) FROM attempts WHERE sessionId = own.id)
+      WHERE own.isRetry AND mistake >= (SELECT count(*) FROM attempts WHERE sessionId = own.id)
       ORDER BY 1
     )
     WHERE problemJson != 'null'
-  )),
-  'policy', json(policy)
-))
+  ),
+  policy
+)
 FROM converted AS own
 WHERE slice = :slice;
 --> statement-breakpoint
