@@ -39,6 +39,8 @@ export async function openApp(url = '/') {
 export async function restartApp(url = '/') {
   disk.kill();
   screen.unmount();
+  // Reanimated's queue sticks if the clock is replaced while a frame is still waiting on it.
+  jest.advanceTimersByTime(40);
   AppState.currentState = 'active';
   await openApp(url);
 }
