@@ -30,7 +30,7 @@ export const TUTORIAL_STEPS: readonly TutorialStep[] = TASKS.map(([start, change
   start: decimal(start),
   change: decimal(change),
   targetValue: decimal(start + change),
-  rods: 7,
+  rods: 3,
 }));
 
 export function demonstrationOf({ start, change }: TutorialStep): BeadMove[] {

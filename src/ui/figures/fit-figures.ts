@@ -4,6 +4,8 @@ import type { Size } from '../layout/use-size';
 export const FIGURE_EM = 0.68;
 export const LINE_EM = 1.2;
 const GUTTER_EM = 1;
+/** Kept for the rule under a list. */
+const RULE_LINES = 0.25;
 /** A list stays in one column, as on paper, until that would make it smaller than this. */
 const COMFORTABLE_SIZE = 22;
 /** So few terms in two columns would read as two problems. */
@@ -26,13 +28,18 @@ export function fitList(
   const layouts = [1, 2, 3].map((columns) => {
     const rows = Math.ceil(terms / columns);
     const across = columns * (characters + GUTTER_EM / FIGURE_EM);
-    // A quarter of a line is kept for the rule under the list.
-    return { rows, size: fitFigures(box, rows + 0.25, across, maxSize) };
+    return { rows, size: fitFigures(box, rows + RULE_LINES, across, maxSize) };
   });
   const comfortable = terms <= SHORT_LIST.terms ? SHORT_LIST.comfortableSize : COMFORTABLE_SIZE;
   return layouts.reduce((best, layout) =>
     best.size < comfortable && layout.size > best.size ? layout : best,
   );
+}
+
+/** The height of a list in type of this size, in as few columns as keep it within `mostRows`. */
+export function listHeight(terms: number, mostRows: number, size: number): number {
+  const rows = Math.ceil(terms / Math.ceil(terms / mostRows));
+  return Math.ceil((rows + RULE_LINES) * LINE_EM * size) + 1;
 }
 
 export function inColumns<Line>(lines: readonly Line[], rows: number): Line[][] {

@@ -48,7 +48,7 @@ export function ProblemCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: space.sm, gap: space.xs },
+  card: { flexGrow: 1, flexShrink: 1, padding: space.sm, gap: space.xs },
   ring: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
