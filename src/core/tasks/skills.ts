@@ -1,0 +1,84 @@
+import { range } from '../number/counts';
+import { TECHNIQUES, type DigitStep, type Technique } from '../soroban/moves';
+import { solve, type Part } from './solution';
+import type { Task } from './task';
+
+/**
+ * Something that a child can be good at. The coach sees moves, facts and methods on the beads.
+ * Any other name on an item, such as `mitori:8`, is a skill that goes by answers alone.
+ */
+export type Skill = string;
+
+/** One digit by one technique: `ten+8` adds 8 by friends of ten, and `five-3` breaks five. */
+export type MoveSkill = `${Technique}${'+' | '-'}${number}`;
+
+/** One of the 81 table facts: `fact:7x8`. */
+export type FactSkill = `fact:${number}x${number}`;
+
+export const METHOD_SKILLS = [
+  // Each number goes on once, as it is written: its digits, its sign and its rod.
+  'enter',
+  // Placing a table product: the first, one under ten, and any other.
+  'product:first',
+  'product:small',
+  'product:later',
+  // Placing a quotient digit two rods left of the remainder's head, or one.
+  'quotient:two-left',
+  'quotient:one-left',
+  // Choosing a quotient digit: where the first guess is right, and where it must be corrected.
+  'quotient:digit',
+  'quotient:corrected',
+] as const;
+export type MethodSkill = (typeof METHOD_SKILLS)[number];
+
+export function moveSkill({
+  technique,
+  amount,
+}: Pick<DigitStep, 'technique' | 'amount'>): MoveSkill {
+  return `${technique}${amount < 0 ? '-' : '+'}${Math.abs(amount)}`;
+}
+
+export function factSkill(left: number, right: number): FactSkill {
+  return `fact:${left}x${right}`;
+}
+
+/** Every digit, added or taken away, by this technique. */
+export function skillsOfTechnique(technique: Technique): MoveSkill[] {
+  return range(-9, 9).flatMap((amount) => (amount === 0 ? [] : moveSkill({ technique, amount })));
+}
+
+export function techniqueOf(skill: Skill): Technique | undefined {
+  return TECHNIQUES.find((technique) => technique === /^(.+)[+-]\d$/.exec(skill)?.[1]);
+}
+
+export function isFact(skill: Skill): skill is FactSkill {
+  return skill.startsWith('fact:');
+}
+
+/** The skill that puts a part on its proper rod. */
+export function placingSkill({ purpose, stage }: Pick<Part, 'purpose' | 'stage'>): MethodSkill {
+  if (purpose.kind === 'estimate')
+    return purpose.rodsLeft === 2 ? 'quotient:two-left' : 'quotient:one-left';
+  if (purpose.kind !== 'product') return 'enter';
+  if (purpose.left * purpose.right < 10) return 'product:small';
+  return stage === 0 ? 'product:first' : 'product:later';
+}
+
+/** What a part asks of the head, as against the fingers. */
+export function thinkingSkills(part: Pick<Part, 'purpose' | 'stage' | 'amount'>): Skill[] {
+  const { purpose, amount } = part;
+  if (purpose.kind === 'product')
+    return [factSkill(purpose.left, purpose.right), placingSkill(part)];
+  if (purpose.kind !== 'estimate') return [placingSkill(part)];
+  const isFirstGuess = Number(amount) === Math.min(9, Math.floor(purpose.into / purpose.by));
+  return [isFirstGuess ? 'quotient:digit' : 'quotient:corrected', placingSkill(part)];
+}
+
+/** Every skill that the teacher's way through a task needs, once each. */
+export function skillsOf(task: Task): Skill[] {
+  const skills = solve(task).flatMap((part) => [
+    ...(part.purpose.kind === 'lower' ? ['quotient:corrected'] : thinkingSkills(part)),
+    ...part.steps.map(moveSkill),
+  ]);
+  return [...new Set(skills)];
+}
