@@ -1,96 +1,258 @@
-import { mark } from '../session/marking';
-import { movesBetween } from '../soroban/moves';
-import { digitAt } from '../number/digits';
-import { diagnose } from './diagnosis';
-import { drillToSuggest, standingOf, talliesOf } from './tally';
+import fc from 'fast-check';
 
-const list = (...operands) => ({ op: 'list', operands });
+import {
+  attemptAt,
+  div,
+  itemFor,
+  list,
+  mul,
+  onBeads,
+  properTotals,
+  traceThrough,
+  typed,
+} from '@test/attempts';
 
-/** An attempt whose beads stood at each of these values in turn, a second apart. 0 is a Clear. */
-function attempt(problem, values) {
-  const trace = values.flatMap((value, index) => {
-    const atMs = (index + 1) * 1000;
-    if (value === 0) return { atMs, value: '0' };
-    return movesBetween(`${values[index - 1] ?? 0}`, `${value}`).map(({ rod }) => ({
-      atMs,
-      rod,
-      digit: digitAt(`${value}`, rod),
-    }));
-  });
-  const task = { ...problem, operands: problem.operands.map(String) };
-  return mark({ task, input: { kind: 'beads', frame: {} } }, { trace });
+import { plus } from '../number/decimal';
+import { seededRandom } from '../number/random';
+import { composeTasks } from '../planners/compose';
+import { wholeFrame } from '../soroban/soroban';
+import { momentsOf } from '../soroban/trace';
+import { GRADES, MODES_OF } from '../syllabus/grades';
+import { changeOf } from '../tasks/entry';
+import { blamedStage, diagnose } from './diagnosis';
+
+/** Each finding in short: the stage that is blamed, what is stated, and what is asked. */
+function said(attempt, habits?) {
+  return diagnose(attempt, habits).findings.map(({ fact, question }) =>
+    [
+      fact?.line && blamedStage(fact.line),
+      fact?.is === 'slip' ? fact.line.certain.join('+') : fact?.is,
+      question && `${question.kind}?`,
+    ]
+      .filter((word) => word !== undefined)
+      .join(' '),
+  );
 }
-const typed = (problem, value) => ({ ...attempt(problem, [value]), trace: null });
-const verdict = (answer) =>
-  diagnose(answer) && [diagnose(answer).stage, diagnose(answer).slip?.kind];
+const marks = (attempt) =>
+  diagnose(attempt).lines.map(({ after, verdict }) => `${after} ${verdict}`);
 
 test.each([
-  ['a missed carry', list(16, 2, 4, 21), [16, 18, 12, 33], 2, 'carryMissed'],
-  ['a doubled carry', list(16, 2, 4, 21), [16, 18, 12, 22, 32, 53], 2, 'carryDoubled'],
-  ['a skipped term', list(16, 2, 4, 21), [16, 20, 41], 1, 'skipped'],
-  ['a term entered twice', list(16, 23, 4, 21), [16, 39, 62, 66, 87], 1, 'twice'],
-  ['adding a minus term', list(36, -12, 21), [36, 48, 69], 1, 'sign'],
-  ['a five left behind', list(16, 7, 21), [16, 28, 49], 1, 'five'],
-  ['a wrong complement', list(18, 7, 21), [18, 26, 47], 1, 'complement'],
-  ['the wrong rod', list(16, 3, 21), [16, 46, 67], 1, 'wrongRod'],
-  ['swapped digits', list(11, 27, 40), [11, 83, 123], 1, 'misread'],
-  ['a table slip', { op: 'mul', operands: [87, 6] }, [480, 528], 1, 'table'],
+  ['a missed carry', list(16, 2, 4, 21), [16, 18, 12, 33], '2 carryMissed'],
+  ['a missed borrow', list(42, -7, 21), [42, 45, 66], '1 carryMissed'],
+  ['both carries of a term', list(28, 41, 65, 7), [28, 69, 24, 21, 31], '2 carryMissed'],
+  ['a doubled carry', list(16, 2, 4, 21), [16, 18, 32, 53], '2 carryDoubled'],
+  ['a skipped term', list(16, 2, 41, 21), [16, 57, 78], '1 skipped'],
+  ['work that stops short', list(16, 2, 41, 21), [16, 18], '2 skipped'],
+  ['a term entered twice', list(11, 23, 2, 20), [11, 34, 57, 59, 79], '1 twice'],
+  ['adding a minus term', list(36, -12, 21), [36, 48, 69], '1 sign'],
+  ['a five left behind', list(16, 7, 21), [16, 28, 49], '1 five'],
+  ['a wrong complement', list(18, 7, 21), [18, 26, 47], '1 complement'],
+  ['the wrong rod', list(16, 3, 21), [16, 46, 67], '1 wrongRod'],
+  ['swapped digits', list(11, 27, 10), [11, 83, 93], '1 misread'],
+  ['a table slip', mul(87, 6), [540, 582], '0 table'],
   [
-    'a slip after an overshoot and a fresh start',
+    'a slip after a fresh start',
     list(16, 2, 4, 21),
-    [19, 0, 17, 16, 18, 12, 33],
-    2,
-    'carryMissed',
+    [19, 'clear', 17, 16, 18, 12, 33],
+    '2 carryMissed',
   ],
-  ['a slip beside two terms done in the head', list(16, 2, 4, 21), [18, 12, 33], 2, 'carryMissed'],
-  ['the first of two slips', list(16, 7, 21, 30, 2, 45), [16, 13, 34, 36, 81], 1, 'carryMissed'],
+  ['a slip after two terms in the head', list(16, 21, 4, 21), [37, 31, 52], '2 carryMissed'],
   [
     'a slip after a corrected guess',
-    { op: 'div', operands: [864, 27] },
+    div(864, 27),
     [864, 40864, 40064, 30264, 30054, 32054, 32014],
-    2,
-    'skipped',
+    '2 skipped',
   ],
-])('finds %s', (_, problem, values, stage, kind) => {
-  expect(verdict(attempt(problem, values))).toEqual([stage, kind]);
+  ['a guess left too small', div(56, 7), [56, 756, 707], '1 digitTooSmall'],
+  ['a guess left too big', div(56, 7), [56, 956], '1 digitTooBig'],
+  ['a dividend set wrong', div(84, 2), [48, 2048, 2008, 2408, 2400], '0 misread'],
+  [
+    'a slip among twenty digits',
+    list('12345678901234567818', 4, 21),
+    ['12345678901234567818', '12345678901234567812', '12345678901234567833'],
+    '1 carryMissed',
+  ],
+  [
+    'a slip among the hundredths',
+    list(0.16, 0.02, 0.04, 0.21),
+    [0.16, 0.18, 0.12, 0.33],
+    '2 carryMissed',
+  ],
+])('finds %s', (_, task, totals, finding) => {
+  expect(said(onBeads(task, totals))).toEqual([finding]);
 });
 
-test('blames nothing when the answer was worked in the head, or is right', () => {
-  expect(verdict(attempt(list(16, 2, 4, 21, 9), [42]))).toBeUndefined();
-  expect(verdict(attempt(list(16, 2), [19, 16, 18]))).toBeUndefined();
+describe('with follow-through', () => {
+  test('every dropped carry is found, and no total is claimed that never stood', () => {
+    const attempt = onBeads(list(8, 41, 65, 7, 47), [8, 49, 4, 1, 48]);
+    expect(marks(attempt)).toEqual(['8 right', '49 right', '4 wrong', '1 wrong', '48 right']);
+    expect(said(attempt)).toEqual(['2 carryMissed', '3 carryMissed']);
+  });
+
+  test('slips that cancel are both found, though the answer is right', () => {
+    const attempt = onBeads(list(28, 4, 51, -9), [28, 22, 73, 74]);
+    expect([attempt.isCorrect, said(attempt)]).toEqual([true, ['1 carryMissed', '3 carryMissed']]);
+  });
+
+  test('putting a slip right later is no second slip', () => {
+    expect(marks(onBeads(list(28, 4, 51, 12), [28, 22, 73, 85, 95]))).toEqual([
+      '28 right',
+      '22 wrong',
+      '73 right',
+      '95 mended',
+    ]);
+  });
+
+  test('a subtraction that an earlier slip made impossible is not blamed', () => {
+    expect(said(onBeads(list(68, 51, -32, 11), [68, 19, 87, 98]))).toEqual([
+      '1 totals carryMissed?',
+    ]);
+  });
+
+  test('a whole product one rod left is one slip', () => {
+    const attempt = onBeads(mul(345, 7), [21000, 23800, 24150]);
+    expect(said(attempt)).toEqual(['0 wrongRod']);
+    expect(marks(attempt)).toEqual(['21000 wrong', '23800 shifted', '24150 shifted']);
+  });
 });
 
-test('explains a typed answer only when exactly one slip fits', () => {
-  expect(verdict(typed(list(16, 23, 47), 63))).toEqual([1, 'skipped']);
-  expect(verdict(typed(list(8, 7, 9), 14))).toBeUndefined();
+describe('where two causes leave the same beads', () => {
+  const attempt = onBeads(list(36, 5), [36, 31]);
+
+  test('only the totals are stated', () => {
+    const [{ fact }] = diagnose(attempt).findings;
+    expect(fact).toMatchObject({
+      is: 'totals',
+      line: { before: '36', expected: '41', after: '31' },
+    });
+  });
+
+  test.each(['carryMissed', 'sign'])('a known habit, %s, chooses the question', (habit) => {
+    expect(said(attempt, ['table', habit])).toEqual([`1 totals ${habit}?`]);
+  });
+
+  test('a habit within the problem still makes no fact', () => {
+    expect(said(onBeads(list(18, 9, 19, 5), [18, 17, 26, 21]), ['sign']).at(-1)).toBe(
+      '3 totals carryMissed?',
+    );
+  });
 });
 
-test('tallies each step up to the slip, with its time', () => {
-  expect(talliesOf(attempt(list(4, 3, 9, 1), [4, 7, 6, 7]))).toEqual([
-    { technique: 'direct', tries: 1, slips: 0, activeMs: 1000 },
-    { technique: 'five', tries: 1, slips: 0, activeMs: 1000 },
-    { technique: 'ten', tries: 1, slips: 1, activeMs: 0 },
-  ]);
+describe('division', () => {
+  test('30 ÷ 6 with the 5 one rod too far right', () => {
+    const [{ fact }, ...others] = diagnose(onBeads(div(30, 6), [30, 80, 50])).findings;
+    expect(others).toEqual([]);
+    expect(fact).toMatchObject({
+      is: 'slip',
+      entry: { purpose: { kind: 'estimate' }, amount: '5' },
+      line: { slips: [{ kind: 'wrongRod', rodsOff: -1 }] },
+    });
+  });
+
+  test.each([
+    ['on the ones rod', onBeads(div(56, 7), [7])],
+    ['typed', typed(div(56, 7), 7)],
+  ])('56 ÷ 7 answered 7, %s, is multiplied back and no step is blamed', (_, attempt) => {
+    expect(diagnose(attempt)).toMatchObject({
+      lines: [],
+      findings: [
+        { fact: { is: 'check', given: '7', product: '49' }, question: { kind: 'digitTooSmall' } },
+      ],
+    });
+  });
+
+  test.each([
+    [[2538, 22538], { stage: 1, places: [2, 0] }],
+    [[2538, 22538, 20738, 28738, 28018, 28218], { stage: 3, places: [0, 0] }],
+  ])('2538 ÷ 9 through %j names which 2 lost its subtraction', (totals, entry) => {
+    expect(diagnose(onBeads(div(2538, 9), totals)).findings).toMatchObject([
+      { fact: { is: 'slip', entry: { ...entry, amount: '-18' }, line: { certain: ['skipped'] } } },
+    ]);
+  });
+
+  test('a dividend, and then an answer from the head, is only multiplied back', () => {
+    expect(said(onBeads(div(84, 2), [84, 43]))).toEqual(['check digitTooBig?']);
+  });
+
+  test('a typed quotient without its zero raises the question of rods', () => {
+    expect(said(typed(div(921, 3), 37))).toEqual(['check wrongRod?']);
+  });
 });
 
-test.each([
-  [5, 1, 5000, 'tooLittle'],
-  [5, 2, 5000, 'needsWork'],
-  [40, 2, 80_000, 'solid'],
-  [40, 4, 80_000, 'needsWork'],
-  [20, 0, 200_000, 'slow'],
-])('%d tries with %d slips in %d ms is %s', (tries, slips, activeMs, standing) => {
-  expect(standingOf({ tries, slips, activeMs })).toBe(standing);
+describe('an answer with no steps to see', () => {
+  test.each([
+    ['set on the beads', onBeads(list(16, 2, 4, 21, 9), [42])],
+    ['set for two terms', onBeads(list(36, 5), [31])],
+    ['typed', typed(list(16, 23, 47), 63)],
+  ])('states nothing: %s', (_, attempt) => {
+    const { lines, findings } = diagnose(attempt);
+    expect([lines, findings.map(({ fact }) => fact)]).toEqual([[], [undefined]]);
+  });
+
+  test.each([
+    [list(16, 23, 47), 63, [], 'skipped?'],
+    [list(8, 41, 65, 7, 47), 48, [], 'carryMissed?'],
+    [mul(345, 7), 24150, [], 'wrongRod?'],
+    [list(36, 5), 31, [], ''],
+    [list(36, 5), 31, ['carryMissed'], 'carryMissed?'],
+  ])('%j typed as %d with habits %j asks "%s"', (task, answer, habits, question) => {
+    expect(said(typed(task, answer), habits)).toEqual([question]);
+  });
 });
 
-test('suggests a drill only for a weak technique that slipped in this session', () => {
-  const answers = [attempt(list(16, 2, 4, 21), [16, 18, 12, 33])];
-  const record = (slips) => [
-    { technique: 'five', tries: 9, slips: 4 },
-    { technique: 'ten', tries: 9, slips },
-  ];
-  expect([drillToSuggest(answers, record(3)), drillToSuggest(answers, record(1))]).toEqual([
-    'ten',
-    undefined,
-  ]);
+describe('with beads to work on and a keypad', () => {
+  const item = itemFor(list(16, 23, 40), { input: { kind: 'keypad', frame: wholeFrame(7) } });
+
+  test('right beads and a wrong answer are a slip in copying', () => {
+    expect(said(attemptAt(item, { trace: traceThrough([16, 39, 79]), typed: '97' }))).toEqual([
+      'copied',
+    ]);
+  });
+
+  test('finishing in the head is not skipping', () => {
+    expect(said(attemptAt(item, { trace: traceThrough([16, 39]), typed: '79' }))).toEqual([]);
+  });
+});
+
+test('a product taken from the right is marked in that order', () => {
+  expect(marks(onBeads(mul(234, 2), [8, 68, 668]))).toEqual(['8 right', '68 right', '668 wrong']);
+});
+
+const anyTask = fc
+  .tuple(fc.constantFrom(...GRADES), fc.constantFrom(...MODES_OF.abacus), fc.integer())
+  .map(([grade, mode, seed]) => composeTasks(grade, mode, 1, seededRandom(seed))[0]);
+
+test('right work has no slip, whichever digits a division guesses', () => {
+  fc.assert(
+    fc.property(anyTask, fc.integer({ min: 1, max: 9 }), (task, digit) => {
+      const totals = properTotals(task, ({ firstGuess }) => Math.min(firstGuess, digit));
+      expect(said(onBeads(task, totals))).toEqual([]);
+    }),
+    { seed: 1, numRuns: 60 },
+  );
+});
+
+test('whatever the hand does, the lines tell the trace, and a wrong answer has a finding', () => {
+  const nudge = fc.record({ at: fc.nat(), rod: fc.nat(5), digit: fc.nat(9) });
+  fc.assert(
+    fc.property(anyTask, fc.array(nudge, { minLength: 1, maxLength: 12 }), (task, nudges) => {
+      const trace = traceThrough(properTotals(task));
+      for (const { at, rod, digit } of nudges)
+        Object.assign(trace[at % trace.length], { rod, digit });
+      const attempt = attemptAt(itemFor(task), { trace });
+      const { lines, findings } = diagnose(attempt);
+
+      const stood = momentsOf(trace).map(({ value }) => value);
+      let at = 0;
+      for (const { before, after, expected, entries, verdict } of lines) {
+        expect(before).toBe(stood[at]);
+        at = stood.indexOf(after, at);
+        expect(at).not.toBe(-1);
+        expect(expected).toBe(entries.map(changeOf).reduce(plus, before));
+        if (verdict !== 'unjudged') expect(after === expected).toBe(verdict === 'right');
+      }
+      expect(attempt.isCorrect || findings.length > 0).toBe(true);
+    }),
+    { seed: 2, numRuns: 80 },
+  );
 });

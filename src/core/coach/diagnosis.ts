@@ -1,29 +1,108 @@
+import { times, type Decimal } from '../number/decimal';
 import type { Attempt } from '../session/attempt';
+import { readBeads } from '../session/marking';
+import type { Entry } from '../tasks/entry';
+import { entriesOf, RIGHT_AT_ONCE } from '../tasks/solution';
 import { answerOf } from '../tasks/task';
-import { momentsOf } from '../soroban/trace';
-import { diagnoseDivision } from './diagnose-division';
-import { diagnoseSum } from './diagnose-sum';
-import { slipsIn } from './slips';
-import { stagesOf, type Diagnosis, type Stage } from './stages';
+import { followTrace } from './follow/follow';
+import type { Line } from './follow/lines';
+import type { SlipKind } from './slips';
+import { suspectsInQuotient, suspectsInSum, type Suspect } from './suspects';
 
-export type { Diagnosis };
+/** Something that the record shows for certain. */
+export type Fact =
+  /** A line went wrong, in just these ways. */
+  | { readonly is: 'slip'; readonly line: Line; readonly entry: Entry }
+  /** A line went wrong, and only its totals are certain. */
+  | { readonly is: 'totals'; readonly line: Line }
+  /** The answer, multiplied back, does not make the dividend. */
+  | { readonly is: 'check'; readonly given: Decimal; readonly product: Decimal }
+  /** The quotient is right, but beads stand to its right. */
+  | { readonly is: 'leftOver'; readonly amount: Decimal }
+  /** What was typed is not the right answer that the beads showed. */
+  | { readonly is: 'copied'; readonly beads: Decimal; readonly given: Decimal };
 
-/** Finds where a wrong answer first went wrong. When unsure, it blames nothing. */
-export function diagnose({ task, given, beads, trace, isCorrect }: Attempt): Diagnosis | undefined {
-  if (isCorrect || given === null) return undefined;
-  const stages = stagesOf(task);
-  const values = trace && momentsOf(trace).map(({ value }) => Number(value));
-  if (task.op === 'div') return values ? diagnoseDivision(stages, values) : undefined;
-  const error = Number(beads ?? given) - Number(answerOf(task));
-  return values ? diagnoseSum(stages, values, error) : onlyExplanation(stages, error);
+export interface Question extends Suspect {
+  /** The same slip would fit at no other entry. */
+  readonly isPlaced: boolean;
 }
 
-/** A typed answer leaves only its error to go by. */
-function onlyExplanation(stages: readonly Stage[], error: number): Diagnosis | undefined {
-  const explanations = stages.flatMap(({ index, parts }) =>
-    slipsIn(parts)
-      .filter((slip) => slip.error === error)
-      .map((slip) => ({ stage: index, parts, slip })),
-  );
-  return explanations.length === 1 ? explanations[0] : undefined;
+export interface Finding {
+  readonly fact?: Fact;
+  readonly question?: Question;
+}
+
+export interface Diagnosis {
+  /** The child's own work, step by step. Empty if no step of it was seen on the beads. */
+  readonly lines: readonly Line[];
+  /** One for each slip, in order. A wrong answer has at least one, though it may say nothing. */
+  readonly findings: readonly Finding[];
+}
+
+/** Marks an attempt as a teacher does. `habits`, strongest first, choose questions and never facts. */
+export function diagnose(attempt: Attempt, habits: readonly SlipKind[] = []): Diagnosis {
+  const followed = followTrace(attempt);
+  const lines = followed.length === 1 && followed[0]?.entries.length !== 1 ? [] : followed;
+  const known = [...lines.flatMap(({ certain }) => certain), ...habits];
+  const findings = lines
+    .filter(({ verdict }) => verdict === 'wrong')
+    .map((line) => findingIn(line, attempt, known));
+  const isUnexplained = findings.length === 0 && !attempt.isCorrect;
+  return { lines, findings: isUnexplained ? [findingInAnswer(attempt, known)] : findings };
+}
+
+/** The term, table product or quotient digit that a line is blamed on, if it is just one. */
+export function blamedStage({ verdict, entries }: Line): number | undefined {
+  const stage = entries[0]?.stage;
+  return verdict === 'wrong' && entries.every((entry) => entry.stage === stage) ? stage : undefined;
+}
+
+function findingIn(line: Line, attempt: Attempt, habits: readonly SlipKind[]): Finding {
+  const { entries, before, after, certain, possible } = line;
+  const [entry] = entries;
+  if (entry && certain.length > 0) return { fact: { is: 'slip', line, entry } };
+  // A quotient may end on the unit rod, so the beads need not ever show the method's last total.
+  const isLast = after === attempt.beads && entries.length > 1;
+  if (attempt.task.op === 'div' && isLast && readBeads(attempt.task, after).onesRod === 0)
+    return findingInAnswer(attempt, habits);
+  const question =
+    entry && possible.length > 0
+      ? questionFrom(
+          possible.map((kind) => ({ kind, entry })),
+          [...habits, ...possible],
+        )
+      : questionFrom(suspectsInSum(before, entries, after), habits);
+  return { fact: { is: 'totals', line }, question };
+}
+
+function findingInAnswer({ task, given, beads }: Attempt, habits: readonly SlipKind[]): Finding {
+  if (given === null || task.op === 'pair') return {};
+  const right = answerOf(task);
+  const onBeads = readBeads(task, beads ?? '0');
+  if (beads !== null && onBeads.value === right) {
+    return given === right
+      ? { fact: { is: 'leftOver', amount: onBeads.leftOver } }
+      : { fact: { is: 'copied', beads: right, given } };
+  }
+  const entries = entriesOf(task, RIGHT_AT_ONCE).filter(({ amount }) => amount !== '0');
+  if (task.op !== 'div')
+    return { question: questionFrom(suspectsInSum('0', entries, given), habits) };
+
+  const [dividend, divisor] = task.operands;
+  const isExact = times(right, divisor) === dividend;
+  return {
+    fact: isExact ? { is: 'check', given, product: times(given, divisor) } : undefined,
+    question: questionFrom(suspectsInQuotient(entries, right, given), habits),
+  };
+}
+
+/** Asks about the strongest habit that fits, or else about the only kind that does. */
+function questionFrom(
+  suspects: readonly Suspect[],
+  habits: readonly SlipKind[],
+): Question | undefined {
+  const kinds = [...new Set(suspects.map(({ kind }) => kind))];
+  const kind = habits.find((habit) => kinds.includes(habit)) ?? (kinds.length === 1 && kinds[0]);
+  const [first, ...others] = suspects.filter((suspect) => suspect.kind === kind);
+  return first && { ...first, isPlaced: others.every(({ entry }) => entry === first.entry) };
 }

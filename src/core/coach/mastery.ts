@@ -27,6 +27,7 @@ export interface Mastery {
   readonly tries: number;
   readonly slips: number;
   readonly doubts: number;
+  readonly recentSlipShare: number;
   /** Right tries since the last attempt with a slip or a doubt. */
   readonly streak: number;
   /** Undefined until a try has been right. */
@@ -43,38 +44,45 @@ const NEEDS_WORK_SHARE = 0.15;
 const SOLID_SHARE = 0.08;
 const SLOW_TRY_MS = 6000;
 
+const COUNTS = ['tries', 'slips', 'doubts'] as const;
+
 /** How a learner stands on these skills, taken together. The evidence is newest first. */
 export function masteryOf(record: readonly Evidence[], skills: readonly Skill[]): Mastery {
-  const rows: (Evidence & { weight: number })[] = [];
-  let age = 0;
+  const plain = { tries: 0, slips: 0, doubts: 0 };
+  const weighed = { ...plain };
+  let [activeMs, streak, isOneStep] = [0, 0, true];
   for (const row of record) {
+    const age = plain.tries + plain.doubts;
     if (age >= RECENT_TRIES) break;
     if (!skills.includes(row.skill)) continue;
-    rows.push({ ...row, weight: 0.5 ** (age / HALF_LIFE_TRIES) });
-    age += row.tries + row.doubts;
+    const weight = 0.5 ** (age / HALF_LIFE_TRIES);
+    for (const count of COUNTS) {
+      plain[count] += row[count];
+      weighed[count] += row[count] * weight;
+    }
+    activeMs += row.activeMs;
+    if (plain.slips + plain.doubts === 0) streak = plain.tries;
+    if (age === 0) isOneStep = isFact(row.skill) || techniqueOf(row.skill) !== undefined;
   }
-  type Count = 'tries' | 'slips' | 'doubts' | 'activeMs';
-  const plain = (count: Count): number => sum(rows.map((row) => row[count]));
-  const weighed = (count: Count): number => sum(rows.map((row) => row[count] * row.weight));
-
-  const [tries, slips, doubts] = [plain('tries'), plain('slips'), plain('doubts')];
-  const msPerTry = tries > slips ? plain('activeMs') / (tries - slips) : undefined;
-  const lastFault = rows.findIndex((row) => row.slips + row.doubts > 0);
-  const streak = lastFault === -1 ? tries : sum(rows.slice(0, lastFault).map((row) => row.tries));
+  const { tries, slips, doubts } = plain;
+  const msPerTry = tries > slips ? activeMs / (tries - slips) : undefined;
+  const recentSlipShare = slips && weighed.slips / weighed.tries;
 
   const standing = (): Standing => {
-    if (weighed('slips') >= Math.max(PATTERN_SLIPS, NEEDS_WORK_SHARE * weighed('tries')))
-      return 'needsWork';
+    if (weighed.slips >= PATTERN_SLIPS && recentSlipShare >= NEEDS_WORK_SHARE) return 'needsWork';
     if (tries + doubts < ENOUGH_TRIES) return 'tooLittle';
-    if (weighed('slips') + weighed('doubts') > SOLID_SHARE * weighed('tries')) return 'unsure';
-    const isOneStep = rows.every(({ skill }) => isFact(skill) || techniqueOf(skill));
+    if (weighed.slips + weighed.doubts > SOLID_SHARE * weighed.tries) return 'unsure';
     return isOneStep && (msPerTry ?? 0) > SLOW_TRY_MS ? 'slow' : 'solid';
   };
-  return { standing: standing(), tries, slips, doubts, streak, msPerTry };
+  return { standing: standing(), tries, slips, doubts, recentSlipShare, streak, msPerTry };
 }
 
 /** Every single skill that needs work, the one that slipped last coming first. */
 export function slippingSkills(record: readonly Evidence[]): Skill[] {
-  const slipped = new Set(record.filter(({ slips }) => slips > 0).map(({ skill }) => skill));
-  return [...slipped].filter((skill) => masteryOf(record, [skill]).standing === 'needsWork');
+  const slipped = new Map<Skill, Evidence[]>();
+  for (const { skill, slips } of record) if (slips > 0) slipped.set(skill, []);
+  for (const row of record) slipped.get(row.skill)?.push(row);
+  return [...slipped].flatMap(([skill, rows]) =>
+    masteryOf(rows, [skill]).standing === 'needsWork' ? skill : [],
+  );
 }

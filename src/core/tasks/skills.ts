@@ -1,5 +1,6 @@
 import { range } from '../number/counts';
 import { TECHNIQUES, type DigitStep, type Technique } from '../soroban/moves';
+import type { Entry } from './entry';
 import { solve, type Part } from './solution';
 import type { Task } from './task';
 
@@ -55,30 +56,43 @@ export function isFact(skill: Skill): skill is FactSkill {
   return skill.startsWith('fact:');
 }
 
-/** The skill that puts a part on its proper rod. */
-export function placingSkill({ purpose, stage }: Pick<Part, 'purpose' | 'stage'>): MethodSkill {
-  if (purpose.kind === 'estimate')
-    return purpose.rodsLeft === 2 ? 'quotient:two-left' : 'quotient:one-left';
-  if (purpose.kind !== 'product') return 'enter';
-  if (purpose.left * purpose.right < 10) return 'product:small';
-  return stage === 0 ? 'product:first' : 'product:later';
+export function isMethod(skill: Skill): skill is MethodSkill {
+  return METHOD_SKILLS.some((method) => method === skill);
 }
 
-/** What a part asks of the head, as against the fingers. */
-export function thinkingSkills(part: Pick<Part, 'purpose' | 'stage' | 'amount'>): Skill[] {
-  const { purpose, amount } = part;
-  if (purpose.kind === 'product')
-    return [factSkill(purpose.left, purpose.right), placingSkill(part)];
-  if (purpose.kind !== 'estimate') return [placingSkill(part)];
-  const isFirstGuess = Number(amount) === Math.min(9, Math.floor(purpose.into / purpose.by));
-  return [isFirstGuess ? 'quotient:digit' : 'quotient:corrected', placingSkill(part)];
+/** The skill that puts an entry on its proper rod. */
+export function placingSkill({ purpose, stage }: Entry): MethodSkill {
+  switch (purpose.kind) {
+    case 'term':
+    case 'dividend':
+      return 'enter';
+    case 'product':
+      if (purpose.left * purpose.right < 10) return 'product:small';
+      return stage === 0 ? 'product:first' : 'product:later';
+    case 'estimate':
+      return purpose.into < 10 ? 'quotient:two-left' : 'quotient:one-left';
+    case 'lower':
+    case 'giveBack':
+    case 'raise':
+    case 'takeAgain':
+      return 'quotient:corrected';
+  }
+}
+
+/** The skill that finds an entry's amount. */
+export function amountSkill(entry: Entry): Skill {
+  const { purpose } = entry;
+  if (purpose.kind === 'product') return factSkill(purpose.left, purpose.right);
+  if (purpose.kind !== 'estimate') return placingSkill(entry);
+  return purpose.firstGuess === purpose.rightDigit ? 'quotient:digit' : 'quotient:corrected';
+}
+
+/** What a part asks of the head, and then of the fingers at each step. */
+export function skillsOfPart(part: Part): Skill[] {
+  return [...new Set([amountSkill(part), placingSkill(part)]), ...part.steps.map(moveSkill)];
 }
 
 /** Every skill that the teacher's way through a task needs, once each. */
 export function skillsOf(task: Task): Skill[] {
-  const skills = solve(task).flatMap((part) => [
-    ...(part.purpose.kind === 'lower' ? ['quotient:corrected'] : thinkingSkills(part)),
-    ...part.steps.map(moveSkill),
-  ]);
-  return [...new Set(skills)];
+  return [...new Set(solve(task).flatMap(skillsOfPart))];
 }

@@ -1,0 +1,63 @@
+/** How surprising each thing is, in the units of `Account.cost`: 2.3 more is ten times rarer. */
+export const COST = {
+  // Harmless
+  extraStroke: 1.6,
+  extraVisit: 2.2,
+  /** Beyond this much on one rod, further waste counts half. */
+  fumble: 3.5,
+  /** A digit and its carry made as one move. */
+  shortcut: 2.5,
+  /** Moves that end where they began. */
+  detour: 3.5,
+  inHead: 3,
+  eachMoreInHead: 0.4,
+  /** A total that was worked in the head, and yet stood on the beads in passing. */
+  coincidence: 2,
+  otherOrder: 3,
+  mended: 6.5,
+  /** A step that ends in mid-flow, with a longer pause close by. */
+  mostForNoPause: 1.5,
+
+  // Slips of the fingers
+  carryMissed: 4,
+  carryDoubled: 5,
+  fiveLeftBehind: 4.3,
+  fiveNeedless: 5.3,
+  complement: 4.4,
+  eachBeadOff: 0.6,
+  miscount: 7,
+  strayBead: 8,
+
+  // Slips of a whole number
+  skipped: 4.5,
+  twice: 5,
+  sign: 5,
+  wrongRod: 5,
+  misread: 5.5,
+  table: 5.5,
+  /** For the less likely form of a slip, such as two rods off. */
+  rarerForm: 3,
+  unknown: 6,
+  eachUnknownVisit: 2.3,
+
+  // Quotient digits
+  likelyGuess: 1,
+  nearGuess: 2.5,
+  wildGuess: 4.5,
+  neededCorrection: 0.3,
+  needlessCorrection: 4,
+  uncorrected: 3.5,
+  /** In a way of the child's own to the right digit and remainder. */
+  eachOwnStroke: 0.6,
+  mostForOwnWay: 9,
+  /** Whatever is done once an earlier slip has left no right move. */
+  noRightMove: 2,
+
+  // Work that cannot be followed
+  answerOnly: 8.5,
+  lost: 8,
+  eachLostDigit: 5,
+
+  /** Taken off a slip of a kind that the attempt has shown already. */
+  habit: 2.8,
+} as const;

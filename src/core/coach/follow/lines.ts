@@ -1,0 +1,132 @@
+import { sum } from '../../number/counts';
+import { plus, type Decimal } from '../../number/decimal';
+import type { Moment } from '../../soroban/trace';
+import { changeOf, type Entry } from '../../tasks/entry';
+import { kindsOf, type Slip, type SlipKind } from '../slips';
+import type { Alignment } from './align';
+import type { Reading, Verdict } from './readings';
+
+/** One step of the child's work, marked from the total that they had. */
+export interface Line {
+  /** More than one if no total between them is known for sure. */
+  readonly entries: readonly Entry[];
+  /** What the beads read, from the step's start to its end. */
+  readonly moments: readonly Moment[];
+  readonly before: Decimal;
+  readonly after: Decimal;
+  /** What the entries make of `before`. */
+  readonly expected: Decimal;
+  readonly verdict: Verdict;
+  /** The likeliest account of a wrong line. Empty if its slip could not be placed. */
+  readonly slips: readonly Slip[];
+  /** The kinds among them that the moves leave no doubt of. */
+  readonly certain: readonly SlipKind[];
+  /** Every kind that would leave the same beads, likeliest first. */
+  readonly possible: readonly SlipKind[];
+}
+
+const NO_SLIPS = { slips: [], certain: [], possible: [] };
+const SURE_OF_PLACE = 0.75;
+const SURE_OF_KIND = 0.9;
+/** A step with this chance of holding a neighbour's slip shares the doubt. */
+const SUSPECT = 0.05;
+
+/** A line that is judged by its totals alone. */
+export function lineOf(entries: readonly Entry[], moments: readonly Moment[]): Line {
+  const [before, after] = [moments[0]?.value ?? '0', moments.at(-1)?.value ?? '0'];
+  const expected = entries.map(changeOf).reduce(plus, before);
+  const verdict = after === expected ? 'right' : 'wrong';
+  return { entries, moments, before, after, expected, verdict, ...NO_SLIPS };
+}
+
+/** The best reading of a trace, less whatever another reading throws into doubt. */
+export function linesOf({ best, chances }: Alignment, moments: readonly Moment[]): Line[] {
+  const wrongs = chances.filter(
+    ({ reading, chance }) => reading.verdict === 'wrong' && chance > 1e-4,
+  );
+  const blaming = ({ entries }: Reading): Alignment['chances'] =>
+    wrongs.filter(({ reading }) => isPlaced(reading) && isSameStep(reading.entries[0], entries[0]));
+  const chanceOf = (some: Alignment['chances']): number => sum(some.map(({ chance }) => chance));
+  const isSure = (read: Reading): boolean =>
+    isPlaced(read) && chanceOf(blaming(read)) >= SURE_OF_PLACE;
+  const isInDoubt = (read: Reading): boolean =>
+    read.verdict === 'wrong'
+      ? !isSure(read)
+      : chanceOf(wrongs.filter(({ reading }) => sharesStep(reading, read))) >= SUSPECT;
+
+  const joined = (readings: readonly Reading[]): Line =>
+    lineOf(
+      readings.flatMap(({ entries }) => entries),
+      moments.slice(readings[0]?.from, (readings.at(-1)?.to ?? 0) + 1),
+    );
+
+  function marked(read: Reading): Line[] {
+    if (read.verdict !== 'wrong') return [{ ...joined([read]), verdict: read.verdict }];
+    const accounts = [...read.accounts].sort((one, other) => one.cost - other.cost);
+    const slips = accounts[0]?.slips ?? [];
+    const rivals = blaming(read);
+    const certain = kindsOf(slips).filter(
+      (kind) =>
+        sum(rivals.map(({ reading, chance }) => chance * shareOf(kind, reading))) >=
+        SURE_OF_KIND * chanceOf(rivals),
+    );
+    const possible = kindsOf(accounts.flatMap((account) => account.slips));
+    // Where the work stopped short, the first step that is missing takes the blame.
+    return read.entries.map((entry, at) => {
+      const line = joined([{ ...read, entries: [entry] }]);
+      return at === 0
+        ? { ...line, verdict: 'wrong', slips, certain, possible }
+        : { ...line, verdict: 'unjudged' };
+    });
+  }
+
+  return runsOf(best, isInDoubt)
+    .flatMap((run) =>
+      run.some((read) => read.verdict === 'wrong' && !isSure(read))
+        ? joined(run)
+        : run.flatMap(marked),
+    )
+    .map((line, at, lines) =>
+      rodsOffIn(line) !== undefined &&
+      line.entries[0]?.places &&
+      rodsOffIn(line) === rodsOffIn(lines[at - 1])
+        ? { ...line, verdict: 'shifted', ...NO_SLIPS }
+        : line,
+    );
+}
+
+function isPlaced({ entries, from, to }: Reading): boolean {
+  return entries.length === 1 || from === to;
+}
+
+function isSameStep(one: Entry | undefined, other: Entry | undefined): boolean {
+  return one?.stage === other?.stage && one?.rod === other?.rod;
+}
+
+function sharesStep(one: Reading, other: Reading): boolean {
+  return one.entries.some((entry) => other.entries.some((each) => isSameStep(entry, each)));
+}
+
+/** Habits are left out of this: two causes that leave the same beads stay two. */
+function shareOf(kind: SlipKind, { accounts }: Reading): number {
+  const oddsOf = (some: Reading['accounts']): number =>
+    sum(some.map(({ cost }) => Math.exp(-cost)));
+  return oddsOf(accounts.filter(({ slips }) => kindsOf(slips).includes(kind))) / oddsOf(accounts);
+}
+
+function rodsOffIn(line: Line | undefined): number | undefined {
+  return line?.slips[0]?.rodsOff;
+}
+
+/** Neighbours that both pass the test come together, and everything else stands alone. */
+function runsOf<T>(items: readonly T[], test: (item: T) => boolean): T[][] {
+  const runs: T[][] = [];
+  let isOpen = false;
+  for (const item of items) {
+    const passes = test(item);
+    if (isOpen && passes) runs.at(-1)?.push(item);
+    else runs.push([item]);
+    isOpen = passes;
+  }
+  return runs;
+}

@@ -1,0 +1,119 @@
+import { isFiveDown, onesUp } from '../../soroban/rods';
+import type { SlipKind } from '../slips';
+import { COST } from './costs';
+import type { RodWork } from './track';
+
+/** What one rod was asked to take, and what became of it. `digit` and `carry` share a sign. */
+export interface RodCase {
+  readonly from: number;
+  readonly to: number;
+  readonly digit: number;
+  readonly carry: number;
+  readonly work: RodWork;
+}
+
+/** One way in which a rod may have come to its digit. */
+export interface RodWay {
+  readonly cost: number;
+  /** How many carries it owes to the next rod. */
+  readonly owed: number;
+  readonly slip?: { readonly kind?: SlipKind; readonly isInCarry: boolean };
+}
+
+const onRod = (value: number): number => (value + 20) % 10;
+const overflow = (value: number): number => Math.abs(Math.floor(value / 10));
+const showed = ({ shown }: RodWork, digit: number): boolean => (shown & (1 << digit)) !== 0;
+
+export function waysOnRod(rodCase: RodCase): RodWay[] {
+  const { from, to, digit, carry, work } = rodCase;
+  if (onRod(from + digit + carry) === to)
+    return [{ cost: rightCost(rodCase), owed: overflow(from + digit + carry) }];
+  if (digit === 0 && carry === 0)
+    return [
+      { cost: COST.strayBead + wasteOn(work, from, to), owed: 0, slip: { isInCarry: false } },
+    ];
+  if (digit === 0 || carry === 0)
+    return [slipped(from, digit + carry, to, digit === 0, wasteOn(work, from, to), 0)];
+  // From the left the digit comes first, and from the right the carry does.
+  return [...slipsInTurn(rodCase, false), ...slipsInTurn(rodCase, true)];
+}
+
+/** The waste on a rod that ended on the right digit. */
+export function rightCost({ from, to, digit, carry, work }: RodCase): number {
+  const direct = wasteOn(work, from, to);
+  if (carry === 0 || (digit === 0 && Math.abs(carry) === 1)) return direct;
+  const one = Math.sign(carry);
+  const carries = Array<number>(Math.abs(carry)).fill(one);
+  const inTurn = (amounts: number[]): number => {
+    let value = from;
+    const stops = amounts.map((amount) => (value = onRod(value + amount)));
+    return stops.every((stop) => showed(work, stop)) ? wasteOn(work, from, ...stops) : Infinity;
+  };
+  return Math.min(inTurn([digit, ...carries]), inTurn([...carries, digit]), COST.shortcut + direct);
+}
+
+/** The rod took two amounts, and one of them went wrong. */
+function slipsInTurn({ from, to, digit, carry, work }: RodCase, isCarryFirst: boolean): RodWay[] {
+  const [first, second] = isCarryFirst ? [carry, digit] : [digit, carry];
+  const ways: RodWay[] = [];
+  const wrongStop = onRod(to - second);
+  if (showed(work, wrongStop)) {
+    const waste = wasteOn(work, from, wrongStop, to);
+    ways.push(slipped(from, first, wrongStop, isCarryFirst, waste, overflow(wrongStop + second)));
+  }
+  const rightStop = onRod(from + first);
+  if (showed(work, rightStop)) {
+    const waste = wasteOn(work, from, rightStop, to);
+    ways.push(slipped(rightStop, second, to, !isCarryFirst, waste, overflow(from + first)));
+  }
+  return ways;
+}
+
+/** Names the slip by which adding `amount` to `from` gave `to`. */
+function slipped(
+  from: number,
+  amount: number,
+  to: number,
+  isInCarry: boolean,
+  waste: number,
+  alsoOwed: number,
+): RodWay {
+  const right = onRod(from + amount);
+  const off = Math.abs(to - right);
+  const way = (cost: number, kind?: SlipKind): RodWay => ({
+    cost: cost + waste,
+    owed: overflow(from + amount) + alsoOwed,
+    slip: { kind, isInCarry },
+  });
+  // A carry that moved nothing was missed, which is for the rod that owed it to tell.
+  if (isInCarry && to === from) return way(Infinity);
+  if (off === 5)
+    return way(
+      isFiveDown(from) === isFiveDown(to) ? COST.fiveLeftBehind : COST.fiveNeedless,
+      'five',
+    );
+  const needsFriend = right !== from + amount || (onesUp(right) - onesUp(from)) * amount < 0;
+  if (needsFriend) return way(COST.complement + off * COST.eachBeadOff, 'complement');
+  return way(COST.miscount);
+}
+
+/** The cost of whatever the hand did on a rod beyond taking it through these digits. */
+export function allWasteOn(work: RodWork, from: number, stops: readonly number[]): number {
+  let { strokes, visits } = work;
+  let digit = from;
+  let onesWay = 0;
+  for (const stop of stops) {
+    const way = Math.sign(onesUp(stop) - onesUp(digit)) || onesWay;
+    strokes -= Number(isFiveDown(stop) !== isFiveDown(digit)) + Number(way !== onesWay);
+    visits -= Number(stop !== digit);
+    digit = stop;
+    onesWay = way;
+  }
+  return Math.max(0, strokes) * COST.extraStroke + Math.max(0, visits) * COST.extraVisit;
+}
+
+/** A hand that has fumbled once on a rod is likely to go on fumbling there. */
+function wasteOn(work: RodWork, from: number, ...stops: number[]): number {
+  const waste = allWasteOn(work, from, stops);
+  return Math.min(waste, (waste + COST.fumble) / 2);
+}

@@ -1,0 +1,44 @@
+import { TECHNIQUES, type Technique } from '../soroban/moves';
+import { skillsOfTechnique, techniqueOf } from '../tasks/skills';
+import { masteryOf, type Evidence, type Mastery } from './mastery';
+import type { SlipKind } from './slips';
+
+const RECENT_SLIPS = 20;
+/** A part of a technique is looked at so often that it takes more to flag it. */
+const SLIPS_IN_PART = 3;
+const SHARE_IN_PART = 0.3;
+
+/** The kinds of slip that the child has certainly made of late, commonest first. */
+export function habitsOf(record: readonly Evidence[]): SlipKind[] {
+  const kinds = record.flatMap(({ slipKind }) => slipKind ?? []).slice(0, RECENT_SLIPS);
+  const count = (kind: SlipKind): number => kinds.filter((each) => each === kind).length;
+  return [...new Set(kinds)].sort((one, other) => count(other) - count(one));
+}
+
+/** A technique needs work too if its subtraction alone does, or its addition, or one digit. */
+export function techniqueMastery(record: readonly Evidence[], technique: Technique): Mastery {
+  const skills = skillsOfTechnique(technique);
+  const own = record.filter(({ skill }) => skill.startsWith(technique));
+  const parts = [
+    ...['+', '-'].map((sign) => skills.filter((skill) => skill.includes(sign))),
+    ...skills.map((skill) => [skill]),
+  ];
+  const hasWeakPart = parts.some((part) => {
+    const { standing, slips, recentSlipShare } = masteryOf(own, part);
+    return standing === 'needsWork' && slips >= SLIPS_IN_PART && recentSlipShare >= SHARE_IN_PART;
+  });
+  const whole = masteryOf(own, skills);
+  return hasWeakPart ? { ...whole, standing: 'needsWork' } : whole;
+}
+
+/** The one drill worth suggesting: the earliest technique that has just slipped and needs work. */
+export function drillToSuggest(
+  justNow: readonly Evidence[],
+  record: readonly Evidence[],
+): Technique | undefined {
+  const slipped = justNow.filter(({ slips }) => slips > 0).map(({ skill }) => techniqueOf(skill));
+  return TECHNIQUES.find(
+    (technique) =>
+      slipped.includes(technique) && techniqueMastery(record, technique).standing === 'needsWork',
+  );
+}
