@@ -20,7 +20,8 @@ export interface Lead<State> {
 /** A way of working a task. From every state, some lead must end the work. */
 export interface Method<State extends Progress> {
   readonly start: State;
-  leadsFrom(state: State, spot: Spot): Lead<State>[];
+  /** Right work should come first: each lead that is taken narrows the budget for the next. */
+  leadsFrom(state: State, spot: Spot): Iterable<Lead<State>>;
 }
 
 export interface Alignment {
@@ -31,79 +32,40 @@ export interface Alignment {
   readonly chances: readonly { readonly reading: Reading; readonly chance: number }[];
 }
 
-interface Node {
+interface Node<State> {
+  readonly at: number;
+  /** Undefined at the end. */
+  readonly state?: State;
+  readonly edges: Edge<State>[];
+  /** The best way here, and the kinds of slip on it. */
   cost: number;
-  via?: Edge;
-  /** The kinds of slip on the best way here. */
+  via?: Edge<State>;
   habits: readonly SlipKind[];
   /** The summed odds of all ways here, and of all ways from here to the end. */
   oddsBefore: number;
   oddsAfter: number;
 }
 
-interface Edge {
-  readonly source: Node;
-  readonly target: Node;
+interface Edge<State> {
+  readonly source: Node<State>;
+  readonly target: Node<State>;
   readonly reading: Reading;
   readonly odds: number;
 }
 
 /** A way that costs this much more than one that has come as far is given up. */
-const BEAM = 9;
+const BEAM = 7;
 const MOST_STATES_AT_MOMENT = 8;
 
 /** Weighs the ways to share a trace's moves out among a method's steps. */
 export function align<State extends Progress>(track: Track, method: Method<State>): Alignment {
-  const newNode = (): Node => ({ cost: Infinity, habits: [], oddsBefore: 0, oddsAfter: 0 });
-  const end = { ...newNode(), oddsAfter: 1 };
-  const waiting = track.moments.map(() => new Map<string, { state: State; node: Node }>());
-  /** The least cost of any way that has reached each moment, or passed it. */
-  const least = track.moments.map(() => Infinity);
-  const pauseCosts = pauseCostsOf(track);
-  const edges: Edge[] = [];
+  const { start, end, nodes } = search(track, method);
+  const edges = nodes
+    .sort((one, other) => one.at - other.at || (one.state?.rank ?? 0) - (other.state?.rank ?? 0))
+    .flatMap((node) => node.edges);
 
-  function nodeAt(moment: number, state: State): Node {
-    const known = waiting[moment]?.get(state.key) ?? { state, node: newNode() };
-    waiting[moment]?.set(state.key, known);
-    return known.node;
-  }
-
-  function follow(source: Node, { reading: read, next }: Lead<State>): void {
-    const { from, to, accounts } = read;
-    const pause = to > from ? (pauseCosts[to] ?? 0) : 0;
-    const costs = accounts.map((account) => pause + costWith(source.habits, account));
-    const own = Math.min(...costs);
-    const cost = source.cost + own;
-    if (next ? cost > (least[to] ?? 0) + BEAM : to !== track.last) return;
-
-    const target = next ? nodeAt(to, next) : end;
-    const edge = { source, target, reading: read, odds: sum(costs.map((each) => Math.exp(-each))) };
-    edges.push(edge);
-    target.oddsBefore += source.oddsBefore * edge.odds;
-    if (cost >= target.cost) return;
-    const kinds = kindsOf(accounts[costs.indexOf(own)]?.slips ?? []);
-    Object.assign(target, { cost, via: edge, habits: [...source.habits, ...kinds] });
-    for (let moment = to; cost < (least[moment] ?? 0); moment--) least[moment] = cost;
-  }
-
-  Object.assign(nodeAt(0, method.start), { cost: 0, oddsBefore: 1 });
-  least[0] = 0;
-  waiting.forEach((here, at) => {
-    while (here.size > 0) {
-      const all = [...here.values()];
-      const { state, node } = all.reduce((a, b) => (b.state.rank < a.state.rank ? b : a));
-      here.delete(state.key);
-      const better = all.filter((other) => other.node.cost < node.cost).length;
-      if (node.cost > (least[at] ?? 0) + BEAM || better >= MOST_STATES_AT_MOMENT) continue;
-
-      const relief = node.habits.length > 0 ? COST.habit : 0;
-      const budget = (to: number): number => (least[to] ?? 0) + BEAM + relief - node.cost;
-      for (const to of track.reached(at, 0n))
-        follow(node, { reading: reading([at, to], [], 'right', COST.detour), next: state });
-      for (const lead of method.leadsFrom(state, { at, budget })) follow(node, lead);
-    }
-  });
-
+  start.oddsBefore = end.oddsAfter = 1;
+  for (const { source, target, odds } of edges) target.oddsBefore += source.oddsBefore * odds;
   const chances = edges.reverse().map(({ source, target, reading: read, odds }) => {
     source.oddsAfter += odds * target.oddsAfter;
     return {
@@ -114,6 +76,72 @@ export function align<State extends Progress>(track: Track, method: Method<State
   const best: Reading[] = [];
   for (let edge = end.via; edge; edge = edge.source.via) best.unshift(edge.reading);
   return { best: best.filter(({ entries }) => entries.length > 0), cost: end.cost, chances };
+}
+
+/** Cheapest first, so that right work runs ahead and sets the bar for every other way. */
+function search<State extends Progress>(
+  track: Track,
+  method: Method<State>,
+): Record<'start' | 'end', Node<State>> & { nodes: Node<State>[] } {
+  const newNode = (at: number, state?: State): Node<State> => ({
+    at,
+    state,
+    edges: [],
+    cost: Infinity,
+    habits: [],
+    oddsBefore: 0,
+    oddsAfter: 0,
+  });
+  const start = { ...newNode(0, method.start), cost: 0 };
+  const end = newNode(track.last);
+  const known = new Map<string, Node<State>>();
+  const open = [start];
+  const nodes: Node<State>[] = [];
+  const countAt = track.moments.map(() => 0);
+  /** The least cost of any way that has reached each moment, or passed it. */
+  const least = track.moments.map((_, at) => (at === 0 ? 0 : Infinity));
+  const limitAt = (moment: number): number => (least[moment] ?? 0) + BEAM;
+  const pauseCosts = pauseCostsOf(track);
+
+  function follow(source: Node<State>, { reading: read, next }: Lead<State>): void {
+    const { from, to, accounts } = read;
+    const pause = to > from ? (pauseCosts[to] ?? 0) : 0;
+    const costs = accounts.map((account) => pause + costWith(source.habits, account));
+    const own = Math.min(...costs);
+    const cost = source.cost + own;
+    if (cost > limitAt(to) || (!next && to < track.last)) return;
+
+    let target = next ? known.get(`${to} ${next.key}`) : end;
+    if (!target) {
+      target = newNode(to, next);
+      known.set(`${to} ${next?.key}`, target);
+      open.push(target);
+    }
+    const edge = { source, target, reading: read, odds: sum(costs.map((each) => Math.exp(-each))) };
+    source.edges.push(edge);
+    if (cost >= target.cost) return;
+    target.cost = cost;
+    target.via = edge;
+    target.habits = source.habits.concat(kindsOf(accounts[costs.indexOf(own)]?.slips ?? []));
+    for (let moment = to; cost < (least[moment] ?? 0); moment--) least[moment] = cost;
+  }
+
+  while (open.length > 0) {
+    const node = open.reduce((cheapest, other) => (other.cost < cheapest.cost ? other : cheapest));
+    open.splice(open.indexOf(node), 1);
+    const { at, state, cost, habits } = node;
+    const count = countAt[at] ?? 0;
+    if (!state || cost > limitAt(at) || count === MOST_STATES_AT_MOMENT) continue;
+    countAt[at] = count + 1;
+    nodes.push(node);
+
+    const spent = cost - (habits.length > 0 ? COST.habit : 0);
+    for (const to of track.reached(at, 0n))
+      follow(node, { reading: reading([at, to], [], 'right', COST.detour), next: state });
+    const spot = { at, budget: (to: number) => limitAt(to) - spent };
+    for (const lead of method.leadsFrom(state, spot)) follow(node, lead);
+  }
+  return { start, end, nodes };
 }
 
 function costWith(habits: readonly SlipKind[], { slips, cost }: Account): number {

@@ -69,7 +69,7 @@ export function divisionMethod(
     next: stateOf(next),
   });
   const anyhow = (entries: Entry[], spot: Spot): Reading[] => [
-    ...reader.right(entries, spot.at),
+    ...reader.right(entries, spot),
     ...reader.wrong(entries, spot),
   ];
 
@@ -181,7 +181,7 @@ export function divisionMethod(
         goesAgain && value < (right ?? 0)
           ? reading([at, at], [ways.raise], 'wrong', COST.uncorrected, { kind: 'digitTooSmall' })
           : reading([at, at], [], 'right', 0);
-      const raises = (value < 9 ? reader.right([ways.raise], at) : []).map((read) =>
+      const raises = (value < 9 ? reader.right([ways.raise], spot) : []).map((read) =>
         goesAgain
           ? dearer(read, COST.neededCorrection)
           : reading(
@@ -205,13 +205,13 @@ export function divisionMethod(
     const giveBack = taken > 0 ? ways.giveBack(next) : undefined;
     const isTooBig = value > (right ?? 9);
     const lowering = fits(products) ? COST.needlessCorrection : COST.neededCorrection;
-    const leads = (value > 1 ? reader.right([lower], at) : []).map((read) =>
+    const leads = (value > 1 ? reader.right([lower], spot) : []).map((read) =>
       goOn(dearer(read, lowering), { value: value - 1, owed: giveBack }, state.placed - one),
     );
     // A correction may be made by several at once, or be given back first.
     for (const by of range(giveBack ? 1 : 2, value - 1)) {
       const entries = range(1, by).flatMap(() => (giveBack ? [lower, giveBack] : [lower]));
-      for (const read of reader.right(entries, at))
+      for (const read of reader.right(entries, spot))
         leads.push(
           goOn(dearer(read, lowering), { value: value - by }, state.placed - BigInt(by) * one),
         );

@@ -38,7 +38,7 @@ export interface Reader {
   readonly track: Track;
   countOf(entries: readonly Entry[]): bigint;
   /** The entries done right, however long that took. */
-  right(entries: readonly Entry[], at: number): Reading[];
+  right(entries: readonly Entry[], spot: Spot): Reading[];
   /** The entries done wrong in the next few moves. */
   wrong(entries: readonly Entry[], spot: Spot): Reading[];
   /** The entries done together with whatever else makes up `change`. */
@@ -78,10 +78,7 @@ export function readerOf(track: Track): Reader {
   }
 
   function inHeadCost(entries: readonly Entry[], from: number, to: number): number {
-    if (entries.length === 1) return 0;
-    return (
-      COST.inHead + (entries.length - 2) * COST.eachMoreInHead + coincidenceCost(entries, from, to)
-    );
+    return hiddenCost(entries) + coincidenceCost(entries, from, to);
   }
 
   function numberAccount(stretch: Stretch, { count, slip, cost }: WrongNumber): Account {
@@ -109,7 +106,7 @@ export function readerOf(track: Track): Reader {
       const isNear =
         stretch.visits <= mostVisits && stretch.strokes <= mostVisits * STROKES_PER_VISIT;
       if (!isNear && to > lastTwice) break;
-      const most = budget(to) - (only ? 0 : COST.inHead);
+      const most = budget(to) - hiddenCost(entries);
       if (stretch.change === count || most < COST.carryMissed) continue;
       const accounts = (only ? wrongNumbersOf(only) : [])
         .filter((number) => number.count === stretch.change)
@@ -135,11 +132,14 @@ export function readerOf(track: Track): Reader {
   return {
     track,
     countOf,
-    right: (entries, at) =>
-      track.reached(at, countOf(entries)).map((to) => {
-        const cost = inHeadCost(entries, at, to) + wasteIn(track.stretch(at, to));
-        return reading([at, to], entries, 'right', cost);
-      }),
+    right: (entries, { at, budget }) =>
+      track
+        .reached(at, countOf(entries))
+        .filter((to) => hiddenCost(entries) <= budget(to))
+        .map((to) => {
+          const cost = inHeadCost(entries, at, to) + wasteIn(track.stretch(at, to));
+          return reading([at, to], entries, 'right', cost);
+        }),
     wrong,
     mended: (entries, at, change) =>
       track
@@ -173,6 +173,10 @@ export function dearer(read: Reading, extra: number): Reading {
 export function withNoRightMove({ from, to, entries, accounts }: Reading): Reading {
   const least = Math.min(...accounts.map(({ cost }) => cost));
   return reading([from, to], entries, 'unjudged', Math.max(COST.noRightMove, least - COST.habit));
+}
+
+function hiddenCost({ length }: readonly Entry[]): number {
+  return length === 1 ? 0 : COST.inHead + (length - 2) * COST.eachMoreInHead;
 }
 
 /** The cost of every move beyond taking each rod straight to its last digit. */

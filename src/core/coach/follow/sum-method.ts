@@ -1,15 +1,12 @@
 import { range } from '../../number/counts';
 import type { Entry } from '../../tasks/entry';
-import type { Lead, Method, Progress } from './align';
+import type { Method, Progress } from './align';
 import { COST } from './costs';
 import { reading, withNoRightMove, type Reader, type Reading, type Spot } from './readings';
 
 interface SumProgress extends Progress {
   readonly done: number;
 }
-
-/** Two steps in the head hide one total. With more hidden, a slip among them cannot be placed. */
-const MOST_WRONG_IN_HEAD = 2;
 
 /**
  * A list or a multiplication: fixed entries, one after another. Unless the beads are the answer,
@@ -27,45 +24,43 @@ export function sumMethod(
   );
   const rightTotal = (done: number): bigint => rightTotals[done] ?? 0n;
 
-  function readingsOf(done: number, length: number, spot: Spot): Reading[] {
+  function* readingsOf(done: number, spot: Spot): Generator<Reading> {
     const { at } = spot;
-    const count = rightTotal(done + length) - rightTotal(done);
-    if (length > MOST_WRONG_IN_HEAD && track.reached(at, count).length === 0) return [];
-    const next = entries.slice(done, done + length);
-    const right = reader.right(next, at);
-    if (count === 0n) right.push(reading([at, at], next, 'right', COST.inHead));
-    if (length > MOST_WRONG_IN_HEAD || count === 0n) return right;
+    const total = track.totalAt(at);
+    for (let upTo = done + 1; upTo <= entries.length; upTo++) {
+      const count = rightTotal(upTo) - rightTotal(done);
+      if (count === 0n) yield reading([at, at], entries.slice(done, upTo), 'right', COST.inHead);
+      else if (track.reached(at, count).length > 0)
+        yield* reader.right(entries.slice(done, upTo), spot);
+    }
 
-    const wrong = reader.wrong(next, spot);
-    if (track.totalAt(at) + count < 0n) return length === 1 ? wrong.map(withNoRightMove) : [];
-    const mended =
-      length === 1 && track.totalAt(at) !== rightTotal(done)
-        ? reader.mended(next, at, rightTotal(done + 1) - track.totalAt(at))
-        : [];
-    return [...right, ...mended, ...wrong];
+    const one = entries.slice(done, done + 1);
+    if (total + reader.countOf(one) < 0n)
+      return yield* reader.wrong(one, spot).map(withNoRightMove);
+    if (total !== rightTotal(done)) yield* reader.mended(one, at, rightTotal(done + 1) - total);
+    yield* reader.wrong(one, spot);
+    // Two steps in the head hide one total. With more hidden, the work is beyond following.
+    const two = entries.slice(done, done + 2);
+    if (two.length === 2 && reader.countOf(two) !== 0n) yield* reader.wrong(two, spot);
   }
 
   return {
     start: after(0),
-    leadsFrom({ done }, spot) {
+    *leadsFrom({ done }, spot) {
       const { at } = spot;
       const left = entries.slice(done);
-      if (left.length === 0 || (at === track.last && !areBeadsAnswer))
-        return [{ reading: reading([at, at], left, 'unjudged', 0) }];
-      if (at === track.last && reader.countOf(left) !== 0n) {
+      const count = rightTotal(entries.length) - rightTotal(done);
+      if (left.length === 0 || (at === track.last && !areBeadsAnswer)) {
+        yield { reading: reading([at, at], left, 'unjudged', 0) };
+      } else if (at === track.last && count !== 0n) {
         const cost = COST.skipped + (left.length > 1 ? COST.rarerForm : 0);
-        return [{ reading: reading([at, at], left, 'wrong', cost, { kind: 'skipped' }) }];
+        yield { reading: reading([at, at], left, 'wrong', cost, { kind: 'skipped' }) };
+      } else {
+        const endsRight = track.totalAt(at) + count === track.totalAt(track.last);
+        yield { reading: reader.rest(left, at, endsRight ? 'right' : 'wrong') };
+        for (const read of readingsOf(done, spot))
+          yield { reading: read, next: after(done + read.entries.length) };
       }
-      const endsRight = track.totalAt(at) + reader.countOf(left) === track.totalAt(track.last);
-      return [
-        { reading: reader.rest(left, at, endsRight ? 'right' : 'wrong') },
-        ...range(1, left.length).flatMap((length) =>
-          readingsOf(done, length, spot).map((read): Lead<SumProgress> => ({
-            reading: read,
-            next: after(done + length),
-          })),
-        ),
-      ];
     },
   };
 }
