@@ -1,6 +1,6 @@
 import { createActor } from 'xstate';
 
-import { solve as teach } from '@/core/coach/solution';
+import { solve as teach } from '@/core/tasks/solution';
 import { seededRandom } from '@/core/number/random';
 import { planNext } from '@/core/planners/plan-next';
 import { restore } from '@/core/session/session';

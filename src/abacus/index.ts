@@ -4,3 +4,4 @@ export { useAbacus, type AbacusController } from './controller';
 export { useMovePlayer, type MovePlayer } from './use-move-player';
 export { LiveBox } from './live/live-box';
 export { LiveText } from './live/live-text';
+export { Sprite } from './live/sprite';

@@ -19,6 +19,8 @@ export interface MoveScript {
 export interface MovePlayer {
   /** How many moves have been made. */
   readonly index: number;
+  /** What the beads read. */
+  readonly value: Decimal;
   /** The stroke that comes next: one move, or two for a pinch. None at the end. */
   readonly cues: readonly BeadMove[];
   readonly isPlaying: boolean;
@@ -52,6 +54,7 @@ export function useMovePlayer(controller: AbacusController, script?: MoveScript)
   const stopAt = (place: number): void => setPlace(() => ({ index: place, isPlaying: false }));
   return {
     index,
+    value,
     cues,
     isPlaying,
     play: () => setPlace(() => ({ index: index === moves.length ? 0 : index, isPlaying: true })),

@@ -1,87 +1,119 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 
-import { talliesOf, type TechniqueTally } from '@/core/coach/tally';
-import { sum } from '@/core/number/counts';
+import { habitsOf } from '@/core/coach/habits';
+import { ROWS_PER_SKILL, type SkillRecord } from '@/core/coach/mastery';
+import { SLIP_KINDS, type SlipKind } from '@/core/coach/slips';
 import { planSchema } from '@/core/session/plan';
-import { TECHNIQUES } from '@/core/soroban/moves';
+import type { Line } from '@/core/session/score';
+import type { Skill } from '@/core/tasks/skills';
 
 import { attemptOfRow } from './chains';
 import type { Records } from './database';
-import type { Outbox } from './outbox';
-import { attempts, awaitsCoach, evidence, plans } from './schema';
+import { attempts, evidence, plans } from './schema';
 import { readJson } from './stored-json';
 
-/** Long enough for the mark to be drawn first. */
-const PAUSE_MS = 100;
+type PackedRow = [
+  answeredAt: string,
+  tries: number,
+  slips: number,
+  doubts: number,
+  activeMs: number,
+];
 
-/** Draws evidence from each stored attempt in the background, so it can never cost an answer. */
-export function startCoach(records: Records, outbox: Outbox): void {
-  async function coachNext(): Promise<void> {
-    const found = await records.read((db) =>
-      db
-        .select()
-        .from(attempts)
-        .leftJoin(plans, eq(plans.sessionId, attempts.sessionId))
-        .where(awaitsCoach)
-        .orderBy(desc(attempts.answeredAt))
-        .limit(1)
-        .get(),
-    );
-    if (!found) return;
-    const { id, learnerId, answeredAt, order } = found.attempts;
-    const attempt = attemptOfRow(found.attempts);
-    const item = readJson(planSchema, found.plans?.plan ?? null)?.items[order];
-    const rows = (attempt && item?.help === 'alone' ? talliesOf(attempt) : []).map(
-      ({ technique, ...tally }) => ({
-        ...tally,
-        skill: technique,
-        attemptId: id,
-        learnerId,
+/** The learner's latest evidence on these skills, or on all. Its cost does not grow with the years. */
+export async function skillRecord(
+  records: Records,
+  learnerId: string,
+  skills?: readonly Skill[],
+): Promise<SkillRecord> {
+  // Hops through the index from skill to skill, where `distinct` would read all of it.
+  const nextSkill = (after: SQL): SQL =>
+    sql`(select min(skill) from evidence where learnerId = ${learnerId} and skill > ${after})`;
+  const names = skills
+    ? sql`select value from json_each(${JSON.stringify(skills)})`
+    : sql`select ${nextSkill(sql`''`)} union all select ${nextSkill(sql`name`)} from names where name is not null`;
+  // One text for each skill crosses to JavaScript far faster than thousands of rows.
+  const packed = await records.read((db) =>
+    db.values<[Skill, string]>(sql`
+      with recursive names(name) as (${names})
+      select name, (
+        select json_group_array(json_array(answeredAt, tries, slips, doubts, activeMs)) from (
+          select * from evidence where learnerId = ${learnerId} and skill = name
+          order by answeredAt desc limit ${ROWS_PER_SKILL}))
+      from names where name is not null`),
+  );
+  return packed
+    .flatMap(([skill, rows]) =>
+      (JSON.parse(rows) as PackedRow[]).map(([answeredAt, tries, slips, doubts, activeMs]) => ({
+        skill,
         answeredAt,
-      }),
+        tries,
+        slips,
+        doubts,
+        activeMs,
+      })),
+    )
+    .sort(
+      (one, other) =>
+        Number(one.answeredAt < other.answeredAt) - Number(one.answeredAt > other.answeredAt),
     );
-    await outbox.post(
-      async (tx) => {
-        await tx.delete(evidence).where(eq(evidence.attemptId, id));
-        if (rows.length > 0) await tx.insert(evidence).values(rows);
-        await tx.update(attempts).set({ isCoached: true }).where(eq(attempts.id, id));
-      },
-      ['skills'],
-    );
-  }
-
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function wake(): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => void coachNext().catch(() => undefined), PAUSE_MS);
-  }
-  outbox.state.subscribe(({ outdated }) => outdated.length > 0 && wake());
-  wake();
 }
 
-/** Old slips say little about today, and a bound keeps the cost flat. */
-const RECENT_ATTEMPTS = 100;
+const ATTEMPTS_FOR_HABITS = 200;
 
-/** Each technique's tally over the learner's latest work on the abacus. */
-export function techniqueRecord(records: Records, learnerId: string): Promise<TechniqueTally[]> {
-  return Promise.all(
-    TECHNIQUES.map(async (technique) => {
-      const rows = await records.read((db) =>
-        db
-          .select()
-          .from(evidence)
-          .where(and(eq(evidence.learnerId, learnerId), eq(evidence.skill, technique)))
-          .orderBy(desc(evidence.answeredAt))
-          .limit(RECENT_ATTEMPTS),
-      );
-      const total = (field: 'tries' | 'slips' | 'activeMs'): number =>
-        sum(rows.map((row) => row[field]));
-      return {
-        technique,
-        tries: total('tries'),
-        slips: total('slips'),
-        activeMs: total('activeMs'),
-      };
-    }),
+/** The kinds of slip that the learner has certainly made of late, commonest first. */
+export async function knownHabits(records: Records, learnerId: string): Promise<SlipKind[]> {
+  const rows = await records.read((db) => {
+    const recent = db
+      .select({ id: attempts.id })
+      .from(attempts)
+      .where(eq(attempts.learnerId, learnerId))
+      .orderBy(desc(attempts.localDate))
+      .limit(ATTEMPTS_FOR_HABITS);
+    return db
+      .select({ name: evidence.slipKind })
+      .from(evidence)
+      .where(and(inArray(evidence.attemptId, recent), isNotNull(evidence.slipKind)));
+  });
+  return habitsOf(rows.flatMap(({ name }) => SLIP_KINDS.find((kind) => kind === name) ?? []));
+}
+
+/** The learner's latest wrong answer in which one of these skills slipped, ready for its review. */
+export async function slipExample(
+  records: Records,
+  learnerId: string,
+  skills: readonly Skill[],
+): Promise<Line | undefined> {
+  const record = await skillRecord(records, learnerId, skills);
+  for (const { skill, answeredAt } of record.filter(({ slips }) => slips > 0)) {
+    const ids = sql`(select attemptId from evidence where learnerId = ${learnerId} and skill = ${skill} and answeredAt = ${answeredAt} and slips > 0)`;
+    const found = await latestAttempt(
+      records,
+      and(inArray(attempts.id, ids), eq(attempts.isCorrect, false)),
+    );
+    if (found?.line) return found.line;
+  }
+  return undefined;
+}
+
+/** Its `line` is undefined if the row, or its plan, cannot be read. */
+export async function latestAttempt(
+  records: Records,
+  where: SQL | undefined,
+): Promise<{ row: typeof attempts.$inferSelect; line: Line | undefined } | undefined> {
+  const found = await records.read((db) =>
+    db
+      .select({ row: attempts, plan: plans.plan })
+      .from(attempts)
+      .leftJoin(plans, eq(plans.sessionId, attempts.sessionId))
+      .where(where)
+      .orderBy(desc(attempts.answeredAt))
+      .limit(1)
+      .get(),
   );
+  if (!found) return undefined;
+  const { row, plan } = found;
+  const attempt = attemptOfRow(row);
+  const item = readJson(planSchema, plan)?.items[row.order];
+  return { row, line: item && attempt && { item, attempt } };
 }

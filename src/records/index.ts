@@ -10,7 +10,7 @@ export {
 export { dailyStats, idleDay, type DailyStat } from './daily-stats';
 export type { Records } from './database';
 export { readEntitlement, writeEntitlement, type EntitlementRow } from './entitlement-cache';
-export { techniqueRecord } from './evidence';
+export { knownHabits, skillRecord, slipExample } from './evidence';
 export { setRecordsAside } from './file-choice';
 export { flashBests } from './flash-bests';
 export { chainSummaries, type ChainSummary, type SessionSummary } from './history';

@@ -2,8 +2,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { startCoach } from './coaching';
 import { openRecords, type Records } from './database';
-import { startCoach } from './evidence';
 import { loadHousehold, type Household } from './household';
 import { createOutbox, type Outbox } from './outbox';
 
@@ -25,7 +25,7 @@ export async function startRecords(onDamage: () => void): Promise<OpenRecords> {
   outbox.state.subscribe(({ outdated }) =>
     new Set(outdated).forEach((topic) => void queries.invalidateQueries({ queryKey: [topic] })),
   );
-  startCoach(records, outbox);
+  startCoach(records, outbox, () => void queries.invalidateQueries({ queryKey: ['skills'] }));
   return { records, outbox, household: createStore(() => household), queries };
 }
 

@@ -3,7 +3,7 @@ import { disk } from '@test/stand-ins/sqlite';
 
 import { loadChain, unfinishedChain } from './chains';
 import { dailyStats } from './daily-stats';
-import { techniqueRecord } from './evidence';
+import { knownHabits, skillRecord } from './evidence';
 import { flashBests } from './flash-bests';
 import { chainSummaries } from './history';
 import { loadCertificate } from './passes';
@@ -11,7 +11,7 @@ import { loadCertificate } from './passes';
 // The app never gathers statistics, so SQLite plans alike for an empty database and a full one.
 function plannedSteps(): string[] {
   return disk.log
-    .filter(({ sql }) => /^(select|insert|update|delete)/i.test(sql))
+    .filter(({ sql }) => /^\s*(with|select|insert|update|delete)/i.test(sql))
     .flatMap(({ sql, params }) => disk.query(`explain query plan ${sql}`, params))
     .map(({ detail }) => detail);
 }
@@ -42,9 +42,10 @@ test.each([
     'certificates_1 (chainId=?)',
   ],
   ['one session', ({ records }) => loadChain(records, 'first'), 'attempts_in_order (sessionId=?)'],
+  ['habits', ({ records }) => knownHabits(records, 'a'), 'attempts_by_day (learnerId=?)'],
   [
-    'techniques',
-    ({ records }) => techniqueRecord(records, 'a'),
+    'skills',
+    ({ records }) => skillRecord(records, 'a'),
     'evidence_by_skill (learnerId=? AND skill=?)',
   ],
   ['saving an answer', ({ begin }) => begin('a').answer(true), 'chains_by_state (state=?)'],

@@ -41,12 +41,11 @@ export interface Diagnosis {
 
 /** Marks an attempt as a teacher does. `habits`, strongest first, choose questions and never facts. */
 export function diagnose(attempt: Attempt, habits: readonly SlipKind[] = []): Diagnosis {
-  const followed = followTrace(attempt);
-  const lines = followed.length === 1 && followed[0]?.entries.length !== 1 ? [] : followed;
+  const lines = workedLines(attempt);
   const known = [...lines.flatMap(({ certain }) => certain), ...habits];
   const findings = lines
     .filter(({ verdict }) => verdict === 'wrong')
-    .map((line) => findingIn(line, attempt, known));
+    .map((line) => findingIn(line, known));
   const isUnexplained = findings.length === 0 && !attempt.isCorrect;
   return { lines, findings: isUnexplained ? [findingInAnswer(attempt, known)] : findings };
 }
@@ -57,14 +56,21 @@ export function blamedStage({ verdict, entries }: Line): number | undefined {
   return verdict === 'wrong' && entries.every((entry) => entry.stage === stage) ? stage : undefined;
 }
 
-function findingIn(line: Line, attempt: Attempt, habits: readonly SlipKind[]): Finding {
+/** Leaves out an answer that was only put down, since it has no steps to mark. */
+function workedLines(attempt: Attempt): Line[] {
+  const { task, beads } = attempt;
+  const lines = followTrace(attempt);
+  if (lines.at(-1)?.entries.length === 1) return lines;
+  // A quotient may be put at the unit rod, where the method's last total never stands.
+  const isAtUnitRod = task.op === 'div' && readBeads(task, beads ?? '0').onesRod === 0;
+  const worked = isAtUnitRod ? lines.slice(0, -1) : lines;
+  return worked.length > 1 ? worked : [];
+}
+
+function findingIn(line: Line, habits: readonly SlipKind[]): Finding {
   const { entries, before, after, certain, possible } = line;
   const [entry] = entries;
   if (entry && certain.length > 0) return { fact: { is: 'slip', line, entry } };
-  // A quotient may end on the unit rod, so the beads need not ever show the method's last total.
-  const isLast = after === attempt.beads && entries.length > 1;
-  if (attempt.task.op === 'div' && isLast && readBeads(attempt.task, after).onesRod === 0)
-    return findingInAnswer(attempt, habits);
   const question =
     entry && possible.length > 0
       ? questionFrom(

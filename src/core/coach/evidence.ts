@@ -17,21 +17,26 @@ import type { Part } from '../tasks/solution';
 import { followTrace } from './follow/follow';
 import type { Line } from './follow/lines';
 import type { Evidence } from './mastery';
-import type { Slip } from './slips';
+import type { Slip, SlipKind } from './slips';
 import { workableParts } from './suspects';
 
+export interface Sighting extends Evidence {
+  /** The kind of the skill's first slip, where that is certain. */
+  readonly slipKind: SlipKind | null;
+}
+
 const NOTHING = { tries: 0, slips: 0, doubts: 0, activeMs: 0, slipKind: null };
-const right = (skill: Skill, activeMs: number): Evidence => ({
+const right = (skill: Skill, activeMs: number): Sighting => ({
   ...NOTHING,
   skill,
   tries: 1,
   activeMs,
 });
-const slipped = (skill: Skill): Evidence => ({ ...NOTHING, skill, tries: 1, slips: 1 });
-const doubted = (skill: Skill): Evidence => ({ ...NOTHING, skill, doubts: 1 });
+const slipped = (skill: Skill): Sighting => ({ ...NOTHING, skill, tries: 1, slips: 1 });
+const doubted = (skill: Skill): Sighting => ({ ...NOTHING, skill, doubts: 1 });
 
 /** What an attempt shows of each skill. Only work that was done alone, and answered, shows any. */
-export function evidenceOf(item: Item, attempt: Attempt): Evidence[] {
+export function evidenceOf(item: Item, attempt: Attempt): Sighting[] {
   if (item.help !== 'alone' || attempt.given === null) return [];
   const start = item.input.kind === 'beads' ? item.input.start : undefined;
   const lines = followTrace(attempt).filter((line, at) => at > 0 || line.after !== start);
@@ -61,11 +66,6 @@ export function isShown(item: Item, attempt: Attempt): boolean {
   return evidenceOf(item, attempt).some(({ skill, tries }) => tries > 0 && wanted.includes(skill));
 }
 
-/** The skills that a wrong line counts against. */
-export function slippedSkills(line: Line): Skill[] {
-  return evidenceInLine(line, []).flatMap(({ skill, slips }) => (slips > 0 ? skill : []));
-}
-
 function skillsByAnswer(item: Item, { task }: Attempt): Skill[] {
   const named = item.skills.filter((skill) => !techniqueOf(skill));
   if (frameOf(item)) return named.filter((skill) => !isFact(skill) && !isMethod(skill));
@@ -74,7 +74,7 @@ function skillsByAnswer(item: Item, { task }: Attempt): Skill[] {
   return [...new Set([...named, ...facts])];
 }
 
-function evidenceInLine(line: Line, lines: readonly Line[]): Evidence[] {
+function evidenceInLine(line: Line, lines: readonly Line[]): Sighting[] {
   const parts = workableParts(line.before, line.entries);
   const part = line.entries.length === 1 ? parts[0] : undefined;
   if (line.verdict === 'wrong') {
@@ -100,7 +100,7 @@ function evidenceInLine(line: Line, lines: readonly Line[]): Evidence[] {
   return line.verdict === 'right' ? [...thoughts, ...moves] : [];
 }
 
-function slipsIn({ slips, certain }: Line, part: Part): Evidence[] {
+function slipsIn({ slips, certain }: Line, part: Part): Sighting[] {
   const steps = slips.map((slip) => stepOf(slip, part));
   return slips.flatMap((slip, at) => {
     const step = steps[at];
@@ -112,7 +112,7 @@ function slipsIn({ slips, certain }: Line, part: Part): Evidence[] {
 }
 
 /** The digit whose moves, or whose carry, went wrong on the slip's rod. */
-export function stepOf({ rod, isInCarry }: Slip, { steps }: Part): DigitStep | undefined {
+function stepOf({ rod, isInCarry }: Slip, { steps }: Part): DigitStep | undefined {
   if (rod === undefined) return undefined;
   if (!isInCarry) return steps.find((step) => step.rod === rod);
   const lower = steps.filter((step) => step.rod < rod);

@@ -11,6 +11,7 @@ import {
   type DigitStep,
 } from '../soroban/moves';
 import { isFiveDown, onesUp } from '../soroban/rods';
+import { momentsOf, type Trace } from '../soroban/trace';
 import { solve, type Part } from '../tasks/solution';
 import type { Task } from '../tasks/task';
 
@@ -35,8 +36,10 @@ export interface Guide {
 
 type Way = Pick<Guide, 'task' | 'parts'>;
 
-export function guideThrough(task: Task): Guide {
-  return guideAlong({ task, parts: solve(task) });
+/** The guide through a whole task, after whatever the child has already done. */
+export function guideThrough(task: Task, trace: Trace = []): Guide {
+  const start = guideAlong({ task, parts: solve(task) });
+  return momentsOf(trace).reduce((guide, { value }) => followBeads(guide, value), start);
 }
 
 export function guideAlong(way: Way): Guide {

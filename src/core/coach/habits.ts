@@ -1,16 +1,14 @@
 import { TECHNIQUES, type Technique } from '../soroban/moves';
-import { skillsOfTechnique, techniqueOf } from '../tasks/skills';
+import { skillsOfTechnique } from '../tasks/skills';
 import { masteryOf, type Evidence, type Mastery } from './mastery';
 import type { SlipKind } from './slips';
 
-const RECENT_SLIPS = 20;
 /** A part of a technique is looked at so often that it takes more to flag it. */
 const SLIPS_IN_PART = 3;
 const SHARE_IN_PART = 0.3;
 
-/** The kinds of slip that the child has certainly made of late, commonest first. */
-export function habitsOf(record: readonly Evidence[]): SlipKind[] {
-  const kinds = record.flatMap(({ slipKind }) => slipKind ?? []).slice(0, RECENT_SLIPS);
+/** Each of the kinds once, commonest first. */
+export function habitsOf(kinds: readonly SlipKind[]): SlipKind[] {
   const count = (kind: SlipKind): number => kinds.filter((each) => each === kind).length;
   return [...new Set(kinds)].sort((one, other) => count(other) - count(one));
 }
@@ -31,14 +29,9 @@ export function techniqueMastery(record: readonly Evidence[], technique: Techniq
   return hasWeakPart ? { ...whole, standing: 'needsWork' } : whole;
 }
 
-/** The one drill worth suggesting: the earliest technique that has just slipped and needs work. */
-export function drillToSuggest(
-  justNow: readonly Evidence[],
-  record: readonly Evidence[],
-): Technique | undefined {
-  const slipped = justNow.filter(({ slips }) => slips > 0).map(({ skill }) => techniqueOf(skill));
+/** The one drill worth suggesting: that of the earliest technique that needs work. */
+export function drillToSuggest(record: readonly Evidence[]): Technique | undefined {
   return TECHNIQUES.find(
-    (technique) =>
-      slipped.includes(technique) && techniqueMastery(record, technique).standing === 'needsWork',
+    (technique) => techniqueMastery(record, technique).standing === 'needsWork',
   );
 }

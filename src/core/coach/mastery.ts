@@ -1,6 +1,4 @@
-import { sum } from '../number/counts';
 import { isFact, techniqueOf, type Skill } from '../tasks/skills';
-import type { SlipKind } from './slips';
 
 /** What one attempt shows of one skill. */
 export interface Evidence {
@@ -12,8 +10,6 @@ export interface Evidence {
   readonly doubts: number;
   /** The time that the right tries took. */
   readonly activeMs: number;
-  /** The kind of the first slip, where that is certain. */
-  readonly slipKind: SlipKind | null;
 }
 
 /** A learner's recent evidence, newest first. */
@@ -34,8 +30,9 @@ export interface Mastery {
   readonly msPerTry: number | undefined;
 }
 
-/** Older evidence is not read, so this many rows of each skill are always enough. */
-export const RECENT_TRIES = 60;
+/** A record holds only this many of the latest rows of each skill. */
+export const ROWS_PER_SKILL = 15;
+const RECENT_TRIES = 60;
 const HALF_LIFE_TRIES = 20;
 const ENOUGH_TRIES = 12;
 /** One slip is an accident. Two recent ones weigh more than this. */

@@ -40,7 +40,8 @@ export function quotientDigit(divisor: Decimal, place: number, stage: number): Q
       const firstGuess = Math.min(9, Math.floor(into / by));
       const rightDigit = digitAt(divide(remainder, divisor), place);
       const digit = guess({ rightDigit, firstGuess, stage });
-      return entry({ kind: 'estimate', into, by, firstGuess, rightDigit }, digit, rod);
+      const rodsLeft = into < 10 ? 2 : 1;
+      return entry({ kind: 'estimate', into, by, firstGuess, rightDigit, rodsLeft }, digit, rod);
     },
     product(left, at) {
       const right = digitAt(divisor, at);

@@ -11,6 +11,8 @@ export type Purpose =
       readonly by: number;
       readonly firstGuess: number;
       readonly rightDigit: number;
+      /** How far left of the remainder's head the digit stands. */
+      readonly rodsLeft: 1 | 2;
     }
   /** `left` × `right` will not come off, so the guess `left` goes down by one. */
   | { readonly kind: 'lower'; readonly left: number; readonly right: number }

@@ -70,7 +70,7 @@ export function placingSkill({ purpose, stage }: Entry): MethodSkill {
       if (purpose.left * purpose.right < 10) return 'product:small';
       return stage === 0 ? 'product:first' : 'product:later';
     case 'estimate':
-      return purpose.into < 10 ? 'quotient:two-left' : 'quotient:one-left';
+      return purpose.rodsLeft === 2 ? 'quotient:two-left' : 'quotient:one-left';
     case 'lower':
     case 'giveBack':
     case 'raise':

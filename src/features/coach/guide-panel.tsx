@@ -6,16 +6,16 @@ import { Button } from '@/ui/controls/button';
 import { useLayout } from '@/ui/layout/use-layout';
 import { space } from '@/ui/theme/tokens';
 
-import { Advice } from './advice';
-import type { Guide } from './use-guide';
+import { LiveAdvice } from './advice';
+import type { Guidance } from './use-guide';
 
-export function GuidePanel({ guide: { lead, detail, undo } }: { guide: Guide }): ReactElement {
+export function GuidePanel({ guide: { store, undo } }: { guide: Guidance }): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   return (
     <View style={[styles.panel, isTablet && styles.roomy]}>
       <View style={styles.words}>
-        <Advice lead={lead} detail={detail} />
+        <LiveAdvice store={store} />
       </View>
       {undo && (
         <Button testID="undo-move" label={t('common.undo')} onPress={undo} style={styles.undo} />

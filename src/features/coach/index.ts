@@ -1,7 +1,11 @@
+export { Advice, LiveAdvice } from './advice';
+export { strokeWords, type Caption } from './captions';
 export { CoachCard } from './coach-card';
 export { GuidePanel } from './guide-panel';
+export { GuidedProblem } from './guided-problem';
+export { OwnTotals } from './own-totals';
 export { PlayerControls } from './player-controls';
-export { SlipCard } from './slip-card';
-export { useDemonstration, type Demonstration } from './use-demonstration';
-export { useGuide } from './use-guide';
-export { strokeWords } from './words';
+export { ProblemLine } from './problem-line';
+export { remarkOn } from './remarks';
+export { useDemonstration } from './use-demonstration';
+export { useGuide, type Guidance } from './use-guide';

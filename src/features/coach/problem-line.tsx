@@ -1,57 +1,102 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { writeNumber } from '@/core/number/digits';
-import { writeTask, writeTerm, type Task } from '@/core/tasks/task';
+import type { Decimal } from '@/core/number/decimal';
+import { digitAt, placesOf, writeNumber } from '@/core/number/digits';
+import type { Entry } from '@/core/tasks/entry';
+import { answerOf, writeTask, writeTerm, type Task } from '@/core/tasks/task';
 import { termBox } from '@/ui/figures/term-list';
+import { useBySize } from '@/ui/layout/use-layout';
 import { Text } from '@/ui/theme/text';
 import { usePalette } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
-import { useBySize } from '@/ui/layout/use-layout';
 
 export interface ProblemLineProps {
   task: Task;
-  /** The stage to single out, from 0. */
-  stage?: number;
-  isSlip?: boolean;
+  /** The term to box, or the step whose very digits are pointed at. */
+  entry?: Entry;
+  isSmall?: boolean;
 }
 
-const LONG_LINE = 32;
+const LONG_LINE = 24;
 
-/** The problem on a line or two, with one term boxed. */
-export function ProblemLine({ task, stage, isSlip = false }: ProblemLineProps): ReactElement {
+/** The problem on a line or two. A division has its quotient, since its steps go by those digits. */
+export function ProblemLine({ task, entry, isSmall = false }: ProblemLineProps): ReactElement {
   const palette = usePalette();
-  const line = writeTask(task);
-  const size = Math.round(
-    useBySize({ short: 20, phone: 28, tablet: 36 }) * (line.length > LONG_LINE ? 0.68 : 1),
+  const answer = answerOf(task);
+  const line = task.op === 'div' ? `${writeTask(task)} = ${writeNumber(answer)}` : writeTask(task);
+  const fullSize = useBySize(
+    isSmall ? { short: 16, phone: 24, tablet: 28 } : { short: 22, phone: 30, tablet: 38 },
   );
-  const slipId = isSlip && stage !== undefined ? `slip-at-${stage + 1}` : undefined;
-  if (task.op !== 'list') {
+  const size = Math.round(fullSize * (line.length > LONG_LINE ? 0.72 : 1));
+
+  if (task.op === 'list') {
     return (
-      <Text testID={slipId} variant="figure" size={size + 4}>
-        {line}
-      </Text>
+      <View style={styles.line}>
+        {task.operands.map((term, index) => (
+          <View key={index} style={[styles.term, index === entry?.stage && termBox(palette)]}>
+            <Text variant="heading" size={size}>
+              {index === 0 ? writeNumber(term) : writeTerm(term)}
+            </Text>
+          </View>
+        ))}
+      </View>
     );
   }
-  return (
-    <View style={styles.line}>
-      {task.operands.map((term, index) => (
-        <View
-          key={index}
-          testID={index === stage ? slipId : undefined}
-          style={[styles.term, index === stage && termBox(palette, isSlip)]}
+
+  function pointed(value: Decimal, place: number | undefined): ReactNode {
+    const text = writeNumber(value);
+    const at =
+      place === undefined
+        ? undefined
+        : [...text.matchAll(/\d/g)][placesOf(value).indexOf(place)]?.index;
+    if (at === undefined) return text;
+    return (
+      <>
+        {text.slice(0, at)}
+        <Text
+          testID={`pointed-digit-${place}`}
+          variant="figure"
+          size={size}
+          color="vermilion"
+          style={[styles.pointed, { backgroundColor: palette.vermilionWash }]}
         >
-          <Text variant="heading" size={size}>
-            {index === 0 ? writeNumber(term) : writeTerm(term)}
-          </Text>
-        </View>
-      ))}
-    </View>
+          {text[at]}
+        </Text>
+        {text.slice(at + 1)}
+      </>
+    );
+  }
+
+  const [left, right] = entry?.places ?? [];
+  return (
+    <Text variant="figure" size={size} centered={isSmall}>
+      {task.op === 'mul' && (
+        <>
+          {pointed(task.operands[0], left)} × {pointed(task.operands[1], right)}
+        </>
+      )}
+      {task.op === 'div' && (
+        <>
+          {writeNumber(task.operands[0])} ÷ {pointed(task.operands[1], right)} ={' '}
+          {pointed(answer, entry && isAboutOwnDigit(entry, answer) ? undefined : left)}
+        </>
+      )}
+      {task.op !== 'mul' && task.op !== 'div' && line}
+    </Text>
   );
+}
+
+/** The step is worked with a guess, which is no digit of the right quotient. */
+function isAboutOwnDigit({ purpose, amount, places }: Entry, quotient: Decimal): boolean {
+  const rightDigit = digitAt(quotient, places?.[0] ?? 0);
+  if (purpose.kind === 'product') return purpose.left !== rightDigit;
+  return purpose.kind === 'estimate' && Number(amount) !== rightDigit;
 }
 
 const styles = StyleSheet.create({
   // Hangs the first term's box in the margin, so that the figures line up with the words below.
   line: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.xs },
   term: { paddingHorizontal: space.xs, paddingVertical: 1 },
+  pointed: { textDecorationLine: 'underline' },
 });

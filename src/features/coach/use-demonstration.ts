@@ -1,48 +1,53 @@
 import { useMemo } from 'react';
 
 import { useMovePlayer, type AbacusController, type MovePlayer } from '@/abacus';
-import { solve } from '@/core/coach/solution';
+import type { Line } from '@/core/coach/follow/lines';
+import { lessonAt, type Lesson } from '@/core/coach/replays';
 import { writeNumber } from '@/core/number/digits';
+import type { DigitStep } from '@/core/soroban/moves';
+import type { Part } from '@/core/tasks/solution';
 import { answerOf, type Task } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 
-import type { CoachCardProps } from './coach-card';
-import { reasonWords, strokeWords } from './words';
+import { stepCaption, type Caption } from './captions';
 
 export interface Demonstration {
-  readonly card: CoachCardProps;
   readonly player: MovePlayer;
+  /** It stays for all the strokes of a step. */
+  readonly caption: Caption;
+  /** What the next stroke belongs to. Undefined at the end. */
+  readonly part?: Part;
+  readonly step?: DigitStep;
 }
 
-function scriptOf(task: Task, fromStage: number) {
-  const lines = solve(task).flatMap((part) =>
-    part.steps.flatMap((step) => step.moves.map((move) => ({ part, step, move }))),
+function scriptOf(task: Task, { parts, first, isWhole }: Lesson) {
+  const beats = parts.flatMap((part, at) =>
+    part.steps.flatMap((step) => step.moves.map((move) => ({ at, part, step, move }))),
   );
   return {
-    lines,
-    startValue: '0' as const,
-    moves: lines.map(({ move }) => move),
-    startIndex: lines.findIndex(({ part }) => part.stage === fromStage),
+    beats,
+    startValue: parts[0]?.before ?? '0',
+    moves: beats.map(({ move }) => move),
+    startIndex: beats.filter(({ at }) => at < first).length,
+    result: isWhole ? answerOf(task) : (parts.at(-1)?.after ?? '0'),
   };
 }
 
-/** Once it is given a task, plays the teacher's moves, each with its finger and its reason. */
+/** Once it is given a task, plays the teacher's moves: from the start, or from a line that slipped. */
 export function useDemonstration(
   abacus: AbacusController,
   task: Task | undefined,
-  fromStage = 0,
+  line?: Line,
 ): Demonstration | undefined {
   const { t } = useTranslation();
-  const script = useMemo(() => task && scriptOf(task, fromStage), [task, fromStage]);
+  const script = useMemo(
+    () => task && scriptOf(task, lessonAt(task, line, abacus)),
+    [task, line, abacus],
+  );
   const player = useMovePlayer(abacus, script);
-  if (!task) return undefined;
+  if (!script) return undefined;
 
-  const now = script?.lines[player.index];
-  const lead = now
-    ? reasonWords(t, now.part, now.step)
-    : t('coach.done', { answer: writeNumber(answerOf(task)) });
-  return {
-    player,
-    card: { task, stage: now?.part.stage, lead, detail: strokeWords(t, player.cues) },
-  };
+  const { part, step } = script.beats[player.index] ?? {};
+  const done = { lead: t('coach.done', { answer: writeNumber(script.result) }), detail: '' };
+  return { player, part, step, caption: part ? stepCaption(t, part, step) : done };
 }

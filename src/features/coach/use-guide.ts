@@ -1,69 +1,87 @@
-import { startTransition, useEffect, useMemo } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { AbacusController } from '@/abacus';
-import {
-  arrowDelayMs,
-  followBeads,
-  GUIDE_START,
-  nextStroke,
-  type GuidePosition,
-} from '@/core/coach/guide';
-import { solve } from '@/core/coach/solution';
-import type { BeadMove } from '@/core/soroban/moves';
-import type { Task } from '@/core/tasks/task';
-import { useTranslation } from '@/i18n';
-import { useStateFor } from '@/ui/state/use-state-for';
+import { followBeads, nextStroke, type Guide } from '@/core/coach/guide';
+import type { Decimal } from '@/core/number/decimal';
+import { writeNumber } from '@/core/number/digits';
+import type { BeadMove, DigitStep } from '@/core/soroban/moves';
+import type { Part } from '@/core/tasks/solution';
+import { useTranslation, type TFunction } from '@/i18n';
 
-import { reasonWords, strokeWords } from './words';
+import { stepCaption, type Caption } from './captions';
 
-export interface Guide {
-  readonly activeTerm: number | undefined;
+interface GuideState extends Caption {
   readonly cues: readonly BeadMove[];
-  readonly lead: string;
-  readonly detail: string;
+  /** Undefined once all is done. */
+  readonly part?: Part;
+  readonly step?: DigitStep;
+  readonly isDone?: boolean;
+  /** The last right total, while the beads are off the way. */
+  readonly undoTo?: Decimal;
+}
+
+/** Changes with every bead move. Give it to `Abacus` as its cues, and show it with live text. */
+export type GuideStore = StoreApi<GuideState>;
+
+export interface Guidance {
+  readonly store: GuideStore;
   /** Set while the beads are off the way. */
   readonly undo: (() => void) | undefined;
 }
 
-/** Walks the child through a task, if it is given one, move by move. */
+/** Follows the child's moves with the hand and a caption. Each new `subject` begins again. */
 export function useGuide(
-  task: Task | undefined,
   abacus: AbacusController,
-  problemsRight: number,
-): Guide | undefined {
+  subject: object | undefined,
+  begin: () => Guide,
+  handDelayMs: number,
+): Guidance | undefined {
   const { t } = useTranslation();
-  const script = useMemo(
-    () => (task ? solve(task) : []).flatMap((part) => part.steps.map((step) => ({ part, step }))),
-    [task],
+  const [store] = useState(() =>
+    createStore<GuideState>(() => ({ cues: [], lead: '', detail: '' })),
   );
-  const [position, setPosition] = useStateFor(abacus, () => GUIDE_START);
-  const [waitedAt, setWaitedAt] = useStateFor<GuidePosition | undefined>(abacus, () => undefined);
+  const first = useEffectEvent(begin);
+  const delayFor = useEffectEvent((guide: Guide) =>
+    // A hand that is already helping with a step stays for the rest of it.
+    guide.value !== guide.rightTotal && store.getState().cues.length > 0 ? 0 : handDelayMs,
+  );
 
-  useEffect(() => {
-    if (script.length === 0) return;
-    const steps = script.map(({ step }) => step);
-    // As a transition, so that the bead is drawn before the words are.
-    return abacus.subscribe(({ cause, value }) =>
-      startTransition(() => setPosition((old) => followBeads(steps, old, value, cause === 'set'))),
-    );
-  }, [abacus, script, setPosition]);
+  useLayoutEffect(() => {
+    if (subject === undefined) return;
+    let guide = first();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function show(): void {
+      const cues = nextStroke(guide);
+      const delayMs = delayFor(guide);
+      clearTimeout(timer);
+      store.setState({ ...stateOf(t, guide), cues: delayMs > 0 ? [] : cues }, true);
+      if (delayMs > 0) timer = setTimeout(() => store.setState({ cues }), delayMs);
+    }
 
-  const delayMs = task ? arrowDelayMs(problemsRight) : 0;
-  useEffect(() => {
-    if (delayMs === 0) return;
-    const timer = setTimeout(() => setWaitedAt(() => position), delayMs);
-    return () => clearTimeout(timer);
-  }, [position, delayMs, setWaitedAt]);
+    if (abacus.value() !== guide.value) abacus.set(guide.value);
+    show();
+    const unsubscribe = abacus.subscribe(({ value, cause }) => {
+      guide = followBeads(guide, value, cause === 'set');
+      show();
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [abacus, subject, store, t]);
 
-  if (!task) return undefined;
-  const now = script[position.index];
-  const showsArrow = now && !position.isOff && (delayMs === 0 || waitedAt === position);
-  const cues = showsArrow ? nextStroke(now.step, position.goodValue) : [];
-  return {
-    activeTerm: now?.part.stage,
-    cues,
-    lead: now ? reasonWords(t, now.part, now.step) : t('coach.doneCheck'),
-    detail: position.isOff ? t('coach.offTrack') : strokeWords(t, cues),
-    undo: position.isOff ? () => abacus.set(position.goodValue) : undefined,
-  };
+  const undoTo = useStore(store, (state) => state.undoTo);
+  if (subject === undefined) return undefined;
+  return { store, undo: undoTo === undefined ? undefined : () => abacus.set(undoTo) };
+}
+
+function stateOf(t: TFunction, guide: Guide): Omit<GuideState, 'cues'> {
+  const { task, parts, index, step, rightTotal, isOff } = guide;
+  const part = parts[index];
+  if (isOff)
+    return { part, step, lead: t('coach.offTrack'), detail: t('coach.undoIt'), undoTo: rightTotal };
+  if (part) return { part, step, ...stepCaption(t, part, step) };
+  const lead = task ? t('coach.doneCheck') : t('coach.redone', { total: writeNumber(rightTotal) });
+  return { lead, detail: '', isDone: true };
 }

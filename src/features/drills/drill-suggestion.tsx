@@ -1,8 +1,9 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 
-import { drillToSuggest } from '@/core/coach/tally';
+import { drillToSuggest } from '@/core/coach/habits';
 import type { Wish } from '@/core/planners/wish';
+import { frameOf } from '@/core/session/item';
 import type { Session } from '@/core/session/session';
 import { useTranslation } from '@/i18n';
 import { LinkRow } from '@/ui/controls/link-row';
@@ -16,9 +17,8 @@ interface DrillSuggestionProps {
 
 export function DrillSuggestion({ session, onStart }: DrillSuggestionProps): ReactElement | null {
   const { t } = useTranslation();
-  const attempts = session.attempts.filter((attempt) => attempt !== undefined);
-  const technique = drillToSuggest(attempts, useTechniqueRecord() ?? []);
-  if (!technique) return null;
+  const technique = drillToSuggest(useTechniqueRecord() ?? []);
+  if (!technique || !session.plan.items.some(frameOf)) return null;
   return (
     <LinkRow
       testID="suggested-drill"

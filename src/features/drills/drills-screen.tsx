@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Decimal } from '@/core/number/decimal';
 import { AbacusPicture } from '@/abacus/abacus-picture';
-import { standingOf } from '@/core/coach/tally';
+import { techniqueMastery } from '@/core/coach/habits';
 import { TECHNIQUES, type Technique } from '@/core/soroban/moves';
 import { useTranslation } from '@/i18n';
 import { Header } from '@/ui/layout/header';
@@ -28,11 +28,11 @@ const EXAMPLES: Record<Technique, { beads: Decimal; sums: string }> = {
 export function DrillsScreen(): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const standings = useTechniqueRecord()?.map(standingOf);
+  const record = useTechniqueRecord() ?? [];
   return (
     <ScrollScreen header={<Header title={t('coach.drills.title')} />}>
-      {TECHNIQUES.map((technique, index) => {
-        const standing = standings?.[index] ?? 'tooLittle';
+      {TECHNIQUES.map((technique) => {
+        const { standing } = techniqueMastery(record, technique);
         const { beads, sums } = EXAMPLES[technique];
         return (
           <LinkRow

@@ -1,4 +1,4 @@
-import type { Standing } from '@/core/coach/tally';
+import type { Standing } from '@/core/coach/mastery';
 import type { TFunction } from '@/i18n';
 import type { ColorName } from '@/ui/theme/tokens';
 
@@ -6,6 +6,7 @@ const COLORS: Record<Standing, ColorName> = {
   solid: 'pine',
   slow: 'amber',
   needsWork: 'vermilion',
+  unsure: 'amber',
   tooLittle: 'inkSoft',
 };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TechniqueTally } from '@/core/coach/tally';
-import { secondsPerStep, standingOf } from '@/core/coach/tally';
-import { accuracyPercent } from '@/core/number/counts';
+import { techniqueMastery } from '@/core/coach/habits';
+import type { Mastery } from '@/core/coach/mastery';
+import { TECHNIQUES, type Technique } from '@/core/soroban/moves';
 import { useTranslation } from '@/i18n';
 import { Card } from '@/ui/layout/card';
 import { Section } from '@/ui/layout/section';
@@ -18,33 +18,38 @@ export function TechniqueReport(): ReactElement | null {
   const { t } = useTranslation();
   const record = useTechniqueRecord();
   if (!record) return null;
-  const hasEnough = record.some((tally) => standingOf(tally) !== 'tooLittle');
+  const rows = TECHNIQUES.map((technique) => ({
+    technique,
+    ...techniqueMastery(record, technique),
+  }));
+  const hasEnough = rows.some(({ standing }) => standing !== 'tooLittle');
   return (
     <Section title={t('coach.drills.report')}>
       <Card testID="technique-report">
         {!hasEnough && <Text color="inkSoft">{t('coach.drills.none')}</Text>}
-        {hasEnough && record.map((tally) => <TechniqueRow key={tally.technique} tally={tally} />)}
+        {hasEnough && rows.map((row) => <TechniqueRow key={row.technique} {...row} />)}
       </Card>
     </Section>
   );
 }
 
-function TechniqueRow({ tally }: { tally: TechniqueTally }): ReactElement {
+function TechniqueRow(row: Mastery & { technique: Technique }): ReactElement {
   const { t } = useTranslation();
-  const { technique, tries, slips } = tally;
-  const standing = standingOf(tally);
+  const { technique, standing, tries, slips, doubts, msPerTry } = row;
   const isKnown = standing !== 'tooLittle';
   const { text, color } = badgeOf(t, standing);
+  const figures = [
+    tries > 0 && t('coach.drills.right', { right: tries - slips, tries }),
+    msPerTry !== undefined && t('coach.drills.pace', { seconds: (msPerTry / 1000).toFixed(1) }),
+    doubts > 0 && t('coach.drills.doubts', { number: doubts }),
+  ];
   return (
     <View testID={`technique-${technique}`} style={styles.row}>
       <View style={styles.words}>
         <Text>{t(`common.technique.${technique}`)}</Text>
         {isKnown && (
           <Text variant="caption" color="inkSoft">
-            {t('coach.drills.pace', {
-              percent: accuracyPercent(tries - slips, tries),
-              seconds: secondsPerStep(tally),
-            })}
+            {figures.filter(Boolean).join(' · ')}
           </Text>
         )}
       </View>

@@ -30,7 +30,7 @@ export function ExamResult({ exam: { grade, discipline }, chain }: ExamResultPro
   const hasCertificate = papers.some((paper) => isPassed(paper) && paper.plan.policy.earns);
   const verdict = papers.length === modes.length ? 'notYet' : 'interrupted';
   return (
-    <WithReview title={title}>
+    <WithReview isExam title={title}>
       {(review) => (
         <ScrollScreen
           header={<Header exit="quit" title={title} onExit={goHome} />}

@@ -50,7 +50,7 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
       <Workbench
         panel={
           demonstration ? (
-            <CoachCard {...demonstration.card} />
+            <CoachCard task={task} entry={demonstration.part} {...demonstration.caption} />
           ) : (
             <CoachCard task={task} detail={t(`coach.lessons.${lesson}Intro`)} />
           )

@@ -22,7 +22,7 @@ export function SessionDetailScreen({ chainId }: { chainId: string }): ReactElem
 
   const title = chainName(t, summary);
   return (
-    <WithReview title={title}>
+    <WithReview title={title} isExam={chain.wish.kind === 'exam'}>
       {(review) => (
         <ScrollScreen header={<Header title={title} />}>
           {summary.sessions.map((stored) => {

@@ -1,3 +1,5 @@
+import { sum } from '@/core/number/counts';
+
 import type { Size } from '../layout/use-size';
 
 /** The width of a digit or a sign in the bold typeface, in ems, with a little to spare. */
@@ -10,6 +12,16 @@ const RULE_LINES = 0.25;
 const COMFORTABLE_SIZE = 22;
 /** So few terms in two columns would read as two problems. */
 const SHORT_LIST = { terms: 5, comfortableSize: 17 };
+
+/** How many digits wide the widest of some texts is. */
+export function widthInFigures(texts: readonly string[]): number {
+  const widthOf = (character: string): number => {
+    if (' ,.'.includes(character)) return 0.5;
+    if ('+−×÷'.includes(character)) return 1.25;
+    return character > '~' ? 1 / FIGURE_EM : 1;
+  };
+  return Math.max(0, ...texts.map((text) => sum([...text].map(widthOf))));
+}
 
 /** The largest type at which `lines` lines of `characters` characters fit the box. */
 export function fitFigures(box: Size, lines: number, characters: number, maxSize: number): number {

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Decimal } from '@/core/number/decimal';
 import { writeNumber } from '@/core/number/digits';
 
-import { FIGURE_EM, fitList, inColumns } from './fit-figures';
+import { FIGURE_EM, fitList, inColumns, LINE_EM } from './fit-figures';
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
 import { radius, washOf, type Palette } from '../theme/tokens';
@@ -13,7 +13,8 @@ import type { Size } from '../layout/use-size';
 export interface TermListProps {
   /** The boxed line. */
   activeTerm?: number;
-  isSlip?: boolean;
+  /** Draws under a line of this size, for a box that moves without a render. */
+  behindTerm?: (index: number, size: Size) => ReactElement;
   /** The coach's copy of a problem, which is no longer there to be answered. */
   isQuoted?: boolean;
   onTermPress?: (index: number) => void;
@@ -40,6 +41,7 @@ export function TermList({
   const palette = usePalette();
   const characters = Math.max(...terms.map((term) => writeNumber(term).length));
   const { rows, size } = fitList(box, terms.length, characters, maxSize);
+  const width = size * (characters * FIGURE_EM + 0.6);
   const lines = terms.map((term, index) => (
     <Term
       key={index}
@@ -47,6 +49,7 @@ export function TermList({
       term={term}
       index={index}
       size={size}
+      width={width}
       isActive={index === activeTerm}
     />
   ));
@@ -56,10 +59,7 @@ export function TermList({
   return (
     <View style={[styles.columns, { gap: size * 0.2 }]}>
       {columns.map((column, index) => (
-        <View
-          key={index}
-          style={[{ minWidth: size * (characters * FIGURE_EM + 0.6) }, index > 0 && ruled]}
-        >
+        <View key={index} style={[{ minWidth: width }, index > 0 && ruled]}>
           {column}
           {index === columns.length - 1 && (
             <View style={[styles.rule, { marginTop: size * 0.1, backgroundColor: palette.ink }]} />
@@ -74,6 +74,7 @@ interface TermProps extends Omit<TermListProps, 'activeTerm'> {
   term: Decimal;
   index: number;
   size: number;
+  width: number;
   isActive: boolean;
 }
 
@@ -81,17 +82,14 @@ function Term({
   term,
   index,
   size,
+  width,
   isActive,
-  isSlip,
   isQuoted,
+  behindTerm,
   onTermPress,
 }: TermProps): ReactElement {
   const palette = usePalette();
-  const style = [
-    styles.term,
-    { paddingHorizontal: size * 0.3 },
-    isActive && termBox(palette, isSlip),
-  ];
+  const style = [styles.term, { paddingHorizontal: size * 0.3 }, isActive && termBox(palette)];
   const figure = (
     <Text testID={isQuoted ? undefined : 'term'} variant="figure" size={size}>
       {writeNumber(term)}
@@ -102,7 +100,8 @@ function Term({
       {figure}
     </Pressable>
   ) : (
-    <View testID={isActive && isSlip ? `slip-at-${index + 1}` : undefined} style={style}>
+    <View style={style}>
+      {behindTerm?.(index, { width, height: Math.round(size * LINE_EM) })}
       {figure}
     </View>
   );

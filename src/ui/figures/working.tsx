@@ -1,76 +1,88 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sum } from '@/core/number/counts';
-import type { Task } from '@/core/tasks/task';
 import { writeNumber } from '@/core/number/digits';
+import type { Task } from '@/core/tasks/task';
 import { workingOf } from '@/core/tasks/working';
 import { useTranslation } from '@/i18n';
 
-import { FIGURE_EM, fitList, inColumns } from './fit-figures';
+import { FIGURE_EM, fitList, inColumns, widthInFigures } from './fit-figures';
+import { termBox } from './term-list';
 import { Fitted } from '../layout/fitted';
 import { Text } from '../theme/text';
+import { usePalette } from '../theme/theme';
 import { useLayout } from '../layout/use-layout';
 import type { Size } from '../layout/use-size';
 
-/** In digits. */
-const ARROW_WIDTH = 2;
-const SPACE_WIDTH = 0.5;
+/** In figures. */
+const SIGN_WIDTH = 2;
+const MARGIN_WIDTH = 0.4;
 
 interface WorkingProps {
   task: Task;
-  /** Nothing is written if it would have to be smaller than this. */
-  minSize?: number;
+  /** The key of the line that the coach asks about. */
+  askedKey?: number;
 }
 
-/** Each step of a problem beside the answer so far, as large as the box allows. */
+/** A problem worked on paper, as large as the box allows. */
 export function Working(props: WorkingProps): ReactElement {
   return <Fitted style={styles.box}>{(box) => <Lines {...props} box={box} />}</Fitted>;
 }
 
-function widthOf(step: string): number {
-  return sum([...step].map((character) => (character === ' ' ? SPACE_WIDTH : 1)));
-}
-
-function Lines({ task, minSize = 0, box }: WorkingProps & { box: Size }): ReactElement | null {
+function Lines({ task, askedKey, box }: WorkingProps & { box: Size }): ReactElement {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { isTablet } = useLayout();
   const working = workingOf(task);
-  const stepWidth = Math.max(...working.map(({ step }) => widthOf(step)));
-  const totalWidth = Math.max(...working.map(({ total }) => writeNumber(total).length));
-  const characters = stepWidth + ARROW_WIDTH + totalWidth;
+  const stepWidth = widthInFigures(working.map(({ step }) => step));
+  const resultWidth = widthInFigures(working.map(({ result }) => writeNumber(result)));
+  const characters = stepWidth + SIGN_WIDTH + resultWidth + MARGIN_WIDTH;
   const { rows, size } = fitList(box, working.length, characters, isTablet ? 52 : 36);
-  if (size < minSize) return null;
-  const cell = (width: number) => ({ width: width * size * FIGURE_EM });
+  const cell = (width: number) => ({ minWidth: width * size * FIGURE_EM });
 
-  const lines = working.map(({ step, total }, index) => (
-    <View
-      key={index}
-      accessible
-      role="listitem"
-      aria-label={t('coach.makes', { step, total })}
-      style={styles.row}
-    >
-      <Text variant="figure" size={size} style={[styles.figure, cell(stepWidth)]}>
-        {step}
-      </Text>
-      <Text size={size * 0.7} color="inkSoft" centered style={cell(ARROW_WIDTH)}>
-        →
-      </Text>
-      <Text
-        testID="running-total"
-        variant="figure"
-        size={size}
-        color={index === working.length - 1 ? 'vermilion' : 'accent'}
-        style={[styles.figure, cell(totalWidth)]}
+  const lines = working.map(({ step, sign, result, key }, index) => {
+    const total = writeNumber(result);
+    const isAsked = key !== undefined && key === askedKey;
+    return (
+      <View
+        key={index}
+        testID={isAsked ? 'asked-line' : undefined}
+        accessible
+        role="listitem"
+        aria-label={step ? t('coach.makes', { step, total }) : t('coach.done', { answer: total })}
+        style={[
+          styles.row,
+          { paddingHorizontal: size * MARGIN_WIDTH * FIGURE_EM },
+          isAsked && termBox(palette),
+          sign === '' && { borderTopWidth: 2, borderColor: palette.ink },
+        ]}
       >
-        {writeNumber(total)}
-      </Text>
-    </View>
-  ));
+        <Text
+          variant="figure"
+          size={size}
+          numberOfLines={1}
+          style={[styles.figure, cell(stepWidth)]}
+        >
+          {step}
+        </Text>
+        <Text size={size * 0.7} color="inkSoft" centered style={cell(SIGN_WIDTH)}>
+          {sign}
+        </Text>
+        <Text
+          testID="running-total"
+          variant="figure"
+          size={size}
+          color={index === working.length - 1 ? 'vermilion' : 'accent'}
+          style={[styles.figure, cell(resultWidth)]}
+        >
+          {total}
+        </Text>
+      </View>
+    );
+  });
 
   return (
-    <View role="list" aria-label={t('coach.working')} style={[styles.columns, { gap: size }]}>
+    <View role="list" aria-label={t('coach.working')} style={[styles.columns, { gap: size / 2 }]}>
       {inColumns(lines, rows).map((column, index) => (
         <View key={index}>{column}</View>
       ))}

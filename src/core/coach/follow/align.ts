@@ -17,7 +17,7 @@ export interface Lead<State> {
   readonly next?: State;
 }
 
-/** A way of working a task. From every state, some lead must end the work. */
+/** A way of working a task. From its start, some lead must end the work. */
 export interface Method<State extends Progress> {
   readonly start: State;
   /** Right work should come first: each lead that is taken narrows the budget for the next. */
@@ -109,7 +109,7 @@ function search<State extends Progress>(
     const costs = accounts.map((account) => pause + costWith(source.habits, account));
     const own = Math.min(...costs);
     const cost = source.cost + own;
-    if (cost > limitAt(to) || (!next && to < track.last)) return;
+    if (next ? cost > limitAt(to) : to < track.last) return;
 
     let target = next ? known.get(`${to} ${next.key}`) : end;
     if (!target) {

@@ -13,8 +13,8 @@ export const COST = {
   eachMoreInHead: 0.4,
   /** A total that was worked in the head, and yet stood on the beads in passing. */
   coincidence: 2,
-  otherOrder: 3,
-  mended: 6.5,
+  otherOrder: 2,
+  mended: 6,
   /** A step that ends in mid-flow, with a longer pause close by. */
   mostForNoPause: 1.5,
 

@@ -241,7 +241,11 @@ export function divisionMethod(
 
       const left = properEntries.filter((entry) => entry.stage >= stage);
       const rest = reader.rest(left, at, isCorrect || !isProper(state, at) ? 'unjudged' : 'wrong');
-      if (stage > 0) return [{ reading: rest }, ...chooseDigit(state, spot)];
+      if (stage > 0)
+        return [
+          ...(left.length > 0 || isCorrect ? [{ reading: rest }] : []),
+          ...chooseDigit(state, spot),
+        ];
       const set = anyhow([dividendEntry(dividend)], spot).filter(({ to }) => to > at);
       return [{ reading: rest }, ...set.map((read) => lead(read, { ...state, stage: 1 }))];
     },

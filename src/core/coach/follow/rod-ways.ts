@@ -85,8 +85,8 @@ function slipped(
     owed: overflow(from + amount) + alsoOwed,
     slip: { kind, isInCarry },
   });
-  // A carry that moved nothing was missed, which is for the rod that owed it to tell.
-  if (isInCarry && to === from) return way(Infinity);
+  // A carry that was missed or doubled is for the rod that owed it to tell.
+  if (isInCarry && (to === from || to === onRod(right + amount))) return way(Infinity);
   if (off === 5)
     return way(
       isFiveDown(from) === isFiveDown(to) ? COST.fiveLeftBehind : COST.fiveNeedless,

@@ -10,14 +10,17 @@ import { Bench } from '../bench/bench';
 import { benchFrame } from '../bench/bench-frame';
 import { ReviewActions } from './review-actions';
 import { ReviewPanel } from './review-panel';
+import { ReviewSpeech } from './review-speech';
 import { useReview } from './use-review';
 
 /** The review of a past mistake, or of a blank, on a screen of its own. */
 export function MistakeReview({
   line: { item, attempt },
+  isExam,
   onBack,
 }: {
   line: Line;
+  isExam: boolean;
   onBack: () => void;
 }): ReactElement | undefined {
   const { t } = useTranslation();
@@ -29,6 +32,7 @@ export function MistakeReview({
     review && (
       <Bench
         panel={<ReviewPanel review={review} />}
+        speech={<ReviewSpeech review={review} isExam={isExam} />}
         beads={review.beads}
         actions={<ReviewActions review={review} nextLabel={t('common.back')} onNext={onBack} />}
       />

@@ -1,11 +1,14 @@
+import Eye from 'lucide-react-native/icons/eye';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { PlayerControls } from '@/features/coach';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { ACTION } from '@/ui/layout/workbench';
 
 import type { Review } from './use-review';
+import { ViewButton } from './view-button';
 
 interface ReviewActionsProps {
   review: Review;
@@ -15,20 +18,30 @@ interface ReviewActionsProps {
 
 export function ReviewActions({ review, nextLabel, onNext }: ReviewActionsProps): ReactElement {
   const { t } = useTranslation();
+  const { view, open, hasMoves } = review;
   return (
     <>
-      {review.demonstration ? (
-        <PlayerControls player={review.demonstration.player} />
-      ) : (
-        <Button
-          testID="show-me"
-          kind="secondary"
-          label={t('coach.showMe')}
-          onPress={review.showMe}
+      {hasMoves && (
+        <ViewButton
+          testID="my-moves"
+          icon={RotateCcw}
+          label={t('coach.myMoves')}
+          isOn={view === 'myMoves'}
+          onPress={() => open('myMoves')}
           style={ACTION.minor}
         />
       )}
-      <Button testID="next" label={nextLabel} onPress={onNext} style={ACTION.main} />
+      <ViewButton
+        testID="show-me"
+        icon={Eye}
+        label={t('coach.showMe')}
+        isOn={view === 'showMe'}
+        onPress={() => open('showMe')}
+        style={ACTION.minor}
+      />
+      <Button testID="next" label={nextLabel} onPress={onNext} style={styles.next} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ next: { flex: 1.4 } });

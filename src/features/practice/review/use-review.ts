@@ -1,21 +1,68 @@
-import type { AbacusController } from '@/abacus';
-import { diagnose, type Diagnosis } from '@/core/coach/diagnosis';
+import { useLayoutEffect } from 'react';
+
+import { useMovePlayer, type AbacusController, type MovePlayer } from '@/abacus';
+import { diagnose, type Diagnosis, type Finding } from '@/core/coach/diagnosis';
+import type { Line } from '@/core/coach/follow/lines';
+import { guideAlong } from '@/core/coach/guide';
+import { ownMoves, partsToRedo } from '@/core/coach/replays';
+import type { SlipKind } from '@/core/coach/slips';
+import { writeNumber } from '@/core/number/digits';
 import type { Attempt } from '@/core/session/attempt';
 import type { Item } from '@/core/session/item';
 import { quotientRod, wrongDigits } from '@/core/session/marking';
-import { useDemonstration, type Demonstration } from '@/features/coach';
+import type { Entry } from '@/core/tasks/entry';
+import {
+  remarkOn,
+  useDemonstration,
+  useGuide,
+  type Caption,
+  type Guidance,
+} from '@/features/coach';
+import { useTranslation } from '@/i18n';
+import { knownHabits, useLearner, useRecordsQuery } from '@/records';
 import { useStateFor } from '@/ui/state/use-state-for';
 
 import type { Beads } from '../bench/bench';
 
+/** What the abacus shows: the beads as they were left, a replay, the teacher's way, or a new try. */
+export type ReviewView = 'myBeads' | 'myMoves' | 'showMe' | 'tryAgain';
+
 export interface Review {
   readonly item: Item;
   readonly attempt: Attempt;
-  readonly diagnosis: Diagnosis | undefined;
-  /** Set from Show me on. */
-  readonly demonstration: Demonstration | undefined;
+  readonly diagnosis: Diagnosis;
+  readonly view: ReviewView;
+  /** The finding in hand, from 0, and its line. */
+  readonly index: number;
+  readonly line: Line | undefined;
+  /** The step that the coach's words are about. */
+  readonly entry: Entry | undefined;
+  readonly words: Caption;
+  readonly hasMoves: boolean;
+  readonly canTryAgain: boolean;
+  readonly player: MovePlayer | undefined;
+  readonly guide: Guidance | undefined;
   readonly beads: Beads | undefined;
-  readonly showMe: () => void;
+  /** Begins a view afresh, even the one that is showing. */
+  readonly open: (view: ReviewView) => void;
+  readonly nextFinding: () => void;
+}
+
+/** The child has this long to find each step alone. */
+const HAND_DELAY_MS = 3000;
+
+/** The review must open whatever becomes of the coach. */
+function diagnoseSafely(attempt: Attempt, habits: readonly SlipKind[] | undefined): Diagnosis {
+  try {
+    return diagnose(attempt, habits);
+  } catch {
+    return { lines: [], findings: [] };
+  }
+}
+
+function entryOf({ question }: Finding, line: Line | undefined): Entry | undefined {
+  if (line?.entries.length === 1) return line.entries[0];
+  return question?.isPlaced ? question.entry : undefined;
 }
 
 /** The state of Mistake Review, once there is a wrong attempt to look at. */
@@ -24,28 +71,78 @@ export function useReview(
   attempt: Attempt | undefined,
   abacus: AbacusController,
 ): Review | undefined {
-  const [isShowing, setShowing] = useStateFor(attempt, () => false);
-  const [diagnosis] = useStateFor(attempt, () => attempt && diagnose(attempt));
+  const { t } = useTranslation();
+  const { id } = useLearner();
+  const habits = useRecordsQuery(['skills', id, 'habits'], (records) =>
+    knownHabits(records, id),
+  ).data;
+  const [diagnosis] = useStateFor(attempt, () => attempt && diagnoseSafely(attempt, habits));
+  const [shown, setShown] = useStateFor<Pick<Review, 'view' | 'index'>>(attempt, () => ({
+    view: 'myBeads',
+    index: 0,
+  }));
+  const { view, index } = shown;
+  const finding = diagnosis?.findings[index] ?? {};
+  const line = finding.fact && 'line' in finding.fact ? finding.fact.line : undefined;
+  const redone = line ? partsToRedo(line, abacus) : [];
+
+  const trace = attempt?.trace;
+  const replay = useMovePlayer(
+    abacus,
+    useStateFor(shown, () =>
+      view === 'myMoves' && trace && diagnosis ? ownMoves(trace, diagnosis.lines, line) : undefined,
+    )[0],
+  );
   const demonstration = useDemonstration(
     abacus,
-    isShowing ? attempt?.task : undefined,
-    diagnosis?.stage,
+    view === 'showMe' ? attempt?.task : undefined,
+    line,
   );
-  if (!attempt) return undefined;
+  const guide = useGuide(
+    abacus,
+    view === 'tryAgain' ? shown : undefined,
+    () => guideAlong({ parts: redone }),
+    HAND_DELAY_MS,
+  );
+  const finalBeads = view === 'myBeads' ? attempt?.beads : undefined;
+  useLayoutEffect(() => {
+    if (finalBeads && finalBeads !== abacus.value()) abacus.set(finalBeads);
+  }, [abacus, finalBeads]);
+  if (!attempt || !diagnosis) return undefined;
 
+  const { task } = attempt;
+  const player = view === 'myMoves' ? replay : demonstration?.player;
+  const replayWords = {
+    lead: t('coach.replay'),
+    detail: t('coach.beadsSaid', { total: writeNumber(replay.value) }),
+  };
   const beads = {
-    locked: true,
+    locked: !guide,
     controller: abacus,
-    markedRod: quotientRod(attempt.task),
-    cues: demonstration?.player.cues,
-    wrongDigits: demonstration ? undefined : wrongDigits(attempt.task, attempt.beads ?? '0'),
+    markedRod: quotientRod(task),
+    cues: guide?.store ?? player?.cues,
+    wrongDigits: view === 'myBeads' ? wrongDigits(task, attempt.beads ?? '0') : [],
   };
   return {
     item,
     attempt,
     diagnosis,
-    demonstration,
-    beads: demonstration || item.input.kind === 'beads' ? beads : undefined,
-    showMe: () => setShowing(() => true),
+    view,
+    index,
+    line,
+    entry: demonstration ? demonstration.part : entryOf(finding, line),
+    words:
+      view === 'myMoves' ? replayWords : (demonstration?.caption ?? remarkOn(t, task, finding)),
+    hasMoves: attempt.beads !== null && attempt.beads !== '0',
+    canTryAgain: redone.length > 0,
+    player,
+    guide,
+    beads: view !== 'myBeads' || item.input.kind === 'beads' ? beads : undefined,
+    open(next) {
+      if (next === view) demonstration?.player.play();
+      setShown(() => ({ view: next, index }));
+    },
+    nextFinding: () =>
+      setShown(() => ({ view: 'myBeads', index: (index + 1) % diagnosis.findings.length })),
   };
 }

@@ -10,11 +10,12 @@ import { MistakeReview } from './mistake-review';
 
 interface WithReviewProps {
   title: string;
+  isExam?: boolean;
   children: (review: (line: Line) => void) => ReactNode;
 }
 
 /** Lets a page of marked answers open the review of any of them. */
-export function WithReview({ title, children }: WithReviewProps): ReactElement {
+export function WithReview({ title, isExam = false, children }: WithReviewProps): ReactElement {
   const [reviewed, setReviewed] = useState<Line>();
   const close = (): void => setReviewed(undefined);
   usePreventRemove(reviewed !== undefined, close);
@@ -24,7 +25,7 @@ export function WithReview({ title, children }: WithReviewProps): ReactElement {
       <View style={reviewed ? styles.hidden : styles.fill}>{children(setReviewed)}</View>
       {reviewed && (
         <Screen header={<Header title={title} onExit={close} />}>
-          <MistakeReview line={reviewed} onBack={close} />
+          <MistakeReview line={reviewed} isExam={isExam} onBack={close} />
         </Screen>
       )}
     </>
