@@ -102,6 +102,14 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.web.{ts,tsx}', ...tests],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXOpeningElement[name.name=/^(View|Card)$/] > JSXAttribute[name.name='role'][value.value=/^(alert|status)$/]",
+          message: 'A phone does not announce this role. Use LiveView.',
+        },
+      ],
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
       'no-restricted-properties': [
         'error',

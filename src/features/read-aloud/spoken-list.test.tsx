@@ -34,12 +34,19 @@ test('with no voice the list is written, until a parent installs one', async () 
   expect(heard()[0]).toMatch(/^Starting with/);
 });
 
-test('a list is worked by ear, and its mark reaches a screen reader', async () => {
+test('a list is worked by ear, and each mark reaches a screen reader', async () => {
   await startListening();
   await listenToTheEnd();
   await enter(totalOfCalls(heard()));
   await tap('check');
   expect(announced()).toContain('Right');
+
+  await wait(2000);
+  await enter(9999);
+  await tap('check');
+  expect(announced()).toContainEqual(
+    expect.stringMatching(/^Your answer 9,?999 Correct answer \d/),
+  );
 });
 
 test('a voice that hangs ends the reading, and the list can then be seen', async () => {

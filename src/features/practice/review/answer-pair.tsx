@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { writeNumber } from '@/core/number/digits';
 import type { Attempt } from '@/core/session/attempt';
@@ -9,6 +9,7 @@ import { answerOf } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 import { Card } from '@/ui/layout/card';
 import { fitFigures, LINE_EM } from '@/ui/figures/fit-figures';
+import { LiveView } from '@/ui/theme/announcement';
 import { Text } from '@/ui/theme/text';
 import { space, type ColorName } from '@/ui/theme/tokens';
 import { useBySize, useLayout } from '@/ui/layout/use-layout';
@@ -61,10 +62,10 @@ export function AnswerPair({ item, attempt }: { item: Item; attempt: Attempt }):
   const leftOver =
     spare === '0' ? undefined : t('practice.leftOver', { beads: writeNumber(spare) });
   return (
-    <View style={styles.pair} {...measured}>
+    <LiveView role="alert" style={styles.pair} {...measured}>
       {side('your-answer', t('practice.yourAnswer'), given, 'ink', leftOver)}
       {side('correct-answer', t('practice.correctAnswer'), correct, 'vermilion')}
-    </View>
+    </LiveView>
   );
 }
 
