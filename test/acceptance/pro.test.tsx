@@ -49,7 +49,7 @@ test('2. three wrong entries close the gate, and grade 5 stays locked', async ()
   }
   expect(asked.size).toBe(3);
   expect(screen.queryByTestId('gate-words')).toBeNull();
-  expect(screen.getByTestId('grade-5').props.accessibilityLabel).toBe('Grade 5, locked');
+  expect(screen.getByTestId('grade-5')).toHaveAccessibleName('Grade 5, locked');
 });
 
 test('9. offline, a fresh install has only the free grades and a cached Pro opens them all', async () => {
