@@ -42,7 +42,9 @@ function eyeOnStage(): () => Glance {
 export async function recordFlash(forMs = LONGEST_FLASH_MS): Promise<Glance[]> {
   const glance = eyeOnStage();
   const seen: Glance[] = [];
-  for (let ms = 0; ms < forMs && screen.queryByTestId('flash-stage'); ms += GLANCE_MS) {
+  const stage = screen.getByTestId('flash-stage');
+  // Once unmounted it has no parent, which is far cheaper to ask than a search of the screen.
+  for (let ms = 0; ms < forMs && stage.parent; ms += GLANCE_MS) {
     const now = glance();
     const last = seen.at(-1) ?? {};
     if (now.term !== last.term || now.count !== last.count) seen.push(now);

@@ -101,3 +101,10 @@ export async function launchRecords(onDamage = () => {}) {
 
   return { ...open, learnerId, begin, finishSession, addLearner };
 }
+
+/** Every table with its rows. Unlike the file's bytes, it does not tell what free pages hold. */
+export function everyTable() {
+  return disk
+    .query(`select name, sql from sqlite_master where type = 'table'`)
+    .map(({ name, sql }) => [sql, disk.query(`select * from ${name}`)]);
+}

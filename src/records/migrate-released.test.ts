@@ -1,5 +1,5 @@
 import { releasedRecords, repeated } from '@test/released-records';
-import { launchRecords } from '@test/sample-records';
+import { everyTable, launchRecords } from '@test/sample-records';
 import { disk, openDatabaseAsync, RECORDS_FILE } from '@test/stand-ins/sqlite';
 
 import { wishSchema } from '@/core/planners/wish';
@@ -227,13 +227,9 @@ test('a long history is converted in slices, each row once, with steady progress
 });
 
 test('a kill at any statement leaves the old file, and a later launch converts it', async () => {
-  const everything = () =>
-    disk
-      .query(`select name, sql from sqlite_master where type = 'table'`)
-      .map(({ name, sql }) => [sql, disk.query(`select * from ${name}`)]);
   await install();
   await update();
-  const [converted, statements] = [everything(), disk.log.map(({ sql }) => sql)];
+  const [converted, statements] = [everyTable(), disk.log.map(({ sql }) => sql)];
 
   await install();
   const old = disk.read();
@@ -246,7 +242,7 @@ test('a kill at any statement leaves the old file, and a later launch converts i
   }
   await update();
   expect(statements).toContain('commit');
-  expect(everything()).toEqual(converted);
+  expect(everyTable()).toEqual(converted);
 });
 
 test('with no room to grow the old file stays, and is converted once there is room', async () => {

@@ -1,10 +1,10 @@
-import { launchRecords } from '@test/sample-records';
+import { everyTable, launchRecords } from '@test/sample-records';
 import { disk, openDatabaseAsync, RECORDS_FILE } from '@test/stand-ins/sqlite';
 import { migrate as migrateUnguarded } from 'drizzle-orm/expo-sqlite/migrator';
 
 import { loadChain } from './chains';
 import { connect } from './connection';
-import { setRecordsAside } from './database';
+import { setRecordsAside } from './file-choice';
 import { migrate } from './migrate';
 import migrations from './migrations/migrations';
 import { passesOf } from './passes';
@@ -71,13 +71,13 @@ describe('with a session on record', () => {
 
   test('a migration killed at any statement changes nothing, and runs at the next launch', async () => {
     const later = withNext(rebuildingSessions());
-    const before = disk.read();
+    const before = everyTable();
     let statements = 0;
     for (; statements < 50; statements++) {
       disk.killAfter(statements);
       void migrate(await openDatabaseAsync(RECORDS_FILE), later);
       await settle();
-      if (!disk.read().equals(before)) break;
+      if (JSON.stringify(everyTable()) !== JSON.stringify(before)) break;
     }
     expect(statements).toBeGreaterThan(rebuildingSessions().length);
     expect(disk.query('select 1 from __drizzle_migrations')).toHaveLength(entries.length + 1);
@@ -88,9 +88,9 @@ describe('with a session on record', () => {
     ['fails', ['DELETE FROM attempts', 'DROP TABLE nowhere']],
     ['would orphan the attempts', ['DELETE FROM sessions']],
   ])('a migration that %s is rolled back', async (_, statements) => {
-    const before = disk.read();
+    const before = everyTable();
     await expect(migrate(sqlite, withNext(statements))).rejects.toThrow();
-    expect(disk.read().equals(before)).toBe(true);
+    expect(everyTable()).toEqual(before);
   });
 
   test.each([
