@@ -86,6 +86,11 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
+            {
+              regex: '^react-native(-gesture-handler)?$',
+              importNamePattern: '^(Pressable|Touchable.+|.*Button|Switch)$',
+              message: 'Use Tappable, which stands up to extra fingers and double taps.',
+            },
             { regex: '^(drizzle-orm|expo-sqlite)', message: 'Only src/records knows SQL.' },
             {
               regex: '^lucide-react-native$',

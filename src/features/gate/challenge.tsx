@@ -55,7 +55,7 @@ export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
           <>
             <Card style={styles.card}>
               {!isShort && <IconDisc icon={KeyRound} tint="amber" size={64} style={styles.key} />}
-              <Text role="status" color={hasMissed ? 'vermilion' : 'inkSoft'} centered>
+              <Text key={number} role="status" color={hasMissed ? 'vermilion' : 'inkSoft'} centered>
                 {t(hasMissed ? 'pro.gate.wrong' : 'pro.gate.ask')}
               </Text>
               <Text testID="gate-words" variant="title" centered>

@@ -1,7 +1,7 @@
 // A finger is on its way before its owner sees the screen change. These rules keep it from
 // pressing what was not there when it set out.
 
-import { isWithin, type Disc, type Point } from '@/platform/disc';
+import type { Point } from '@/platform/disc';
 import { setShield } from '@/platform/shield';
 
 import { TOUCH_SIZE } from '../theme/tokens';
@@ -11,8 +11,7 @@ export const DOUBLE_TAP_MS = 350;
 const SPOT_RADIUS = TOUCH_SIZE / 2;
 
 let presses = 0;
-/** The latest press, for as long as a second tap may follow it. */
-let recentPress: { spot: Disc | undefined } | undefined;
+let wasJustPressed = false;
 /** The controls that have just gone though nobody pressed anything, as when time runs out. */
 const vanished = new Set<string>();
 
@@ -23,13 +22,12 @@ function afterRest(done: () => void): void {
 
 /** Rests the spot that was pressed, whatever appears there. */
 export function notePress(at?: Point): void {
-  const press = { spot: at && { x: at.x, y: at.y, radius: SPOT_RADIUS } };
-  presses += 1;
-  recentPress = press;
-  setShield(press.spot);
+  const press = ++presses;
+  wasJustPressed = true;
+  setShield(at && { x: at.x, y: at.y, radius: SPOT_RADIUS });
   afterRest(() => {
-    if (recentPress !== press) return;
-    recentPress = undefined;
+    if (press !== presses) return;
+    wasJustPressed = false;
     setShield(undefined);
   });
 }
@@ -38,19 +36,15 @@ export function pressCount(): number {
   return presses;
 }
 
-export function isSecondTap(at: Point): boolean {
-  return isWithin(recentPress?.spot, at);
-}
-
 export function noteVanished(control: string): void {
-  if (recentPress) return;
+  if (wasJustPressed) return;
   if (vanished.size === 0) afterRest(() => vanished.clear());
   vanished.add(control);
 }
 
 /** Rests a control that takes the place of different ones by itself. */
 export function restIfSudden(control: string, setResting: (isResting: boolean) => void): void {
-  if (recentPress || vanished.size === 0 || vanished.has(control)) return;
+  if (wasJustPressed || vanished.size === 0 || vanished.has(control)) return;
   setResting(true);
   afterRest(() => setResting(false));
 }

@@ -96,6 +96,20 @@ describe('a second tap', () => {
     expect(pressed.includes('buy')).toBe(counts);
   });
 
+  test('counts if a key was pressed in between', () => {
+    render(
+      <>
+        <Entry />
+        <Controls names={['check']} />
+      </>,
+    );
+    const spot = newSpot();
+    press('check', spot);
+    press('key-7');
+    press('check', spot);
+    expect(pressed).toEqual(['check', 'check']);
+  });
+
   test.each([
     ['button', 1],
     ['stepper', 2],

@@ -1,9 +1,10 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 
 import { isWithin, type Disc, type Point } from '@/platform/disc';
+import { isUnderShield, setShield } from '@/platform/shield';
 import type { Finger, FingerPhase, TouchAreaProps } from '@/platform/touch-area-props';
 
-import { isSecondTap, notePress, noteVanished, pressCount, restIfSudden } from './tap-guard';
+import { notePress, noteVanished, pressCount, restIfSudden } from './tap-guard';
 import { TOUCH_SIZE } from '../theme/tokens';
 
 /**
@@ -47,11 +48,13 @@ export function usePress(name: string, kind: PressKind, onPress: () => void): Pr
 
   function press(at?: Point): void {
     if (kind === 'button') notePress(at);
+    // Two taps with a key between them are not a double tap.
+    else setShield(undefined);
     latest.current();
   }
 
   function land(finger: Finger): void {
-    if (isSecondTap(finger)) return;
+    if (isUnderShield(finger)) return;
     holds.set(finger.id, { reach: { ...finger, radius: TOUCH_SIZE }, pressesBefore: pressCount() });
     if (kind === 'key') press();
   }

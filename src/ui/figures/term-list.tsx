@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Decimal } from '@/core/number/decimal';
 import { writeNumber } from '@/core/number/digits';
 
 import { FIGURE_EM, fitList, inColumns, LINE_EM } from './fit-figures';
+import { Tappable } from '../controls/tappable';
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
 import { radius, washOf, type Palette } from '../theme/tokens';
@@ -96,9 +97,15 @@ function Term({
     </Text>
   );
   return onTermPress ? (
-    <Pressable role="button" onPress={() => onTermPress(index)} style={style}>
+    <Tappable
+      testID={`place-${index + 1}`}
+      tone="bare"
+      label={writeNumber(term)}
+      onPress={() => onTermPress(index)}
+      style={style}
+    >
       {figure}
-    </Pressable>
+    </Tappable>
   ) : (
     <View style={style}>
       {behindTerm?.(index, { width, height: Math.round(size * LINE_EM) })}
@@ -109,6 +116,6 @@ function Term({
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  term: { alignItems: 'flex-end', userSelect: 'none' },
+  term: { minHeight: 0, minWidth: 0, alignItems: 'flex-end', userSelect: 'none' },
   rule: { height: 2.5, borderRadius: 2 },
 });
