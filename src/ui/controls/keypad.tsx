@@ -17,6 +17,7 @@ type Key = number | 'point' | 'minus' | 'erase';
 const LAYOUTS = {
   tall: { rows: [[7, 8, 9], [4, 5, 6], [1, 2, 3], [0, 'erase']], wide: 0 },
   flat: { rows: [[1, 2, 3, 4, 5, 6], [7, 8, 9, 0, 'erase']], wide: 'erase' },
+  line: { rows: [[1, 2, 3, 4, 5, 6, 7, 8, 9, 0, 'erase']] },
   tallSigned: { rows: [[7, 8, 9], [4, 5, 6], [1, 2, 3], ['minus', 0, 'point', 'erase']] },
   flatSigned: { rows: [[1, 2, 3, 4, 5], [6, 7, 8, 9, 0], ['minus', 'point', 'erase']] },
 } satisfies Record<string, Layout>;
@@ -34,6 +35,8 @@ interface KeypadProps {
   onMinus?: () => void;
   /** Fewer, longer rows, for a screen that also holds an abacus. */
   flat?: boolean;
+  /** With `flat`, one row across a phone on its side. It has no room for a point or a minus. */
+  line?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,12 +47,15 @@ export const Keypad = memo(function Keypad({
   onPoint,
   onMinus,
   flat = false,
+  line = false,
   style,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const shape = flat ? 'flat' : 'tall';
-  const { rows, wide }: Layout = LAYOUTS[onPoint || onMinus ? (`${shape}Signed` as const) : shape];
+  const unsigned = line ? 'line' : shape;
+  const { rows, wide }: Layout =
+    LAYOUTS[onPoint || onMinus ? (`${shape}Signed` as const) : unsigned];
   const signs = { point: { face: '.', onPress: onPoint }, minus: { face: '−', onPress: onMinus } };
 
   function drawKey(key: Key): ReactElement | undefined {

@@ -26,11 +26,10 @@ export function MarkedLine({
   const problem = writeTask(item.task);
   const isCorrect = attempt?.isCorrect;
   const given = attempt?.given ? writeNumber(attempt.given) : t('practice.noAnswer');
-  const label = t('exam.line', {
-    problem,
-    given,
-    mark: t(isCorrect ? 'common.right' : 'common.wrong'),
-  });
+  const correct = writeNumber(answerOf(item.task));
+  const label = isCorrect
+    ? t('exam.line', { problem, given, mark: t('common.right') })
+    : t('common.missedLine', { problem, given, correct });
   const style = [styles.line, { borderColor: palette.edge }];
   const content = (
     <>
@@ -40,7 +39,7 @@ export function MarkedLine({
         <Text variant={attempt?.given ? 'label' : 'caption'}>{given}</Text>
         {!isCorrect && (
           <Text variant="label" color="vermilion">
-            {writeNumber(answerOf(item.task))}
+            {correct}
           </Text>
         )}
       </View>
