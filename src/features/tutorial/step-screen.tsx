@@ -45,6 +45,7 @@ export function StepScreen({ step }: { step: TutorialStep }): ReactElement {
           isRight={!state.matches('trying')}
           missedWith={state.context.missedWith}
           onWatch={() => send({ type: 'WATCH' })}
+          onMove={(value) => send({ type: 'MOVE', value })}
           onCheck={(value) => send({ type: 'CHECK', value })}
         />
       )}

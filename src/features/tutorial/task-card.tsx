@@ -28,16 +28,21 @@ export function TaskCard({
 }: TaskCardProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet, isLandscape } = useLayout();
-  const { taskSize, helpSize, goalWidth } = useBySize({
-    short: { taskSize: isLandscape ? 24 : 28, helpSize: 15, goalWidth: 64 },
-    phone: { taskSize: 36, helpSize: 19, goalWidth: 96 },
-    tablet: { taskSize: isLandscape ? 42 : 60, helpSize: isLandscape ? 24 : 28, goalWidth: 110 },
+  const { taskSize, helpSize, goalWidth, minHeight } = useBySize({
+    short: { taskSize: isLandscape ? 24 : 28, helpSize: 14, goalWidth: 44, minHeight: 104 },
+    phone: { taskSize: 36, helpSize: 17, goalWidth: 60, minHeight: 150 },
+    tablet: {
+      taskSize: isLandscape ? 42 : 60,
+      helpSize: isLandscape ? 24 : 28,
+      goalWidth: 84,
+      minHeight: 210,
+    },
   });
   const layout = isTablet && isLandscape ? styles.stacked : styles.beside;
   return (
     <ProblemCard isRight={isRight}>
-      {/* It keeps its room under the ring, so that the beads stay put. */}
-      <View style={[styles.task, layout, { gap: helpSize }, isRight && styles.spent]}>
+      {/* It keeps its room through hints and under the ring, so that the beads stay put. */}
+      <View style={[styles.task, layout, { gap: helpSize, minHeight }, isRight && styles.spent]}>
         {showsGoal && <AbacusPicture value={step.targetValue} rodCount={2} width={goalWidth} />}
         <View style={styles.words}>
           <Text testID="target" variant="figure" size={taskSize} centered>
@@ -58,9 +63,14 @@ export function TaskCard({
 }
 
 const styles = StyleSheet.create({
-  task: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.sm },
+  task: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
   beside: { flexDirection: 'row' },
   stacked: { flexDirection: 'column' },
   spent: { opacity: 0 },
-  words: { flexShrink: 1, maxWidth: '100%', gap: space.sm },
+  words: { flexShrink: 1, maxWidth: '100%', gap: space.xs },
 });

@@ -7,11 +7,11 @@ const RING_MS = 900;
 
 interface Context {
   readonly step: TutorialStep;
-  /** What the beads read at the last wrong Check. */
+  /** What the beads read, from a wrong Check until they are mended. */
   readonly missedWith: Decimal | undefined;
 }
 
-type TutorialEvent = { type: 'WATCH' | 'TRY' } | { type: 'CHECK'; value: Decimal };
+type TutorialEvent = { type: 'WATCH' | 'TRY' } | { type: 'CHECK' | 'MOVE'; value: Decimal };
 
 /** One step of the tutorial. Its screen provides the two actions. */
 export const tutorialMachine = setup({
@@ -25,6 +25,13 @@ export const tutorialMachine = setup({
     trying: {
       on: {
         WATCH: { target: 'watching', actions: assign({ missedWith: undefined }) },
+        MOVE: {
+          guard: ({ context }) => context.missedWith !== undefined,
+          actions: assign({
+            missedWith: ({ context, event }) =>
+              event.value === context.step.targetValue ? undefined : event.value,
+          }),
+        },
         CHECK: [
           {
             guard: ({ context, event }) => event.value === context.step.targetValue,
