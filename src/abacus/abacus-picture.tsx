@@ -10,7 +10,7 @@ import { stillAbacusSvg } from './art/frame';
 import { fitGeometry } from './geometry';
 
 /** In widths of a rod with its share of the frame. A picture is not stretched for fingers. */
-const PICTURE_HEIGHT = 5.6;
+const PICTURE_HEIGHT = 5.2;
 
 export function abacusPictureSvg(
   value: Decimal,

@@ -25,14 +25,14 @@ export interface Geometry extends Size, RodPlan {
 
 // In bead heights.
 const SHORTEST_TRAVEL = 0.64;
-const LONGEST_TRAVEL = 1;
+const LONGEST_TRAVEL = 1.05;
 const BEAM = 0.34;
 const SOLID = BEADS.length + BEAM;
 // In pitches.
-const FLATTEST_BEAD = 0.52;
-const TALLEST_BEAD = 1.05;
-/** The frame's thickness is the least of these shares of the box, and of this many dp. */
-const FRAME = { ofWidth: 0.028, ofHeight: 0.042, most: 22 };
+const FLATTEST_BEAD = 0.48;
+const TALLEST_BEAD = 1.1;
+/** The frame's thickness is the lesser of these shares of the box, kept between these dp. */
+const FRAME = { ofWidth: 0.028, ofHeight: 0.042, least: 3.5, most: 22 };
 
 /** Width ÷ height of the tallest abacus that still looks like one. */
 export function tallestAspectRatio(rodCount: number): number {
@@ -45,7 +45,8 @@ export function tallestAspectRatio(rodCount: number): number {
  * and in a tall one they grow before their travel does.
  */
 export function fitGeometry(box: Size, { rodCount, unitRod }: RodPlan): Geometry {
-  const frame = Math.min(box.width * FRAME.ofWidth, box.height * FRAME.ofHeight, FRAME.most);
+  const share = Math.min(box.width * FRAME.ofWidth, box.height * FRAME.ofHeight);
+  const frame = Math.min(FRAME.most, Math.max(FRAME.least, share));
   const room = box.height - 2 * frame;
   const roomForBead = room / (SOLID + 2 * SHORTEST_TRAVEL);
   const pitch = Math.min((box.width - 2 * frame) / rodCount, roomForBead / FLATTEST_BEAD);

@@ -12,6 +12,8 @@ export interface WorkbenchProps {
   panel: ReactNode;
   /** What to touch: the abacus or the keypad. */
   instrument?: ReactNode;
+  /** A keypad that shares the bench with an abacus. */
+  keys?: ReactNode;
   actions: ReactNode;
   /** A keypad gains nothing from a tablet's width, so the panel takes half of it. */
   isEven?: boolean;
@@ -21,35 +23,74 @@ export interface WorkbenchProps {
  * Puts the panel above the instrument in portrait and at its left in landscape. Only styles
  * differ between the two, so a rotation unmounts nothing.
  */
-export function Workbench({ panel, instrument, actions, isEven }: WorkbenchProps): ReactElement {
+export function Workbench({
+  panel,
+  instrument,
+  keys,
+  actions,
+  isEven,
+}: WorkbenchProps): ReactElement {
   const { isLandscape, isTablet } = useLayout();
   const gap = useGutter();
   const isBeside = isLandscape && instrument !== undefined;
+  // With no height for three things, the keys run along the foot and the buttons stand at the right.
+  const isSpread = useIsLow() && keys !== undefined;
   const tabletShare = isEven ? '50%' : '32%';
+  const phoneShare = isSpread ? '28%' : '40%';
+  const beside = {
+    panel: { width: isTablet ? tabletShare : phoneShare },
+    tools: EVEN_SHARE,
+  } as const;
+  const stacked = instrument && !isEven ? OVER_BEADS : OVER_KEYS;
+  const shares = isBeside ? beside : stacked;
   return (
-    <View style={[styles.bench, { gap }, isBeside && styles.row, !instrument && styles.narrow]}>
-      <View
-        style={[{ gap }, isBeside ? { width: isTablet ? tabletShare : '40%' } : styles.panelAbove]}
-      >
-        {panel}
+    <View style={[styles.fill, { gap }, !instrument && styles.narrow]}>
+      <View style={[styles.fill, { gap }, isBeside && styles.row]}>
+        <View style={[{ gap }, shares.panel]}>{panel}</View>
+        <View style={[{ gap }, shares.tools, isSpread && styles.row]}>
+          {instrument !== undefined && (
+            <View
+              style={[
+                styles.instrument,
+                { gap },
+                isBeside && (isSpread ? EVEN_SHARE : styles.fill),
+              ]}
+            >
+              {instrument}
+              {!isSpread && keys}
+            </View>
+          )}
+          <View style={[isSpread ? styles.side : styles.row, { gap: Math.min(gap, space.lg) }]}>
+            {actions}
+          </View>
+        </View>
       </View>
-      <View style={[{ gap }, isBeside ? EVEN_SHARE : styles.toolsBelow]}>
-        {instrument !== undefined && (
-          <View style={[styles.instrument, { gap }, isBeside && styles.fill]}>{instrument}</View>
-        )}
-        <View style={[styles.row, { gap: Math.min(gap, space.lg) }]}>{actions}</View>
-      </View>
+      {isSpread && keys}
     </View>
   );
 }
 
+/** A phone on its side. */
+export function useIsLow(): boolean {
+  const { isLandscape, isTablet } = useLayout();
+  return isLandscape && !isTablet;
+}
+
+/** The panel gets the height of its content, and the beads all the rest that they can use. */
+const OVER_BEADS = StyleSheet.create({
+  panel: { flexGrow: 1, flexShrink: 0 },
+  tools: { flexShrink: 1 },
+});
+/** Keys keep their height, and the panel gets the rest. */
+const OVER_KEYS = StyleSheet.create({
+  panel: { flexGrow: 1, flexShrink: 1 },
+  tools: { flexShrink: 0 },
+});
+
 const styles = StyleSheet.create({
-  bench: { flex: 1 },
   narrow: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  // The panel takes all that is left, and never less than its content: the instrument gives way.
-  panelAbove: { flexGrow: 1, flexShrink: 0, minHeight: '28%' },
-  toolsBelow: { flexShrink: 1 },
+  side: { width: 124, justifyContent: 'center' },
   instrument: { flexShrink: 1, justifyContent: 'center' },
 });
