@@ -76,6 +76,69 @@ test('a pinch sets a digit without zooming or scrolling the page', async ({ page
   expect(await page.evaluate(() => [visualViewport.scale, scrollY])).toEqual([1, 0]);
 });
 
+test('a hand on the frame moves nothing, and the other hand works', async ({ page }) => {
+  const { x } = await shown(page, 'abacus').boundingBox();
+  const holding = { ...(await fingerOn(page, 12, 2, 1)), x: x + 8 };
+  const finger = await fingerOn(page, 0, 3);
+  await touch(page, 'Start', holding);
+  await touch(page, 'Start', holding, finger);
+  await touch(page, 'End', finger);
+  await touch(page, 'Move', { ...holding, x: x + 50, y: holding.y - 60 });
+  await touch(page, 'End');
+  expect(await readBeads(page)).toBe(3);
+});
+
+test('a bead changes its wood as it commits, with the finger still on it', async ({ page }) => {
+  const woodOf = (bead: string) =>
+    shown(page, `bead-${bead}`).evaluate((element) => getComputedStyle(element).backgroundPosition);
+  const resting = await woodOf('1-1');
+  await dragBead(page, 0, 2, -0.4);
+  await expect.poll(() => woodOf('0-1')).not.toBe(resting);
+  expect([await woodOf('0-2'), await woodOf('0-3')]).toEqual([await woodOf('0-1'), resting]);
+});
+
+test('the abacus takes the room that is left, and asks for a turn if that is narrow', async ({
+  page,
+}) => {
+  const heightOf = async (testId: string) => (await shown(page, testId).boundingBox()).height;
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(shown(page, 'turn-tip')).toBeVisible();
+
+  await page.goto('/session?grade=10&mode=mul&style=guided');
+  await expect.poll(() => heightOf('abacus')).toBeGreaterThan(400);
+  await expect(shown(page, 'turn-tip')).toHaveCount(0);
+  await test.step('the hand reaches in without widening the page', async () => {
+    await expect(page.getByTestId(/^hand-/)).toBeAttached();
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
+  });
+});
+
+test('a guided move brings new words and a new hand with no React commit', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.commits = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => window.commits++,
+    };
+  });
+  await page.goto('/session?grade=7&mode=mitori&style=guided');
+  const commits = () => page.evaluate(() => window.commits);
+  async function followTheHand() {
+    const words = await shown(page, 'advice').textContent();
+    const [, rod, bead] = (await shown(page, /^cue-/).first().getAttribute('data-testid')).split(
+      '-',
+    );
+    await tapBead(page, rod, bead);
+    await expect(shown(page, 'advice')).not.toHaveText(words);
+  }
+  await followTheHand();
+  const before = await commits();
+  expect(before).toBeGreaterThan(0);
+  for (let move = 0; move < 3; move++) await followTheHand();
+  expect(await commits()).toBe(before);
+});
+
 test('a button answers straight after a fast flick', async ({ page }) => {
   const finger = await fingerOn(page, 0, 4);
   await touch(page, 'Start', finger);

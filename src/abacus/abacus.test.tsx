@@ -13,7 +13,9 @@ import { speaker } from '@test/stand-ins/audio';
 import { glass } from '@test/stand-ins/gestures';
 import { motor } from '@test/stand-ins/haptics';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { createStore } from 'zustand';
 
 import { movesOnRod } from '@/core/soroban/moves';
 
@@ -23,11 +25,11 @@ beforeEach(() => jest.useFakeTimers());
 // The voices outlive a test, so its last click is played out.
 afterEach(() => settle());
 
-async function mount(initialValue = 0, props = {}, rodCount = 3) {
+async function mount(initialValue = 0, props = {}, rodCount = 3, unitRod = 0) {
   let controller: AbacusController;
   const onRender = jest.fn((rendered) => (controller = rendered));
   function Owner() {
-    const abacus = useAbacus({ rodCount, unitRod: 0 }, `${initialValue}`);
+    const abacus = useAbacus({ rodCount, unitRod }, `${initialValue}`);
     onRender(abacus);
     return (
       <>
@@ -139,6 +141,52 @@ test('13 rods mount under 200 native views, with their digits and a pinching han
   const views = screen.getByTestId('abacus').findAll(({ type }) => typeof type === 'string');
   expect(screen.getAllByTestId(/^bead-/)).toHaveLength(65);
   expect(views.length).toBeLessThan(200);
+});
+
+const decoration = (testID: string | RegExp) =>
+  screen.queryAllByTestId(testID, { includeHiddenElements: true });
+const handlesOf = (testID: RegExp) => decoration(testID).map(({ props }) => props.testID);
+
+test('with the unit rod inside, handles, names, digits and marks go by place', async () => {
+  const { values } = await mount(
+    3.07,
+    { showsDigits: true, cues: movesOnRod(-1, 0, 2), wrongDigits: [{ rod: -2, correctDigit: 8 }] },
+    21,
+    5,
+  );
+  await setBeads(3.27);
+  expect(values).toEqual([3.27]);
+  expect(
+    [4, 0, -1, -2, -5].map((place) => screen.getByTestId(`rod-${place}`).props['aria-label']),
+  ).toEqual(['5th rod', 'ones rod', 'tenths rod', 'hundredths rod', '5th decimal rod']);
+  expect(
+    decoration(/^digit-/)
+      .map(({ children }) => children)
+      .join(''),
+  ).toBe('000000000000000327000');
+  expect(handlesOf(/^cue-/)).toEqual(['cue--1-2']);
+  const { left } = StyleSheet.flatten(screen.getByTestId('rod--2').props.style);
+  expect(screen.getByTestId('correct-digit--2')).toHaveStyle({ left });
+});
+
+test('the hand goes along with a demonstrated move, and keeps ahead of the child’s', async () => {
+  const cues = createStore(() => ({ cues: movesOnRod(0, 0, 7) }));
+  const { controller, onRender } = await mount(0, { cues });
+  const shown = () => handlesOf(/^(hand|cue)-/);
+  expect(shown()).toEqual(['hand-pinch', 'cue-0-five', 'cue-0-2']);
+
+  act(() => {
+    controller.set('7');
+    cues.setState({ cues: movesOnRod(1, 0, 3) });
+  });
+  expect(shown()).toEqual(['hand-pinched', 'cue-1-3']);
+  await settle();
+  expect(shown()).toEqual(['hand-thumb', 'cue-1-3']);
+
+  await flickBead(1, 3, 'up');
+  act(() => cues.setState({ cues: movesOnRod(0, 7, 6) }));
+  expect(shown()).toEqual(['hand-index', 'cue-0-2']);
+  expect(onRender).toHaveBeenCalledTimes(1);
 });
 
 describe('a move is heard and felt', () => {
@@ -254,7 +302,7 @@ test('a locked abacus takes neither a finger nor a screen reader', async () => {
 });
 
 test.each([
-  ['faint', 0.35, 0.35],
+  ['faint', 0.45, 0.45],
   ['touch', 1, 0],
   ['frame', 0, 0],
 ])(

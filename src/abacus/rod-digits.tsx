@@ -6,7 +6,6 @@ import type { ColorName } from '@/ui/theme/tokens';
 
 import type { AbacusController } from './controller';
 import { placeLeft, rodLeft, rodsFromLeft, type Geometry } from './geometry';
-import { liveRods } from './live/live';
 import { LiveText } from './live/live-text';
 import { Sprite } from './live/sprite';
 
@@ -20,7 +19,6 @@ interface RodDigitsProps {
 /** Each rod's digit beneath it, with a red point after the units if there are tenths. */
 export function RodDigits({ controller, geometry, room }: RodDigitsProps): ReactElement {
   const palette = usePalette();
-  const rods = liveRods(controller);
   const { pitch, unitRod } = geometry;
   const width = Math.min(pitch * 0.76, room * 1.2);
   const height = Math.round(Math.min(room * 0.84, width * 1.4));
@@ -29,8 +27,9 @@ export function RodDigits({ controller, geometry, room }: RodDigitsProps): React
 
   const chip = (rod: number, color: ColorName, ground: ColorName): ReactElement => (
     <LiveText
-      store={rods}
-      select={(digits) => String(digits[rod])}
+      testID={`digit-${rod - unitRod}`}
+      store={controller.store}
+      select={({ soroban }) => String(soroban.digits[rod])}
       variant="figure"
       color={color}
       size={Math.round(height * 0.72)}
@@ -49,12 +48,11 @@ export function RodDigits({ controller, geometry, room }: RodDigitsProps): React
       {rodsFromLeft(geometry).map((rod) => (
         <Sprite
           key={rod}
-          store={rods}
-          select={(digits) => ({
+          store={controller.store}
+          select={({ soroban }) => ({
             x: rodLeft(geometry, rod) + (pitch - width) / 2,
             y: top,
-            face: digits[rod] ? 'counted' : 'empty',
-            testID: `digit-${rod - unitRod}`,
+            face: soroban.digits[rod] ? 'counted' : 'empty',
           })}
           faces={{
             counted: chip(rod, 'amber', 'amberWash'),

@@ -11,7 +11,7 @@ import { handPose, handUnit } from './stroke';
 import { useHand } from './use-hand';
 
 /** The beads show through it. */
-const HAND_OPACITY = 0.62;
+const HAND_OPACITY = 0.58;
 
 export function Hand({
   store,

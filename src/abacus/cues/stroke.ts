@@ -40,9 +40,9 @@ export function isMadeOn(rods: Rods, unitRod: number, stroke: Stroke): boolean {
   );
 }
 
-/** The size of one unit of the hand's drawing, which makes a finger half as wide as a bead is tall. */
-export function handUnit({ beadHeight }: Geometry): number {
-  return Math.max(0.7, beadHeight / 46);
+/** The size of one unit of the hand's drawing, which makes a fingertip a third of a bead. */
+export function handUnit({ pitch, beadHeight }: Geometry): number {
+  return Math.max(0.65, Math.min(beadHeight, pitch * 0.8) / 52);
 }
 
 /** The point of the hand that touches, and the size of the hand as a multiple of its usual one. */

@@ -18,6 +18,6 @@ export function beadName(bead: number): string {
 
 export function beadOpacity(fade: Fade | undefined, isHeld: boolean): number {
   'worklet';
-  if (fade === 'faint') return 0.35;
+  if (fade === 'faint') return 0.45;
   return Number(fade === undefined || (fade === 'touch' && isHeld));
 }

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Rods } from '@/core/soroban/rods';
 import type { TextProps } from '@/ui/theme/text';
-
-import type { AbacusController } from '../controller';
 
 // What changes with every bead move follows a store. On a phone only that one part renders, away
 // from the beads' thread. In a browser, which has one thread, it is written straight to the page.
@@ -38,8 +35,4 @@ export interface Pose {
 export interface SpriteProps<State> extends LiveProps<State, Pose | undefined> {
   children?: ReactElement;
   faces?: Readonly<Record<string, ReactElement>>;
-}
-
-export function liveRods({ rods, subscribe }: AbacusController): Live<Rods> {
-  return { getState: rods, subscribe };
 }

@@ -48,8 +48,8 @@ export function FreePlayScreen(): ReactElement {
             {showsValue ? (
               <LiveText
                 testID="readout"
-                store={{ getState: abacus.value, subscribe: abacus.subscribe }}
-                select={String}
+                store={abacus.store}
+                select={({ value }) => value}
                 {...figure}
               />
             ) : (
