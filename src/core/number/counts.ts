@@ -11,3 +11,10 @@ export function range(first: number, last: number): number[] {
 export function accuracyPercent(correct: number, problems: number): number | undefined {
   return problems === 0 ? undefined : Math.round((correct * 100) / problems);
 }
+
+/** All those that share the lowest measure, in their order. */
+export function leastBy<T>(items: readonly T[], measure: (item: T) => number): T[] {
+  const measures = items.map(measure);
+  const least = Math.min(...measures);
+  return items.filter((_, index) => measures[index] === least);
+}

@@ -1,4 +1,6 @@
 import { gradeOf, type Source } from '../session/source';
+import { unitOf } from '../syllabus/course/units';
+import { unitNeedsPro } from '../syllabus/course/views';
 import { gradeNeedsPro, GRADES } from '../syllabus/grades';
 import { LADDER, type FlashRow } from '../syllabus/ladder';
 import { flashRowOf } from './flash';
@@ -9,6 +11,7 @@ export function needsPro(source: Source): boolean {
     const row = flashRowOf(source);
     return !GRADES.some((free) => !gradeNeedsPro(free) && fitsWithin(row, LADDER.flash[free]));
   }
+  if (source.kind === 'unit') return unitNeedsPro(unitOf(source.unit));
   const grade = gradeOf(source);
   return grade !== undefined && gradeNeedsPro(grade);
 }

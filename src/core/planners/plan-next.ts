@@ -1,7 +1,12 @@
 import type { Random } from '../number/random';
 import type { Plan } from '../session/plan';
 import type { Session } from '../session/session';
-import { planDrill } from './drill';
+import { planFacts } from './course/facts';
+import { planPlacement } from './course/placement';
+import type { CourseRecord } from './course/record';
+import { planToday } from './course/today';
+import { planUnit } from './course/unit';
+import { planDrill, planLesson } from './course/views';
 import { planPaper } from './exam';
 import { planFlash } from './flash';
 import { planGraded } from './graded';
@@ -12,11 +17,17 @@ import type { Wish } from './wish';
 export interface LearnerRecord {
   /** The session that a retry goes over. */
   readonly retried?: Session;
+  /** For a wish that `followsCourse`. */
+  readonly course?: CourseRecord;
 }
 
 /** Whether the finished parts of this wish are kept for the day, when it is left halfway. */
 export function hasParts({ kind }: Wish): boolean {
-  return kind === 'exam';
+  return ['exam', 'today', 'placement', 'unit', 'lesson'].includes(kind);
+}
+
+export function followsCourse({ kind }: Wish): boolean {
+  return kind === 'today' || kind === 'unit' || kind === 'facts';
 }
 
 /** The next plan of a chain, from its sessions so far. Undefined once the wish is fulfilled. */
@@ -39,5 +50,15 @@ export function planNext(
       return planPaper(wish, earlier, random);
     case 'retry':
       return record.retried && planRetry(wish.sessionId, record.retried);
+    case 'today':
+      return record.course && planToday(wish, earlier, record.course, random);
+    case 'placement':
+      return planPlacement(earlier, random);
+    case 'unit':
+      return record.course && planUnit(wish, earlier, record.course, random);
+    case 'lesson':
+      return planLesson(wish, earlier, random);
+    case 'facts':
+      return record.course && planFacts(record.course, random);
   }
 }

@@ -5,11 +5,14 @@ import {
   danSchema,
   drillSchema,
   examFields,
+  factsSchema,
   freeFlashSchema,
   gradedSchema,
   type Source,
+  unitIdSchema,
   type Style,
 } from '../session/source';
+import { LESSONS } from '../syllabus/course/views';
 import { disciplineOf, type Mode } from '../syllabus/grades';
 
 export function stylesOf(mode: Mode): readonly Style[] {
@@ -36,6 +39,12 @@ export const wishSchema = z.discriminatedUnion('kind', [
   freeFlashSchema,
   z.object({ kind: z.literal('exam'), ...examFields }),
   z.object({ kind: z.literal('retry'), sessionId: z.string() }),
+  // A keen child may go on after the day's stamp, with an extra few minutes.
+  z.object({ kind: z.literal('today'), isExtra: z.optional(z.boolean()) }),
+  z.object({ kind: z.literal('placement') }),
+  z.object({ kind: z.literal('unit'), unit: unitIdSchema }),
+  z.object({ kind: z.literal('lesson'), lesson: z.enum(LESSONS) }),
+  factsSchema,
 ]);
 export type Wish = z.infer<typeof wishSchema>;
 export type WishFor<Kind extends Wish['kind']> = Extract<Wish, { kind: Kind }>;

@@ -39,6 +39,10 @@ export const itemSchema = z.object({
   prompt: promptSchema,
   input: inputSchema,
   help: z.enum(['watch', 'guided', 'alone']),
+  /** Which of its unit's cases it covers. */
+  caseId: z.optional(z.string()),
+  /** The child had this answer without the moves, and is asked to show them. */
+  isToShow: z.optional(z.boolean()),
 });
 export type Item = z.infer<typeof itemSchema>;
 

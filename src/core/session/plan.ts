@@ -20,17 +20,24 @@ const policySchema = z.object({
   limitMs: z.optional(z.int()),
   /** For each answer. */
   answerLimitMs: z.optional(z.int()),
+  /** The child may say that they do not know, which counts as no answer. */
+  allowsBlank: z.optional(z.boolean()),
   /** Without one, the plan cannot be passed. */
   passScore: z.optional(z.int()),
   earns: z.optional(awardSchema),
 });
 export type Policy = z.infer<typeof policySchema>;
 
+export const DAY_PARTS = ['review', 'new', 'head'] as const;
+export type DayPart = (typeof DAY_PARTS)[number];
+
 /** All that a session needs. It is fixed once it starts, and stored whole. */
 export const planSchema = z.object({
   source: sourceSchema,
   /** The session whose mistakes these are. */
   retryOf: z.optional(z.string()),
+  /** Which part of a day's practice this is. Like the source, it is only a label. */
+  dayPart: z.optional(z.enum(DAY_PARTS)),
   items: z.array(itemSchema).check(z.minLength(1)),
   policy: policySchema,
 });

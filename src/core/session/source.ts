@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { range } from '../number/counts';
 import { TECHNIQUES } from '../soroban/moves';
+import { UNIT_IDS } from '../syllabus/course/units';
 import { DANS, FREE_FLASH_LIMITS } from '../syllabus/dan';
 import { SYLLABUSES } from '../syllabus/exam';
 import { DISCIPLINES, GRADES, MODES, type Grade, type Mode } from '../syllabus/grades';
@@ -39,6 +40,14 @@ export const examFields = {
   discipline: z.enum(DISCIPLINES),
 };
 
+export const unitIdSchema = z.literal(UNIT_IDS);
+
+/** The short plans that a unit is made of. */
+export const UNIT_STEPS = ['teach', 'alone', 'easier', 'show', 'review'] as const;
+export type UnitStep = (typeof UNIT_STEPS)[number];
+
+export const factsSchema = z.object({ kind: z.literal('facts') });
+
 /** Where a plan came from: a label for lists and locks. A session runs without looking at it. */
 export const sourceSchema = z.discriminatedUnion('kind', [
   gradedSchema,
@@ -46,6 +55,9 @@ export const sourceSchema = z.discriminatedUnion('kind', [
   danSchema,
   freeFlashSchema,
   z.object({ kind: z.literal('paper'), ...examFields, mode: z.enum(MODES) }),
+  z.object({ kind: z.literal('unit'), unit: unitIdSchema, step: z.enum(UNIT_STEPS) }),
+  z.object({ kind: z.literal('placement'), unit: unitIdSchema }),
+  factsSchema,
 ]);
 export type Source = z.infer<typeof sourceSchema>;
 

@@ -1,0 +1,102 @@
+import { leastBy, range, sum } from '../../number/counts';
+import { MINUTE_MS } from '../../number/days';
+import type { Random } from '../../number/random';
+import type { Plan } from '../../session/plan';
+import { linesOf } from '../../session/score';
+import type { Session } from '../../session/session';
+import { dependsOn, PATH_UNITS, subjectOf } from '../../syllabus/course/path';
+import type { Unit } from '../../syllabus/course/units';
+import { unitNeedsPro } from '../../syllabus/course/views';
+import { problemsOf } from './items';
+import { isCredited } from './judge';
+import { paceOf, spentMs, usualMs } from './pace';
+import type { Start } from './record';
+import { startKnowing } from './start';
+import { unitOfSession } from './unit';
+
+// The check keeps the odds on every place that the child could be at, and asks what halves them.
+
+const LIMIT_MS = 5 * MINUTE_MS;
+/** No clock is shown, so a problem is put only if it could take this many times as long. */
+const TIME_MARGIN = 3;
+const MOST_PROBLEMS = 24;
+/** It ends early once no unit is in more doubt than this. */
+const DOUBT = 0.06;
+
+const RIGHT_IF_KNOWN = 0.85;
+/** Being further on with sums than with tables, or the reverse, against being on the path. */
+const UNEVEN_ODDS = 0.03;
+
+/** One guess at what the child knows, and its weight. */
+interface Guess {
+  readonly known: ReadonlySet<Unit>;
+  readonly weight: number;
+}
+
+const ASKED_UNITS = PATH_UNITS.filter((unit) => !unitNeedsPro(unit));
+
+/** One problem at a time, with no marks. Undefined once it is sure, or the time is used. */
+export function planPlacement(earlier: readonly Session[], random: Random): Plan | undefined {
+  const chanceOf = chancesAfter(earlier);
+  const doubtful = ASKED_UNITS.filter((unit) => Math.abs(chanceOf(unit) - 0.5) < 0.5 - DOUBT);
+  const [unit] = leastBy(doubtful, (one) => -worthOfAsking(one, chanceOf(one)));
+  if (!unit || earlier.length >= MOST_PROBLEMS) return undefined;
+
+  const after = earlier.flatMap(({ plan }) => plan.items);
+  const items = problemsOf(unit, { help: 'alone', count: 1, after }, random);
+  const pace = paceOf([{ activeMs: spentMs(earlier), usualMs: sum(after.map(usualMs)) }]);
+  if (spentMs(earlier) + TIME_MARGIN * pace * sum(items.map(usualMs)) > LIMIT_MS) return undefined;
+  return {
+    source: { kind: 'placement', unit: unit.id },
+    items,
+    policy: { marks: 'end', order: 'fixed', allowsBlank: true },
+  };
+}
+
+export function placedStart(sessions: readonly Session[]): Start {
+  const chanceOf = chancesAfter(sessions);
+  return startKnowing(ASKED_UNITS.filter((unit) => chanceOf(unit) > 0.5));
+}
+
+function worthOfAsking(unit: Unit, chance: number): number {
+  return chance * (1 - chance) * (RIGHT_IF_KNOWN - rightIfUnknown(unit));
+}
+
+/** Choices can be guessed, and numbers and pairs are also learnt away from the beads. */
+function rightIfUnknown({ exercise }: Unit): number {
+  return exercise.kind === 'numbers' || exercise.kind === 'pairs' ? 0.4 : 0.15;
+}
+
+/** The chance that each unit is known. */
+function chancesAfter(sessions: readonly Session[]): (unit: Unit) => number {
+  const answers = sessions.flatMap((session) => {
+    const unit = unitOfSession(session);
+    const [line] = linesOf(session);
+    return unit && line?.attempt ? { unit, isRight: isCredited(line) } : [];
+  });
+  const guesses = firstGuesses().map(({ known, weight }) => ({
+    known,
+    weight: answers.reduce((odds, { unit, isRight }) => {
+      const right = known.has(unit) ? RIGHT_IF_KNOWN : rightIfUnknown(unit);
+      return odds * (isRight ? right : 1 - right);
+    }, weight),
+  }));
+  const weightOf = (some: readonly Guess[]): number => sum(some.map(({ weight }) => weight));
+  const whole = weightOf(guesses);
+  return (unit) => weightOf(guesses.filter(({ known }) => known.has(unit))) / whole;
+}
+
+/** So many units of sums, and so many of the tables and what is built on them. */
+function firstGuesses(): Guess[] {
+  const sums = ASKED_UNITS.filter((unit) => subjectOf(unit) === 'mitori');
+  const others = ASKED_UNITS.filter((unit) => subjectOf(unit) !== 'mitori');
+  return range(0, sums.length).flatMap((sumCount) =>
+    range(0, others.length).flatMap((otherCount) => {
+      const [last, unknown] = [others[otherCount - 1], sums[sumCount]];
+      if (last && unknown && dependsOn(last, unknown)) return [];
+      const known = new Set([...sums.slice(0, sumCount), ...others.slice(0, otherCount)]);
+      const isOnPath = ASKED_UNITS.slice(0, known.size).every((unit) => known.has(unit));
+      return { known, weight: isOnPath ? 1 : UNEVEN_ODDS };
+    }),
+  );
+}

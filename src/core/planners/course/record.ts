@@ -1,0 +1,79 @@
+import type { SkillRecord } from '../../coach/mastery';
+import type { UnitStep } from '../../session/source';
+import type { Subject } from '../../syllabus/course/gates';
+import type { UnitId } from '../../syllabus/course/units';
+import type { Grade } from '../../syllabus/grades';
+
+export const VERDICTS = [
+  // Nothing is decided yet.
+  'open',
+  // The examples and the guided problems were gone through.
+  'taught',
+  // Nine of ten, or a review with no mistake.
+  'passed',
+  // Passed, and agreeing with an earlier day.
+  'learnt',
+  // A review with one mistake.
+  'shaky',
+  'missed',
+  // Missed, though the answers were right, because the moves were not seen on the beads.
+  'unseen',
+] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+/** What came of one session of a unit. It is stored then, and never judged again. */
+export interface Round {
+  readonly unit: UnitId;
+  readonly step: UnitStep;
+  readonly verdict: Verdict;
+  /** Problems that were answered alone, and how many of them earned credit. */
+  readonly asked: number;
+  readonly credited: number;
+  /** The time that it took, and the time that the same items take most children. */
+  readonly activeMs: number;
+  readonly usualMs: number;
+  readonly localDate: string;
+}
+
+/** Where Today begins for a learner. */
+export interface Start {
+  /** Taken as known, and not taught. */
+  readonly known: readonly UnitId[];
+  /** The first gate to work at. */
+  readonly grade: Grade;
+}
+
+/** How far a learner has come. */
+export interface Place {
+  /** Undefined until the first Today. */
+  readonly start: Start | undefined;
+  /** Since the start was set, so that a start which is moved back teaches them again. */
+  readonly passed: readonly UnitId[];
+  readonly learnt: readonly UnitId[];
+  readonly passes: readonly Subject[];
+}
+
+/** One unassisted session of a grade's problems, wherever in the app it was done. */
+export interface GradedWork extends Subject {
+  readonly correct: number;
+  readonly answered: number;
+  readonly activeMs: number;
+  readonly localDate: string;
+}
+
+/** All that the course is planned from. None of it grows with the years. */
+export interface CourseRecord extends Place {
+  /** The local date. */
+  readonly today: string;
+  readonly hasPro: boolean;
+  /** The latest `RECENT_ROUNDS` of each unit, oldest first. */
+  readonly rounds: readonly Round[];
+  /** The units whose review is due, the most pressing first. */
+  readonly due: readonly UnitId[];
+  /** The latest `RECENT_WORK` sessions, oldest first. */
+  readonly work: readonly GradedWork[];
+  readonly skills: SkillRecord;
+}
+
+export const RECENT_ROUNDS = 12;
+export const RECENT_WORK = 100;
