@@ -1,4 +1,3 @@
-import { slippingSkills } from '../../coach/mastery';
 import { isGatePassed } from '../../syllabus/course/gates';
 import { PATH_UNITS, type Stop } from '../../syllabus/course/path';
 import { STAGES } from '../../syllabus/course/stages';
@@ -44,8 +43,7 @@ export function stopInHand(place: Place, hasPro: boolean): Stop {
 }
 
 /** Learnt or taken as known, with nothing of theirs slipping now. */
-export function solidUnits({ start, learnt, skills }: CourseRecord): Unit[] {
-  const slipping = slippingSkills(skills);
+export function solidUnits({ start, learnt, slipping }: CourseRecord): Unit[] {
   return PATH_UNITS.filter(
     ({ id, exercise }) =>
       (learnt.includes(id) || start?.known.includes(id)) &&

@@ -61,18 +61,24 @@ export interface GradedWork extends Subject {
   readonly localDate: string;
 }
 
-/** All that the course is planned from. None of it grows with the years. */
-export interface CourseRecord extends Place {
-  /** The local date. */
-  readonly today: string;
-  readonly hasPro: boolean;
+/** What the course reads from the records. None of it grows with the years. */
+export interface CourseHistory extends Place {
   /** The latest `RECENT_ROUNDS` of each unit, oldest first. */
   readonly rounds: readonly Round[];
-  /** The units whose review is due, the most pressing first. */
-  readonly due: readonly UnitId[];
   /** The latest `RECENT_WORK` sessions, oldest first. */
   readonly work: readonly GradedWork[];
   readonly skills: SkillRecord;
+}
+
+/** All that the course is planned from. */
+export interface CourseRecord extends CourseHistory {
+  /** The local date. */
+  readonly today: string;
+  readonly hasPro: boolean;
+  /** The units whose review is due, the most pressing first. */
+  readonly due: readonly UnitId[];
+  /** The skills that need work, those with most slips first. Table facts have their own map. */
+  readonly slipping: readonly Skill[];
 }
 
 export const RECENT_ROUNDS = 12;

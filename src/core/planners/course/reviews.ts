@@ -1,8 +1,6 @@
-import { masteryOf, slippingSkills } from '../../coach/mastery';
 import type { Plan } from '../../session/plan';
 import { unitTeaching } from '../../syllabus/course/path';
 import { unitOf } from '../../syllabus/course/units';
-import { isFact } from '../../tasks/skills';
 import { planNeediest, taughtFacts } from './facts';
 import { isDone } from './place';
 import type { CourseRecord } from './record';
@@ -31,15 +29,9 @@ export function planReview(planning: Planning, roomMs: number): Plan | undefined
   return facts.length > 0 ? planNeediest(facts, random) : undefined;
 }
 
-/** The units of the skills that need work, those with most slips first. */
 function toMend(record: CourseRecord): Step[] {
-  const mends = slippingSkills(record.skills)
-    .filter((skill) => !isFact(skill))
-    .map((skill) => ({ skill, ...masteryOf(record.skills, [skill]) }))
-    .sort((one, other) => other.slips - one.slips)
-    .map(({ skill }) => skill);
-  return mends
+  return record.slipping
     .flatMap((skill) => unitTeaching(skill) ?? [])
     .filter((unit) => unit.stage !== 'head' && isDone(unit, record))
-    .map((unit) => ({ unit, step: 'review', mends }));
+    .map((unit) => ({ unit, step: 'review', mends: record.slipping }));
 }

@@ -36,8 +36,13 @@ export function moveCases(moves: Moves): Case[] {
     return range(0, 9).flatMap((digit) => {
       const alike = settings.filter(({ value, rod }) => digitAt(exact(value), rod) === digit);
       if (alike.length === 0) return [];
+      const smallest = alike.slice(0, Math.ceil(alike.length / 3));
       return caseOf(moveSkill({ technique, amount }), digit, (limits, random) =>
-        drawAround(random.pick(alike), { ...moves, ...limits }, random),
+        drawAround(
+          random.pick(limits.level === 'full' ? alike : smallest),
+          { ...moves, ...limits },
+          random,
+        ),
       );
     });
   });

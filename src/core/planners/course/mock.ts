@@ -1,0 +1,28 @@
+import { gateSubjects, type Subject } from '../../syllabus/course/gates';
+import { EXAM } from '../../syllabus/exam';
+import { GRADES, PROBLEMS_PER_SESSION, type Grade } from '../../syllabus/grades';
+import { formOf } from './grade-work';
+import { gradeInHand } from './place';
+import type { CourseHistory, GradedWork, Place } from './record';
+
+/** A child is sent to a paper only with this many marks to spare. */
+const MARGIN = 2;
+
+/** The grade in hand or the one before, if its mock is not yet passed and now should be. */
+export function mockToPropose(
+  history: Place & Pick<CourseHistory, 'work'>,
+  certified: readonly Grade[],
+  hasPro: boolean,
+): Grade | undefined {
+  const inHand = gradeInHand(history, hasPro);
+  return GRADES.filter((grade) => grade === inHand || grade === inHand + 1)
+    .filter((grade) => certified.every((held) => held > grade))
+    .findLast((grade) => gateSubjects(grade).every((subject) => wouldPass(subject, history.work)));
+}
+
+function wouldPass(subject: Subject, work: readonly GradedWork[]): boolean {
+  const form = formOf(subject, work);
+  if (!form || form.answered < PROBLEMS_PER_SESSION) return false;
+  const { problems, passScore, limitMs = Infinity } = EXAM.abacus;
+  return Math.min(problems, limitMs / form.msEach) * form.accuracy >= passScore + MARGIN;
+}
