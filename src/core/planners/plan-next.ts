@@ -4,7 +4,7 @@ import type { Session } from '../session/session';
 import { planFacts } from './course/facts';
 import { planPlacement } from './course/placement';
 import type { CourseRecord } from './course/record';
-import { planToday } from './course/today';
+import { planExtra, planToday } from './course/today';
 import { planUnit } from './course/unit';
 import { planDrill, planLesson } from './course/views';
 import { planPaper } from './exam';
@@ -23,11 +23,11 @@ export interface LearnerRecord {
 
 /** Whether the finished parts of this wish are kept for the day, when it is left halfway. */
 export function hasParts({ kind }: Wish): boolean {
-  return ['exam', 'today', 'placement', 'unit', 'lesson'].includes(kind);
+  return ['exam', 'today', 'extra', 'placement', 'unit', 'lesson'].includes(kind);
 }
 
 export function followsCourse({ kind }: Wish): boolean {
-  return kind === 'today' || kind === 'unit' || kind === 'facts';
+  return ['today', 'extra', 'unit', 'lesson', 'facts'].includes(kind);
 }
 
 /** The next plan of a chain, from its sessions so far. Undefined once the wish is fulfilled. */
@@ -51,7 +51,9 @@ export function planNext(
     case 'retry':
       return record.retried && planRetry(wish.sessionId, record.retried);
     case 'today':
-      return record.course && planToday(wish, earlier, record.course, random);
+      return record.course && planToday(earlier, record.course, random);
+    case 'extra':
+      return record.course && planExtra(earlier, record.course, random);
     case 'placement':
       return planPlacement(earlier, random);
     case 'unit':

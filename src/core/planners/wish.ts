@@ -39,8 +39,9 @@ export const wishSchema = z.discriminatedUnion('kind', [
   freeFlashSchema,
   z.object({ kind: z.literal('exam'), ...examFields }),
   z.object({ kind: z.literal('retry'), sessionId: z.string() }),
-  // A keen child may go on after the day's stamp, with an extra few minutes.
-  z.object({ kind: z.literal('today'), isExtra: z.optional(z.boolean()) }),
+  z.object({ kind: z.literal('today') }),
+  // A keen child may go on for a few minutes after the day's stamp.
+  z.object({ kind: z.literal('extra') }),
   z.object({ kind: z.literal('placement') }),
   z.object({ kind: z.literal('unit'), unit: unitIdSchema }),
   z.object({ kind: z.literal('lesson'), lesson: z.enum(LESSONS) }),

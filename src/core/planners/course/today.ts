@@ -5,7 +5,6 @@ import { DAY_PARTS, type DayPart, type Plan } from '../../session/plan';
 import type { Session } from '../../session/session';
 import { gateSubjects, hasPassed } from '../../syllabus/course/gates';
 import { dependsOn, PATH_UNITS } from '../../syllabus/course/path';
-import type { WishFor } from '../wish';
 import { needsRest, planWeakest, type Room } from './grade-work';
 import { openHeadUnits, planHead, subjectsInHead } from './head';
 import { spentMs } from './pace';
@@ -30,13 +29,11 @@ const DAYS_BETWEEN_LONGER = 14;
 
 /** The next few minutes of Today. Undefined once the day is done. */
 export function planToday(
-  { isExtra }: WishFor<'today'>,
   earlier: readonly Session[],
   record: CourseRecord,
   random: Random,
 ): Plan | undefined {
   const planning = { earlier, record, random };
-  if (isExtra) return labelled('new', planNew(planning, EXTRA_MS));
 
   const spent = spentMs(earlier);
   const leftOf = (part: DayPart, ms: number): number =>
@@ -57,6 +54,15 @@ export function planToday(
     (plan, part) => plan ?? labelled(part, planners[part]()),
     undefined,
   );
+}
+
+/** New work alone, for a child who goes on after the stamp. */
+export function planExtra(
+  earlier: readonly Session[],
+  record: CourseRecord,
+  random: Random,
+): Plan | undefined {
+  return labelled('new', planNew({ earlier, record, random }, EXTRA_MS));
 }
 
 function labelled(dayPart: DayPart, plan: Plan | undefined): Plan | undefined {

@@ -30,7 +30,9 @@ export function deal(
         const next = leastUsed(cases, used, random);
         used.push(next);
         for (let draws = 0; draws < DRAWS_PER_CASE; draws++) {
-          const task = next.draw(limits, random);
+          // 4 + 1 is the only bare sum of its kind, so after itself it needs another term.
+          const level = draws < DRAWS_PER_CASE / 2 ? limits.level : 'full';
+          const task = next.draw({ ...limits, level }, random);
           if (task && task.operands.join() !== last) return { task, caseId: next.id };
         }
         return undefined;
