@@ -141,7 +141,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(?!\\.|pure-rand/|(big\\.js|zod/mini|ts-fsrs)$)',
+              regex: '^(?!\\.|pure-rand/|ts-fsrs$|(big\\.js|zod/mini|ts-fsrs)$)',
               message: 'The rules are plain TypeScript.',
             },
           ],

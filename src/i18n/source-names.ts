@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { unitOf } from '@/core/syllabus/course/units';
 import { EXAM } from '@/core/syllabus/exam';
 import type { Source } from '@/core/session/source';
 import { disciplineOf, type Discipline, type Grade, type Mode } from '@/core/syllabus/grades';
@@ -28,6 +29,14 @@ export function sourceName(t: TFunction, source: Source): string {
       const { grade, mode } = source;
       return `${t('common.grade', { grade })} · ${modeName(t, mode, grade)}`;
     }
+    case 'unit': {
+      const { stage, figure } = unitOf(source.unit);
+      return `${t(`course.stages.${stage}`)} · ${figure}`;
+    }
+    case 'placement':
+      return t('course.placement');
+    case 'facts':
+      return t('course.stages.tables');
     case 'drill':
       return t(`common.technique.${source.technique}`);
     case 'dan':

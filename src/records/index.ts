@@ -7,6 +7,9 @@ export {
   type ChainSession,
   type StoredChain,
 } from './chains';
+export { certifiedGrades, courseHistory, coursePlace, recentWork, stampedDates } from './course';
+export * from './course-hooks';
+export { saveRound, saveStamp, saveStart } from './course-log';
 export { dailyStats, idleDay, type DailyStat } from './daily-stats';
 export type { Records } from './database';
 export { readEntitlement, writeEntitlement, type EntitlementRow } from './entitlement-cache';

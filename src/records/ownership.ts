@@ -3,11 +3,21 @@ import { and, eq, inArray, min, sql } from 'drizzle-orm';
 import type { Grade } from '@/core/syllabus/grades';
 
 import type { Transaction } from './connection';
-import { attempts, chains, evidence, gradePasses, sessions } from './schema';
+import {
+  attempts,
+  chains,
+  evidence,
+  gradePasses,
+  rounds,
+  sessions,
+  stamps,
+  starts,
+} from './schema';
 
-/** Deletes sessions, attempts and passes. Settings, tutorial ticks and purchases stay. */
+/** Deletes sessions, attempts, passes and the course. Settings, tutorial ticks and purchases stay. */
 export async function deleteRecords(tx: Transaction, learnerIds: readonly string[]): Promise<void> {
   await tx.delete(chains).where(inArray(chains.learnerId, learnerIds));
+  await tx.delete(starts).where(inArray(starts.learnerId, learnerIds));
   await tx.delete(gradePasses).where(inArray(gradePasses.learnerId, learnerIds));
 }
 
@@ -16,13 +26,14 @@ export async function moveChain(tx: Transaction, id: string, learnerId: string):
   const chain = await tx.select().from(chains).where(eq(chains.id, id)).get();
   if (!chain) return;
   const isOwnSession = eq(sessions.chainId, id);
-  const isOwnAttempt = inArray(
-    attempts.sessionId,
-    tx.select({ id: sessions.id }).from(sessions).where(isOwnSession),
-  );
+  const sessionIds = tx.select({ id: sessions.id }).from(sessions).where(isOwnSession);
+  const isOwnAttempt = inArray(attempts.sessionId, sessionIds);
   const attemptIds = tx.select({ id: attempts.id }).from(attempts).where(isOwnAttempt);
   await tx.update(evidence).set({ learnerId }).where(inArray(evidence.attemptId, attemptIds));
   await tx.update(attempts).set({ learnerId }).where(isOwnAttempt);
+  await tx.update(rounds).set({ learnerId }).where(inArray(rounds.sessionId, sessionIds));
+  await tx.update(starts).set({ learnerId }).where(eq(starts.chainId, id));
+  await tx.update(stamps).set({ learnerId }).where(eq(stamps.chainId, id));
   await tx.update(sessions).set({ learnerId }).where(isOwnSession);
   await tx.update(chains).set({ learnerId }).where(eq(chains.id, id));
   await recountPasses(tx, [chain.learnerId, learnerId]);

@@ -8,6 +8,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
+import type { Round } from '../core/planners/course/record';
 import type { Wish } from '../core/planners/wish';
 import type { Ending } from '../core/session/session';
 import type { Source } from '../core/session/source';
@@ -203,6 +204,57 @@ export const certificates = sqliteTable('certificates', {
   discipline: text().$type<Discipline>().notNull(),
   localDate: text().notNull(),
 });
+
+/** What came of one session of a course unit. They are ordered by id, which no clock can upset. */
+export const rounds = sqliteTable(
+  'rounds',
+  {
+    id: integer().primaryKey({ autoIncrement: true }),
+    sessionId: text()
+      .notNull()
+      .unique()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    learnerId: owner(),
+    unit: text().$type<Round['unit']>().notNull(),
+    step: text().$type<Round['step']>().notNull(),
+    verdict: text().$type<Round['verdict']>().notNull(),
+    asked: integer().notNull(),
+    credited: integer().notNull(),
+    activeMs: integer().notNull(),
+    usualMs: integer().notNull(),
+    localDate: text().notNull(),
+  },
+  (table) => [
+    index('rounds_by_unit').on(table.learnerId, table.unit),
+    index('rounds_by_verdict').on(table.learnerId, table.unit, table.verdict, table.step),
+  ],
+);
+
+/** Where Today begins. A learner's latest row holds. */
+export const starts = sqliteTable('starts', {
+  id: integer().primaryKey(),
+  learnerId: owner(),
+  /** The placement check that found it. */
+  chainId: text()
+    .unique()
+    .references(() => chains.id, { onDelete: 'cascade' }),
+  start: text().notNull(),
+  /** The id of the last round before it. */
+  afterRound: integer().notNull(),
+});
+
+/** One for each Today that was done. */
+export const stamps = sqliteTable(
+  'stamps',
+  {
+    chainId: text()
+      .primaryKey()
+      .references(() => chains.id, { onDelete: 'cascade' }),
+    learnerId: owner(),
+    localDate: text().notNull(),
+  },
+  (table) => [index('stamps_by_day').on(table.learnerId, table.localDate)],
+);
 
 /** One row for each version of the purchase service, so that neither can read the other's. */
 export const entitlementCache = sqliteTable('entitlement_cache', {

@@ -27,7 +27,7 @@ export function hasParts({ kind }: Wish): boolean {
 }
 
 export function followsCourse({ kind }: Wish): boolean {
-  return ['today', 'extra', 'unit', 'lesson', 'facts'].includes(kind);
+  return ['today', 'extra', 'placement', 'unit', 'lesson', 'facts'].includes(kind);
 }
 
 /** The next plan of a chain, from its sessions so far. Undefined once the wish is fulfilled. */

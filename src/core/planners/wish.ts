@@ -52,6 +52,7 @@ export type WishFor<Kind extends Wish['kind']> = Extract<Wish, { kind: Kind }>;
 
 /** More of the same. After a paper's retry, that is ordinary practice of its subject. */
 export function wishToRepeat(source: Source): Wish {
+  if ('unit' in source) return { kind: 'unit', unit: source.unit };
   if (source.kind !== 'paper') return source;
   return { kind: 'graded', grade: source.grade, mode: source.mode, style: 'plain' };
 }

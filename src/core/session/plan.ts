@@ -20,7 +20,7 @@ const policySchema = z.object({
   limitMs: z.optional(z.int()),
   /** For each answer. */
   answerLimitMs: z.optional(z.int()),
-  /** The child may say that they do not know, which counts as no answer. */
+  /** Skip takes the work as it stands, so that a child can say that they do not know. */
   allowsBlank: z.optional(z.boolean()),
   /** Without one, the plan cannot be passed. */
   passScore: z.optional(z.int()),

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { gradeNeedsPro, MODES_OF, type Grade } from '@/core/syllabus/grades';
+import { isGatePassed } from '@/core/syllabus/course/gates';
+import { gradeNeedsPro, type Grade } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade, useIsPro } from '@/purchases';
-import { hasPass, useChangeLearner, usePasses } from '@/records';
+import { useChangeLearner, usePasses } from '@/records';
 import { GradeGrid } from '@/ui/controls/grade-grid';
 import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
@@ -19,8 +20,7 @@ export function GradePicker(): ReactElement {
   const isPro = useIsPro();
   const passes = usePasses();
   const isLocked = (grade: Grade): boolean => !isPro && gradeNeedsPro(grade);
-  const isPassed = (grade: Grade): boolean =>
-    MODES_OF.abacus.every((mode) => hasPass(passes ?? [], grade, mode));
+  const isPassed = (grade: Grade): boolean => isGatePassed(grade, passes ?? []);
   return (
     <View style={styles.picker}>
       {!isShort && (

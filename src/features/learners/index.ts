@@ -1,4 +1,5 @@
 export { AnimalDialog } from './animal-dialog';
+export { useNamedLearners } from './identity';
 export { LearnerSwitcher } from './learner-switcher';
 export { LearnersScreen } from './learners-screen';
 export { MoveSession } from './move-session';

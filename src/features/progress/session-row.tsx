@@ -26,7 +26,18 @@ export function sessionDetails(
 }
 
 export function chainName(t: TFunction, { wish, sessions }: ChainSummary): string {
-  return wish.kind === 'exam' ? t('exam.title', wish) : sourceName(t, sessions[0].source);
+  switch (wish.kind) {
+    case 'exam':
+      return t('exam.title', wish);
+    case 'today':
+      return t('home.today');
+    case 'extra':
+      return t('course.extra');
+    case 'lesson':
+      return t(`coach.lessons.${wish.lesson}`);
+    default:
+      return sourceName(t, sessions[0].source);
+  }
 }
 
 /** A chain's figures, as if it were one session. */

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -92,6 +93,14 @@ export function SettingsScreen(): ReactElement {
           label={t('learners.title')}
           detail={t('learners.detail')}
           onPress={open('/learners')}
+        />
+        <LinkRow
+          testID="starting-point"
+          icon={MapPin}
+          tint="pine"
+          label={t('startingPoint.title')}
+          detail={t('startingPoint.detail')}
+          onPress={open('/starting-point')}
         />
         <LinkRow
           testID="worksheets"

@@ -1,6 +1,7 @@
 export { abacus } from './abacus';
 export { coach } from './coach';
 export { common } from './common';
+export { course } from './course';
 export { exam } from './exam';
 export { flash } from './flash';
 export { freePlay } from './free-play';
@@ -12,5 +13,6 @@ export { pro } from './pro';
 export { progress } from './progress';
 export { readAloud } from './read-aloud';
 export { settings } from './settings';
+export { startingPoint } from './starting-point';
 export { storage } from './storage';
 export { tutorial } from './tutorial';

@@ -28,7 +28,7 @@ export const learners: Catalogue['learners'] = {
   resetAll: '全員の記録を消去',
   thisDevice: 'この端末のお子さま',
   resetWarning:
-    '{{names}}の練習・解答・合格の記録をすべて削除します。設定、使い方の進み具合、Proは残ります。元には戻せません。',
+    '{{names}}の練習・解答・合格の記録と、コースの進み具合、技の記録、スタンプをすべて削除します。設定、使い方の進み具合、Proは残ります。元には戻せません。',
   resetDone: '記録を消去しました。',
   separator: '、',
   word: 'さくじょ',

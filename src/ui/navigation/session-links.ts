@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 import type { Wish } from '@/core/planners/wish';
 
 export function sessionPath({ kind }: Wish): string {
+  if (kind === 'today' || kind === 'extra' || kind === 'placement') return '/today';
   return kind === 'exam' ? '/exam' : '/session';
 }
 

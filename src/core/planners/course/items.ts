@@ -10,7 +10,8 @@ import { casesOf } from '../../tasks/course/cases';
 import { choicesFor } from '../../tasks/course/choices';
 import { deal, type Dealt } from '../../tasks/course/deal';
 import { ownSkills, type Exercise } from '../../tasks/course/exercise';
-import { skillsOf, type Skill } from '../../tasks/skills';
+import { skillsOfPart, type Skill } from '../../tasks/skills';
+import { solve } from '../../tasks/solution';
 import type { Task } from '../../tasks/task';
 
 /** Few rods, so that the beads are large. */
@@ -102,5 +103,10 @@ export function itemOf(
 /** Those of the exercise's own skills that this task needs. */
 function skillsIn(exercise: Exercise, task: Task): Skill[] {
   const own = ownSkills(exercise);
-  return own.length === 1 ? [...own] : skillsOf(task).filter((skill) => own.includes(skill));
+  if (own.length === 1) return [...own];
+  // A first term is only set.
+  const needed = solve(task)
+    .slice(Number(task.op === 'list'))
+    .flatMap(skillsOfPart);
+  return own.filter((skill) => needed.includes(skill));
 }

@@ -1,25 +1,25 @@
+import * as z from 'zod/mini';
+
 import type { SkillRecord } from '../../coach/mastery';
-import type { UnitStep } from '../../session/source';
+import { gradeSchema, unitIdSchema, type UnitStep } from '../../session/source';
 import type { Subject } from '../../syllabus/course/gates';
 import type { UnitId } from '../../syllabus/course/units';
-import type { Grade } from '../../syllabus/grades';
+import type { Skill } from '../../tasks/skills';
 
-export const VERDICTS = [
-  // Nothing is decided yet.
-  'open',
-  // The examples and the guided problems were gone through.
-  'taught',
-  // Nine of ten, or a review with no mistake.
-  'passed',
-  // Passed, and agreeing with an earlier day.
-  'learnt',
-  // A review with one mistake.
-  'shaky',
-  'missed',
-  // Missed, though the answers were right, because the moves were not seen on the beads.
-  'unseen',
-] as const;
-export type Verdict = (typeof VERDICTS)[number];
+export type Verdict =
+  /** Nothing is decided yet. */
+  | 'open'
+  /** The examples and the guided problems were gone through. */
+  | 'taught'
+  /** Nine of ten, or a review with no mistake. */
+  | 'passed'
+  /** Passed, and agreeing with an earlier day. */
+  | 'learnt'
+  /** A review with one mistake. */
+  | 'shaky'
+  | 'missed'
+  /** Missed, though the answers were right, because the moves were not seen on the beads. */
+  | 'unseen';
 
 /** What came of one session of a unit. It is stored then, and never judged again. */
 export interface Round {
@@ -36,18 +36,21 @@ export interface Round {
 }
 
 /** Where Today begins for a learner. */
-export interface Start {
+export const startSchema = z.object({
   /** Taken as known, and not taught. */
-  readonly known: readonly UnitId[];
+  known: z.array(unitIdSchema),
   /** The first gate to work at. */
-  readonly grade: Grade;
-}
+  grade: gradeSchema,
+});
+export type Start = z.infer<typeof startSchema>;
 
 /** How far a learner has come. */
 export interface Place {
   /** Undefined until the first Today. */
   readonly start: Start | undefined;
-  /** Since the start was set, so that a start which is moved back teaches them again. */
+  /** The units that have ever been passed. */
+  readonly finished: readonly UnitId[];
+  /** Those passed since the start was set, so that a start which is moved back teaches them again. */
   readonly passed: readonly UnitId[];
   readonly learnt: readonly UnitId[];
   readonly passes: readonly Subject[];

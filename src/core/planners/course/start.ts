@@ -9,16 +9,21 @@ import {
 import type { Unit } from '../../syllabus/course/units';
 import { disciplineOf, GRADES } from '../../syllabus/grades';
 import { skillsOfTechnique } from '../../tasks/skills';
+import { isDone } from './place';
 import type { Place, Start } from './record';
 
 export const BEGINNER: Start = { known: [], grade: GRADES[0] };
 
 /** A parent's choice: everything before this stop is taken as known. */
-export function startAt(stop: Stop): Start {
+export function startAt(stop: Stop, place: Place): Start {
   const known = PATH_UNITS.filter(({ number, grade }) =>
     stop.kind === 'unit' ? number < stop.unit.number : grade > stop.grade,
   );
-  return { ...startKnowing(known), grade: stop.kind === 'unit' ? stop.unit.grade : stop.grade };
+  const inHead = HEAD_UNITS.filter((unit) => isDone(unit, place));
+  return {
+    ...startKnowing([...known, ...inHead]),
+    grade: stop.kind === 'unit' ? stop.unit.grade : stop.grade,
+  };
 }
 
 /** The first gate is that of the last unit known without a gap. */

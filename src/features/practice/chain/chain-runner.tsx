@@ -20,6 +20,8 @@ export interface CoverProps {
 export interface ResultProps {
   chain: Chain;
   last: ChainSession;
+  /** False where the wish was cut short. */
+  isDone: boolean;
 }
 
 interface ChainRunnerProps {
@@ -45,12 +47,16 @@ function Steps({ wish, renderCover, renderResult }: ChainRunnerProps): ReactElem
     );
   }
   const last = step.chain.sessions.at(-1);
-  return last ? renderResult({ chain: step.chain, last }) : <LostScreen />;
+  return last ? (
+    renderResult({ chain: step.chain, last, isDone: step.kind === 'done' })
+  ) : (
+    <LostScreen />
+  );
 }
 
 interface PartProps extends Pick<ChainRunnerProps, 'renderCover'>, Omit<CoverProps, 'onStart'> {
   session: ChainSession;
-  onEnd: (session: Session) => void;
+  onEnd: (session: Session, hasQuit: boolean) => void;
 }
 
 function Part({ chain, session, renderCover, onEnd, onLeave }: PartProps): ReactElement {

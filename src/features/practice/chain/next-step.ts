@@ -1,5 +1,5 @@
 import { seededRandom } from '@/core/number/random';
-import { hasParts, planNext, type LearnerRecord } from '@/core/planners/plan-next';
+import { followsCourse, hasParts, planNext, type LearnerRecord } from '@/core/planners/plan-next';
 import { isComplete } from '@/core/session/score';
 import { restore } from '@/core/session/session';
 import { newId, newSeed } from '@/platform/ids';
@@ -10,14 +10,21 @@ import {
   unfinishedChain,
   type Chain,
   type ChainSession,
-  type Records,
+  type OpenRecords,
 } from '@/records';
+
+import { readCourse, saveOutcome, settleRounds } from './course-record';
 
 /** Where a chain stands: in its last session, or over. */
 export type ChainStep =
   | { readonly kind: 'session'; readonly chain: Chain; readonly session: ChainSession }
   /** At `done` the wish is fulfilled, and at `stopped` it was cut short. Both have a result. */
   | { readonly kind: 'done' | 'stopped' | 'left'; readonly chain: Chain };
+
+/** Most planners need no records, and then the step is there at once. */
+type PendingStep = ChainStep | Promise<ChainStep>;
+
+type ChainServices = OpenRecords & { readonly isPro: boolean };
 
 function planStep(chain: Chain, record: LearnerRecord): ChainStep {
   const plan = planNext(chain.wish, chain.sessions, record, seededRandom(newSeed()));
@@ -26,12 +33,12 @@ function planStep(chain: Chain, record: LearnerRecord): ChainStep {
   return { kind: 'session', session, chain: { ...chain, sessions: [...chain.sessions, session] } };
 }
 
-/** Most planners need no records, and then the step is there at once. */
-function planFromRecords(records: Records, chain: Chain): ChainStep | Promise<ChainStep> {
+function planFromRecords(services: ChainServices, chain: Chain): PendingStep {
   const { wish } = chain;
+  if (followsCourse(wish)) return planCourse(services, chain);
   if (wish.kind !== 'retry' || chain.sessions.length > 0) return planStep(chain, {});
   // The mistakes stay with the child who made them.
-  return chainOfSession(records, wish.sessionId).then((parent) =>
+  return chainOfSession(services.records, wish.sessionId).then((parent) =>
     planStep(
       { ...chain, learnerId: parent?.learnerId ?? chain.learnerId },
       { retried: parent?.sessions.find(({ id }) => id === wish.sessionId) },
@@ -39,32 +46,55 @@ function planFromRecords(records: Records, chain: Chain): ChainStep | Promise<Ch
   );
 }
 
+async function planCourse(services: ChainServices, chain: Chain): Promise<ChainStep> {
+  const step = planStep(chain, { course: await readCourse(services, chain, services.isPro) });
+  if (step.kind === 'done' && chain.sessions.length > 0) await saveOutcome(services, chain);
+  return step;
+}
+
+/** The answers that were given still count towards their unit. */
+function cutShort(services: ChainServices, step: ChainStep): PendingStep {
+  return followsCourse(step.chain.wish)
+    ? settleRounds(services, step.chain).then(() => step)
+    : step;
+}
+
 /** What follows once the chain's last session has ended. */
-export function stepAfter(records: Records, chain: Chain): ChainStep | Promise<ChainStep> {
+export function stepAfter(services: ChainServices, chain: Chain, hasQuit: boolean): PendingStep {
   const last = chain.sessions.at(-1);
-  if (!last || isComplete(last)) return planFromRecords(records, chain);
-  // The result of a retry offers the mistakes that it did not get to.
-  return { kind: last.ending === 'quit' && !last.plan.retryOf ? 'left' : 'stopped', chain };
+  if (last && !isComplete(last)) {
+    // The result of a retry offers the mistakes that it did not get to.
+    const kind = last.ending === 'quit' && !last.plan.retryOf ? 'left' : 'stopped';
+    return cutShort(services, { kind, chain });
+  }
+  const next = planFromRecords(services, chain);
+  if (!hasQuit) return next;
+  // A child who leaves during a last review is shown a result, but is given nothing more to do.
+  return Promise.resolve(next).then((step) =>
+    step.kind === 'session' ? { kind: 'left', chain } : step,
+  );
 }
 
 /** Takes up the chain that the link names, or today's unfinished one, or else begins `fresh`. */
 export function firstStep(
-  records: Records,
+  services: ChainServices,
   fresh: Chain,
   linkedId: string | undefined,
-): ChainStep | Promise<ChainStep> {
-  if (!linkedId && !hasParts(fresh.wish)) return planFromRecords(records, fresh);
+): PendingStep {
+  if (!linkedId && !hasParts(fresh.wish)) return planFromRecords(services, fresh);
   const today = localDateOf(Date.now());
   const found = linkedId
-    ? loadChain(records, linkedId)
-    : unfinishedChain(records, fresh.learnerId, fresh.wish, today);
+    ? loadChain(services.records, linkedId)
+    : unfinishedChain(services.records, fresh.learnerId, fresh.wish, today);
 
   return found.then((chain) => {
     const last = chain?.sessions.at(-1);
-    if (!chain || !last) return planFromRecords(records, fresh);
+    if (!chain || !last) return planFromRecords(services, fresh);
     if (!last.ending) return { kind: 'session', chain, session: last };
     if (chain.state === 'done') return { kind: 'done', chain };
     const goesOn = chain.localDate === today && (!linkedId || isComplete(last));
-    return goesOn ? planFromRecords(records, chain) : { kind: 'stopped', chain };
+    return goesOn
+      ? planFromRecords(services, chain)
+      : cutShort(services, { kind: 'stopped', chain });
   });
 }

@@ -6,6 +6,7 @@ import * as z from 'zod/mini';
 import type { Wish } from '@/core/planners/wish';
 import type { Session } from '@/core/session/session';
 import { newId } from '@/platform/ids';
+import { useIsPro } from '@/purchases';
 import { closeChain, useLearner, useOpenRecords } from '@/records';
 import { goBack } from '@/ui/navigation/navigation';
 import { useLink } from '@/ui/navigation/use-link';
@@ -15,7 +16,7 @@ import { firstStep, stepAfter, type ChainStep } from './next-step';
 interface RunningChain {
   /** Undefined while the records are read. */
   readonly step: ChainStep | undefined;
-  readonly endSession: (session: Session) => void;
+  readonly endSession: (session: Session, hasQuit: boolean) => void;
   /** Between two sessions. */
   readonly leave: () => void;
 }
@@ -24,13 +25,14 @@ const linkSchema = z.object({ chain: z.string() });
 
 /** Runs the wish that it is first given, one planned session after another. */
 export function useChain(wish: Wish): RunningChain {
-  const { records, outbox } = useOpenRecords();
+  const services = { ...useOpenRecords(), isPro: useIsPro() };
+  const { outbox } = services;
   const { showBoundary } = useErrorBoundary();
   const navigation = useNavigation<{ setParams(params: object): void }>();
   const learner = useLearner();
   const linkedId = useLink(linkSchema)?.chain;
   const [pending, setStep] = useState(() =>
-    firstStep(records, { id: newId(), learnerId: learner.id, wish, sessions: [] }, linkedId),
+    firstStep(services, { id: newId(), learnerId: learner.id, wish, sessions: [] }, linkedId),
   );
 
   useEffect(() => {
@@ -45,11 +47,11 @@ export function useChain(wish: Wish): RunningChain {
   const step = 'then' in pending ? undefined : pending;
   return {
     step,
-    endSession(session) {
+    endSession(session, hasQuit) {
       if (step?.kind !== 'session') return;
       const { chain } = step;
       const sessions = [...chain.sessions.slice(0, -1), { ...session, id: step.session.id }];
-      setStep(stepAfter(records, { ...chain, sessions }));
+      setStep(stepAfter(services, { ...chain, sessions }, hasQuit));
     },
     leave: () => step && setStep({ kind: 'left', chain: step.chain }),
   };

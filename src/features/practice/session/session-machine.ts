@@ -73,6 +73,7 @@ export const sessionMachine = setup({
     hasEnded: ({ context }) => context.session.ending !== undefined,
     wasCutShort: ({ context: { session } }) => (session.ending ?? 'finished') !== 'finished',
     isFreeOrder: ({ context }) => context.session.plan.policy.order === 'free',
+    allowsBlank: ({ context }) => context.session.plan.policy.allowsBlank === true,
     hasPaperLimit: ({ context }) => context.session.plan.policy.limitMs !== undefined,
     isMarked: ({ context: { session } }) =>
       session.plan.policy.order === 'fixed' && session.attempts[session.index] !== undefined,
@@ -201,6 +202,7 @@ export const sessionMachine = setup({
             CHECK: { guard: 'hasAnswer', target: 'writing', actions: byHand(answer) },
             NEXT: { guard: 'isExample', target: 'writing', actions: byHand(answer) },
             SKIP: [
+              { guard: 'allowsBlank', target: 'writing', actions: byHand(answer) },
               { guard: not('isFreeOrder') },
               { guard: 'isLastOpen', actions: assign({ asking: 'handIn' }) },
               { target: 'posing', actions: byHand(poseNext) },

@@ -16,7 +16,7 @@ interface SessionRunnerProps {
   session: Session;
   save: SaveSession;
   /** Called once the session has ended, in whatever way, and is stored. */
-  onEnd: (session: Session) => void;
+  onEnd: (session: Session, hasQuit: boolean) => void;
 }
 
 /** The one screen on which every plan is worked. */
@@ -25,7 +25,10 @@ export function SessionRunner({ session, save, onEnd }: SessionRunnerProps): Rea
   const { actor, view } = running;
   const { phase, asking } = view;
 
-  const reportEnd = useEffectEvent(() => onEnd(actor.getSnapshot().context.session));
+  const reportEnd = useEffectEvent(() => {
+    const { context } = actor.getSnapshot();
+    onEnd(context.session, context.asking === 'quit');
+  });
   useEffect(() => {
     if (phase === 'result') reportEnd();
   }, [phase]);

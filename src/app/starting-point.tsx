@@ -1,0 +1,1 @@
+export { StartingPointScreen as default } from '@/features/today';

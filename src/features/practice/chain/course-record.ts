@@ -1,0 +1,58 @@
+import { judge } from '@/core/planners/course/judge';
+import { placedStart } from '@/core/planners/course/placement';
+import type { CourseHistory, CourseRecord, Round } from '@/core/planners/course/record';
+import { localDateOf } from '@/platform/local-day';
+import {
+  courseHistory,
+  saveRound,
+  saveStamp,
+  saveStart,
+  type Chain,
+  type OpenRecords,
+} from '@/records';
+
+/**
+ * Judges and stores those of the chain's sessions that have no round yet. The history includes
+ * them even while the write waits, so that a full disk does not hold the child at one step.
+ */
+export async function settleRounds(
+  { records, outbox }: OpenRecords,
+  chain: Chain,
+): Promise<CourseHistory> {
+  const history = await courseHistory(records, chain.learnerId);
+  const lastJudged = chain.sessions.findLastIndex(({ id }) =>
+    history.rounds.some(({ sessionId }) => sessionId === id),
+  );
+  const rounds: Round[] = [...history.rounds];
+  for (const session of chain.sessions.slice(lastJudged + 1)) {
+    const { readAt } = session.stopwatch;
+    const round = readAt && judge(session, rounds, localDateOf(readAt.wallMs));
+    if (!round) continue;
+    rounds.push(round);
+    void outbox.post((tx) => saveRound(tx, chain.learnerId, session.id, round), ['passes']);
+  }
+  return { ...history, rounds };
+}
+
+export async function readCourse(
+  open: OpenRecords,
+  chain: Chain,
+  hasPro: boolean,
+): Promise<CourseRecord> {
+  const [{ takeStock }, history] = await Promise.all([
+    import('@/core/planners/course/take-stock'),
+    settleRounds(open, chain),
+  ]);
+  return takeStock(history, localDateOf(Date.now()), hasPro);
+}
+
+/** A day that is done earns its stamp, and a placement check gives a starting point. */
+export async function saveOutcome({ outbox }: OpenRecords, chain: Chain): Promise<void> {
+  if (chain.wish.kind === 'today') {
+    const today = localDateOf(Date.now());
+    await outbox.post((tx) => saveStamp(tx, chain, today), ['practice']);
+  } else if (chain.wish.kind === 'placement') {
+    const start = placedStart(chain.sessions);
+    await outbox.post((tx) => saveStart(tx, chain.learnerId, start, chain.id), ['passes']);
+  }
+}

@@ -1,0 +1,2 @@
+export { StartingPointScreen } from './starting-point-screen';
+export { TodayScreen } from './today-screen';
