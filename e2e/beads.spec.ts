@@ -111,6 +111,10 @@ test('the abacus takes the room that is left, and asks for a turn if that is nar
     await expect(page.getByTestId(/^hand-/)).toBeAttached();
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
   });
+
+  await page.setViewportSize({ width: 568, height: 320 });
+  await page.goto('/session?grade=10&mode=mental_mitori&style=faint');
+  await expect.poll(() => heightOf('abacus')).toBeGreaterThan(320 / 2);
 });
 
 test('a guided move brings new words and a new hand with no React commit', async ({ page }) => {
@@ -124,13 +128,15 @@ test('a guided move brings new words and a new hand with no React commit', async
   });
   await page.goto('/session?grade=7&mode=mitori&style=guided');
   const commits = () => page.evaluate(() => window.commits);
+  const guidance = async () => ({
+    cue: await shown(page, /^cue-/).first().getAttribute('data-testid'),
+    words: await shown(page, 'advice').textContent(),
+  });
   async function followTheHand() {
-    const words = await shown(page, 'advice').textContent();
-    const [, rod, bead] = (await shown(page, /^cue-/).first().getAttribute('data-testid')).split(
-      '-',
-    );
+    const given = await guidance();
+    const [, rod, bead] = given.cue.split('-');
     await tapBead(page, rod, bead);
-    await expect(shown(page, 'advice')).not.toHaveText(words);
+    await expect.poll(guidance).not.toEqual(given);
   }
   await followTheHand();
   const before = await commits();
