@@ -30,7 +30,7 @@ export function MarkedLine({
   const label = isCorrect
     ? t('exam.line', { problem, given, mark: t('common.right') })
     : t('common.missedLine', { problem, given, correct });
-  const style = [styles.line, { borderColor: palette.edge }];
+  const style = [styles.line, { borderColor: palette.hairline }];
   const content = (
     <>
       <Mark kind={isCorrect ? 'right' : 'wrong'} />
