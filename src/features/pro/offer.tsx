@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { PurchasesForbidden, useShop, useShopState, type Plan } from '@/purchases';
+import { Parade } from '@/ui/art/parade';
 import { Button } from '@/ui/controls/button';
 import { Header } from '@/ui/layout/header';
 import { ScrollScreen } from '@/ui/layout/screen';
@@ -93,6 +94,7 @@ export function Offer(): ReactElement {
       )}
       {isShort && <Benefits />}
       <Text role="note">{t(`pro.terms.${shop.service.source}`)}</Text>
+      <Parade height={120} />
       {(['terms', 'privacy'] as const).map((part) => (
         <Text key={part} role="note" variant="caption" color="inkSoft">
           {`${t(`settings.about.${part}.title`)}: ${t(`settings.about.${part}.body`)}`}

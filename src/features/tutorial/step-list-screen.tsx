@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import Divide from 'lucide-react-native/icons/divide';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Target from 'lucide-react-native/icons/target';
-import Times from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AbacusPicture } from '@/abacus/abacus-picture';
 import { TUTORIAL_STEPS, type TutorialStep } from '@/core/syllabus/tutorial';
 import { useTranslation } from '@/i18n';
 import { useLearner } from '@/records';
+import { Companion } from '@/ui/art/companion';
+import { Emblem } from '@/ui/art/emblem';
+import { IconDisc } from '@/ui/art/icon-disc';
 import { Header } from '@/ui/layout/header';
 import { LinkRow } from '@/ui/controls/link-row';
 import { ROW, RowWords } from '@/ui/layout/row';
@@ -44,13 +46,13 @@ export function StepListScreen(): ReactElement {
       <Section title={t('coach.lessons.title')}>
         <LinkRow
           testID="lesson-mul"
-          icon={Times}
+          picture={<Emblem name="mul" size={48} />}
           label={t('coach.lessons.mul')}
           onPress={() => router.navigate('/lesson/mul')}
         />
         <LinkRow
           testID="lesson-div"
-          icon={Divide}
+          picture={<Emblem name="div" size={48} />}
           label={t('coach.lessons.div')}
           onPress={() => router.navigate('/lesson/div')}
         />
@@ -73,7 +75,8 @@ function statusOf(stepsAhead: number): keyof typeof LOOKS {
 function StepRow({ step }: { step: TutorialStep }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const ahead = step.index - useLearner().lastTutorialStep;
+  const { lastTutorialStep, picture } = useLearner();
+  const ahead = step.index - lastTutorialStep;
   const { title, task } = stepWords(t, step);
   const status = statusOf(ahead);
   const look = LOOKS[status];
@@ -90,8 +93,10 @@ function StepRow({ step }: { step: TutorialStep }): ReactElement {
       <Text variant="title" color={look.color} centered style={styles.number}>
         {step.index}
       </Text>
+      <AbacusPicture value={step.targetValue} rodCount={2} width={30} />
       <RowWords label={title} detail={task} color={look.color} />
-      {ahead < 1 && <Check aria-hidden color={palette.vermilion} size={26} strokeWidth={3} />}
+      {ahead < 1 && <IconDisc icon={Check} tint="vermilion" />}
+      {ahead === 1 && <Companion animal={picture} size={68} />}
       {ahead > 1 && <LockKeyhole aria-hidden color={palette.inkSoft} size={18} />}
     </Tappable>
   );
@@ -100,6 +105,6 @@ function StepRow({ step }: { step: TutorialStep }): ReactElement {
 const styles = StyleSheet.create({
   // Two abreast where there is room, so that a tablet shows the whole path.
   steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  step: { flexBasis: 340, flexGrow: 1, flexShrink: 1 },
-  number: { minWidth: 40 },
+  step: { flexBasis: 340, flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  number: { minWidth: 36 },
 });
