@@ -49,7 +49,7 @@ async function finishLine(page: Page): Promise<string> {
 
 async function choose(page: Page, ...handles: string[]) {
   await page.goto('/select?discipline=abacus');
-  for (const handle of ['style-read-aloud', ...handles]) await shown(page, handle).tap();
+  for (const handle of ['how', 'style-read-aloud', ...handles]) await shown(page, handle).tap();
 }
 
 test('a session is worked by ear alone, and never read by a remote voice', async ({ page }) => {

@@ -8,7 +8,7 @@ async function hearAList(page, language: string) {
   await page.goto('/select?discipline=abacus');
   // eSpeak NG lists some 13,000 voices, which takes far longer than any device's list.
   await page.waitForFunction(() => speechSynthesis.getVoices().length > 0);
-  for (const handle of ['style-read-aloud', 'pace-fast', `read-in-${language}`, 'start'])
+  for (const handle of ['how', 'style-read-aloud', 'pace-fast', `read-in-${language}`, 'start'])
     await shown(page, handle).tap();
   await expect(shown(page, 'reading-status')).toHaveText('That is all');
   const lines = await spokenLines(page);

@@ -36,9 +36,9 @@ async function walk(page, look) {
   await visit('back', 'tile-tutorial', 'step-1');
   await visit('step-1', 'check', 'hint');
   await visit('back', 'lesson-div', 'watch', 'step-forward');
-  await visit('back', 'back', 'tile-abacus', 'style-read-aloud', 'pace-slow');
+  await visit('back', 'back', 'tile-abacus', 'how', 'style-read-aloud', 'pace-slow');
   await visit('drills', 'drill-five');
-  await visit('back', 'style-guided', 'start', 'advice');
+  await visit('back', 'how', 'style-guided', 'start', 'advice');
   await enter(page, 999);
   await visit('check', 'your-answer');
   await visit('quit', 'quit-confirm');
@@ -46,7 +46,7 @@ async function walk(page, look) {
   await visit('back', 'start', 'flash-stage');
   await visit('key-0', 'check', 'replay');
   await quit();
-  await visit('back', 'tile-mental', 'style-faint', 'start', 'answer-input');
+  await visit('back', 'tile-mental', 'how', 'style-faint', 'start', 'answer-input');
   await quit();
   await visit('start-exam', 'start-paper');
   await visit('start-paper', 'time-left');

@@ -13,7 +13,7 @@ const textOf = (node): string =>
 export async function startSession(grade: number, mode: string, style?: string) {
   const tile = mode === 'flash' ? 'flash' : mode.startsWith('mental') ? 'mental' : 'abacus';
   for (const handle of [`grade-${grade}`, `tile-${tile}`, `mode-${mode}`]) await tap(handle);
-  if (style) await tap(`style-${style}`);
+  if (style) for (const handle of ['how', `style-${style}`]) await tap(handle);
   await tap('start');
 }
 

@@ -14,7 +14,7 @@ export async function startSession(page: Page, grade: number, mode: string, styl
   await shown(page, `grade-${grade}`).tap();
   await shown(page, `tile-${tile}`).tap();
   await shown(page, `mode-${mode}`).tap();
-  if (style) await shown(page, `style-${style}`).tap();
+  if (style) for (const handle of ['how', `style-${style}`]) await shown(page, handle).tap();
   await shown(page, 'start').tap();
   await expect(shown(page, 'counter')).toHaveText('1/10');
 }

@@ -16,6 +16,7 @@ export { readEntitlement, writeEntitlement, type EntitlementRow } from './entitl
 export { knownHabits, skillRecord, slipExample } from './evidence';
 export { setRecordsAside } from './file-choice';
 export { flashBests } from './flash-bests';
+export { gradeBests } from './grade-bests';
 export { chainSummaries, type ChainSummary, type SessionSummary } from './history';
 export { newLearner, PICTURES, type Learner, type Settings } from './household';
 export * from './household-hooks';

@@ -37,6 +37,7 @@ export function FlashRow({
     <LinkRow
       testID={isDan ? `dan-${wish.dan}` : 'best'}
       icon={isLocked ? LockKeyhole : Zap}
+      tint={isLocked ? 'accent' : 'amber'}
       label={isDan ? t('common.dan', { dan: wish.dan }) : setting}
       detail={
         [isDan && setting, isLocked && t('flash.plus.locked')].filter(Boolean).join(' · ') ||

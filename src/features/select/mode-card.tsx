@@ -1,92 +1,90 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { composeTasks } from '@/core/planners/compose';
-import { signOfMode, type Grade, type Mode } from '@/core/syllabus/grades';
+import { disciplineOf, type Grade, type Mode } from '@/core/syllabus/grades';
 import { LADDER } from '@/core/syllabus/ladder';
-import { writeTask } from '@/core/tasks/task';
-import { seededRandom } from '@/core/number/random';
 import { useTranslation } from '@/i18n';
 import { subjectName } from '@/i18n/source-names';
-import { Mark } from '@/ui/art/mark';
-import { Tappable } from '@/ui/controls/tappable';
+import { Emblem } from '@/ui/art/emblem';
+import { EMBLEMS, MODE_EMBLEMS } from '@/ui/art/emblems';
+import { PAINT } from '@/ui/art/svg';
+import { ChoiceCard } from '@/ui/controls/choice-card';
+import { useBySize, useLayout } from '@/ui/layout/use-layout';
 import { Text } from '@/ui/theme/text';
 import { usePalette } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
-import { useLayout } from '@/ui/layout/use-layout';
 
-interface ModeCardProps {
+import { BestScore, type BestScoreProps } from './best-score';
+import { Sample } from './sample';
+
+interface ModeCardProps extends BestScoreProps {
   grade: Grade;
   mode: Mode;
   isChosen: boolean;
-  isPassed: boolean;
   onPress: () => void;
 }
 
-/** Shows a mode by its sign and a sample problem, for a child who cannot read yet. */
+const SIZES = {
+  short: { strip: 58, padding: 6, gap: 10, maxHeight: 132 },
+  phone: { strip: 90, padding: 10, gap: space.md, maxHeight: 156 },
+  tablet: { strip: 132, padding: space.lg, gap: space.xl, maxHeight: 300 },
+};
+
+/** Shows a mode by its bead and a sample problem, for a child who cannot read yet. */
 export function ModeCard({
   grade,
   mode,
   isChosen,
   isPassed,
+  best,
   onPress,
 }: ModeCardProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const { isShort, isTablet, isLandscape } = useLayout();
+  const { strip, padding, gap, maxHeight } = useBySize(SIZES);
+  const { isTablet } = useLayout();
+  const emblem = MODE_EMBLEMS[mode];
+  const backgroundColor = usePalette()[EMBLEMS[emblem].wash];
   const subject = subjectName(t, mode, grade);
-  const sample = composeTasks(grade, mode, 1, seededRandom(grade)).map(writeTask).join();
-  const color = isChosen ? 'onPrimary' : 'ink';
-  const signSize = isTablet ? 52 : 32;
+  const unpassed = best === undefined ? subject : t('home.select.best', { subject, best });
   return (
-    <Tappable
+    <ChoiceCard
       testID={`mode-${mode}`}
-      role="radio"
-      aria-checked={isChosen}
-      label={isPassed ? t('home.select.passed', { subject }) : subject}
-      tone={isChosen ? 'primary' : 'card'}
+      label={isPassed ? t('home.select.passed', { subject }) : unpassed}
+      isChosen={isChosen}
       onPress={onPress}
-      style={[
-        styles.card,
-        { paddingVertical: isShort ? space.sm : space.lg },
-        isTablet && { minHeight: isLandscape ? 112 : 140, gap: space.xl },
-      ]}
+      style={[styles.card, { maxHeight, paddingRight: gap }]}
     >
-      <View style={[styles.sign, { width: 1.5 * signSize, backgroundColor: palette.accentWash }]}>
-        <Text variant="figure" color="accent" size={signSize}>
-          {signOfMode(mode)}
-        </Text>
+      <View style={[styles.strip, { width: strip, backgroundColor }]}>
+        {disciplineOf(mode) === 'abacus' && <View style={[styles.rod, { width: strip / 15 }]} />}
+        <View>
+          <Emblem name={emblem} size={(52 * strip) / EMBLEMS[emblem].width} />
+        </View>
       </View>
-      <View style={styles.words}>
-        <Text variant={isTablet ? 'title' : 'heading'} color={color}>
-          {subject}
-        </Text>
-        <Text color={isChosen ? color : 'inkSoft'} numberOfLines={1}>
-          {sample}
-        </Text>
+      <View style={[styles.words, { paddingVertical: padding, paddingLeft: gap }]}>
+        <Text variant={isTablet ? 'heading' : 'label'}>{subject}</Text>
+        <Sample grade={grade} mode={mode} color={isChosen ? 'accent' : 'inkSoft'} />
         {mode === 'flash' && (
-          <Text variant="caption" color={color}>
+          <Text variant="caption" color="inkSoft" maxFontSizeMultiplier={1.2}>
             {t('home.select.flashPace', { seconds: LADDER.flash[grade].flashIntervalMs / 1000 })}
           </Text>
         )}
       </View>
-      {isPassed && (
-        <View style={[styles.ring, { backgroundColor: palette.card }]}>
-          <Mark kind="right" size={24} />
-        </View>
-      )}
-    </Tappable>
+      <View style={styles.score}>
+        <BestScore best={best} isPassed={isPassed} />
+      </View>
+    </ChoiceCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg },
-  sign: {
-    aspectRatio: 1,
+  card: { flexGrow: 1, flexDirection: 'row' },
+  strip: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.md,
+    borderTopLeftRadius: radius.lg,
+    borderBottomLeftRadius: radius.lg,
   },
-  words: { flex: 1 },
-  ring: { padding: space.xs, borderRadius: radius.round },
+  rod: { position: 'absolute', height: '100%', backgroundColor: PAINT.bamboo },
+  words: { flex: 1, paddingRight: space.xs },
+  score: { justifyContent: 'center' },
 });

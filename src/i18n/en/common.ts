@@ -32,6 +32,8 @@ export const common = {
     across100: 'Across 100',
   },
   style: {
+    plain: 'On screen',
+    'in-head': 'No abacus',
     guided: 'Guided',
     'own-soroban': 'My own soroban',
     'read-aloud': 'Read aloud',

@@ -34,6 +34,8 @@ export const common: Catalogue['common'] = {
     across100: '100を またぐ',
   },
   style: {
+    plain: 'がめんで',
+    'in-head': 'そろばんなし',
     guided: 'おてほんつき',
     'own-soroban': 'じぶんの そろばん',
     'read-aloud': 'よみあげ算',

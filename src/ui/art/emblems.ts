@@ -1,3 +1,5 @@
+import type { Mode } from '@/core/syllabus/grades';
+
 import type { ColorName, Palette } from '../theme/tokens';
 import { animalHead, type Animal } from './animals';
 import { bead, type BeadPaint } from './motifs';
@@ -164,6 +166,16 @@ export const EMBLEMS = {
 } satisfies Record<string, Design>;
 
 export type EmblemName = keyof typeof EMBLEMS;
+
+export const MODE_EMBLEMS: Readonly<Record<Mode, EmblemName>> = {
+  mitori: 'mitori',
+  mul: 'mul',
+  div: 'div',
+  mental_mitori: 'mitori',
+  mental_mul: 'mul',
+  mental_div: 'div',
+  flash: 'flash',
+};
 
 export function emblemSvg(name: EmblemName, palette: Palette, animal: Animal): string {
   const { width, draw }: Design = EMBLEMS[name];

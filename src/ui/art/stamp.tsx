@@ -1,41 +1,44 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+
+import { range } from '@/core/number/counts';
 
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
+import { Drawing } from './drawing';
+import { flower } from './motifs';
+import { at, dot, each, outlined, shape, svgOf } from './svg';
 
-const PETALS = 14;
-const petalRadius = 44;
-const petalPoint = (index: number): string => {
-  const angle = (2 * Math.PI * index) / PETALS;
-  return `${50 + petalRadius * Math.cos(angle)} ${50 + petalRadius * Math.sin(angle)}`;
-};
-// The rim of a hanamaru, the flower that a teacher draws around excellent work.
-const RIM = `M${petalPoint(0)}${Array.from({ length: PETALS }, (_, index) => `A12.5 12.5 0 0 1 ${petalPoint(index + 1)}`).join('')}Z`;
+const PETALS = 15;
+const PETAL = 'M-9-42.3C-6-50 6-50 9-42.3';
 
 interface StampProps {
   label: string;
   size: number;
   testID?: string;
+  /** A figure above the label. */
+  children?: ReactNode;
 }
 
-export function Stamp({ label, size, testID }: StampProps): ReactElement {
-  const { vermilion } = usePalette();
+/** A hanamaru, the flower that a teacher draws around excellent work. */
+export function Stamp({ label, size, testID, children }: StampProps): ReactElement {
+  const { vermilion, card } = usePalette();
+  const petals = each(range(1, PETALS), (petal) =>
+    at(0, 0, shape(PETAL, card), 1, (360 * petal) / PETALS),
+  );
+  const svg = svgOf(
+    [-50, -50, 100, 100],
+    dot(0, 0, 43, card),
+    outlined(petals + dot(0, 0, 38, 'none'), 2, vermilion),
+    children ? '' : flower(0, -22, 0.8, vermilion, card),
+  );
   return (
     <View testID={testID} style={[styles.stamp, { width: size, height: size }]}>
-      <Svg
-        aria-hidden
-        viewBox="0 0 100 100"
-        fill="none"
-        stroke={vermilion}
-        style={StyleSheet.absoluteFill}
-      >
-        <Path d={RIM} strokeWidth={2} strokeLinejoin="round" />
-        <Circle cx={50} cy={50} r={39} strokeWidth={1.6} />
-        <Circle cx={50} cy={50} r={36} strokeWidth={0.7} />
-      </Svg>
-      <Text variant="figure" color="vermilion" size={Math.round(size * 0.165)}>
+      <View style={StyleSheet.absoluteFill}>
+        <Drawing svg={svg} width={size} height={size} />
+      </View>
+      {children}
+      <Text variant="figure" color="vermilion" size={Math.round(size * (children ? 0.15 : 0.17))}>
         {label}
       </Text>
     </View>

@@ -11,6 +11,8 @@ import { useLayout } from '../layout/use-layout';
 const kinds = {
   primary: { tone: 'primary', color: 'onPrimary', variant: 'heading' },
   secondary: { tone: 'card', color: 'accent', variant: 'label' },
+  /** Its icon stands over its words, so that several fit beside the main button. */
+  minor: { tone: 'card', color: 'accent', variant: 'tag' },
   danger: { tone: 'card', color: 'vermilion', variant: 'label' },
   quiet: { tone: 'bare', color: 'accent', variant: 'label' },
 } as const;
@@ -21,11 +23,13 @@ export const LeadsKeyboardContext = createContext(true);
 export interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: keyof typeof kinds;
   icon?: LucideIcon;
+  isIconSolid?: boolean;
 }
 
 export function Button({
   kind = 'primary',
   icon: Icon,
+  isIconSolid = false,
   style,
   ...props
 }: ButtonProps): ReactElement {
@@ -42,10 +46,19 @@ export function Button({
         styles.button,
         !isShort && { minHeight: isTablet ? 68 : 58 },
         isShort && !Icon && styles.tight,
+        kind === 'minor' && styles.stacked,
         style,
       ]}
     >
-      {Icon && <Icon aria-hidden color={palette[color]} size={22} style={styles.icon} />}
+      {Icon && (
+        <Icon
+          aria-hidden
+          color={palette[color]}
+          fill={isIconSolid ? palette[color] : 'none'}
+          size={isTablet ? 26 : 22}
+          style={styles.icon}
+        />
+      )}
       <Text variant={variant} color={color} centered style={styles.text}>
         {props.label}
       </Text>
@@ -83,6 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   icon: { flexShrink: 0 },
+  stacked: { flexDirection: 'column', gap: 2, paddingHorizontal: space.xs },
   tight: { paddingHorizontal: space.xs },
   text: { flexShrink: 1, minWidth: 0 },
   centered: { alignItems: 'center', justifyContent: 'center' },

@@ -7,12 +7,14 @@ import { COLUMN_WIDTH, space } from '../theme/tokens';
 import { useGutter } from './use-layout';
 
 interface ScreenProps {
+  /** Scenery, which runs under the margins and the system's bars. */
+  backdrop?: ReactNode;
   header?: ReactNode;
   children: ReactNode;
 }
 
 /** A page that fills the safe area and never scrolls. */
-export function Screen({ header, children }: ScreenProps): ReactElement {
+export function Screen({ backdrop, header, children }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const margin = useGutter();
@@ -28,6 +30,7 @@ export function Screen({ header, children }: ScreenProps): ReactElement {
         paddingRight: Math.max(insets.right, margin),
       }}
     >
+      {backdrop}
       {header}
       {children}
     </View>
@@ -42,13 +45,13 @@ interface ScrollScreenProps extends ScreenProps {
 
 /** A page with one scrolling column, which stays usable with the keyboard open. */
 export function ScrollScreen({
-  header,
   footer,
   maxWidth = COLUMN_WIDTH,
   children,
+  ...screen
 }: ScrollScreenProps): ReactElement {
   return (
-    <Screen header={header}>
+    <Screen {...screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView
           tabIndex={0}

@@ -1,80 +1,55 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { fainterAfter } from '@/core/planners/fading';
-import { wishToRepeat, type Wish } from '@/core/planners/wish';
-import { mistakesOf } from '@/core/session/score';
+import type { Onward } from '@/core/planners/onward';
+import { preferencesSchema } from '@/core/planners/preferences';
+import type { Wish } from '@/core/planners/wish';
+import { gradeOf } from '@/core/session/source';
+import { disciplineOf } from '@/core/syllabus/grades';
 import { DrillSuggestion } from '@/features/drills';
 import { useTranslation } from '@/i18n';
 import { sourceName } from '@/i18n/source-names';
-import type { ChainSession } from '@/records';
-import { sessionHref } from '@/ui/navigation/session-links';
-import { Button } from '@/ui/controls/button';
+import { useChangeLearner, usePreferences, type ChainSession } from '@/records';
 import { Header } from '@/ui/layout/header';
-import { HomeButton } from '@/ui/navigation/home-button';
-import { goHome } from '@/ui/navigation/navigation';
 import { ScrollScreen } from '@/ui/layout/screen';
-import { space } from '@/ui/theme/tokens';
 import { useLayout } from '@/ui/layout/use-layout';
+import { goHome } from '@/ui/navigation/navigation';
+import { sessionHref } from '@/ui/navigation/session-links';
+import { COLUMN_WIDTH } from '@/ui/theme/tokens';
 
+import { ResultActions } from './result-actions';
 import { ScoreBoard } from './score-board';
+import { useWayOn } from './use-way-on';
 
 const start = (wish: Wish): void => router.replace(sessionHref(wish));
 
 export function ResultScreen({ session }: { session: ChainSession }): ReactElement {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
-  const { source } = session.plan;
-  const hasWrong = mistakesOf(session).length > 0;
-  const fainter = fainterAfter(session);
+  const changeLearner = useChangeLearner();
+  const [, prefer] = usePreferences();
+  const way = useWayOn(session);
+
+  /** Home and mode select follow a child who steps up. */
+  function goOn(onward: Onward): void {
+    if (onward.kind === 'graded') {
+      if (onward.grade !== gradeOf(session.plan.source)) changeLearner({ grade: onward.grade });
+      else if (disciplineOf(onward.mode) === 'mental')
+        prefer({ mentalStyle: preferencesSchema.shape.mentalStyle.parse(onward.style) });
+    }
+    start(onward);
+  }
+
   return (
     <ScrollScreen
-      header={<Header exit="quit" title={sourceName(t, source)} onExit={goHome} />}
+      maxWidth={(isLandscape ? 1.7 : 1.2) * COLUMN_WIDTH}
+      header={<Header exit="quit" title={sourceName(t, session.plan.source)} onExit={goHome} />}
       footer={
-        <View style={styles.actions}>
-          {hasWrong && (
-            <Button
-              testID="retry"
-              label={t('practice.result.retry')}
-              onPress={() => start({ kind: 'retry', sessionId: session.id })}
-              style={isLandscape ? styles.wide : styles.ownRow}
-            />
-          )}
-          <Button
-            testID="again"
-            kind={hasWrong ? 'secondary' : 'primary'}
-            label={t('practice.result.again')}
-            onPress={() => start(wishToRepeat(source))}
-            style={styles.half}
-          />
-          <HomeButton kind="secondary" style={styles.half} />
-        </View>
+        way && <ResultActions session={session} onward={way.onward} onStart={start} onGoOn={goOn} />
       }
     >
       <ScoreBoard session={session} />
-      {fainter ? (
-        <Button
-          testID="next-fade"
-          kind="secondary"
-          label={t('practice.result.tryFade', {
-            level:
-              fainter.style === 'plain'
-                ? t('practice.result.noBeads')
-                : t(`common.style.${fainter.style}`),
-          })}
-          onPress={() => start(fainter)}
-        />
-      ) : (
-        <DrillSuggestion session={session} onStart={start} />
-      )}
+      {way && <DrillSuggestion session={way.origin} onStart={start} />}
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  ownRow: { width: '100%' },
-  wide: { flex: 2 },
-  half: { flex: 1 },
-});
