@@ -7,7 +7,7 @@ import { seededRandom } from '@/core/number/random';
 import { composeTasks } from '@/core/planners/compose';
 import type { Grade, Mode } from '@/core/syllabus/grades';
 import { writeTask, type Task } from '@/core/tasks/task';
-import { figureWidth, fitFigures } from '@/ui/figures/fit-figures';
+import { fitFigures, widthInFigures } from '@/ui/figures/fit-figures';
 import { Fitted } from '@/ui/layout/fitted';
 import { useBySize } from '@/ui/layout/use-layout';
 import type { Size } from '@/ui/layout/use-size';
@@ -43,7 +43,7 @@ export function Sample({ grade, mode, color }: SampleProps): ReactElement | unde
   if (!task) return undefined;
   const [proper, cramped] = settingsOf(task, mode);
   const sizeOf = (lines: string[], box: Size): number =>
-    fitFigures(box, lines.length + 0.25, Math.max(...lines.map(figureWidth)), maxSize);
+    fitFigures(box, lines.length + 0.25, widthInFigures(lines), maxSize);
   return (
     <Fitted style={styles.box}>
       {(box) => {
