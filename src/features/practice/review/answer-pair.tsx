@@ -36,7 +36,7 @@ export function AnswerPair({ item, attempt }: { item: Item; attempt: Attempt }):
     color: ColorName,
     note?: string,
   ): ReactElement => (
-    <Card style={[styles.side, { paddingVertical: isShort ? space.xs : space.md }]}>
+    <Card style={[styles.side, { paddingVertical: isShort ? space.xs : space.sm }]}>
       <Text variant="caption" color="inkSoft" centered>
         {label}
       </Text>

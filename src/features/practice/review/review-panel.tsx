@@ -32,11 +32,11 @@ export function ReviewPanel({ review }: { review: Review }): ReactElement {
   );
 }
 
-/** In dp: what a row of steps asks for, and the most that all of them may take from the abacus. */
+/** In dp: what a row of steps asks for, and the most that all may take from the abacus in each view. */
 const ROOM = {
-  short: { row: 23, most: 166, mostBesideControls: 104 },
-  phone: { row: 36, most: 270, mostBesideControls: 210 },
-  tablet: { row: 48, most: 380, mostBesideControls: 310 },
+  short: { row: 23, myBeads: 166, myMoves: 100, showMe: 100, tryAgain: 80 },
+  phone: { row: 36, myBeads: 270, myMoves: 190, showMe: 190, tryAgain: 140 },
+  tablet: { row: 48, myBeads: 380, myMoves: 310, showMe: 310, tryAgain: 250 },
 };
 
 /** The child's own steps where they were seen, and otherwise the problem worked on paper. */
@@ -49,7 +49,7 @@ function Steps({ review }: { review: Review }): ReactElement {
   const hasLine = task.op !== 'list';
   const wanted = room.row * ((rows.length || workingOf(task).length) + 1 + Number(hasLine));
   const minHeight =
-    beads && Math.min(wanted, view === 'myBeads' ? room.most : room.mostBesideControls);
+    beads && Math.min(wanted, room[view]);
   return (
     <Card style={[styles.card, { minHeight, padding }]}>
       {hasLine && <ProblemLine isSmall task={task} entry={entry} />}

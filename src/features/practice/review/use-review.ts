@@ -121,7 +121,7 @@ export function useReview(
     controller: abacus,
     markedRod: quotientRod(task),
     cues: guide?.store ?? player?.cues,
-    wrongDigits: view === 'myBeads' ? wrongDigits(task, attempt.beads ?? '0') : [],
+    wrongDigits: view === 'myBeads' ? wrongDigits(task, attempt.beads ?? '0') : undefined,
   };
   return {
     item,
