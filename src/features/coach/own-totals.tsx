@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Line } from '@/core/coach/follow/lines';
 import type { SheetRow } from '@/core/coach/sheet';
-import { writeNumber } from '@/core/number/digits';
+import { digitAt, writeNumber } from '@/core/number/digits';
 import { useTranslation } from '@/i18n';
 import { FIGURE_EM, widthInFigures } from '@/ui/figures/fit-figures';
 import { termBox } from '@/ui/figures/term-list';
@@ -16,13 +16,14 @@ import { Text } from '@/ui/theme/text';
 import { usePalette } from '@/ui/theme/theme';
 import { radius, washOf } from '@/ui/theme/tokens';
 
+import { PointedNumber } from './pointed-number';
 import { entryLabel } from './remarks';
 
 /** In dp. Rows that would have to be lower than this scroll, with the slip in view. */
 const LOWEST_ROW = 14;
 const SCROLLED_ROW = { short: 19, phone: 27, tablet: 36 };
 // In ems.
-const ROW_HEIGHT = { least: 1.22, most: 1.75 };
+const ROW_HEIGHT = { least: 1.22, most: 2 };
 const MARK_WIDTH = 1.3;
 const PADDING = 0.25;
 /** The width of a column's heading, in its own ems. */
@@ -159,7 +160,15 @@ function Row({
       <View style={styles.marked}>
         <View style={[styles.cell, cell, { minWidth: measures.total }]}>
           <Text testID={total && 'own-total'} variant="figure" color="inkSoft" size={size}>
-            {total ? writeNumber(total) : ''}
+            {total && (
+              <PointedNumber
+                value={total}
+                size={size}
+                isPointed={(place) =>
+                  isSpokenOf && digitAt(total, place) !== digitAt(line.expected, place)
+                }
+              />
+            )}
           </Text>
         </View>
         <View style={[styles.centred, { width: size * MARK_WIDTH }]}>

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Decimal } from '@/core/number/decimal';
-import { digitAt, placesOf, writeNumber } from '@/core/number/digits';
+import { digitAt, writeNumber } from '@/core/number/digits';
 import type { Entry } from '@/core/tasks/entry';
 import { answerOf, writeTask, writeTerm, type Task } from '@/core/tasks/task';
 import { termBox } from '@/ui/figures/term-list';
@@ -10,6 +10,8 @@ import { useBySize } from '@/ui/layout/use-layout';
 import { Text } from '@/ui/theme/text';
 import { usePalette } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
+
+import { PointedNumber } from './pointed-number';
 
 export interface ProblemLineProps {
   task: Task;
@@ -44,30 +46,9 @@ export function ProblemLine({ task, entry, isSmall = false }: ProblemLineProps):
     );
   }
 
-  function pointed(value: Decimal, place: number | undefined): ReactNode {
-    const text = writeNumber(value);
-    const at =
-      place === undefined
-        ? undefined
-        : [...text.matchAll(/\d/g)][placesOf(value).indexOf(place)]?.index;
-    if (at === undefined) return text;
-    return (
-      <>
-        {text.slice(0, at)}
-        <Text
-          testID={`pointed-digit-${place}`}
-          variant="figure"
-          size={size}
-          color="vermilion"
-          style={[styles.pointed, { backgroundColor: palette.vermilionWash }]}
-        >
-          {text[at]}
-        </Text>
-        {text.slice(at + 1)}
-      </>
-    );
-  }
-
+  const pointed = (value: Decimal, place: number | undefined): ReactElement => (
+    <PointedNumber value={value} size={size} isPointed={(each) => each === place} />
+  );
   const [left, right] = entry?.places ?? [];
   return (
     <Text variant="figure" size={size} centered={isSmall}>

@@ -10,6 +10,8 @@ export const ACTION = StyleSheet.create({ main: { flex: 2 }, minor: { flex: 1 } 
 export interface WorkbenchProps {
   /** What to read: the problem, or its review. */
   panel: ReactNode;
+  /** The least that the panel gets when it is above the instrument. */
+  panelHeight?: number;
   /** What to touch: the abacus or the keypad. */
   instrument?: ReactNode;
   /** A keypad that shares the bench with an abacus. */
@@ -25,6 +27,7 @@ export interface WorkbenchProps {
  */
 export function Workbench({
   panel,
+  panelHeight,
   instrument,
   keys,
   actions,
@@ -46,7 +49,9 @@ export function Workbench({
   return (
     <View style={[styles.fill, { gap }, !instrument && styles.narrow]}>
       <View style={[styles.fill, { gap }, isBeside && styles.row]}>
-        <View style={[{ gap }, shares.panel]}>{panel}</View>
+        <View style={[{ gap }, shares.panel, !isBeside && { minHeight: panelHeight }]}>
+          {panel}
+        </View>
         <View style={[{ gap }, shares.tools, isSpread && styles.row]}>
           {instrument !== undefined && (
             <View

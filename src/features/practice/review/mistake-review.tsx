@@ -32,7 +32,8 @@ export function MistakeReview({
     review && (
       <Bench
         panel={<ReviewPanel review={review} />}
-        speech={<ReviewSpeech review={review} isExam={isExam} />}
+        panelHeight={review.panelHeight}
+        speech={review.hasSpeech && <ReviewSpeech review={review} isExam={isExam} />}
         beads={review.beads}
         actions={<ReviewActions review={review} nextLabel={t('common.back')} onNext={onBack} />}
       />

@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,7 @@ interface ReviewActionsProps {
 
 export function ReviewActions({ review, nextLabel, onNext }: ReviewActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { view, open, hasMoves } = review;
+  const { view, open, hasMoves, canTryAgain } = review;
   return (
     <>
       {hasMoves && (
@@ -39,9 +40,19 @@ export function ReviewActions({ review, nextLabel, onNext }: ReviewActionsProps)
         onPress={() => open('showMe')}
         style={ACTION.minor}
       />
+      {canTryAgain && (
+        <ViewButton
+          testID="try-again"
+          icon={Pointer}
+          label={t('coach.tryAgain')}
+          isOn={view === 'tryAgain'}
+          onPress={() => open('tryAgain')}
+          style={styles.brief}
+        />
+      )}
       <Button testID="next" label={nextLabel} onPress={onNext} style={styles.next} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ next: { flex: 1.4 } });
+const styles = StyleSheet.create({ brief: { flex: 0.7 }, next: { flex: 1.25 } });

@@ -1,16 +1,16 @@
+import Diamond from 'lucide-react-native/icons/diamond';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import X from 'lucide-react-native/icons/x';
+
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sheetOf } from '@/core/coach/sheet';
-import { workingKeyOf, workingOf } from '@/core/tasks/working';
+import { workingKeyOf } from '@/core/tasks/working';
 import { OwnTotals, PlayerControls, ProblemLine } from '@/features/coach';
 import { FlashReview } from '@/features/flash';
 import { useTranslation } from '@/i18n';
 import { Working } from '@/ui/figures/working';
 import { Card } from '@/ui/layout/card';
-import { useBySize, useGridGap } from '@/ui/layout/use-layout';
+import { useGridGap } from '@/ui/layout/use-layout';
 import { ACTION } from '@/ui/layout/workbench';
 
 import { AnswerPair } from './answer-pair';
@@ -32,27 +32,13 @@ export function ReviewPanel({ review }: { review: Review }): ReactElement {
   );
 }
 
-/** In dp: what a row of steps asks for, and the most that all may take from the abacus in each view. */
-const ROOM = {
-  short: { row: 23, myBeads: 166, myMoves: 100, showMe: 100, tryAgain: 80 },
-  phone: { row: 36, myBeads: 270, myMoves: 190, showMe: 190, tryAgain: 140 },
-  tablet: { row: 48, myBeads: 380, myMoves: 310, showMe: 310, tryAgain: 250 },
-};
-
 /** The child's own steps where they were seen, and otherwise the problem worked on paper. */
 function Steps({ review }: { review: Review }): ReactElement {
-  const { attempt, diagnosis, line, entry, view, beads } = review;
+  const { attempt, rows, line, entry } = review;
   const { task } = attempt;
-  const room = useBySize(ROOM);
-  const padding = useGridGap();
-  const rows = sheetOf(diagnosis.lines);
-  const hasLine = task.op !== 'list';
-  const wanted = room.row * ((rows.length || workingOf(task).length) + 1 + Number(hasLine));
-  const minHeight =
-    beads && Math.min(wanted, room[view]);
   return (
-    <Card style={[styles.card, { minHeight, padding }]}>
-      {hasLine && <ProblemLine isSmall task={task} entry={entry} />}
+    <Card style={[styles.card, { padding: useGridGap() }]}>
+      {task.op !== 'list' && <ProblemLine isSmall task={task} entry={entry} />}
       {rows.length > 0 ? (
         <OwnTotals rows={rows} line={line} />
       ) : (
@@ -69,7 +55,7 @@ function ViewControls({ review: { item, player, guide, open } }: { review: Revie
     <View style={[styles.row, { gap }]}>
       <ViewButton
         testID="my-beads"
-        icon={X}
+        icon={Diamond}
         label={t(item.input.kind === 'beads' ? 'coach.myBeads' : 'common.back')}
         onPress={() => open('myBeads')}
         style={styles.back}

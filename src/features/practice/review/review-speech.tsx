@@ -1,5 +1,5 @@
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
-import Pointer from 'lucide-react-native/icons/pointer';
+
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,16 +22,11 @@ interface ReviewSpeechProps {
 }
 
 /** The coach's words, with the ways to act on them. */
-export function ReviewSpeech({ review, isExam }: ReviewSpeechProps): ReactElement | null {
+export function ReviewSpeech({ review, isExam }: ReviewSpeechProps): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const side = useBySize({ short: 48, phone: 58, tablet: 84 });
-  const { item, view, words, guide, index, diagnosis, canTryAgain } = review;
-  const count = diagnosis.findings.length;
-  // A flash has its own replay, which needs the room.
-  if (item.prompt.kind === 'flashed' && view === 'myBeads' && isShort) return null;
-
-  const button = { minWidth: side, minHeight: side };
+  const { view, words, guide, index, findingCount: count } = review;
   return (
     <View style={styles.row}>
       {!isExam &&
@@ -43,16 +38,6 @@ export function ReviewSpeech({ review, isExam }: ReviewSpeechProps): ReactElemen
       <SpeechBubble style={[styles.bubble, isShort && styles.tight]}>
         {guide ? <LiveAdvice isSmall store={guide.store} /> : <Advice isSmall {...words} />}
       </SpeechBubble>
-      {canTryAgain && (
-        <ViewButton
-          testID="try-again"
-          icon={Pointer}
-          label={t('coach.tryAgain')}
-          isOn={view === 'tryAgain'}
-          onPress={() => review.open('tryAgain')}
-          style={button}
-        />
-      )}
       {count > 1 && view === 'myBeads' && (
         <ViewButton
           testID="next-slip"
@@ -61,7 +46,7 @@ export function ReviewSpeech({ review, isExam }: ReviewSpeechProps): ReactElemen
           label={`${index + 1}/${count}`}
           aria-label={t('coach.nextSlip', { number: index + 1, total: count })}
           onPress={review.nextFinding}
-          style={button}
+          style={{ minWidth: side, minHeight: side }}
         />
       )}
     </View>
@@ -69,7 +54,7 @@ export function ReviewSpeech({ review, isExam }: ReviewSpeechProps): ReactElemen
 }
 
 function Speaker({ mood }: Pick<CompanionProps, 'mood'>): ReactElement {
-  const size = useBySize({ short: 36, phone: 60, tablet: 96 });
+  const size = useBySize({ short: 40, phone: 60, tablet: 96 });
   return <Companion headOnly animal={useLearner().picture} mood={mood} size={size} />;
 }
 

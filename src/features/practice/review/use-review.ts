@@ -5,6 +5,7 @@ import { diagnose, type Diagnosis, type Finding } from '@/core/coach/diagnosis';
 import type { Line } from '@/core/coach/follow/lines';
 import { guideAlong } from '@/core/coach/guide';
 import { ownMoves, partsToRedo } from '@/core/coach/replays';
+import { sheetOf, type SheetRow } from '@/core/coach/sheet';
 import type { SlipKind } from '@/core/coach/slips';
 import { writeNumber } from '@/core/number/digits';
 import type { Attempt } from '@/core/session/attempt';
@@ -20,17 +21,18 @@ import {
 } from '@/features/coach';
 import { useTranslation } from '@/i18n';
 import { knownHabits, useLearner, useRecordsQuery } from '@/records';
+import { useLayout } from '@/ui/layout/use-layout';
 import { useStateFor } from '@/ui/state/use-state-for';
 
 import type { Beads } from '../bench/bench';
-
-/** What the abacus shows: the beads as they were left, a replay, the teacher's way, or a new try. */
-export type ReviewView = 'myBeads' | 'myMoves' | 'showMe' | 'tryAgain';
+import type { ReviewView } from './review-view';
+import { usePanelHeight } from './use-panel-height';
 
 export interface Review {
   readonly item: Item;
   readonly attempt: Attempt;
-  readonly diagnosis: Diagnosis;
+  readonly rows: readonly SheetRow[];
+  readonly findingCount: number;
   readonly view: ReviewView;
   /** The finding in hand, from 0, and its line. */
   readonly index: number;
@@ -38,11 +40,14 @@ export interface Review {
   /** The step that the coach's words are about. */
   readonly entry: Entry | undefined;
   readonly words: Caption;
+  /** A flash has a replay of its own, which on most screens leaves no room for words. */
+  readonly hasSpeech: boolean;
   readonly hasMoves: boolean;
   readonly canTryAgain: boolean;
   readonly player: MovePlayer | undefined;
   readonly guide: Guidance | undefined;
   readonly beads: Beads | undefined;
+  readonly panelHeight: number;
   /** Begins a view afresh, even the one that is showing. */
   readonly open: (view: ReviewView) => void;
   readonly nextFinding: () => void;
@@ -108,9 +113,13 @@ export function useReview(
   useLayoutEffect(() => {
     if (finalBeads && finalBeads !== abacus.value()) abacus.set(finalBeads);
   }, [abacus, finalBeads]);
+  const { isShort, isLandscape } = useLayout();
+  const { task } = attempt ?? item;
+  const rows = sheetOf(diagnosis?.lines ?? []);
+  const rowCount = task.op === 'list' ? task.operands.length : Math.max(rows.length, 3) + 1;
+  const panelHeight = usePanelHeight(view, rowCount);
   if (!attempt || !diagnosis) return undefined;
 
-  const { task } = attempt;
   const player = view === 'myMoves' ? replay : demonstration?.player;
   const replayWords = {
     lead: t('coach.replay'),
@@ -126,13 +135,16 @@ export function useReview(
   return {
     item,
     attempt,
-    diagnosis,
+    rows,
+    findingCount: diagnosis.findings.length,
     view,
     index,
     line,
     entry: demonstration ? demonstration.part : entryOf(finding, line),
     words:
       view === 'myMoves' ? replayWords : (demonstration?.caption ?? remarkOn(t, task, finding)),
+    hasSpeech: item.prompt.kind !== 'flashed' || view !== 'myBeads' || !(isShort || isLandscape),
+    panelHeight,
     hasMoves: attempt.beads !== null && attempt.beads !== '0',
     canTryAgain: redone.length > 0,
     player,
