@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { openApp, restartApp, tap, wait } from './app';
 import { readBeads, setBeads } from './beads';
 import { playSession, readProblem, startSession } from './play';
+import { solve } from './solve';
 import { disk } from './stand-ins/sqlite';
 
 test('no mark shows before its answer is stored, and a stray bead does not reach the review', async () => {
@@ -60,4 +61,25 @@ test('a mistake in a past session opens on the beads as they were left', async (
   expect(readBeads()).toBe(answer + 1);
   act(() => router.back());
   expect(screen.getByTestId('line-wrong')).toBeVisible();
+});
+
+test('a slipped step can be replayed and tried again, and the answer stays as it was given', async () => {
+  await openApp();
+  await startSession(8, 'mitori');
+  const { lines, answer } = readProblem();
+  const totals = lines.map((_, index) => solve(lines.slice(0, index + 1)));
+  for (const total of [...totals, answer + 3000]) await setBeads(total);
+  await tap('check');
+  expect(screen.getByTestId('slip-at-5')).toHaveTextContent(lines[4]);
+
+  await tap('my-moves');
+  expect(readBeads()).toBe(totals[3]);
+  await tap('try-again');
+  await setBeads(answer);
+  expect(screen.getByTestId('advice')).toHaveTextContent(`Yes! That makes ${answer}.`);
+  await tap('my-beads');
+  expect(readBeads()).toBe(answer + 3000);
+  expect(disk.query('select userAnswer from attempts')).toEqual([
+    { userAnswer: `${answer + 3000}` },
+  ]);
 });
