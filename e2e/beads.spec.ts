@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { dragBead, fingerOn, readBeads, setBeads, tapBead, touch } from './support/beads';
 import { shown } from './support/play';
 
-test.use({ viewport: { width: 1024, height: 768 } });
+test.use({ viewport: { width: 1024, height: 720 } });
 test.beforeEach(({ page }) => page.goto('/free-play'));
 
 /** How far each bead of a rod stands from its twin on the leftmost rod, in bead heights. */
@@ -17,6 +17,7 @@ async function offsetsOf(page: Page, rod: number): Promise<number[]> {
 }
 
 const AT_ZERO = [0, 0, 0, 0, 0];
+/** In bead heights, wherever the abacus has no height to spare. */
 const TRAVEL = 0.64;
 
 test('half flicks, cancelled touches and stray fingers leave nothing stuck', async ({ page }) => {

@@ -24,7 +24,7 @@ export function FreePlayScreen(): ReactElement {
   const [showsValue, setShowsValue] = useState(true);
   const card = surface(usePalette(), 'card');
   const gap = useGutter();
-  const size = useBySize({ short: 34, phone: 38, tablet: 64 });
+  const size = useBySize({ short: 32, phone: 35, tablet: 64 });
   const figure = { variant: 'figure', size, centered: true } as const;
   const clear = <ClearButton controller={abacus} style={styles.clear} />;
   return (
