@@ -17,7 +17,7 @@ import { TECHNIQUES } from '../soroban/moves';
 import { wholeFrame } from '../soroban/soroban';
 import { answerOf } from '../tasks/task';
 import { evidenceOf, isShown } from './evidence';
-import { drillToSuggest, techniqueMastery } from './habits';
+import { techniqueMastery, weakTechnique } from './habits';
 import { masteryOf, slippingSkills } from './mastery';
 
 const seenIn = (attempt, changes?) => evidenceOf(itemFor(attempt.task, changes), attempt);
@@ -97,7 +97,7 @@ describe('over two sessions of grade 8', () => {
       });
     });
     expect(techniqueMastery(record, 'ten')).toMatchObject({ standing: 'needsWork', streak: 0 });
-    expect(drillToSuggest(record)).toBe('ten');
+    expect(weakTechnique(record)).toBe('ten');
   });
 
   test('a child who sets only the answers is solid at nothing', () => {
@@ -106,7 +106,7 @@ describe('over two sessions of grade 8', () => {
 
   test('a child who works properly is solid, and is sent to no drill', () => {
     const record = recordOf(properTotals);
-    expect([standings(record).slice(0, 3), drillToSuggest(record)]).toEqual([
+    expect([standings(record).slice(0, 3), weakTechnique(record)]).toEqual([
       ['solid', 'solid', 'solid'],
       undefined,
     ]);
@@ -138,5 +138,5 @@ test.each([
 
 test('one digit that keeps slipping is not hidden by the others', () => {
   const record = range(1, 3).flatMap(() => [...rowsOf('x'), ...rowsOf('o'.repeat(15), 'ten+9')]);
-  expect([slippingSkills(record), drillToSuggest(record)]).toEqual([['ten+8'], 'ten']);
+  expect([slippingSkills(record), weakTechnique(record)]).toEqual([['ten+8'], 'ten']);
 });

@@ -29,8 +29,8 @@ export function techniqueMastery(record: readonly Evidence[], technique: Techniq
   return hasWeakPart ? { ...whole, standing: 'needsWork' } : whole;
 }
 
-/** The one drill worth suggesting: that of the earliest technique that needs work. */
-export function drillToSuggest(record: readonly Evidence[]): Technique | undefined {
+/** The earliest technique that needs work, since the later ones rest on it. */
+export function weakTechnique(record: readonly Evidence[]): Technique | undefined {
   return TECHNIQUES.find(
     (technique) => techniqueMastery(record, technique).standing === 'needsWork',
   );

@@ -1,5 +1,5 @@
 export { Advice, LiveAdvice } from './advice';
-export { strokeWords, type Caption } from './captions';
+export { stepCaption, strokeWords, type Caption } from './captions';
 export { CoachCard } from './coach-card';
 export { GuidePanel } from './guide-panel';
 export { GuidedProblem } from './guided-problem';

@@ -1,14 +1,14 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 
-import { drillToSuggest } from '@/core/coach/habits';
+import { drillToSuggest } from '@/core/planners/suggestion';
 import type { Wish } from '@/core/planners/wish';
 import { frameOf } from '@/core/session/item';
 import type { Session } from '@/core/session/session';
 import { useTranslation } from '@/i18n';
+import { sourceName } from '@/i18n/source-names';
+import { skillRecord, useLearner, useRecordsQuery } from '@/records';
 import { LinkRow } from '@/ui/controls/link-row';
-
-import { useTechniqueRecord } from './use-technique-record';
 
 interface DrillSuggestionProps {
   session: Session;
@@ -17,14 +17,19 @@ interface DrillSuggestionProps {
 
 export function DrillSuggestion({ session, onStart }: DrillSuggestionProps): ReactElement | null {
   const { t } = useTranslation();
-  const technique = drillToSuggest(useTechniqueRecord() ?? []);
-  if (!technique || !session.plan.items.some(frameOf)) return null;
+  const { id } = useLearner();
+  const { data: record } = useRecordsQuery(['skills', id, 'all'], (records) =>
+    skillRecord(records, id),
+  );
+  const wish = record && drillToSuggest(record);
+  if (!wish || !session.plan.items.some(frameOf)) return null;
+  const name = sourceName(t, wish.kind === 'unit' ? { ...wish, step: 'alone' } : wish);
   return (
     <LinkRow
       testID="suggested-drill"
       icon={Target}
-      label={t('coach.drills.suggest', { technique: t(`common.technique.${technique}`) })}
-      onPress={() => onStart({ kind: 'drill', technique })}
+      label={t('coach.drills.suggest', { technique: name })}
+      onPress={() => onStart(wish)}
     />
   );
 }

@@ -12,7 +12,7 @@ export const coach: Catalogue['coach'] = {
   offTrack: 'その たまじゃ ないよ。',
   undoIt: 'もどして みよう。',
   myMoves: 'ふりかえる',
-  myBeads: 'じぶんの たま',
+  myBeads: 'もとの たま',
   tryAgain: 'ためす',
   nextSlip: 'まちがい {{number}}/{{total}}。つぎを みる。',
   replay: 'こう うごかしたよ。',

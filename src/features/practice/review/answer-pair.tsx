@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { writeNumber } from '@/core/number/digits';
 import type { Attempt } from '@/core/session/attempt';
@@ -7,11 +7,12 @@ import type { Item } from '@/core/session/item';
 import { readBeads } from '@/core/session/marking';
 import { answerOf } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
+import { Mark } from '@/ui/art/mark';
 import { Card } from '@/ui/layout/card';
 import { fitFigures, LINE_EM } from '@/ui/figures/fit-figures';
 import { LiveView } from '@/ui/theme/announcement';
 import { Text } from '@/ui/theme/text';
-import { space, type ColorName } from '@/ui/theme/tokens';
+import { space } from '@/ui/theme/tokens';
 import { useBySize, useLayout } from '@/ui/layout/use-layout';
 import { useSize } from '@/ui/layout/use-size';
 
@@ -33,17 +34,26 @@ export function AnswerPair({ item, attempt }: { item: Item; attempt: Attempt }):
     testID: string,
     label: string,
     figure: string,
-    color: ColorName,
+    mark: 'wrong' | 'right',
     note?: string,
   ): ReactElement => (
     <Card style={[styles.side, { paddingVertical: isShort ? space.xs : space.sm }]}>
-      <Text variant="caption" color="inkSoft" centered>
-        {label}
-      </Text>
+      <View style={styles.caption}>
+        <Mark kind={mark} size={isShort ? 11 : 15} />
+        <Text
+          variant="caption"
+          color="inkSoft"
+          size={isShort ? 11 : undefined}
+          centered
+          style={styles.words}
+        >
+          {label}
+        </Text>
+      </View>
       <Text
         testID={testID}
         variant="figure"
-        color={color}
+        color={mark === 'right' ? 'vermilion' : 'ink'}
         size={size}
         numberOfLines={1}
         style={line}
@@ -63,13 +73,15 @@ export function AnswerPair({ item, attempt }: { item: Item; attempt: Attempt }):
     spare === '0' ? undefined : t('practice.leftOver', { beads: writeNumber(spare) });
   return (
     <LiveView role="alert" style={styles.pair} {...measured}>
-      {side('your-answer', t('practice.yourAnswer'), given, 'ink', leftOver)}
-      {side('correct-answer', t('practice.correctAnswer'), correct, 'vermilion')}
+      {side('your-answer', t('practice.yourAnswer'), given, 'wrong', leftOver)}
+      {side('correct-answer', t('practice.correctAnswer'), correct, 'right')}
     </LiveView>
   );
 }
 
 const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
+  words: { flexShrink: 1 },
   pair: { flexDirection: 'row', gap: space.sm },
   side: { flex: 1, alignItems: 'center', gap: 0, paddingHorizontal: space.xs },
 });

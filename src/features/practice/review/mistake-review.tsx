@@ -35,7 +35,9 @@ export function MistakeReview({
         panelHeight={review.panelHeight}
         speech={review.hasSpeech && <ReviewSpeech review={review} isExam={isExam} />}
         beads={review.beads}
-        actions={<ReviewActions review={review} nextLabel={t('common.back')} onNext={onBack} />}
+        actions={
+          <ReviewActions isPast review={review} nextLabel={t('common.back')} onNext={onBack} />
+        }
       />
     )
   );

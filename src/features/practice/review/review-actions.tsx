@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Eye from 'lucide-react-native/icons/eye';
 import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -14,10 +15,17 @@ import { ViewButton } from './view-button';
 interface ReviewActionsProps {
   review: Review;
   nextLabel: string;
+  /** A past mistake leads back, rather than on. */
+  isPast?: boolean;
   onNext: () => void;
 }
 
-export function ReviewActions({ review, nextLabel, onNext }: ReviewActionsProps): ReactElement {
+export function ReviewActions({
+  review,
+  nextLabel,
+  isPast,
+  onNext,
+}: ReviewActionsProps): ReactElement {
   const { t } = useTranslation();
   const { view, open, hasMoves, canTryAgain } = review;
   return (
@@ -50,9 +58,18 @@ export function ReviewActions({ review, nextLabel, onNext }: ReviewActionsProps)
           style={styles.brief}
         />
       )}
-      <Button testID="next" label={nextLabel} onPress={onNext} style={styles.next} />
+      <Button
+        testID="next"
+        icon={isPast ? undefined : ArrowRight}
+        label={nextLabel}
+        onPress={onNext}
+        style={styles.next}
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({ brief: { flex: 0.7 }, next: { flex: 1.25 } });
+const styles = StyleSheet.create({
+  brief: { flex: 0.7 },
+  next: { flex: 1.3, flexDirection: 'row-reverse', gap: 2, paddingHorizontal: 0 },
+});

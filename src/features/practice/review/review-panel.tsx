@@ -77,5 +77,5 @@ function ViewControls({ review: { item, player, guide, open } }: { review: Revie
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0 },
   row: { flexDirection: 'row' },
-  back: { flexGrow: 0.4 },
+  back: { flex: 1.2 },
 });

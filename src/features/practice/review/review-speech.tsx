@@ -1,6 +1,6 @@
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -19,17 +19,21 @@ interface ReviewSpeechProps {
   review: Review;
   /** The companion stays away from an examination, and from its marking. */
   isExam?: boolean;
+  /** Stands in the companion's place. */
+  speaker?: ReactNode;
 }
 
 /** The coach's words, with the ways to act on them. */
-export function ReviewSpeech({ review, isExam }: ReviewSpeechProps): ReactElement {
+export function ReviewSpeech({ review, isExam, speaker }: ReviewSpeechProps): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const side = useBySize({ short: 48, phone: 58, tablet: 84 });
   const { view, words, guide, index, findingCount: count } = review;
   return (
     <View style={styles.row}>
-      {!isExam &&
+      {speaker}
+      {!speaker &&
+        !isExam &&
         (guide ? (
           <Onlooker guide={guide} />
         ) : (
