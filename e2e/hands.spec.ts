@@ -1,8 +1,10 @@
 import { expect, test } from '@playwright/test';
 
+import { numberOfWords } from '../test/gate-words';
 import { fingerOn, readBeads, setBeads, touch } from './support/beads';
 import { readProblem, shown, startSession } from './support/play';
-import { doubleTap, fingerOver } from './support/taps';
+import { follow } from './support/steps';
+import { doubleTap, fingerOver, withTimeHeld } from './support/taps';
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
@@ -58,6 +60,47 @@ test('a double tap or a double click on Check, Next or Clear acts once', async (
   await setBeads(page, 27);
   await shown(page, 'clear').dblclick();
   expect(await readBeads(page)).toBe(0);
+});
+
+test("a double tap on the gate's Continue buys nothing", async ({ page }) => {
+  await shown(page, 'grade-1').tap();
+  const number = numberOfWords(await shown(page, 'gate-words').innerText());
+  await shown(page, 'gate-input').fill(String(number));
+  await doubleTap(shown(page, 'gate-submit'), async () => {
+    while (!(await shown(page, 'trial-badge').count())) await page.clock.runFor(1);
+  });
+  await shown(page, 'plan-monthly').tap();
+  await page.goto('/');
+  await expect(shown(page, 'lock-1')).toBeVisible();
+});
+
+test('a double tap moves no bead that appears beneath it', async ({ page }) => {
+  await startSession(page, 10, 'mitori');
+  await page.setViewportSize({ width: 568, height: 320 });
+  await shown(page, 'quit').tap();
+  const { x, y } = await fingerOver(shown(page, 'quit-stay'));
+  await doubleTap(shown(page, 'quit-stay'), () => expect(shown(page, 'quit-stay')).toBeHidden());
+  expect(await readBeads(page)).toBe(0);
+
+  await page.clock.fastForward(1000);
+  await page.touchscreen.tap(x, y);
+  expect(await readBeads(page)).not.toBe(0);
+});
+
+test("a tap meant for Check as a paper's time runs out leaves the marks open", async ({ page }) => {
+  await follow(page, ['tile-mental start-exam start-paper']);
+  const check = await fingerOver(shown(page, 'check'));
+  await withTimeHeld(page, async () => {
+    await page.clock.runFor(1000);
+    await touch(page, 'Start', check);
+    await page.clock.fastForward('03:00');
+    while (!(await shown(page, 'score').count())) await page.clock.runFor(1);
+    await touch(page, 'End');
+    await page.touchscreen.tap(check.x, check.y);
+  });
+  await shown(page, 'home').tap({ trial: true });
+  await page.touchscreen.tap(check.x, check.y);
+  await expect(shown(page, 'tile-abacus')).toBeVisible();
 });
 
 test('a finger that scrolls a list presses nothing in it', async ({ page }) => {

@@ -1,0 +1,70 @@
+// The records that a scene starts from. Each set is made once, by using the app, and then copied.
+import type { Browser, Page } from '@playwright/test';
+
+import { passGate } from './pro';
+import { answerAll, follow, goHome, type } from './steps';
+
+/** The longest name allowed, in the widest letter. */
+export const LONG_NAME = 'W'.repeat(24);
+const LEARNERS = 8;
+
+const MAKERS = {
+  /** A new install. */
+  async empty() {},
+  /** Pro, many learners with long names, a session with mistakes and a passed examination. */
+  async full(page: Page) {
+    await page.goto('/');
+    const name = [type('learner-name', LONG_NAME), 'save'];
+    await follow(page, [
+      ...['grade-1', passGate, 'buy pro-done'],
+      ...['settings learners', passGate, 'edit-learner-1', ...name],
+      ...Array.from({ length: LEARNERS - 1 }, () => ['add-learner', ...name]).flat(),
+      ...[goHome, 'grade-10 tile-mental start-exam start-paper', answerAll(20)],
+      ...[goHome, 'grade-1 tile-mental start', answerAll(10)],
+    ]);
+  },
+};
+
+export type Household = keyof typeof MAKERS;
+
+const made = new Map<Household, [name: string, bytes: Uint8Array][]>();
+
+/** Leaves the app for a plain file of its origin, since a running app locks its files. */
+async function closeApp(page: Page) {
+  await page.goto('/manifest.json');
+  await page.evaluate(() => navigator.locks.request('abacus-practice-files', () => {}));
+  return page.evaluateHandle(async () =>
+    (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite', { create: true }),
+  );
+}
+
+async function make(household: Household, browser: Browser) {
+  const page = await browser.newPage();
+  await page.clock.install();
+  await MAKERS[household](page);
+  const files = await (
+    await closeApp(page)
+  ).evaluate((folder) =>
+    Array.fromAsync(folder, async ([name, file]) => [
+      name,
+      new Uint8Array(await (await file.getFile()).arrayBuffer()),
+    ]),
+  );
+  await page.close();
+  return files;
+}
+
+/** Closes the app, and puts the household's records in place of whatever it had stored. */
+export async function install(page: Page, household: Household) {
+  if (!made.has(household)) made.set(household, await make(household, page.context().browser()));
+  await (
+    await closeApp(page)
+  ).evaluate(async (folder, files) => {
+    for (const name of await Array.fromAsync(folder.keys())) await folder.removeEntry(name);
+    for (const [name, bytes] of files) {
+      const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+      await stream.write(bytes);
+      await stream.close();
+    }
+  }, made.get(household));
+}
