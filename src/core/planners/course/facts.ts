@@ -1,11 +1,11 @@
-import type { SkillRecord } from '../../coach/mastery';
+import type { Evidence, SkillRecord } from '../../coach/mastery';
 import { sum } from '../../number/counts';
 import type { Random } from '../../number/random';
 import { PRACTICE, type Plan } from '../../session/plan';
 import { PATH_UNITS, skillsTaughtBy } from '../../syllabus/course/path';
 import { PROBLEMS_PER_SESSION } from '../../syllabus/grades';
 import { factsOfTables, factTask, TABLES, type Fact } from '../../tasks/course/facts';
-import { isFact } from '../../tasks/skills';
+import type { Skill } from '../../tasks/skills';
 import { itemOf } from './items';
 import { isDone } from './place';
 import type { CourseRecord } from './record';
@@ -26,18 +26,17 @@ const TABLE_UNITS = PATH_UNITS.filter(({ stage }) => stage === 'tables');
 
 /** The 81 facts, table by table, as the coach has seen them anywhere in the app. */
 export function factMap(record: SkillRecord): MappedFact[] {
-  const evidence = record.filter(({ skill }) => isFact(skill));
-  return factsOfTables(TABLES).map((fact) => ({
-    ...fact,
-    state: stateOf(evidence.filter(({ skill, tries }) => skill === fact.skill && tries > 0)),
-  }));
+  const facts = factsOfTables(TABLES);
+  const evidence = new Map<Skill, Evidence[]>(facts.map(({ skill }) => [skill, []]));
+  for (const row of record) if (row.tries > 0) evidence.get(row.skill)?.push(row);
+  return facts.map((fact) => ({ ...fact, state: stateOf(evidence.get(fact.skill) ?? []) }));
 }
 
-function stateOf(evidence: SkillRecord): FactState {
+function stateOf(evidence: readonly Evidence[]): FactState {
   if (evidence.length === 0) return 'unmet';
   const lastSlip = evidence.findIndex(({ slips }) => slips > 0);
   const since = lastSlip === -1 ? evidence : evidence.slice(0, lastSlip);
-  const tells = (rows: SkillRecord): boolean =>
+  const tells = (rows: readonly Evidence[]): boolean =>
     sum(rows.map(({ tries }) => tries)) >= TRIES_TO_TELL;
   if (tells(since.filter(({ activeMs, tries }) => activeMs <= QUICK_MS * tries))) return 'quick';
   return lastSlip === -1 || tells(since) ? 'slow' : 'slipped';

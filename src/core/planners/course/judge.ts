@@ -8,7 +8,6 @@ import type { Round, Verdict } from './record';
 /** A trial is the ten problems alone that a unit ends with, over two or more sessions. */
 export const TRIAL_PROBLEMS = 10;
 const MISSES_ALLOWED = 1;
-export const LEAST_REVIEWED = 2;
 
 /** Luck passes a trial and a review sooner or later, so this many answers must bear them out. */
 const ANSWERS_WEIGHED = 30;

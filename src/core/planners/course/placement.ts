@@ -5,7 +5,7 @@ import type { Plan } from '../../session/plan';
 import { linesOf } from '../../session/score';
 import type { Session } from '../../session/session';
 import { dependsOn, PATH_UNITS, subjectOf } from '../../syllabus/course/path';
-import type { Unit } from '../../syllabus/course/units';
+import { UNITS, type Unit } from '../../syllabus/course/units';
 import { unitNeedsPro } from '../../syllabus/course/views';
 import { problemsOf } from './items';
 import { isCredited } from './judge';
@@ -27,11 +27,13 @@ const RIGHT_IF_KNOWN = 0.85;
 /** Being further on with sums than with tables, or the reverse, against being on the path. */
 const UNEVEN_ODDS = 0.03;
 
-/** One guess at what the child knows, and its weight. */
+/** One guess at what the child knows, unit by unit, and its odds before any answer. */
 interface Guess {
-  readonly known: ReadonlySet<Unit>;
-  readonly weight: number;
+  readonly knows: readonly boolean[];
+  readonly odds: number;
 }
+
+let guesses: Guess[] | undefined;
 
 const ASKED_UNITS = PATH_UNITS.filter((unit) => !unitNeedsPro(unit));
 
@@ -74,16 +76,18 @@ function chancesAfter(sessions: readonly Session[]): (unit: Unit) => number {
     const [line] = linesOf(session);
     return unit && line?.attempt ? { unit, isRight: isCredited(line) } : [];
   });
-  const guesses = firstGuesses().map(({ known, weight }) => ({
-    known,
-    weight: answers.reduce((odds, { unit, isRight }) => {
-      const right = known.has(unit) ? RIGHT_IF_KNOWN : rightIfUnknown(unit);
-      return odds * (isRight ? right : 1 - right);
-    }, weight),
-  }));
-  const weightOf = (some: readonly Guess[]): number => sum(some.map(({ weight }) => weight));
-  const whole = weightOf(guesses);
-  return (unit) => weightOf(guesses.filter(({ known }) => known.has(unit))) / whole;
+  guesses ??= firstGuesses();
+  const weights = UNITS.map(() => 0);
+  let whole = 0;
+  for (const { knows, odds } of guesses) {
+    const weight = answers.reduce((product, { unit, isRight }) => {
+      const right = knows[unit.number - 1] ? RIGHT_IF_KNOWN : rightIfUnknown(unit);
+      return product * (isRight ? right : 1 - right);
+    }, odds);
+    whole += weight;
+    weights.forEach((before, index) => (weights[index] = before + (knows[index] ? weight : 0)));
+  }
+  return ({ number }) => (weights[number - 1] ?? 0) / whole;
 }
 
 /** So many units of sums, and so many of the tables and what is built on them. */
@@ -96,7 +100,7 @@ function firstGuesses(): Guess[] {
       if (last && unknown && dependsOn(last, unknown)) return [];
       const known = new Set([...sums.slice(0, sumCount), ...others.slice(0, otherCount)]);
       const isOnPath = ASKED_UNITS.slice(0, known.size).every((unit) => known.has(unit));
-      return { known, weight: isOnPath ? 1 : UNEVEN_ODDS };
+      return { knows: UNITS.map((unit) => known.has(unit)), odds: isOnPath ? 1 : UNEVEN_ODDS };
     }),
   );
 }

@@ -10,7 +10,7 @@ import { unitOf, type Unit } from '../../syllabus/course/units';
 import type { Skill } from '../../tasks/skills';
 import type { WishFor } from '../wish';
 import { examplesOf, problemsOf } from './items';
-import { isCredited, isPass, LEAST_REVIEWED, totalOf, TRIAL_PROBLEMS, trialOf } from './judge';
+import { isCredited, isPass, totalOf, TRIAL_PROBLEMS, trialOf } from './judge';
 import { fitting, paceOf } from './pace';
 import { solidUnits } from './place';
 import type { CourseRecord, Round } from './record';
@@ -18,6 +18,7 @@ import type { CourseRecord, Round } from './record';
 const GUIDED_PROBLEMS = 3;
 const EASIER_PROBLEMS = 3;
 const REVIEW_PROBLEMS = 4;
+const LEAST_ALONE = 2;
 /** The ten come in halves, so that a child who is lost gets help after five. */
 const PROBLEMS_AT_ONCE = 5;
 /** After longer than this, a unit that was left halfway begins again. */
@@ -79,7 +80,7 @@ export function planStep(next: Step, planning: Planning, roomMs = Infinity): Pla
   const { unit, step } = next;
   const items = itemsOf(next, planning);
   const firstProblem = items.findIndex(({ help }) => help === items.at(-1)?.help);
-  const least = firstProblem + (step === 'review' ? LEAST_REVIEWED : 1);
+  const least = firstProblem + (items.at(-1)?.help === 'alone' ? LEAST_ALONE : 1);
   return {
     source: { kind: 'unit', unit: unit.id, step },
     items: fitting(items, roomMs / paceOf(planning.record.rounds), least),

@@ -1,0 +1,135 @@
+import { answerAs, startOf } from '@test/course';
+import { launchRecords } from '@test/sample-records';
+import { disk } from '@test/stand-ins/sqlite';
+
+import { comeBack, touch } from '@/core/session/timing';
+import { courseHistory, coursePlace, createSessionSaver, saveStart, stampedDates } from '@/records';
+import { deleteRecords, moveChain } from '@/records/ownership';
+
+import { firstStep, stepAfter } from './next-step';
+
+const TODAY = { kind: 'today' };
+const PAIRS = { kind: 'unit', unit: 'five-pairs' };
+const onDay = (day: number) => jest.setSystemTime(new Date(2026, 2, day, 16));
+
+let app;
+let chainCount = 0;
+const launch = async () => (app = { ...(await launchRecords()), isPro: false });
+const begin = (wish) =>
+  firstStep(
+    app,
+    { id: `chain-${++chainCount}`, learnerId: app.learnerId, wish, sessions: [] },
+    undefined,
+  );
+const placeOf = (id = app.learnerId) => coursePlace(app.records, id);
+const stampsOf = (id = app.learnerId) => stampedDates(app.records, id, '2026-03-01', '2026-03-31');
+
+/** Works the step's session at twenty seconds an item, leaving it after `count` of them. */
+async function work({ chain, session: first }, { count = Infinity, how = 'right' } = {}) {
+  const save = createSessionSaver(app.outbox, chain, first);
+  let session = comeBack(first, { monotonicMs: 0, wallMs: Date.now() });
+  first.plan.items.slice(0, count).forEach((_, index) => {
+    const later = touch(
+      { ...session, index },
+      { monotonicMs: 20_000 * (index + 1), wallMs: Date.now() },
+    );
+    session = answerAs(later, how);
+  });
+  session = { ...session, ending: session.ending ?? 'quit' };
+  await save(session);
+  return { ...chain, sessions: [...chain.sessions.slice(0, -1), session] };
+}
+
+const goOn = async (step, options?) => stepAfter(app, await work(step, options), false);
+
+async function finish(wish, options?) {
+  let step = await begin(wish);
+  while (step.kind === 'session') step = await goOn(step, options);
+  await app.outbox.post((tx) => tx.run(`update chains set state = 'done'`));
+  return step.chain;
+}
+
+beforeEach(async () => {
+  disk.wipe();
+  jest.useFakeTimers();
+  onDay(1);
+  await launch();
+});
+
+test('a day earns its stamp only at its end, and the next day’s review makes its units learnt', async () => {
+  await goOn(await begin(TODAY));
+  expect(await stampsOf()).toEqual([]);
+  await finish(TODAY);
+  expect(await stampsOf()).toEqual(['2026-03-01']);
+  expect(await placeOf()).toMatchObject({ passed: ['numbers-1-4', 'numbers-5-9'], learnt: [] });
+  onDay(2);
+  await finish(TODAY);
+  expect((await placeOf()).learnt).toEqual(['numbers-1-4', 'numbers-5-9']);
+});
+
+test('a day that is left keeps its parts and its answers, and goes on as the same chain', async () => {
+  const left = await goOn(await goOn(await begin(TODAY)), { count: 3 });
+  expect(left.kind).toBe('left');
+  await app.outbox.post(async () => {});
+  await launch();
+  const resumed = await begin(TODAY);
+  expect(resumed.chain.id).toBe(left.chain.id);
+  expect(resumed.session.plan.source).toEqual({ kind: 'unit', unit: 'numbers-1-4', step: 'alone' });
+  expect((await goOn(resumed)).session.plan.items).toHaveLength(2);
+});
+
+test('a kill just after the tenth answer does not lose the pass', async () => {
+  const { id } = await work(await goOn(await goOn(await begin(PAIRS))));
+  onDay(2);
+  await launch();
+  await firstStep(app, { wish: PAIRS }, id);
+  await app.outbox.post(async () => {});
+  expect((await courseHistory(app.records, app.learnerId)).rounds.at(-1)).toMatchObject({
+    verdict: 'passed',
+    localDate: '2026-03-01',
+  });
+});
+
+test('a child who quits during the last review of a part is not given the next', async () => {
+  expect((await stepAfter(app, await work(await begin(TODAY)), true)).kind).toBe('left');
+});
+
+test('on a full disk a unit still runs to its end, and is stored once when there is room', async () => {
+  disk.setFull(true);
+  expect((await finish(PAIRS)).sessions).toHaveLength(3);
+  disk.setFull(false);
+  await app.outbox.post(async () => {});
+  expect(disk.query('select verdict from rounds').map(({ verdict }) => verdict)).toEqual([
+    'taught',
+    'open',
+    'passed',
+  ]);
+});
+
+test('a start that is moved back teaches a unit again, and takes nothing away', async () => {
+  await finish(PAIRS);
+  await app.outbox.post((tx) => saveStart(tx, app.learnerId, startOf('five-pairs')));
+  expect(await placeOf()).toMatchObject({ finished: ['five-pairs'], passed: [] });
+  expect((await begin(TODAY)).session.plan.source).toEqual({ ...PAIRS, step: 'teach' });
+});
+
+test('a moved day takes its units and its stamp, and a moved check its starting point', async () => {
+  const sibling = await app.addLearner('B');
+  const chains = [await finish({ kind: 'placement' }, { how: 'wrong' }), await finish(TODAY)];
+  const [place, untouched] = [await placeOf(), await placeOf(sibling)];
+  expect(place).toMatchObject({ start: { known: [] }, passed: ['numbers-1-4', 'numbers-5-9'] });
+  for (const { id } of chains) await app.outbox.post((tx) => moveChain(tx, id, sibling));
+  expect([await placeOf(), await stampsOf()]).toEqual([untouched, []]);
+  expect([await placeOf(sibling), await stampsOf(sibling)]).toEqual([place, ['2026-03-01']]);
+});
+
+test('Reset clears the course, the starting point and the stamps', async () => {
+  const untouched = await courseHistory(app.records, app.learnerId);
+  await app.outbox.post((tx) => saveStart(tx, app.learnerId, startOf('numbers-5-9')));
+  await finish(TODAY);
+  await app.outbox.post((tx) => deleteRecords(tx, [app.learnerId]));
+  expect([await courseHistory(app.records, app.learnerId), await stampsOf()]).toEqual([
+    untouched,
+    [],
+  ]);
+});

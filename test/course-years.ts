@@ -1,0 +1,142 @@
+// Seven simulated learners press Today for a year each. Jest's sandbox makes the coach ten times
+// slower, so these run on Node's own test runner: npm run test:years. SEED=2 takes another path.
+import assert from 'node:assert/strict';
+import { before, describe, test } from 'node:test';
+
+import { HABIT_IDEAS, ideasOf, PUPILS, type Traits } from '../bench/support/course/pupil';
+import { School, type Played } from '../bench/support/course/school';
+import { MINUTE_MS } from '../src/core/number/days';
+import { spentMs } from '../src/core/planners/course/pace';
+import { needsPro } from '../src/core/planners/locks';
+import { isPassed, linesOf } from '../src/core/session/score';
+import { isGatePassed } from '../src/core/syllabus/course/gates';
+import { PATH_UNITS } from '../src/core/syllabus/course/path';
+
+const SEED = Number(process.env.SEED ?? 1);
+const YEAR = 365;
+const WITHOUT_PRO: Traits = PUPILS['away for a month'];
+
+const hasHabit = ({ item }) => ideasOf(item).some((idea) => HABIT_IDEAS.includes(idea));
+const isMiss = ({ round }: Played) => ['missed', 'unseen'].includes(round?.verdict);
+const isHeadway = (played: Played) =>
+  played.round?.step === 'alone' && ['passed', 'learnt'].includes(played.round.verdict);
+
+for (const [name, traits] of Object.entries<Traits>(PUPILS)) {
+  describe(`a year of Today: ${name}`, () => {
+    const school = new School(traits, SEED, traits !== WITHOUT_PRO);
+    let days: Played[][];
+    before(() => void (days = school.attend(YEAR)));
+
+    test('no problem done alone needs an idea that has not been shown', () => {
+      const shown = new Set<string>();
+      for (const item of days.flat().flatMap(({ plan }) => plan.items)) {
+        const untaught = ideasOf(item).filter((idea) => !shown.has(idea));
+        if (item.help === 'alone')
+          assert.deepEqual(untaught, [], JSON.stringify({ untaught, item }));
+        untaught.forEach((idea) => shown.add(idea));
+      }
+    });
+
+    test('a missed trial is never followed by another without help between', () => {
+      const lastOf = new Map<string, Played>();
+      for (const played of days.flat().filter(({ round }) => round)) {
+        const last = lastOf.get(played.round.unit);
+        assert.ok(!(last && isMiss(last) && played.round.step === 'alone'), `day ${played.day}`);
+        lastOf.set(played.round.unit, played);
+      }
+    });
+
+    test('nine days in ten take 7 to 13 minutes', () => {
+      const usual = days.filter((day) => Math.abs(spentMs(day) / MINUTE_MS - 10) <= 3);
+      assert.ok(usual.length >= 0.9 * days.length, `${usual.length} of ${days.length}`);
+    });
+
+    if (traits.accuracy === 0) {
+      test('nothing counts as learnt', () => assert.deepEqual(school.history.learnt, []));
+      return;
+    }
+
+    test('there is no dead end: every unit is passed, with never three weeks between two', () => {
+      const { passed, passes } = school.history;
+      assert.deepEqual(
+        PATH_UNITS.filter(({ id }) => !passed.includes(id)).map(({ id }) => id),
+        [],
+      );
+      assert.ok(isGatePassed(7, passes));
+      const headway = days
+        .flat()
+        .filter((played) => played.plan.dayPart === 'new' && isHeadway(played));
+      headway.forEach(({ day }, at) =>
+        assert.ok(day - (headway[at - 1]?.day ?? 0) < 21, `day ${day}`),
+      );
+    });
+
+    if (traits === PUPILS.quick) {
+      test('grade 10 lists are passed within 30 days, and in the end grade 1 in every mode', () => {
+        assert.ok(
+          days.flat().find((played) => isPassed(played) && played.plan.source.mode === 'mitori')
+            .day <= 30,
+        );
+        assert.equal(school.history.passes.filter(({ grade }) => grade === 1).length, 7);
+      });
+    }
+
+    if (traits.habit) {
+      test('a habit is worked on by the day after it shows twice, and until it is gone', () => {
+        const since = days
+          .slice(traits.habit.fromDay - 1)
+          .map((day) => day.flatMap(linesOf).filter(hasHabit));
+        const isSlip = ({ attempt }) => !attempt.isCorrect;
+        const isGuided = ({ item }) => item.help === 'guided';
+        const showed = since.findIndex(
+          (_, at) =>
+            since
+              .slice(0, at + 1)
+              .flat()
+              .filter(isSlip).length >= 2,
+        );
+        assert.ok(since[showed + 1].some(isGuided));
+        assert.ok(since.flat().filter(isGuided).length >= traits.habit.guidedMoves);
+      });
+    }
+
+    if (traits.setsTotalsFor) {
+      test('right totals pass no sum, until the child has been asked to show the moves', () => {
+        const sessions = days.flat();
+        const pass = sessions.findIndex(
+          (played) => played.round?.unit === 'one-beads' && isHeadway(played),
+        );
+        const asked = sessions
+          .slice(0, pass)
+          .flatMap(({ plan }) => plan.items.filter(({ isToShow }) => isToShow));
+        assert.ok(asked.length >= traits.setsTotalsFor);
+      });
+    }
+
+    if (traits.away) {
+      test('the month away brings no backlog: the week after has short reviews and new work', () => {
+        const week = days.filter(([{ day }]) => day > traits.away[1]).slice(0, 7);
+        for (const day of week) {
+          const minutesOn = (part) =>
+            spentMs(day.filter(({ plan }) => plan.dayPart === part)) / MINUTE_MS;
+          assert.ok(minutesOn('review') > 0 && minutesOn('review') < 5, `day ${day[0].day}`);
+          assert.ok(minutesOn('new') > 3 && spentMs(day) < 13 * MINUTE_MS, `day ${day[0].day}`);
+        }
+      });
+    }
+
+    if (traits === WITHOUT_PRO) {
+      test('without Pro nothing is locked, and the free practice keeps its variety', () => {
+        assert.ok(!days.flat().some(({ plan }) => needsPro(plan.source)));
+        const modes = new Set(
+          days
+            .slice(-14)
+            .flat()
+            .map(({ plan }) => plan.source.mode),
+        );
+        for (const mode of ['mitori', 'mul', 'div', 'mental_mitori', 'flash'])
+          assert.ok(modes.has(mode), mode);
+      });
+    }
+  });
+}
