@@ -31,13 +31,13 @@ export function planHead(planning: Planning, room: Room): Plan | undefined {
   return unit && planStep({ unit, step: 'review' }, planning, room.ms);
 }
 
-/** A picture waits until its numbers have been read, and sums until the simple moves are solid. */
+/** A picture waits until its numbers have been read, and a sum until its moves are solid. */
 export function openHeadUnits(record: CourseRecord): Unit[] {
   const solid = solidUnits(record);
-  return HEAD_UNITS.filter(({ exercise, restsOn }) =>
-    exercise.kind === 'picture' && restsOn
-      ? isDone(unitOf(restsOn), record)
-      : PATH_UNITS.every((unit) => unit.stage !== 'simple' || solid.includes(unit)),
+  return HEAD_UNITS.filter(({ restsOn }) =>
+    PATH_UNITS.slice(0, restsOn && unitOf(restsOn).number).every((unit) =>
+      unit.exercise.kind === 'moves' ? solid.includes(unit) : isDone(unit, record),
+    ),
   );
 }
 

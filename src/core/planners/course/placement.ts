@@ -18,7 +18,7 @@ import { unitOfSession } from './unit';
 
 const LIMIT_MS = 5 * MINUTE_MS;
 /** No clock is shown, so a problem is put only if it could take this many times as long. */
-const TIME_MARGIN = 3;
+const TIME_MARGIN = 2.5;
 const MOST_PROBLEMS = 24;
 /** It ends early once no unit is in more doubt than this. */
 const DOUBT = 0.06;
@@ -45,7 +45,9 @@ export function planPlacement(earlier: readonly Session[], random: Random): Plan
   if (!unit || earlier.length >= MOST_PROBLEMS) return undefined;
 
   const after = earlier.flatMap(({ plan }) => plan.items);
-  const items = problemsOf(unit, { help: 'alone', count: 1, after }, random);
+  // A sum with little else in it is quicker, and a mistake in it says more.
+  const level = unit.exercise.kind === 'moves' ? 'easy' : 'full';
+  const items = problemsOf(unit, { help: 'alone', count: 1, level, after }, random);
   const pace = paceOf([{ activeMs: spentMs(earlier), usualMs: sum(after.map(usualMs)) }]);
   if (spentMs(earlier) + TIME_MARGIN * pace * sum(items.map(usualMs)) > LIMIT_MS) return undefined;
   return {
@@ -61,7 +63,8 @@ export function placedStart(sessions: readonly Session[]): Start {
 }
 
 function worthOfAsking(unit: Unit, chance: number): number {
-  return chance * (1 - chance) * (RIGHT_IF_KNOWN - rightIfUnknown(unit));
+  const gain = chance * (1 - chance) * (RIGHT_IF_KNOWN - rightIfUnknown(unit));
+  return gain / Math.sqrt(usualMs({ task: unit.examples[0], help: 'alone' }));
 }
 
 /** Choices can be guessed, and numbers and pairs are also learnt away from the beads. */

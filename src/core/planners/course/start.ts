@@ -17,7 +17,7 @@ export const BEGINNER: Start = { known: [], grade: GRADES[0] };
 /** A parent's choice: everything before this stop is taken as known. */
 export function startAt(stop: Stop, place: Place): Start {
   const known = PATH_UNITS.filter(({ number, grade }) =>
-    stop.kind === 'unit' ? number < stop.unit.number : grade > stop.grade,
+    stop.kind === 'unit' ? number < stop.unit.number : grade >= stop.grade,
   );
   const inHead = HEAD_UNITS.filter((unit) => isDone(unit, place));
   return {

@@ -94,6 +94,23 @@ test('a child who quits during the last review of a part is not given the next',
   expect((await stepAfter(app, await work(await begin(TODAY)), true)).kind).toBe('left');
 });
 
+test('when Pro has lapsed in the middle of a day, it goes on with free work', async () => {
+  await app.outbox.post((tx) => saveStart(tx, app.learnerId, startOf(5)));
+  app.isPro = true;
+  const { chain, session } = await goOn(await begin(TODAY));
+  expect(session.plan.source.grade).toBe(5);
+  await createSessionSaver(
+    app.outbox,
+    chain,
+    session,
+  )(comeBack(session, { monotonicMs: 0, wallMs: Date.now() }));
+  await launch();
+  expect(await begin(TODAY)).toMatchObject({
+    chain: { id: chain.id },
+    session: { plan: { source: { grade: 7 } } },
+  });
+});
+
 test('on a full disk a unit still runs to its end, and is stored once when there is room', async () => {
   disk.setFull(true);
   expect((await finish(PAIRS)).sessions).toHaveLength(3);

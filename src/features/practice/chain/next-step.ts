@@ -1,4 +1,5 @@
 import { seededRandom } from '@/core/number/random';
+import { needsPro } from '@/core/planners/locks';
 import { followsCourse, hasParts, planNext, type LearnerRecord } from '@/core/planners/plan-next';
 import { isComplete } from '@/core/session/score';
 import { restore } from '@/core/session/session';
@@ -6,6 +7,7 @@ import { newId, newSeed } from '@/platform/ids';
 import { localDateOf } from '@/platform/local-day';
 import {
   chainOfSession,
+  createSessionSaver,
   loadChain,
   unfinishedChain,
   type Chain,
@@ -75,6 +77,15 @@ export function stepAfter(services: ChainServices, chain: Chain, hasQuit: boolea
   );
 }
 
+/** Today never leads to the gate, so it drops a session whose Pro has lapsed and plans another. */
+function takeUp(services: ChainServices, chain: Chain, session: ChainSession): PendingStep {
+  const { dayPart, source } = session.plan;
+  if (!dayPart || services.isPro || !needsPro(source)) return { kind: 'session', chain, session };
+  const dropped = { ...session, ending: 'quit' } as const;
+  void createSessionSaver(services.outbox, chain, session)(dropped);
+  return planCourse(services, { ...chain, sessions: [...chain.sessions.slice(0, -1), dropped] });
+}
+
 /** Takes up the chain that the link names, or today's unfinished one, or else begins `fresh`. */
 export function firstStep(
   services: ChainServices,
@@ -90,7 +101,7 @@ export function firstStep(
   return found.then((chain) => {
     const last = chain?.sessions.at(-1);
     if (!chain || !last) return planFromRecords(services, fresh);
-    if (!last.ending) return { kind: 'session', chain, session: last };
+    if (!last.ending) return takeUp(services, chain, last);
     if (chain.state === 'done') return { kind: 'done', chain };
     const goesOn = chain.localDate === today && (!linkedId || isComplete(last));
     return goesOn
