@@ -2,6 +2,7 @@ import { examWish, launchRecords } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
 
 import { loadChain, unfinishedChain } from './chains';
+import { certifiedGrades, courseHistory, stampedDates } from './course';
 import { dailyStats } from './daily-stats';
 import { knownHabits, skillRecord } from './evidence';
 import { flashBests } from './flash-bests';
@@ -16,7 +17,7 @@ function plannedSteps(): string[] {
     .map(({ detail }) => detail);
 }
 
-const UNBOUNDED = /SCAN (attempts|sessions|chains|evidence)|TEMP B-TREE/;
+const UNBOUNDED = /SCAN (attempts|sessions|chains|evidence|stamps)|TEMP B-TREE/;
 
 beforeEach(() => disk.wipe());
 
@@ -48,6 +49,12 @@ test.each([
     ({ records }) => skillRecord(records, 'a'),
     'evidence_by_skill (learnerId=? AND skill=?)',
   ],
+  [
+    'the week’s stamps',
+    ({ records }) => stampedDates(records, 'a', '2026-03-02', '2026-03-08'),
+    'stamps_by_day (learnerId=? AND localDate>? AND localDate<?)',
+  ],
+  ['mocks passed', ({ records }) => certifiedGrades(records, 'a'), 'chains_1 (id=?)'],
   ['saving an answer', ({ begin }) => begin('a').answer(true), 'chains_by_state (state=?)'],
   [
     'the day’s unfinished sitting',
@@ -67,6 +74,21 @@ test('personal bests read only the sessions that can hold one', async () => {
   await flashBests((await launchRecords()).records, 'a', { kind: 'dan', limit: 10 });
   expect(plannedSteps()).toContainEqual(
     expect.stringContaining('sessions_by_kind (learnerId=? AND kind=?)'),
+  );
+});
+
+test('planning Today reads only the latest of each unit, skill and grade', async () => {
+  const { records } = await launchRecords();
+  disk.log = [];
+  await courseHistory(records, 'a');
+  for (const index of [
+    'rounds_by_verdict (learnerId=? AND unit=? AND verdict=? AND step=?)',
+    'rounds_by_unit (learnerId=? AND unit=?)',
+    'sessions_by_kind (learnerId=? AND kind=?)',
+  ])
+    expect(plannedSteps()).toContainEqual(expect.stringContaining(index));
+  expect(plannedSteps()).not.toContainEqual(
+    expect.stringMatching(/SCAN (sessions|evidence|rounds|one)/),
   );
 });
 

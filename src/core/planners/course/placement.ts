@@ -24,8 +24,8 @@ const MOST_PROBLEMS = 24;
 const DOUBT = 0.06;
 
 const RIGHT_IF_KNOWN = 0.85;
-/** Being further on with sums than with tables, or the reverse, against being on the path. */
-const UNEVEN_ODDS = 0.03;
+/** Sums may be ahead of tables or behind, and a school child can multiply without the bead moves. */
+const ODDS = { onPath: 1, uneven: 0.03, lacksMoves: 0.01 };
 
 /** One guess at what the child knows, unit by unit, and its odds before any answer. */
 interface Guess {
@@ -59,7 +59,10 @@ export function planPlacement(earlier: readonly Session[], random: Random): Plan
 
 export function placedStart(sessions: readonly Session[]): Start {
   const chanceOf = chancesAfter(sessions);
-  return startKnowing(ASKED_UNITS.filter((unit) => chanceOf(unit) > 0.5));
+  const unknown = ASKED_UNITS.filter((unit) => chanceOf(unit) <= 0.5);
+  return startKnowing(
+    ASKED_UNITS.filter((unit) => !unknown.some((one) => one === unit || dependsOn(unit, one))),
+  );
 }
 
 function worthOfAsking(unit: Unit, chance: number): number {
@@ -98,12 +101,15 @@ function firstGuesses(): Guess[] {
   const sums = ASKED_UNITS.filter((unit) => subjectOf(unit) === 'mitori');
   const others = ASKED_UNITS.filter((unit) => subjectOf(unit) !== 'mitori');
   return range(0, sums.length).flatMap((sumCount) =>
-    range(0, others.length).flatMap((otherCount) => {
+    range(0, others.length).map((otherCount) => {
       const [last, unknown] = [others[otherCount - 1], sums[sumCount]];
-      if (last && unknown && dependsOn(last, unknown)) return [];
+      const lacksMoves = last && unknown && dependsOn(last, unknown);
       const known = new Set([...sums.slice(0, sumCount), ...others.slice(0, otherCount)]);
       const isOnPath = ASKED_UNITS.slice(0, known.size).every((unit) => known.has(unit));
-      return { knows: UNITS.map((unit) => known.has(unit)), odds: isOnPath ? 1 : UNEVEN_ODDS };
+      return {
+        knows: UNITS.map((unit) => known.has(unit)),
+        odds: ODDS[isOnPath ? 'onPath' : lacksMoves ? 'lacksMoves' : 'uneven'],
+      };
     }),
   );
 }

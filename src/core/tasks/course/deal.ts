@@ -25,17 +25,16 @@ export function deal(
   const used = earlier.flatMap(({ caseId }) => cases.find(({ id }) => id === caseId) ?? []);
   while (dealt.length < earlier.length + count) {
     const last = dealt.at(-1)?.task.operands.join();
+    let draws = 0;
     dealt.push(
       drawUntil(() => {
-        const next = leastUsed(cases, used, random);
-        used.push(next);
-        for (let draws = 0; draws < DRAWS_PER_CASE; draws++) {
-          // 4 + 1 is the only bare sum of its kind, so after itself it needs another term.
-          const level = draws < DRAWS_PER_CASE / 2 ? limits.level : 'full';
-          const task = next.draw({ ...limits, level }, random);
-          if (task && task.operands.join() !== last) return { task, caseId: next.id };
-        }
-        return undefined;
+        const nth = draws++ % DRAWS_PER_CASE;
+        if (nth === 0) used.push(leastUsed(cases, used, random));
+        // 4 + 1 is the only bare sum of its kind, so after itself it needs another term.
+        const level = nth < DRAWS_PER_CASE / 2 ? limits.level : 'full';
+        const next = used.at(-1);
+        const task = next?.draw({ ...limits, level }, random);
+        return task && task.operands.join() !== last ? { task, caseId: next?.id } : undefined;
       }),
     );
   }

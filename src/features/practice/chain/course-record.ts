@@ -18,6 +18,7 @@ import {
 export async function settleRounds(
   { records, outbox }: OpenRecords,
   chain: Chain,
+  localDate = localDateOf(Date.now()),
 ): Promise<CourseHistory> {
   const history = await courseHistory(records, chain.learnerId);
   const lastJudged = chain.sessions.findLastIndex(({ id }) =>
@@ -25,8 +26,7 @@ export async function settleRounds(
   );
   const rounds: Round[] = [...history.rounds];
   for (const session of chain.sessions.slice(lastJudged + 1)) {
-    const { readAt } = session.stopwatch;
-    const round = readAt && judge(session, rounds, localDateOf(readAt.wallMs));
+    const round = judge(session, rounds, localDate);
     if (!round) continue;
     rounds.push(round);
     void outbox.post((tx) => saveRound(tx, chain.learnerId, session.id, round), ['passes']);

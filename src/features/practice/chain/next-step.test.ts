@@ -116,11 +116,9 @@ test('on a full disk a unit still runs to its end, and is stored once when there
   expect((await finish(PAIRS)).sessions).toHaveLength(3);
   disk.setFull(false);
   await app.outbox.post(async () => {});
-  expect(disk.query('select verdict from rounds').map(({ verdict }) => verdict)).toEqual([
-    'taught',
-    'open',
-    'passed',
-  ]);
+  expect(
+    disk.query('select verdict from rounds order by id').map(({ verdict }) => verdict),
+  ).toEqual(['taught', 'open', 'passed']);
 });
 
 test('a start that is moved back teaches a unit again, and takes nothing away', async () => {

@@ -55,9 +55,9 @@ async function planCourse(services: ChainServices, chain: Chain): Promise<ChainS
 }
 
 /** The answers that were given still count towards their unit. */
-function cutShort(services: ChainServices, step: ChainStep): PendingStep {
+function cutShort(services: ChainServices, step: ChainStep, localDate?: string): PendingStep {
   return followsCourse(step.chain.wish)
-    ? settleRounds(services, step.chain).then(() => step)
+    ? settleRounds(services, step.chain, localDate).then(() => step)
     : step;
 }
 
@@ -106,6 +106,6 @@ export function firstStep(
     const goesOn = chain.localDate === today && (!linkedId || isComplete(last));
     return goesOn
       ? planFromRecords(services, chain)
-      : cutShort(services, { kind: 'stopped', chain });
+      : cutShort(services, { kind: 'stopped', chain }, chain.localDate);
   });
 }
