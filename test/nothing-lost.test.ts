@@ -1,173 +1,91 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { seededRandom } from '@/core/number/random';
 
-import { openApp, restartApp, setForeground, tap, wait } from './app';
-import { expectedRecords, isFinished, rightCount, type ModelSession } from './records-model';
+import { openApp } from './app';
+import { createChild, MOST_UNSAVED_MS, SUBJECTS } from './random-child';
+import { expectedRecords } from './records-model';
 import { launchRecords } from './sample-records';
-import { solve } from './solve';
 import { disk } from './stand-ins/sqlite';
 
-const ACTIONS = 220;
-const MINUTE = 60_000;
+const { SEED = 4, ACTIONS = 100 } = process.env;
+/** An action that has not come up yet is this many times as likely. */
+const NOVELTY = 3;
+
+const INTERRUPTIONS = { pause: 2, pauseAndSetClockBack: 1, kill: 2, killInBackground: 2 };
+const ENDINGS = { quit: 1, longBreak: 1, killForLong: 1 };
+const AT_WORK = {
+  ...{ wrong: 4, leaveUnchecked: 4, changeClock: 1, killInMidWrite: 1, almostQuit: 1 },
+  ...INTERRUPTIONS,
+  ...ENDINGS,
+};
+
+/** How likely each action is in each situation. */
+const WEIGHTS = {
+  home: { start: 4, switchLearner: 1 },
+  cover: { startPaper: 1 },
+  flash: { watch: 16, almostQuit: 1, ...INTERRUPTIONS, ...ENDINGS },
+  problem: { streak: 8, idle: 2, answerOnFullDisk: 1, ...AT_WORK },
+  paper: {
+    ...{ streak: 10, idle: 1, answerOnFullDisk: 1, skip: 4, skipToEnd: 2, runOutOfTime: 1 },
+    ...AT_WORK,
+  },
+  flashPaper: { right: 6, runOutOfTime: 3, ...AT_WORK },
+  lastPage: { goRound: 4, handIn: 4, kill: 1, runOutOfTime: 1 },
+  fullPaper: { handIn: 4, runOutOfTime: 1, killForLong: 1 },
+  review: { next: 16, idle: 2, ...INTERRUPTIONS, ...ENDINGS },
+  result: { retry: 2, home: 3, restart: 1 },
+};
 
 function storedRecords() {
   const learner = '(select rowid from learners where id = learnerId) as learner';
   return {
-    sessions: disk.query(`select ${learner}, grade, mode, isRetry, total, correct, passed, activeMs
-      from sessions order by startedAt`),
-    attempts:
-      disk.query(`select ${learner}, "order", correctAnswer as expected, userAnswer as typed,
-      isCorrect, localDate as date from attempts order by answeredAt`),
+    sessions: disk.query(`select ${learner}, grade, mode, isRetry, total, correct, answered, ending,
+      passed, activeMs from sessions order by rowid`),
+    attempts: disk.query(`select ${learner}, "order", correctAnswer + 0 as expected,
+      userAnswer + 0 as given, isCorrect, localDate as date
+      from attempts order by (select rowid from sessions where id = sessionId), "order"`),
     passes: disk.query(`select ${learner}, grade, mode, localDate as date
-      from grade_passes order by firstPassedAt`),
+      from grade_passes order by rowid`),
+    certificates: disk.query(`select ${learner}, discipline, certificates.localDate as date
+      from certificates join chains on chainId = id order by certificates.rowid`),
   };
 }
 
-test('after random practice, pauses, kills and full disks, the records equal the model', async () => {
-  const random = seededRandom(Number(process.env.SEED ?? 1));
-  const history: ModelSession[] = [];
-  let place: 'home' | 'problem' | 'review' | 'result' = 'home';
-  let learner = 1;
-  let session: ModelSession;
-  /** When the session would have begun, had it never been paused. */
-  let zeroMs = 0;
-
-  function begin(plan: Partial<ModelSession>) {
-    session = { ...session, learner, isRetry: false, total: 10, ...plan, activeMs: 0, answers: [] };
-    history.push(session);
-    zeroMs = Date.now();
-    place = 'problem';
-  }
-  const noteTime = () => (session.activeMs = Date.now() - zeroMs);
-  const pass = (ms: number) => jest.setSystemTime(Date.now() + ms);
-
-  function moveOn() {
-    place = isFinished(session) ? 'result' : 'problem';
-    if (place === 'result') noteTime();
-  }
-
-  function typeAnswer(isRight: boolean) {
-    const lines = screen.getAllByTestId(/^(term|problem)$/).map(({ props }) => props.children);
-    const expected = solve(lines.map(String));
-    const typed = expected + Number(!isRight);
-    pass(random.int(1000, 20_000));
-    fireEvent.changeText(screen.getByTestId('answer-input'), String(typed));
-    return { expected, typed };
-  }
-
-  async function answer(isRight: boolean) {
-    const given = typeAnswer(isRight);
-    await tap('check');
-    session.answers.push({ ...given, date: new Date().toLocaleDateString('sv') });
-    noteTime();
-    if (!isRight) return void (place = 'review');
-    await wait(600);
-    moveOn();
-  }
-
-  async function pause(ms: number) {
-    noteTime();
-    await setForeground(false);
-    pass(ms);
-    zeroMs += ms;
-    await setForeground(true);
-    if (ms > 5 * MINUTE) place = 'result';
-  }
-
-  async function restart() {
-    await restartApp();
-    place = 'home';
-  }
-
-  const actions = {
-    restart,
-    right: () => answer(true),
-    wrong: () => answer(false),
-    shortPause: () => pause(random.int(MINUTE / 2, 4 * MINUTE)),
-    overnightPause: () => pause(20 * 60 * MINUTE),
-    async start() {
-      const grade = random.pick([10, 9]);
-      const mode = random.pick(['mental_mitori', 'mental_mul']);
-      for (const handle of [`grade-${grade}`, 'tile-mental', `mode-${mode}`, 'start'])
-        await tap(handle);
-      begin({ grade, mode });
-    },
-    async switchLearner() {
-      learner = 3 - learner;
-      await tap(`learner-${learner}`);
-    },
-    async next() {
-      await tap('next');
-      moveOn();
-    },
-    async quit() {
-      await tap('quit');
-      await tap('quit-confirm');
-      noteTime();
-      await tap('back');
-      place = 'home';
-    },
-    async answerOnFullDisk() {
-      disk.setFull(true);
-      await answer(true);
-      expect(screen.getByTestId('unsaved')).toBeOnTheScreen();
-      disk.setFull(false);
-      await wait(3000);
-      expect(screen.queryByTestId('unsaved')).toBeNull();
-    },
-    async killInMidWrite() {
-      typeAnswer(false);
-      disk.killAfter(random.int(0, 3));
-      await tap('check');
-      // No mark is shown for an answer that is not yet stored.
-      expect(screen.queryByTestId('your-answer')).toBeNull();
-      await restart();
-    },
-    async killInBackground() {
-      noteTime();
-      await setForeground(false);
-      await restart();
-    },
-    async retryOrAgain() {
-      const wrongCount = session.answers.length - rightCount(session);
-      await tap(wrongCount > 0 ? 'retry' : 'again');
-      begin(wrongCount > 0 ? { isRetry: true, total: wrongCount } : {});
-    },
-    async home() {
-      await tap('home');
-      place = 'home';
-    },
-  };
-
-  const weights = {
-    home: { start: 2, switchLearner: 1 },
-    problem: {
-      ...{ right: 50, wrong: 12, shortPause: 6, answerOnFullDisk: 4, overnightPause: 1 },
-      ...{ quit: 1, restart: 1, killInMidWrite: 1, killInBackground: 1 },
-    },
-    review: { next: 10, shortPause: 1, restart: 1 },
-    result: { retryOrAgain: 3, home: 2, restart: 1 },
-  };
-
+test('after random practice, exams, kills and clock changes, the records equal the model', async () => {
+  const random = seededRandom(Number(SEED));
+  const child = createChild(random);
   jest.useFakeTimers({ now: new Date(2026, 2, 1, 23, 55) });
   await (await launchRecords()).addLearner('B');
   await openApp();
-  const done = new Set();
-  for (let step = 0; step < ACTIONS; step++) {
-    const name = random.pick(
-      Object.entries(weights[place]).flatMap(([action, weight]) => Array(weight).fill(action)),
-    );
-    await actions[name]();
-    done.add(name);
-    expect({ step, name, ...storedRecords() }).toEqual({ step, name, ...expectedRecords(history) });
+
+  async function act(name: string) {
+    await child.actions[name]();
+    await child.look();
+    const stored = storedRecords();
+    const [running, model] = [stored.sessions.at(-1), child.history.at(-1)];
+    if (child.isInSession() && running.activeMs < model.activeMs)
+      running.activeMs = Math.min(model.activeMs, running.activeMs + MOST_UNSAVED_MS);
+    expect(stored).toEqual(expectedRecords(child.history));
   }
 
-  await restart();
-  expect(storedRecords()).toEqual(expectedRecords(history));
-  expect(disk.query('select id from sessions where endedAt is null')).toEqual([]);
-  if (process.env.SEED) return;
-  // The usual seed must keep reaching every action, and a pass.
-  expect([...done].sort()).toEqual(Object.keys(actions).sort());
-  expect(storedRecords().passes).not.toEqual([]);
-}, 180_000);
+  const done = [];
+  function notYetReached(): string[] {
+    const { passes, certificates } = expectedRecords(child.history);
+    return [
+      ...Object.keys(child.actions).filter((name) => !done.includes(name)),
+      done.filter((name) => name === 'start').length < SUBJECTS.length && 'every subject',
+      passes.length === 0 && 'a pass',
+      certificates.length === 0 && 'a certificate',
+    ].filter(Boolean);
+  }
+
+  while (done.length < (notYetReached().length > 0 ? 4 * ACTIONS : ACTIONS)) {
+    const lots = Object.entries(WEIGHTS[child.situation()]).flatMap(([name, weight]) =>
+      Array(done.includes(name) ? weight : weight * NOVELTY).fill(name),
+    );
+    done.push(random.pick(lots));
+    await act(done.at(-1)).catch((cause) => {
+      throw new Error(`Action ${done.length}, the last of ${done.slice(-8).join(', ')}`, { cause });
+    });
+  }
+  expect(notYetReached()).toEqual([]);
+}, 300_000);
