@@ -22,5 +22,9 @@ export default defineConfig({
     serviceWorkers: 'block',
     launchOptions: chromiumLaunchOptions(),
   },
+  projects: [
+    { name: 'new' },
+    { name: 'update', testDir: 'e2e/acceptance', use: { isUpdate: true } },
+  ],
   webServer: { command: 'node scripts/serve.mjs', env: { PORT: port }, port: Number(port) },
 });

@@ -6,7 +6,9 @@ import { expectedRecords } from './records-model';
 import { launchRecords } from './sample-records';
 import { disk } from './stand-ins/sqlite';
 
-const { SEED = 4, ACTIONS = 100 } = process.env;
+const SEED = Number(process.env.SEED ?? 4);
+/** The run goes on beyond these until it has reached everything. */
+const ACTIONS = 100;
 /** An action that has not come up yet is this many times as likely. */
 const NOVELTY = 3;
 
@@ -51,7 +53,7 @@ function storedRecords() {
 }
 
 test('after random practice, exams, kills and clock changes, the records equal the model', async () => {
-  const random = seededRandom(Number(SEED));
+  const random = seededRandom(SEED);
   const child = createChild(random);
   jest.useFakeTimers({ now: new Date(2026, 2, 1, 23, 55) });
   await (await launchRecords()).addLearner('B');

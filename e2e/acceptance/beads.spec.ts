@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { dragBead, readBeads, setBeads } from '../support/beads';
 import { shown } from '../support/play';
+import { test } from '../support/update';
 
 test('6. setting 3 in tutorial step 1 unlocks step 2, also after a restart', async ({ page }) => {
   await page.goto('/');
@@ -19,7 +20,10 @@ test('6. setting 3 in tutorial step 1 unlocks step 2, also after a restart', asy
   await expect(shown(page, 'step-3')).toBeDisabled();
 });
 
-test('7. with vibration off, a flicked bead moves and no haptic fires', async ({ page }) => {
+test('7. with vibration off, a flicked bead moves and no haptic fires', async ({
+  page,
+  isUpdate,
+}) => {
   await page.addInitScript(() => {
     window.vibrations = 0;
     navigator.vibrate = () => Boolean(++window.vibrations);
@@ -33,10 +37,11 @@ test('7. with vibration off, a flicked bead moves and no haptic fires', async ({
     return page.evaluate(() => window.vibrations);
   }
   await page.goto('/');
-  expect(await vibrationsOfAFlick()).toBe(1);
+  // The released records have it switched off.
+  expect(await vibrationsOfAFlick()).toBe(isUpdate ? 0 : 1);
 
   await shown(page, 'settings').tap();
   await shown(page, 'vibration').tap();
   await shown(page, 'back').tap();
-  expect(await vibrationsOfAFlick()).toBe(0);
+  expect(await vibrationsOfAFlick()).toBe(isUpdate ? 1 : 0);
 });

@@ -1,8 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { solve } from '../../test/solve';
 import { recordFlash } from '../support/flash';
 import { enter, shown } from '../support/play';
+import { test } from '../support/update';
 
 test('8. Flash grade 10 shows the terms one by one, then the keypad, and marks their sum right', async ({
   page,

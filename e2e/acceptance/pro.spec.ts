@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { shown, startSession } from '../support/play';
 import { buyPro, passGate } from '../support/pro';
+import { test } from '../support/update';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -16,12 +17,14 @@ test('2. three wrong entries close the gate, and grade 5 stays locked', async ({
 
 test('10. a yearly purchase lifts the locks until its free week ends, and the trial is not offered again', async ({
   page,
+  isUpdate,
 }) => {
   await buyPro(page);
   await page.reload();
   await startSession(page, 1, 'div');
 
-  await page.clock.setFixedTime(Date.now() + 8 * 86_400_000);
+  // The released records have had their free week, so there the purchase is for a year.
+  await page.clock.setFixedTime(Date.now() + (isUpdate ? 367 : 8) * 86_400_000);
   await page.goto('/');
   await expect(shown(page, /^lock-/)).toHaveCount(6);
   await shown(page, 'grade-1').tap();

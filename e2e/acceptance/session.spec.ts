@@ -1,8 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { SEED_FOR_43 } from '../../test/seed-for-43';
 import { readBeads, setBeads } from '../support/beads';
 import { checkAndGoOn, playSession, readProblem, shown, startSession } from '../support/play';
+import { test } from '../support/update';
 
 test('3. setting 34 for 43 shows both answers, tints both rods and shows 4 and 3 in red', async ({
   page,

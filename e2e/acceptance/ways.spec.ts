@@ -37,7 +37,10 @@ test('every other way to practise takes an answer, and Progress counts it', asyn
       await page.goto(way);
       const flash = /flash|dan/.test(way) && watchFlash(page);
       if (way.startsWith('/exam')) await shown(page, 'start-paper').tap();
-      await enter(page, flash ? solve((await flash).map(String)) : (await readProblem(page)).answer);
+      await enter(
+        page,
+        flash ? solve((await flash).map(String)) : (await readProblem(page)).answer,
+      );
       await checkAndGoOn(page);
       for (const handle of ['quit', 'quit-confirm']) await shown(page, handle).tap();
       await shown(page, 'tile-progress').waitFor();
