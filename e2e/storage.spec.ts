@@ -15,11 +15,12 @@ async function practise(page: Page, count: number) {
   await playSession(page, { count });
 }
 
-/** Leaves the session, so that the next launch opens at Home. */
+/** Leaves the session, which would otherwise resume, and launches again. */
 async function quit(page: Page) {
   await shown(page, 'quit').tap();
   await shown(page, 'quit-confirm').tap();
-  await shown(page, 'back').tap();
+  await shown(page, /^(start|tile-abacus)$/).waitFor();
+  await page.goto('/');
 }
 
 test('a reload at the moment of the mark loses no answer', async ({ page }) => {
@@ -28,9 +29,9 @@ test('a reload at the moment of the mark loses no answer', async ({ page }) => {
   await shown(page, 'check').tap();
   await shown(page, 'your-answer').waitFor();
   await page.reload();
-  await expect(shown(page, 'counter')).toHaveText('1/10');
+  await expect(shown(page, 'counter')).toHaveText('2/10');
 
-  await page.goto('/');
+  await quit(page);
   await expectToday(page, 2);
   await expect(shown(page, 'today-accuracy')).toHaveText('50%');
   await expect(shown(page, 'recent-session')).toHaveCount(1);
@@ -48,11 +49,16 @@ test('Back after a reload goes on with the records that are open', async ({ page
 
 test('a reload waits for a database that is still busy for the last page', async ({ page }) => {
   await practise(page, 1);
-  await page.workers()[0].evaluate(() => {
-    setTimeout(() => {
-      for (const end = Date.now() + 10_000; Date.now() < end;);
+  await quit(page);
+  await shown(page, 'tile-abacus').waitFor();
+  await page
+    .workers()
+    .at(-1)
+    .evaluate(() => {
+      setTimeout(() => {
+        for (const end = Date.now() + 10_000; Date.now() < end;);
+      });
     });
-  });
   await page.goto('/');
   await expectToday(page, 1);
 });
@@ -65,7 +71,7 @@ test('a first launch that was cut off while it made its files is finished', asyn
     await folder.getFileHandle('the-only-one', { create: true });
   });
   await practise(page, 1);
-  await page.goto('/');
+  await quit(page);
   await expectToday(page, 1);
 });
 
@@ -74,6 +80,8 @@ test('a second tab says that the app is open elsewhere, and goes on when it clos
   context,
 }) => {
   await practise(page, 1);
+  await quit(page);
+  await shown(page, 'tile-abacus').waitFor();
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText('Open somewhere else')).toBeVisible();
@@ -142,8 +150,6 @@ test('answers that are given on a full disk outlive the page', async ({ page, ba
   await cdp.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
   await practise(page, 2);
   await quit(page);
-
-  await page.goto('/');
   await expect(shown(page, 'full')).toBeVisible();
   await expectToday(page, 3);
 });

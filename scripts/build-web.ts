@@ -5,12 +5,22 @@ import { generateSW } from 'workbox-build';
 import { expo } from './expo';
 import { filesIn } from './files';
 
+/** Starts SQLite's worker beside the main script. expo-sqlite's `new Worker` then gets this one. */
+function startWorker(path: string): string {
+  return `<script>{
+    const Native = Worker, early = new Native('/${path}');
+    const restore = () => void (Worker = Native);
+    early.onerror = restore;
+    Worker = function () { restore(); return early; };
+  }</script>`;
+}
+
 /** What Home needs but the browser would only learn of after running the main script. */
 function preloads(): string[] {
   return filesIn('dist').flatMap((path) => {
     if (/MPLUS.*\.ttf$/.test(path))
       return `<link rel="preload" href="/${path}" as="font" crossorigin>`;
-    return /\.wasm$|\/worker-.*\.js$/.test(path) ? `<link rel="prefetch" href="/${path}">` : [];
+    return /\/worker-.*\.js$/.test(path) ? startWorker(path) : [];
   });
 }
 

@@ -1,9 +1,11 @@
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import PQueue from 'p-queue';
 
-import { connect, openFile, type Database, type Transaction } from './connection';
+import { executorOf, openFile, type Database, type Transaction } from './connection';
 import { currentFile } from './file-choice';
 import { migrate } from './migrate';
 import migrations from './migrations/migrations';
+import { inOneTrip } from './one-trip';
 import { KEEP_JOURNAL, spendReserve } from './reserve';
 import { storageStatus } from './storage-status';
 import { isOutOfRoom, troubleOf } from './trouble';
@@ -22,7 +24,7 @@ async function openCurrentFile(): Promise<Database> {
   try {
     await migrate(sqlite, migrations, (migrated) => storageStatus.setState({ migrated }));
     await sqlite.execAsync(KEEP_JOURNAL);
-    return connect(sqlite);
+    return drizzle(inOneTrip(executorOf(sqlite)));
   } catch (error) {
     await sqlite.closeAsync();
     throw error;

@@ -18,11 +18,13 @@ async function chooseNewest(): Promise<number> {
 
 async function chosenNumber(): Promise<number | undefined> {
   try {
-    const [number] = await withFile(CHOICE_FILE, (choice) =>
-      connect(choice).get<[number]>('pragma user_version'),
+    // Nearly every family has the first file, and no row is two trips fewer than one.
+    const [later] = await withFile(CHOICE_FILE, (choice) =>
+      connect(choice).values<[number]>('select * from pragma_user_version where user_version != 0'),
     );
-    const isSound = number === 0 || (await storedFileNames()).includes(recordsFile(number));
-    return isSound ? number : undefined;
+    if (!later) return 0;
+    const [number] = later;
+    return (await storedFileNames()).includes(recordsFile(number)) ? number : undefined;
   } catch (error) {
     if (troubleOf(error) === 'damaged') return undefined;
     throw error;

@@ -51,7 +51,9 @@ describe('with a session on record', () => {
   let sqlite;
   beforeEach(async () => {
     await (await launchRecords()).finishSession('a');
+    disk.kill();
     sqlite = await openDatabaseAsync(RECORDS_FILE);
+    await sqlite.execAsync('pragma foreign_keys = on');
   });
 
   test("drizzle's migrator alone deletes every attempt when it rebuilds the sessions", async () => {

@@ -2,8 +2,10 @@
 import { Directory, File, FileMode } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
-/** Android reads through the Java heap, which years of records would not fit. */
-const CHUNK_BYTES = 2 ** 22;
+export interface StoredFile {
+  readonly length: number;
+  subarray(start: number, end: number): Uint8Array;
+}
 
 const FOLDER = `file://${defaultDatabaseDirectory}`;
 
@@ -11,14 +13,19 @@ export async function storedFileNames(): Promise<string[]> {
   return new Directory(FOLDER).list().map(({ name }) => name);
 }
 
-export async function readStoredFile(name: string): Promise<Uint8Array> {
+/** Reads only the parts that `task` asks for, since years of records would not fit in memory. */
+export async function withStoredFile<T>(
+  name: string,
+  task: (file: StoredFile) => Promise<T>,
+): Promise<T> {
   const file = new File(FOLDER, name);
-  const bytes = new Uint8Array(file.size);
   const handle = file.open(FileMode.ReadOnly);
+  function subarray(start: number, end: number): Uint8Array {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  }
   try {
-    for (let at = 0; at < bytes.length; at += CHUNK_BYTES)
-      bytes.set(handle.readBytes(Math.min(CHUNK_BYTES, bytes.length - at)), at);
-    return bytes;
+    return await task({ length: file.size, subarray });
   } finally {
     handle.close();
   }

@@ -8,8 +8,11 @@ export async function storedFileNames(): Promise<string[]> {
   return (await storedFiles()).flatMap(({ name }) => name ?? []);
 }
 
-export async function readStoredFile(name: string): Promise<Uint8Array> {
+export async function withStoredFile<T>(
+  name: string,
+  task: (file: Uint8Array) => Promise<T>,
+): Promise<T> {
   const file = (await storedFiles()).find((stored) => stored.name === name);
   if (!file) throw new Error(`There is no ${name}`);
-  return new Uint8Array(await file.contents.arrayBuffer());
+  return task(new Uint8Array(await file.contents.arrayBuffer()));
 }

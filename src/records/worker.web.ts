@@ -15,15 +15,23 @@ function outliveLastWorker(): Promise<void> {
   });
 }
 
-async function prepareFiles(): Promise<FileSystemDirectoryHandle> {
-  const [root] = await Promise.all([navigator.storage.getDirectory(), outliveLastWorker()]);
-  await mendPool(await poolFolder(root));
-  return root;
-}
+const answer = self.onmessage;
+const root = navigator.storage.getDirectory();
 
-// expo-sqlite asks for its folder once its WebAssembly has loaded, so the two go on side by side.
-const prepared = prepareFiles();
-navigator.storage.getDirectory = () => prepared;
+// The files are left alone until the page asks for them, which it does once it is the only tab.
+const asked = new Promise((resolve) => self.addEventListener('message', resolve, { once: true }));
+navigator.storage.getDirectory = async () => {
+  await asked;
+  await outliveLastWorker();
+  await mendPool(await poolFolder(await root));
+  return root;
+};
+
+// The page starts this worker ahead of its own script (scripts/build-web.ts).
+// Any request makes expo-sqlite load its WebAssembly, and two at once would load it twice.
+const harmless = { type: 'deleteDatabase', data: { databasePath: ':memory:' } };
+const loaded = Promise.resolve(answer?.call(self, new MessageEvent('message', { data: harmless })));
+self.onmessage = (event) => void loaded.then(() => answer?.call(self, event));
 
 // An exception would tear through SQLite in mid-commit. Told of a short write, it rolls back.
 const { write } = FileSystemSyncAccessHandle.prototype;

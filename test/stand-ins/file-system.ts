@@ -28,8 +28,16 @@ class FileSystemFile extends FileSystemPath {
 
   open() {
     const bytes = disk.read(basename(this.uri));
-    let offset = 0;
-    return { readBytes: (length) => bytes.subarray(offset, (offset += length)), close() {} };
+    return {
+      offset: 0,
+      readBytes(length) {
+        if (this.isClosed) throw new Error('file handle is closed');
+        return bytes.subarray(this.offset, (this.offset += length));
+      },
+      close() {
+        this.isClosed = true;
+      },
+    };
   }
 }
 

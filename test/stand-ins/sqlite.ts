@@ -32,14 +32,16 @@ async function fileNamed(name: string) {
   return files.get(name);
 }
 
-/** Drops its cursors, an open transaction and its one setting. */
+/** Drops its cursors, an open transaction, its one setting and its temporary views. */
 function disconnect(connection) {
   connections.delete(connection);
   connection.cursors.forEach((cursor) => cursor.free());
   if (!connection.file) return;
   if (connection.name === MEMORY) return connection.file.close();
   if (isInTransaction(connection.file)) connection.file.exec('rollback');
-  connection.file.exec('pragma foreign_keys = off');
+  connection.file.exec(
+    'pragma foreign_keys = off; pragma temp_store = file; pragma temp_store = memory',
+  );
 }
 
 function isInTransaction(file): boolean {
@@ -51,11 +53,32 @@ function isInTransaction(file): boolean {
   }
 }
 
+/** What SQLite does for a statement: a lone write is a transaction, and a view's is its trigger's. */
+function stepsOf(file, sql: string, params: unknown[]) {
+  if (!/^(insert|update|delete) /.test(sql) || isInTransaction(file)) return [{ sql, params }];
+  const [trigger] = file.exec(
+    `select sql from sqlite_temp_master where type = 'trigger' and tbl_name = ?`,
+    [sql.split(' ')[2]],
+  );
+  const body = trigger?.values[0][0].match(/begin (.*); end$/s)[1].split(';\n');
+  const steps = body?.map((step) => ({
+    sql: step.replace(/new\.v\d+/g, '?'),
+    params: [...step.matchAll(/new\.v(\d+)/g)].map(([, at]) => params[at]),
+  }));
+  return [
+    { sql: 'begin', params: [] },
+    ...(steps ?? [{ sql, params }]),
+    { sql: 'commit', params: [] },
+  ];
+}
+
 /** What a test can do to the device's storage. */
 export const disk = {
   ready: engine,
   /** Every statement that the app has tried since the last wipe. */
   log: [] as { name: string; sql: string; params: unknown[] }[],
+  /** How many calls have crossed to the native side. */
+  trips: 0,
   wipe() {
     disk.kill();
     files.forEach((file) => file.close());
@@ -122,6 +145,7 @@ export const disk = {
 /** One call across the bridge, from the app that was launched as `caller`. */
 async function call(name: string, caller: number, task) {
   if (caller !== launch) return new Promise(() => {});
+  disk.trips++;
   try {
     return task();
   } catch (error) {
@@ -154,12 +178,15 @@ class NativeDatabase {
   /** Begins a statement, which is where the disk can stall, die or be full. */
   run(name: string, sql: string, params: unknown[], task) {
     if (stalled) return stalled.then(() => this.run(name, sql, params, task));
-    if (this.launch === launch && statementsToLive-- <= 0) disk.kill();
     return this.use(name, (file) => {
-      disk.log.push({ name: this.connection.name, sql, params });
-      if (!isFull || sql !== 'commit') return task(file);
-      file.exec('rollback');
-      throw new Error('database or disk is full');
+      for (const step of stepsOf(file, sql, params)) {
+        if (statementsToLive-- <= 0) return new Promise(() => disk.kill());
+        disk.log.push({ name: this.connection.name, ...step });
+        if (!isFull || step.sql !== 'commit') continue;
+        if (isInTransaction(file)) file.exec('rollback');
+        throw new Error('database or disk is full');
+      }
+      return task(file);
     });
   }
 

@@ -23,7 +23,7 @@ export function SalvageScreen({ salvage, onGoOn }: SalvageScreenProps): ReactEle
   const isEmpty = FIGURES.every((figure) => salvage[figure] === 0);
   const extent = salvage.isWhole ? 'all' : isEmpty ? 'none' : 'some';
   return (
-    <ScrollScreen footer={<Button testID="go-on" label={t('storage.goOn')} onPress={onGoOn} />}>
+    <ScrollScreen>
       <Notice
         icon={ArchiveRestore}
         title={t(`storage.saved.${extent}.title`)}
@@ -41,6 +41,7 @@ export function SalvageScreen({ salvage, onGoOn }: SalvageScreenProps): ReactEle
             ))}
           </Card>
         )}
+        <Button testID="go-on" label={t('storage.goOn')} onPress={onGoOn} />
       </Notice>
     </ScrollScreen>
   );

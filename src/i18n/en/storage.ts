@@ -1,6 +1,6 @@
 export const storage = {
   unsaved: 'Not saved yet. The device may be full. Trying again…',
-  full: 'The device is full. Answers are still saved, but please free some space soon.',
+  full: 'The device is full. Please free some space soon.',
   salvaging: 'Saving what can be read',
   migrating: 'Bringing your records up to date',
   pleaseWait: 'This can take a little while. Nothing is lost if the app closes.',

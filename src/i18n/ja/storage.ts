@@ -2,7 +2,7 @@ import type { Catalogue } from '../catalogue';
 
 export const storage: Catalogue['storage'] = {
   unsaved: 'まだ保存できていません。空き容量をご確認ください。再試行中…',
-  full: '空き容量がありません。 まだ保存できますが、 早めに空けてください。',
+  full: '空き容量がありません。 早めに空けてください。',
   salvaging: 'きろくを とりだしています',
   migrating: 'きろくを あたらしく しています',
   pleaseWait: 'すこし まってね。とちゅうで とじても、きろくは きえません。',

@@ -1,5 +1,6 @@
 // Reads a database file page by page, as https://sqlite.org/fileformat.html lays it out. SQLite
 // gives up on all that lies beneath a bad page, and expo-sqlite is built without its recovery tool.
+import type { StoredFile } from '../stored-files';
 import { readValues, readVarint, viewOf, type Value } from './row-format';
 
 const FILE_HEADER_BYTES = 100;
@@ -25,7 +26,8 @@ export interface Pages {
   readonly free?: ReadonlySet<number>;
 }
 
-type RawPages = readonly Uint8Array[];
+/** Each is read when it is needed, and not kept. */
+type RawPages = readonly (() => Uint8Array)[];
 
 const isBlank = (page: Uint8Array): boolean => !page.some(Boolean);
 
@@ -57,7 +59,7 @@ function readRow(pages: RawPages, page: Uint8Array, cell: number): Row {
   record.set(page.subarray(start, start + filled));
   let next = filled < size ? view.getUint32(start + filled) : 0;
   while (filled < size) {
-    const overflow = pages[next - 1];
+    const overflow = pages[next - 1]?.();
     if (!overflow || isBlank(overflow)) throw new RangeError('A part of the row is lost');
     const part = overflow.subarray(4, 4 + size - filled);
     record.set(part, filled);
@@ -68,23 +70,26 @@ function readRow(pages: RawPages, page: Uint8Array, cell: number): Row {
   return { rowid, values: readValues(record) };
 }
 
-function readTablePage(pages: RawPages, page: Uint8Array): TablePage | undefined {
+/** Where a page's entries begin. The list of them follows its header. */
+function cellsOf(page: Uint8Array, start: number): number[] {
   const view = viewOf(page);
-  const start = page === pages[0] ? FILE_HEADER_BYTES : 0;
-  const cellsFrom = (offset: number): number[] =>
-    Array.from({ length: view.getUint16(start + 3) }, (_, index) =>
-      view.getUint16(start + offset + 2 * index),
-    );
-  if (page[start] === BRANCH) {
-    const children = [...cellsFrom(12), start + 8].map((at) => view.getUint32(at));
-    return { children, rows: () => [] };
-  }
-  if (page[start] !== LEAF) return undefined;
-  const cells = cellsFrom(8);
-  return {
-    children: [],
-    rows: () => cells.map((cell) => unlessDamaged(() => readRow(pages, page, cell))),
-  };
+  const list = start + (page[start] === BRANCH ? 12 : 8);
+  return Array.from({ length: view.getUint16(start + 3) }, (_, at) =>
+    view.getUint16(list + 2 * at),
+  );
+}
+
+function readRows(pages: RawPages, leaf: Uint8Array, start: number): (Row | undefined)[] {
+  const cells = unlessDamaged(() => cellsOf(leaf, start));
+  return cells?.map((cell) => unlessDamaged(() => readRow(pages, leaf, cell))) ?? [undefined];
+}
+
+function readChildren(page: Uint8Array, start: number): number[] | undefined {
+  if (page[start] === LEAF) return [];
+  if (page[start] !== BRANCH) return undefined;
+  return unlessDamaged(() =>
+    [...cellsOf(page, start), start + 8].map((at) => viewOf(page).getUint32(at)),
+  );
 }
 
 /** The free pages that this one lists, if it is such a list. */
@@ -99,21 +104,24 @@ function readFreeList(pages: RawPages, page: Uint8Array): number[] | undefined {
 /** The lists are known by their looks, since the header that points to them may be lost. */
 function freePages(pages: RawPages): Set<number> | undefined {
   const free = new Set(
-    pages.flatMap((page, index) => readFreeList(pages, page)?.concat(index + 1) ?? []),
+    pages.flatMap((read, index) => readFreeList(pages, read())?.concat(index + 1) ?? []),
   );
-  const counted = pages[0] ? viewOf(pages[0]).getUint32(FREE_COUNT_AT) : 0;
+  const counted = pages[0] ? viewOf(pages[0]()).getUint32(FREE_COUNT_AT) : 0;
   // The last list may be empty, and so blank. A count beyond the file's size is itself damaged.
   return free.size + 1 < counted && counted < pages.length ? undefined : free;
 }
 
-export function readPages(file: Uint8Array, pageBytes: number): Pages {
-  const pages = Array.from({ length: Math.floor(file.length / pageBytes) }, (_, index) =>
-    file.subarray(index * pageBytes, (index + 1) * pageBytes),
+export function readPages(file: StoredFile, pageBytes: number): Pages {
+  const pages = Array.from(
+    { length: Math.floor(file.length / pageBytes) },
+    (_, index) => () => file.subarray(index * pageBytes, (index + 1) * pageBytes),
   );
   const tablePages = new Map<number, TablePage>();
-  pages.forEach((page, index) => {
-    const tablePage = unlessDamaged(() => readTablePage(pages, page));
-    if (tablePage) tablePages.set(index + 1, tablePage);
+  pages.forEach((read, index) => {
+    const start = index === 0 ? FILE_HEADER_BYTES : 0;
+    const children = readChildren(read(), start);
+    if (children)
+      tablePages.set(index + 1, { children, rows: () => readRows(pages, read(), start) });
   });
   return { tablePages, free: freePages(pages) };
 }
