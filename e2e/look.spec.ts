@@ -45,7 +45,7 @@ test('a pass leads on to the next subject, also after its retry', async ({ page 
   await expect(shown(page, /^companion-/)).toHaveCount(0);
   await playSession(page, { wrong: [2] });
   await expect(shown(page, 'companion-cat-pleased')).toBeVisible();
-  await expect(shown(page, 'go-on')).toHaveText('Grade 10 · Mental: Multiply');
+  await expect(shown(page, 'go-on')).toHaveText('Grade 9 · Mental: Add');
 
   await shown(page, 'retry').tap();
   await playSession(page, { count: 1, wrong: [1] });
@@ -53,9 +53,12 @@ test('a pass leads on to the next subject, also after its retry', async ({ page 
   await shown(page, 'retry').tap();
   await playSession(page, { count: 1 });
   await shown(page, 'go-on').tap();
-  await expect(shown(page, 'problem')).toContainText('×');
+  await expect(shown(page, 'counter')).toHaveText('1/10');
+  await expect(page).toHaveURL(/grade=9/);
 
-  for (const handle of ['quit', 'quit-confirm']) await shown(page, handle).tap();
+  for (const handle of ['quit', 'quit-confirm', 'back']) await shown(page, handle).tap();
+  await expect(shown(page, 'grade-9')).toBeChecked();
+  for (const handle of ['grade-10', 'tile-mental']) await shown(page, handle).tap();
   await expect(shown(page, 'mode-mental_mitori')).toContainText('9/10Passed');
   await expect(shown(page, 'mode-mental_mul')).toContainText('−/10');
 });

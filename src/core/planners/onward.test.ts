@@ -34,8 +34,9 @@ test('a session that was cut short says why, whatever its score', () => {
 
 test.each([
   ['a miss', graded(10, 'mitori'), 6, [], undefined],
-  ['a pass', graded(10, 'mitori', 'own-soroban'), 7, [], graded(10, 'mul', 'own-soroban')],
-  ['a grade’s last pass', graded(9, 'mul'), 7, ['mitori', 'div'], graded(8, 'mitori')],
+  ['a pass', graded(10, 'mitori', 'own-soroban'), 7, [], graded(9, 'mitori', 'own-soroban')],
+  ['a grade’s first pass', graded(8, 'mitori'), 7, [], graded(8, 'mul')],
+  ['a grade’s last pass', graded(9, 'mul'), 7, ['mitori'], graded(8, 'mitori')],
   [
     'the last free abacus pass',
     graded(7, 'div', 'own-soroban'),
@@ -55,11 +56,11 @@ test.each([
   ['a drill', { kind: 'drill', technique: 'five' }, 9, [], { kind: 'drill', technique: 'ten' }],
   ['a dan, once Pro has lapsed', { kind: 'dan', dan: 1 }, 10, [], undefined],
 ])('the step after %s', (_, wish, correct, passed, onward) => {
-  const hasPassed = (grade, mode) => grade === wish.grade && passed.includes(mode);
-  expect(onwardFrom(played(wish, correct), { isPro: false, hasPassed })).toEqual(onward);
+  const passes = passed.map((mode) => ({ grade: wish.grade, mode }));
+  expect(onwardFrom(played(wish, correct), { isPro: false, passes })).toEqual(onward);
 });
 
 test('with Pro, the step after grade 7 is grade 6', () => {
-  const standing = { isPro: true, hasPassed: () => false };
+  const standing = { isPro: true, passes: [] };
   expect(onwardFrom(played(graded(7, 'flash'), 7), standing)).toEqual(graded(6, 'flash'));
 });

@@ -1,8 +1,9 @@
 import type { Session } from '../session/session';
 import { wentWell } from '../session/verdict';
 import { TECHNIQUES } from '../soroban/moves';
+import { gateSubjects, hasPassed, headSubjects, type Subject } from '../syllabus/course/gates';
 import { DANS } from '../syllabus/dan';
-import { disciplineOf, GRADES, MODES, MODES_OF, type Grade, type Mode } from '../syllabus/grades';
+import { disciplineOf, GRADES } from '../syllabus/grades';
 import { fainterAfter } from './fading';
 import { canPassGrade } from './graded';
 import { needsPro } from './locks';
@@ -12,7 +13,7 @@ export type Onward = WishFor<'graded' | 'drill' | 'dan'>;
 
 interface Standing {
   readonly isPro: boolean;
-  hasPassed(grade: Grade, mode: Mode): boolean;
+  readonly passes: readonly Subject[];
 }
 
 /** The step up that a session has earned, if any is open. It never leads to the gate. */
@@ -20,7 +21,7 @@ export function onwardFrom(session: Session, standing: Standing): Onward | undef
   return stepsUp(session, standing).find((wish) => standing.isPro || !needsPro(wish));
 }
 
-function stepsUp(session: Session, { hasPassed }: Standing): Onward[] {
+function stepsUp(session: Session, { passes }: Standing): Onward[] {
   const { source } = session.plan;
   if (!wentWell(session)) return [];
   if (source.kind === 'dan')
@@ -37,17 +38,14 @@ function stepsUp(session: Session, { hasPassed }: Standing): Onward[] {
       discipline === 'mental' ? fainterAfter(session) : { ...source, style: 'plain' as const };
     return unaided ? [unaided] : [];
   }
-  // Up this discipline's grades first, and then the others'.
-  const grades = GRADES.filter((grade) => grade <= source.grade);
-  return [MODES_OF[discipline], MODES]
-    .flatMap((modes) => grades.flatMap((grade) => modes.map((mode) => ({ grade, mode }))))
-    .filter(
-      ({ grade, mode }) =>
-        !hasPassed(grade, mode) && !(grade === source.grade && mode === source.mode),
-    )
-    .map((next) => ({
-      ...source,
-      ...next,
-      style: disciplineOf(next.mode) === discipline ? source.style : 'plain',
-    }));
+  // Only subjects that their grade examines: a child at grade 10 has not been taught to divide.
+  const unpassed = GRADES.filter((grade) => grade <= source.grade)
+    .flatMap((grade) => [...gateSubjects(grade), ...headSubjects(grade)])
+    .filter((subject) => !hasPassed(subject, [source, ...passes]));
+  return [
+    ...unpassed
+      .filter(({ mode }) => disciplineOf(mode) === discipline)
+      .map((next) => ({ ...source, ...next })),
+    ...unpassed.map((next) => ({ ...source, ...next, style: 'plain' as const })),
+  ];
 }

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   },
   rod: { position: 'absolute', height: '100%', backgroundColor: PAINT.bamboo },
   words: { flex: 1, paddingRight: space.xs },
-  score: { justifyContent: 'center' },
+  score: { justifyContent: 'center', paddingVertical: space.xs },
 });

@@ -39,7 +39,8 @@ interface SampleProps {
 export function Sample({ grade, mode, color }: SampleProps): ReactElement | undefined {
   const palette = usePalette();
   const maxSize = useBySize({ short: 24, phone: 30, tablet: 44 });
-  const [task] = composeTasks(grade, mode, 1, seededRandom(grade));
+  const tasks = composeTasks(grade, mode, 3, seededRandom(grade));
+  const task = tasks.find(({ operands }) => operands.some(isNegative)) ?? tasks[0];
   if (!task) return undefined;
   const [proper, cramped] = settingsOf(task, mode);
   const sizeOf = (lines: string[], box: Size): number =>

@@ -9,6 +9,7 @@ import type { Onward } from '@/core/planners/onward';
 import { wishToRepeat, type Wish } from '@/core/planners/wish';
 import { mistakesOf } from '@/core/session/score';
 import type { Source } from '@/core/session/source';
+import { isSameSubject } from '@/core/syllabus/course/gates';
 import { disciplineOf } from '@/core/syllabus/grades';
 import { useTranslation, type TFunction } from '@/i18n';
 import { sourceName } from '@/i18n/source-names';
@@ -18,25 +19,21 @@ import { useGutter, useLayout } from '@/ui/layout/use-layout';
 import { goHome } from '@/ui/navigation/navigation';
 import { EVEN_SHARE } from '@/ui/theme/tokens';
 
+/** The main step always has this handle: on a box around it, if it has one of its own. */
+const MAIN = 'go-on';
+
 /** Another subject goes by its name, and the same one by the help that is taken away. */
 function describe(
   t: TFunction,
   from: Source,
   onward: Onward,
 ): Pick<ButtonProps, 'label' | 'testID'> {
-  const isSameSubject =
-    from.kind === 'graded' &&
-    onward.kind === 'graded' &&
-    from.mode === onward.mode &&
-    from.grade === onward.grade;
-  const tryNext = (name: string): string => t('practice.result.tryNext', { name });
-  if (!isSameSubject) return { testID: 'step-up', label: sourceName(t, onward) };
+  if (from.kind !== 'graded' || onward.kind !== 'graded' || !isSameSubject(from, onward))
+    return { testID: MAIN, label: sourceName(t, onward) };
   if (disciplineOf(onward.mode) === 'abacus')
-    return { testID: 'step-up', label: t('practice.result.tryAlone') };
-  return {
-    testID: 'next-fade',
-    label: tryNext(t(`common.style.${onward.style === 'plain' ? 'in-head' : onward.style}`)),
-  };
+    return { testID: MAIN, label: t('practice.result.tryAlone') };
+  const name = t(`common.style.${onward.style === 'plain' ? 'in-head' : onward.style}`);
+  return { testID: 'next-fade', label: t('practice.result.tryNext', { name }) };
 }
 
 interface ResultActionsProps {
@@ -76,7 +73,10 @@ export function ResultActions({
   const [main, ...others] = actions.filter((action) => typeof action === 'object');
   return (
     <View style={[{ gap }, isLandscape && styles.beside]}>
-      <View testID="go-on" style={isLandscape && EVEN_SHARE}>
+      <View
+        testID={main?.testID === MAIN ? undefined : MAIN}
+        style={[styles.box, isLandscape && EVEN_SHARE]}
+      >
         {main && <Button {...main} style={styles.main} />}
       </View>
       <View style={[styles.row, { gap }, isLandscape && EVEN_SHARE]}>
@@ -96,7 +96,8 @@ export function ResultActions({
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row-reverse' },
   row: { flexDirection: 'row' },
+  box: { pointerEvents: 'box-none' },
   main: { flexGrow: 1 },
-  wide: { flex: 2.2 },
+  wide: { flex: 2.1 },
   narrow: { flex: 1 },
 });

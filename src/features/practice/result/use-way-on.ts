@@ -2,7 +2,6 @@ import { onwardFrom, type Onward } from '@/core/planners/onward';
 import { useIsPro } from '@/purchases';
 import {
   chainOfSession,
-  hasPass,
   usePasses,
   useRecordsQuery,
   type ChainSession,
@@ -31,8 +30,5 @@ export function useWayOn(session: ChainSession): WayOn | undefined {
     (records) => originOf(records, session),
   );
   if (origin.plan.retryOf) return isPending ? undefined : { origin, onward: undefined };
-  return {
-    origin,
-    onward: onwardFrom(origin, { isPro, hasPassed: (grade, mode) => hasPass(passes, grade, mode) }),
-  };
+  return { origin, onward: onwardFrom(origin, { isPro, passes }) };
 }
