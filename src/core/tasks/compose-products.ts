@@ -10,18 +10,28 @@ export interface ProductRow {
   readonly singleDigit?: readonly [number, number];
 }
 
-/** Multiplications, or divisions that come out exactly, with the row's shapes taking turns. */
+/** A shape for each problem: they take turns, in no order. */
+export function shapeTurns(
+  { shapes }: ProductRow,
+  count: number,
+  random: Random,
+): ProductRow['shapes'] {
+  return random.shuffle(
+    Array.from({ length: count }, () => shapes)
+      .flat()
+      .slice(0, count),
+  );
+}
+
+/** Multiplications, or divisions that come out exactly. */
 export function composeProducts(
   op: 'mul' | 'div',
-  { shapes, singleDigit = [2, 9] }: ProductRow,
+  row: ProductRow,
   count: number,
   random: Random,
 ): Task[] {
-  const turns = Array.from({ length: count }, () => shapes)
-    .flat()
-    .slice(0, count);
-
-  return drawDistinct(random.shuffle(turns), ([leftLength, rightLength]) => {
+  const { singleDigit = [2, 9] } = row;
+  return drawDistinct(shapeTurns(row, count, random), ([leftLength, rightLength]) => {
     const left = drawFactor(leftLength, random);
     const right =
       rightLength === 1 ? decimal(random.int(...singleDigit)) : drawFactor(rightLength, random);

@@ -24,6 +24,8 @@ export const taskSchema = z.discriminatedUnion('op', [
     operands: two.check(z.refine(([, right]) => right !== '0')),
     /** The answer is rounded half up to this many places. */
     places: z.optional(z.int()),
+    /** The left number and the answer are sums of money. */
+    isYen: z.optional(z.boolean()),
   }),
   // A number to set on the beads, or to read from them.
   z.object({ op: z.enum(['set', 'read']), operands: z.tuple([decimalSchema]) }),

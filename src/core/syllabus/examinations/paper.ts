@@ -1,0 +1,32 @@
+import type { ListRow } from '../../tasks/compose-lists';
+import type { ProductRow } from '../../tasks/compose-products';
+import type { Discipline, Grade, Mode } from '../grades';
+
+export const MINUTE_MS = 60_000;
+
+/** So many problems of one size. */
+export type Section = { readonly count: number } & (
+  | { readonly op: 'list'; readonly row: ListRow }
+  | { readonly op: 'mul' | 'div'; readonly row: ProductRow; readonly hasDecimals?: boolean }
+);
+
+export interface Subject {
+  readonly mode: Mode;
+  /** For each right answer. */
+  readonly points: number;
+  readonly sections: readonly Section[];
+}
+
+/** What is worked against one clock. A sitting is passed when each of its papers is. */
+export interface Paper {
+  readonly subjects: readonly Subject[];
+  /** In points. */
+  readonly passScore: number;
+  /** For the whole paper. */
+  readonly limitMs?: number;
+  /** For each answer. */
+  readonly answerLimitMs?: number;
+}
+
+/** An examining body's papers for each grade, in the order that they are sat. */
+export type PaperTable = Readonly<Record<Discipline, (grade: Grade) => readonly Paper[]>>;
