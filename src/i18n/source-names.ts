@@ -1,9 +1,12 @@
 import type { TFunction } from 'i18next';
 
+import { sum } from '@/core/number/counts';
+import { MINUTE_MS } from '@/core/number/days';
 import { unitOf } from '@/core/syllabus/course/units';
-import { EXAM } from '@/core/syllabus/exam';
+import type { Exam } from '@/core/syllabus/examinations';
+import { countOf, fullMarks, type Paper } from '@/core/syllabus/examinations/paper';
 import type { Source } from '@/core/session/source';
-import { disciplineOf, type Discipline, type Grade, type Mode } from '@/core/syllabus/grades';
+import { disciplineOf, type Grade, type Mode } from '@/core/syllabus/grades';
 import { LADDER } from '@/core/syllabus/ladder';
 
 /** "Multiply". A list is called "Add" at the grades that never subtract. */
@@ -21,14 +24,26 @@ export function modeName(t: TFunction, mode: Mode, grade: Grade): string {
   return disciplineOf(mode) === 'mental' ? t('common.subject.mental', { subject }) : subject;
 }
 
+/** "Nissho grade 3". */
+export function examName(t: TFunction, { syllabus, grade }: Omit<Exam, 'discipline'>): string {
+  return t('exam.name', { body: t(`exam.syllabus.${syllabus}`), grade });
+}
+
+/** "Lists", as a paper heads it, whatever the signs of its terms. */
+export function paperSubjectName(t: TFunction, mode: Mode): string {
+  return t(`exam.subject.${mode}`);
+}
+
 /** "Grade 9 · Add and subtract". */
 export function sourceName(t: TFunction, source: Source): string {
   switch (source.kind) {
     case 'graded':
     case 'paper': {
       const { grade, mode } = source;
-      return `${t('common.grade', { grade })} · ${modeName(t, mode, grade)}`;
+      return `${t('common.grade', { grade })} · ${mode ? modeName(t, mode, grade) : t('common.exam')}`;
     }
+    case 'subject':
+      return `${examName(t, source)} · ${paperSubjectName(t, source.mode)}`;
     case 'unit': {
       const { stage, figure } = unitOf(source.unit);
       return `${t(`course.stages.${stage}`)} · ${figure}`;
@@ -47,12 +62,14 @@ export function sourceName(t: TFunction, source: Source): string {
 }
 
 /** "15 problems in 7 minutes" and "10 right is a pass". */
-export function paperTerms(t: TFunction, discipline: Discipline): [string, string] {
-  const { problems, passScore, limitMs, answerLimitMs = 0 } = EXAM[discipline];
+export function paperTerms(t: TFunction, paper: Paper): [string, string] {
+  const { subjects, passScore, limitMs, answerLimitMs = 0 } = paper;
+  const problems = sum(subjects.map(countOf));
+  const most = fullMarks(subjects);
   return [
     limitMs
-      ? t('exam.paper', { problems, minutes: limitMs / 60_000 })
+      ? t('exam.paper', { problems, minutes: limitMs / MINUTE_MS })
       : t('exam.flashPaper', { problems, seconds: answerLimitMs / 1000 }),
-    t('exam.passAt', { score: passScore }),
+    t(most === problems ? 'exam.passAt' : 'exam.passAtPoints', { score: passScore, most }),
   ];
 }

@@ -12,7 +12,7 @@ import type { Round } from '../core/planners/course/record';
 import type { Wish } from '../core/planners/wish';
 import type { Ending } from '../core/session/session';
 import type { Source } from '../core/session/source';
-import type { Syllabus } from '../core/syllabus/exam';
+import type { Syllabus } from '../core/syllabus/examinations';
 import type { Discipline, Grade, Mode } from '../core/syllabus/grades';
 
 // Times are ISO 8601 in UTC. A local date is YYYY-MM-DD where the device was at that moment.

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { composeTasks } from './compose';
-import { EXAM } from '../syllabus/exam';
 import { disciplineOf, GRADES, MODES, rodCountOf } from '../syllabus/grades';
 import { LADDER } from '../syllabus/ladder';
 import { quotientRod } from '../session/marking';
@@ -33,7 +32,7 @@ const techniquesOf = ({ operands }) =>
 test.each(rows)(
   '$mode $grade: a seed gives one set of distinct problems that fit the rods',
   ({ mode, grade }) => {
-    const count = EXAM[disciplineOf(mode)].problems;
+    const count = disciplineOf(mode) === 'mental' ? 20 : 15;
     forSeeds((seed) => {
       const problems = session(grade, mode, seed, count);
       expect(session(grade, mode, seed, count)).toEqual(problems);

@@ -48,7 +48,7 @@ export function gradedItems(subject: Subject, count: number, random: Random): It
   }));
 }
 
-function promptOf({ grade, mode, style }: Subject): Item['prompt'] {
+export function promptOf({ grade, mode, style }: Subject): Item['prompt'] {
   if (mode === 'flash') return { kind: 'flashed', intervalMs: LADDER.flash[grade].flashIntervalMs };
   return { kind: style === 'read-aloud' ? 'spoken' : 'written' };
 }

@@ -7,7 +7,7 @@ import type { CourseRecord } from './course/record';
 import { planExtra, planToday } from './course/today';
 import { planUnit } from './course/unit';
 import { planDrill, planLesson } from './course/views';
-import { planPaper } from './exam';
+import { planPaperSubject, planSitting } from './exam';
 import { planFlash } from './flash';
 import { planGraded } from './graded';
 import { planRetry } from './retry';
@@ -47,7 +47,9 @@ export function planNext(
     case 'free-flash':
       return planFlash(wish, random);
     case 'exam':
-      return planPaper(wish, earlier, random);
+      return planSitting(wish, earlier, random);
+    case 'subject':
+      return planPaperSubject(wish, random);
     case 'retry':
       return record.retried && planRetry(wish.sessionId, record.retried);
     case 'today':

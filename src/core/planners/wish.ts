@@ -9,10 +9,12 @@ import {
   freeFlashSchema,
   gradedSchema,
   type Source,
+  subjectSchema,
   unitIdSchema,
   type Style,
 } from '../session/source';
 import { LESSONS } from '../syllabus/course/views';
+import { findSubject } from '../syllabus/examinations';
 import { disciplineOf, type Mode } from '../syllabus/grades';
 
 export function stylesOf(mode: Mode): readonly Style[] {
@@ -38,6 +40,7 @@ export const wishSchema = z.discriminatedUnion('kind', [
   danSchema,
   freeFlashSchema,
   z.object({ kind: z.literal('exam'), ...examFields }),
+  subjectSchema.check(z.refine((wish) => wish.mode !== 'flash' && findSubject(wish) !== undefined)),
   z.object({ kind: z.literal('retry'), sessionId: z.string() }),
   z.object({ kind: z.literal('today') }),
   // A keen child may go on for a few minutes after the day's stamp.
@@ -50,9 +53,13 @@ export const wishSchema = z.discriminatedUnion('kind', [
 export type Wish = z.infer<typeof wishSchema>;
 export type WishFor<Kind extends Wish['kind']> = Extract<Wish, { kind: Kind }>;
 
-/** More of the same. After a paper's retry, that is ordinary practice of its subject. */
+/** More of the same. After a paper's retry, that is practice of its subject, if it has only one. */
 export function wishToRepeat(source: Source): Wish {
   if ('unit' in source) return { kind: 'unit', unit: source.unit };
   if (source.kind !== 'paper') return source;
-  return { kind: 'graded', grade: source.grade, mode: source.mode, style: 'plain' };
+  const { syllabus, grade, discipline, mode } = source;
+  if (mode === 'flash') return { kind: 'graded', grade, mode, style: 'plain' };
+  return mode
+    ? { kind: 'subject', syllabus, grade, mode }
+    : { kind: 'exam', syllabus, grade, discipline };
 }

@@ -22,7 +22,9 @@ const policySchema = z.object({
   answerLimitMs: z.optional(z.int()),
   /** Skip takes the work as it stands, so that a child can say that they do not know. */
   allowsBlank: z.optional(z.boolean()),
-  /** Without one, the plan cannot be passed. */
+  /** The items in order, as runs with the points for each answer. Otherwise each is worth one. */
+  subjects: z.optional(z.array(z.object({ mode: z.enum(MODES), count: z.int(), points: z.int() }))),
+  /** In points. Without one, the plan cannot be passed. */
   passScore: z.optional(z.int()),
   earns: z.optional(awardSchema),
 });

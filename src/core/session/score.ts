@@ -2,6 +2,7 @@ import type { Attempt } from './attempt';
 import { isProblem, type Item } from './item';
 import { isTimed } from './plan';
 import type { Session } from './session';
+import { pointsOf } from './subjects';
 
 /** A problem as it was put, and its attempt if it has one. */
 export interface Line {
@@ -41,7 +42,7 @@ export function isComplete({ plan, ending }: Session): boolean {
 
 export function isPassed(session: Session): boolean {
   return (
-    isComplete(session) && scoreOf(session).correct >= (session.plan.policy.passScore ?? Infinity)
+    isComplete(session) && pointsOf(session).earned >= (session.plan.policy.passScore ?? Infinity)
   );
 }
 

@@ -4,7 +4,7 @@ import { range } from '../number/counts';
 import { TECHNIQUES } from '../soroban/moves';
 import { UNIT_IDS } from '../syllabus/course/units';
 import { DANS, FREE_FLASH_LIMITS } from '../syllabus/dan';
-import { SYLLABUSES } from '../syllabus/exam';
+import { SYLLABUSES } from '../syllabus/examinations';
 import { DISCIPLINES, GRADES, MODES, type Grade, type Mode } from '../syllabus/grades';
 import { FADES } from './item';
 
@@ -40,6 +40,14 @@ export const examFields = {
   discipline: z.enum(DISCIPLINES),
 };
 
+/** Practice of one subject of a paper. */
+export const subjectSchema = z.object({
+  kind: z.literal('subject'),
+  syllabus: examFields.syllabus,
+  grade: gradeSchema,
+  mode: z.enum(MODES),
+});
+
 export const unitIdSchema = z.literal(UNIT_IDS);
 
 /** The short plans that a unit is made of. */
@@ -54,7 +62,9 @@ export const sourceSchema = z.discriminatedUnion('kind', [
   drillSchema,
   danSchema,
   freeFlashSchema,
-  z.object({ kind: z.literal('paper'), ...examFields, mode: z.enum(MODES) }),
+  // A paper that holds several subjects has no mode.
+  z.object({ kind: z.literal('paper'), ...examFields, mode: z.optional(z.enum(MODES)) }),
+  subjectSchema,
   z.object({ kind: z.literal('unit'), unit: unitIdSchema, step: z.enum(UNIT_STEPS) }),
   z.object({ kind: z.literal('placement'), unit: unitIdSchema }),
   factsSchema,

@@ -1,12 +1,13 @@
 import { isComplete, isPassed, scoreOf } from './score';
 import type { Session } from './session';
+import { pointsOf } from './subjects';
 
 export type Verdict =
   'perfect' | 'passed' | 'good' | 'nearly' | 'some' | 'none' | 'away' | 'stopped';
 
 /** Where there is no pass mark, this share right is good work. */
 const GOOD_SHARE = 0.7;
-/** A pass that was missed by no more than this share of the problems was near. */
+/** A pass that was missed by no more than this share of the marks was near. */
 const NEAR_SHARE = 0.1;
 
 /** What can truly be said of a session that is over. Praise is only for what the score shows. */
@@ -18,7 +19,8 @@ export function verdictOf(session: Session): Verdict {
   if (isPassed(session)) return 'passed';
   if (correct === 0) return 'none';
   if (passScore === undefined) return correct >= GOOD_SHARE * total ? 'good' : 'some';
-  return passScore - correct <= Math.ceil(NEAR_SHARE * total) ? 'nearly' : 'some';
+  const { earned, most } = pointsOf(session);
+  return passScore - earned <= Math.ceil(NEAR_SHARE * most) ? 'nearly' : 'some';
 }
 
 export function wentWell(session: Session): boolean {

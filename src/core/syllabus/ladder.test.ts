@@ -1,8 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { danRow, DANS } from './dan';
-import { EXAM, examPapers } from './exam';
-import { DISCIPLINES, gradeNeedsPro, GRADES, MODES_OF, PASS_SCORE, rodCountOf } from './grades';
+import { gradeNeedsPro, GRADES, MODES_OF, PASS_SCORE, rodCountOf } from './grades';
 import { LADDER } from './ladder';
 
 const PAGE = `${__dirname}/../../../docs/grades.md`;
@@ -27,16 +26,12 @@ function cell({ shapes, singleDigit, terms, digitsMin, digitsMax, minusTerms, fl
 }
 
 const cells = (discipline, grade) => MODES_OF[discipline].map((mode) => cell(LADDER[mode][grade]));
-const firstExamined = (discipline) =>
-  MODES_OF[discipline]
-    .map((mode) => GRADES.find((grade) => examPapers(grade, discipline).includes(mode)))
-    .join(', ');
 
 const page = () => `# Grades
 
 <!-- Generated from the code by \`npm run docs:grades\`. -->
 
-The grades are modelled on Japanese soroban examinations. They are for practice and are not official. Real papers add decimals and negative totals in the top grades; these do not.
+The grades are modelled on Japanese soroban examinations. They are for practice and are not official. Their numbers are whole and never negative; the [mock examinations](examinations.md) add decimals and negative totals.
 
 A session has 10 problems, and ${PASS_SCORE} right is a pass. Numbers below are lengths in digits: \`3·2\` is a three-digit by a two-digit factor, or a three-digit quotient and a two-digit divisor. "Minus" is how many terms are subtracted in the four problems out of ten that subtract.
 
@@ -61,22 +56,11 @@ ${table(
 
 ## Flash beyond grade 1
 
+The dan levels follow a different examining body from the grades, so dan 1 does not continue from grade 1.
+
 ${table(
   ['Dan', 'Flash'],
   DANS.map((dan) => [dan, cell(danRow(dan))]),
-)}
-
-## Mock examinations
-
-Every paper must be passed. The last column gives the first grade that has each paper, in the order lists, multiplication, division.
-
-${table(
-  ['Examination', 'Problems a paper', 'Time', 'Pass', 'From grade'],
-  DISCIPLINES.map((discipline) => {
-    const { problems, limitMs, answerLimitMs, passScore } = EXAM[discipline];
-    const time = limitMs ? `${limitMs / 60_000} min` : `${answerLimitMs / 1000} s an answer`;
-    return [discipline, problems, time, passScore, firstExamined(discipline)];
-  }),
 )}
 `;
 

@@ -75,7 +75,8 @@ function division(
     const dividend = roundHalfUp(times(digits, divisor), 0);
     const quotient = divide(dividend, divisor);
     const answer = roundHalfUp(quotient, 0);
-    const fits = digitCount(answer) === digits.length && !/00$|^10*$/.test(answer);
+    const fits =
+      digitCount(dividend) > 1 && digitCount(answer) === digits.length && !/00$|^10*$/.test(answer);
     return fits && (quotient !== answer) === (kind === 'rounded') ? [dividend, divisor] : undefined;
   }
   if (kind === 'decimal')

@@ -60,9 +60,16 @@ export function writeTerm(term: Decimal): string {
   return `${signOf(term)} ${writeNumber(abs(term))}`;
 }
 
+/** A task's first number or an answer to it, which may be money: "¥6,100". */
+export function writeAmount(task: Task, value: Decimal): string {
+  return `${'isYen' in task && task.isYen ? '¥' : ''}${writeNumber(value)}`;
+}
+
 /** The task on one line: "16 + 2 − 4", "84 ÷ 2" or "3 + ? = 5". */
-export function writeTask({ op, operands }: Task): string {
-  const [first, second] = operands.map(writeNumber);
+export function writeTask(task: Task): string {
+  const { op, operands } = task;
+  const first = writeAmount(task, operands[0] ?? '0');
+  const second = writeNumber(operands[1] ?? '0');
   switch (op) {
     case 'list':
     case 'set':

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WishFor } from '@/core/planners/wish';
 import { isComplete, isPassed, scoreOf } from '@/core/session/score';
-import { examPapers } from '@/core/syllabus/exam';
+import { papersOf } from '@/core/syllabus/examinations';
 import { MarkedSession, WithReview } from '@/features/practice';
 import { useTranslation } from '@/i18n';
 import { modeName } from '@/i18n/source-names';
@@ -22,10 +22,11 @@ interface ExamResultProps {
   chain: Chain;
 }
 
-export function ExamResult({ exam: { grade, discipline }, chain }: ExamResultProps): ReactElement {
+export function ExamResult({ exam, chain }: ExamResultProps): ReactElement {
   const { t } = useTranslation();
+  const { grade } = exam;
   const title = t('exam.title', { grade });
-  const modes = examPapers(grade, discipline);
+  const modes = papersOf(exam).flatMap(({ subjects }) => subjects[0]?.mode ?? []);
   const papers = chain.sessions.filter(isComplete);
   const hasCertificate = papers.some((paper) => isPassed(paper) && paper.plan.policy.earns);
   const verdict = papers.length === modes.length ? 'notYet' : 'interrupted';

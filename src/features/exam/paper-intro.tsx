@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WishFor } from '@/core/planners/wish';
 import { isComplete } from '@/core/session/score';
-import { examPapers } from '@/core/syllabus/exam';
+import { papersOf } from '@/core/syllabus/examinations';
 import { QuitDialog, type CoverProps } from '@/features/practice';
 import { useTranslation } from '@/i18n';
-import { modeName, paperTerms } from '@/i18n/source-names';
+import { paperSubjectName, paperTerms } from '@/i18n/source-names';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { Header } from '@/ui/layout/header';
@@ -18,7 +18,7 @@ import { space } from '@/ui/theme/tokens';
 
 /** The breath before each paper. The clock does not run here. */
 export function PaperIntro({
-  exam: { grade, discipline },
+  exam,
   chain,
   onStart,
   onLeave,
@@ -30,22 +30,24 @@ export function PaperIntro({
 
   return (
     <ScrollScreen
-      header={<Header exit="quit" title={t('exam.title', { grade })} />}
+      header={<Header exit="quit" title={t('exam.title', exam)} />}
       footer={<Button testID="start-paper" label={t('common.start')} onPress={onStart} />}
     >
       <View style={styles.centre}>
         <Text variant="figure" color="accent" centered>
           {t(handedIn === 0 ? 'exam.ready' : 'exam.nextPaper')}
         </Text>
-        {examPapers(grade, discipline).map((mode, index) => {
+        {papersOf(exam).map((paper, index) => {
           const ahead = index === handedIn ? 'current' : 'waiting';
           return (
-            <Card key={mode} style={styles.paper}>
+            <Card key={index} style={styles.paper}>
               <Mark kind={index < handedIn ? 'answered' : ahead} />
               <View style={styles.words}>
-                <Text variant="heading">{modeName(t, mode, grade)}</Text>
+                <Text variant="heading">
+                  {paper.subjects.map(({ mode }) => paperSubjectName(t, mode)).join(' · ')}
+                </Text>
                 <Text color="inkSoft">
-                  {index < handedIn ? t('exam.handedIn') : paperTerms(t, discipline).join('\n')}
+                  {index < handedIn ? t('exam.handedIn') : paperTerms(t, paper).join('\n')}
                 </Text>
               </View>
             </Card>

@@ -1,7 +1,7 @@
 import type { Decimal } from '@/core/number/decimal';
 import { writeNumber } from '@/core/number/digits';
 import { composeTasks } from '@/core/planners/compose';
-import { EXAM } from '@/core/syllabus/exam';
+import { papersOf } from '@/core/syllabus/examinations';
 import { disciplineOf, type Grade, type Mode } from '@/core/syllabus/grades';
 import { answerOf, writeTask, type Task } from '@/core/tasks/task';
 import type { Random } from '@/core/number/random';
@@ -53,7 +53,10 @@ export function worksheetOf(
   random: Random,
 ): Printout {
   const discipline = disciplineOf(mode);
-  const problems = composeTasks(grade, mode, EXAM[discipline].problems, random);
+  const terms = papersOf({ syllabus: 'zenshuren', grade, discipline })
+    .slice(0, 1)
+    .flatMap((one) => paperTerms(t, one));
+  const problems = composeTasks(grade, mode, discipline === 'mental' ? 20 : 15, random);
   const title = sourceName(t, { kind: 'graded', grade, mode, style: 'plain' });
   const header = (note: string): Markup =>
     markup`<header><h1>${title}</h1><span>${note}</span></header>`;
@@ -62,7 +65,7 @@ export function worksheetOf(
     (blank) => markup`<span>${t(`print.${blank}`)}</span>`,
   );
   const body = problems[0]?.op === 'list' ? listGrid(problems) : lineTable(problems, false);
-  const questions = markup`${header(paperTerms(t, discipline).join(' · '))}<div class="blanks">${blanks}</div>${body}${footer}`;
+  const questions = markup`${header(terms.join(' · '))}<div class="blanks">${blanks}</div>${body}${footer}`;
   const answers = markup`${header(t('print.answers'))}${lineTable(problems, true)}${footer}`;
   return printoutOf(paper, title, STYLE, [[questions], [answers]]);
 }

@@ -1,9 +1,14 @@
 import { mockToPropose } from '@/core/planners/course/mock';
 import type { Wish, WishFor } from '@/core/planners/wish';
-import { SYLLABUSES } from '@/core/syllabus/exam';
 import type { ResultProps } from '@/features/practice';
 import { useIsPro } from '@/purchases';
-import { certifiedGrades, recentWork, useCoursePlace, useRecordsQuery } from '@/records';
+import {
+  certifiedGrades,
+  recentWork,
+  useCoursePlace,
+  usePreferences,
+  useRecordsQuery,
+} from '@/records';
 
 interface DayEnding {
   /** A day that a long break has `stopped` is taken up again by going on. */
@@ -15,6 +20,7 @@ interface DayEnding {
 
 export function useDayEnd({ chain: { wish, learnerId }, isDone }: ResultProps): DayEnding {
   const isPro = useIsPro();
+  const [{ syllabus }] = usePreferences();
   const place = useCoursePlace(learnerId);
   const [work = [], certified = []] =
     useRecordsQuery(['practice', 'mock', learnerId], (records) =>
@@ -27,6 +33,6 @@ export function useDayEnd({ chain: { wish, learnerId }, isDone }: ResultProps): 
   return {
     ending: 'stamped',
     goOn: { kind: 'extra' },
-    mock: grade && { kind: 'exam', syllabus: SYLLABUSES[0], grade, discipline: 'abacus' },
+    mock: grade && { kind: 'exam', syllabus, grade, discipline: 'abacus' },
   };
 }

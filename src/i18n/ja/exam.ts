@@ -2,11 +2,23 @@ import type { Catalogue } from '../catalogue';
 
 export const exam: Catalogue['exam'] = {
   title: '{{grade}}きゅう · もぎけんてい',
+  name: '{{body}} {{grade}}きゅう',
+  syllabus: { zenshuren: 'ぜんしゅれん', nissho: 'にっしょう' },
+  subject: {
+    mitori: 'みとりざん',
+    mul: 'かけざん',
+    div: 'わりざん',
+    mental_mitori: 'みとりあんざん',
+    mental_mul: 'かけあんざん',
+    mental_div: 'わりあんざん',
+    flash: 'フラッシュ',
+  },
   ready: 'よういは いい？',
   nextPaper: 'つぎの しゅもくへ',
   paper: '{{problems}}もん・{{minutes}}ふん',
   flashPaper: '{{problems}}もん・こたえは {{seconds}}びょう いない',
   passAt: '{{score}}もん せいかいで ごうかく',
+  passAtPoints: '{{most}}てんちゅう {{score}}てんで ごうかく',
   handedIn: 'ていしゅつずみ',
   marksAtEnd: 'まるつけは さいごに するよ。',
   notYet: 'あと すこし',

@@ -1,5 +1,6 @@
 import { gateSubjects, type Subject } from '../../syllabus/course/gates';
-import { EXAM } from '../../syllabus/exam';
+import { findSubject } from '../../syllabus/examinations';
+import { project } from '../../syllabus/examinations/projection';
 import { GRADES, PROBLEMS_PER_SESSION, type Grade } from '../../syllabus/grades';
 import { formOf } from './grade-work';
 import { gradeInHand } from './place';
@@ -23,6 +24,7 @@ export function mockToPropose(
 function wouldPass(subject: Subject, work: readonly GradedWork[]): boolean {
   const form = formOf(subject, work);
   if (!form || form.answered < PROBLEMS_PER_SESSION) return false;
-  const { problems, passScore, limitMs = Infinity } = EXAM.abacus;
-  return Math.min(problems, limitMs / form.msEach) * form.accuracy >= passScore + MARGIN;
+  const paper = findSubject({ ...subject, syllabus: 'zenshuren' })?.paper;
+  const marks = paper && project(paper, () => form);
+  return marks !== undefined && marks.points >= marks.passScore + MARGIN;
 }

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../../number/days';
 import type { ListRow } from '../../tasks/compose-lists';
 import type { ProductRow } from '../../tasks/compose-products';
 import type { Grade, Mode } from '../grades';
-import { MINUTE_MS, type PaperTable, type Subject } from './paper';
+import type { PaperSubject, PaperTable } from './paper';
 import { ZENSHUREN } from './zenshuren';
 
 /** "3·2 2·3": the digits of the two factors, or of the quotient and the divisor, for each shape. */
@@ -82,7 +83,7 @@ function productRow(written: Shapes): ProductRow {
   return { shapes };
 }
 
-function products(mode: Mode, count: number, shapes?: Shapes, hasDecimals = false): Subject[] {
+function products(mode: Mode, count: number, shapes?: Shapes, hasDecimals = false): PaperSubject[] {
   if (!shapes) return [];
   const op = mode.endsWith('mul') ? 'mul' : 'div';
   return [{ mode, points: 5, sections: [{ op, count, row: productRow(shapes), hasDecimals }] }];
@@ -100,7 +101,7 @@ export const NISSHO: PaperTable = {
       addedTerms: [2, 1],
       goesBelowZero: grade <= FIRST_BELOW_ZERO,
     } as const;
-    const subjects: Subject[] = [
+    const subjects: PaperSubject[] = [
       { mode: 'mitori', points: 10, sections: [{ op: 'list', count: 10, row }] },
       ...products('mul', count, mul, hasDecimals),
       ...products('div', count, div, hasDecimals),
@@ -109,7 +110,7 @@ export const NISSHO: PaperTable = {
   },
   mental(grade) {
     const { lists, products: shapes, passScore } = MENTAL[grade];
-    const subjects: Subject[] = [
+    const subjects: PaperSubject[] = [
       {
         mode: 'mental_mitori',
         points: 10,

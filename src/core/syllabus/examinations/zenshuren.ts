@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../../number/days';
 import type { Grade, Mode } from '../grades';
 import { LADDER } from '../ladder';
-import { MINUTE_MS, type Paper, type PaperTable, type Section } from './paper';
+import type { Paper, PaperTable, Section } from './paper';
 
 const FIRST_EXAMINED: Partial<Record<Mode, Grade>> = {
   mul: 9,
