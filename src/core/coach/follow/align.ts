@@ -54,8 +54,8 @@ interface Edge<State> {
 }
 
 /** A way that costs this much more than one that has come as far is given up. */
-const BEAM = 7;
-const MOST_STATES_AT_MOMENT = 8;
+const BEAM = 6.5;
+const MOST_STATES_AT_MOMENT = 5;
 
 /** Weighs the ways to share a trace's moves out among a method's steps. */
 export function align<State extends Progress>(track: Track, method: Method<State>): Alignment {
@@ -145,7 +145,10 @@ function search<State extends Progress>(
 }
 
 function costWith(habits: readonly SlipKind[], { slips, cost }: Account): number {
-  return slips.some(({ kind }) => kind && habits.includes(kind)) ? cost - COST.habit : cost;
+  const habit = slips.find(({ kind }) => kind && habits.includes(kind))?.kind;
+  // Cheap skips would explain any answer that was only put down.
+  if (!habit || habit === 'skipped') return cost;
+  return cost - (habit === 'wrongRod' ? COST.wrongRodAgain : COST.habit);
 }
 
 /** Children pause to read the next number, so a step seldom ends just beside a longer pause. */

@@ -3,6 +3,8 @@ export const COST = {
   // Harmless
   extraStroke: 1.6,
   extraVisit: 2.2,
+  /** A stroke that is made in pieces. */
+  beadByBead: 1.2,
   /** Beyond this much on one rod, further waste counts half. */
   fumble: 3.5,
   /** A digit and its carry made as one move. */
@@ -25,8 +27,9 @@ export const COST = {
   fiveNeedless: 5.3,
   complement: 4.4,
   eachBeadOff: 0.6,
-  miscount: 7,
-  strayBead: 8,
+  miscount: 8,
+  strayBead: 8.5,
+  slipInHead: 1.5,
 
   // Slips of a whole number
   skipped: 4.5,
@@ -51,13 +54,17 @@ export const COST = {
   eachOwnStroke: 0.6,
   mostForOwnWay: 9,
   /** Whatever is done once an earlier slip has left no right move. */
-  noRightMove: 2,
+  noRightMove: 3.2,
 
   // Work that cannot be followed
-  answerOnly: 8.5,
+  answerOnly: 6,
+  eachStepNotShown: 1.2,
   lost: 8,
-  eachLostDigit: 5,
+  eachLostDigit: 4,
+  eachLostMove: 0.6,
 
   /** Taken off a slip of a kind that the attempt has shown already. */
   habit: 2.8,
+  /** The same, for work that goes on from a wrong rod. */
+  wrongRodAgain: 4,
 } as const;

@@ -11,7 +11,16 @@ import type { Entry } from '../../tasks/entry';
 import { RIGHT_AT_ONCE } from '../../tasks/solution';
 import type { Lead, Method, Progress } from './align';
 import { COST } from './costs';
-import { dearer, reading, withNoRightMove, type Reader, type Reading, type Spot } from './readings';
+import {
+  dearer,
+  reading,
+  skipping,
+  withNoRightMove,
+  type Reader,
+  type Reading,
+  type Spot,
+} from './readings';
+import { remembered } from './remembered';
 
 /** The quotient digit in hand. */
 interface Digit {
@@ -64,6 +73,19 @@ export function divisionMethod(
   const { track } = reader;
   const lowestPlace = Math.min(0, properEntries.at(-1)?.places?.[0] ?? 0);
   const leastShare = track.countOf(divisor, lowestPlace);
+  const waysFor = remembered(
+    (place: number, stage: number) => `${place} ${stage}`,
+    (place, stage): QuotientDigit => {
+      const ways = quotientDigit(divisor, place, stage);
+      const keyOf = (digit: number, at: number): number => 10 * at + digit;
+      return {
+        ...ways,
+        product: remembered(keyOf, ways.product),
+        lower: remembered(keyOf, ways.lower),
+        giveBack: remembered(Number, ways.giveBack),
+      };
+    },
+  );
   const lead = (read: Reading, next: Standpoint): Lead<State> => ({
     reading: read,
     next: stateOf(next),
@@ -104,7 +126,7 @@ export function divisionMethod(
     if (!hasRightDigit || !isProper(state, at)) {
       for (const { to, value, place: own } of digitsSet(at)) {
         if (own < lowestPlace || own > state.lastPlace) continue;
-        const ways = quotientDigit(divisor, own, state.stage);
+        const ways = waysFor(own, state.stage);
         const entry = ways.estimate('0', () => value);
         const cost = hasRightDigit ? COST.wildGuess + COST.uncorrected : COST.noRightMove;
         leads.push(
@@ -119,12 +141,12 @@ export function divisionMethod(
     }
     if (!hasRightDigit) return [...leads, { reading: reading([at, at], [], 'unjudged', 0) }];
 
-    const ways = quotientDigit(divisor, place, state.stage);
+    const ways = waysFor(place, state.stage);
     const entry = ways.estimate(track.decimalOf(remainder), RIGHT_AT_ONCE);
     const right = Number(entry.amount);
     const digit = { ways, place, right };
     leads.push(...anyhow([entry], spot).map((read) => begin(read, { ...digit, value: right })), {
-      reading: reading([at, at], [entry], 'wrong', COST.skipped, { kind: 'skipped' }),
+      reading: skipping([entry], at),
     });
     for (const { to, value, place: own } of digitsSet(at)) {
       const rodsOff = own - place;
@@ -209,8 +231,11 @@ export function divisionMethod(
       goOn(dearer(read, lowering), { value: value - 1, owed: giveBack }, state.placed - one),
     );
     // A correction may be made by several at once, or be given back first.
-    for (const by of range(giveBack ? 1 : 2, value - 1)) {
-      const entries = range(1, by).flatMap(() => (giveBack ? [lower, giveBack] : [lower]));
+    const correction = giveBack ? [lower, giveBack] : [lower];
+    const once = reader.countOf(correction);
+    for (let by = giveBack ? 1 : 2; by < value; by++) {
+      if (track.reached(at, BigInt(by) * once).length === 0) continue;
+      const entries = range(1, by).flatMap(() => correction);
       for (const read of reader.right(entries, spot))
         leads.push(
           goOn(dearer(read, lowering), { value: value - by }, state.placed - BigInt(by) * one),
@@ -224,8 +249,8 @@ export function divisionMethod(
     return [
       ...leads,
       ...attempts(products.slice(0, 1)).map((read) => goOn(read, { taken: taken + 1 })),
-      ...(products.length > 1 && fits(products) ? anyhow(products, spot) : []).map((read) =>
-        goOn(read, { taken: ways.divisorPlaces.length }),
+      ...(taken === 0 && products.length > 1 && fits(products) ? anyhow(products, spot) : []).map(
+        (read) => goOn(read, { taken: ways.divisorPlaces.length }),
       ),
     ];
   }

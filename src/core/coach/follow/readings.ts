@@ -4,6 +4,7 @@ import type { Account, Slip } from '../slips';
 import { COST } from './costs';
 import { fingerAccounts, signedDigits, wasteIn } from './finger-slips';
 import { wrongNumbers, type WrongNumber } from './number-slips';
+import { remembered } from './remembered';
 import { allWasteOn } from './rod-ways';
 import type { Stretch, Track } from './track';
 
@@ -60,10 +61,23 @@ export function reading(
 /** Beyond a visit for each digit and each carry, and as many again for a number entered twice. */
 const SPARE_VISITS = 3;
 const STROKES_PER_VISIT = 3;
+const MOST_LOST_MOVES = 60;
+const MOST_STEPS_NOT_SHOWN = 4;
 
 export function readerOf(track: Track): Reader {
-  const countOfEntry = remembered((entry) => track.countOf(entry.amount, entry.rod));
-  const wrongNumbersOf = remembered((entry) => wrongNumbers(entry, countOfEntry(entry)));
+  const countOfEntry = remembered(
+    (entry: Entry) => entry,
+    ({ amount, rod }) => track.countOf(amount, rod),
+  );
+  const wrongNumbersOf = remembered(
+    (entry: Entry) => entry,
+    (entry) => {
+      const byCount = new Map<bigint, WrongNumber[]>();
+      for (const number of wrongNumbers(entry, countOfEntry(entry)))
+        byCount.set(number.count, [...(byCount.get(number.count) ?? []), number]);
+      return byCount;
+    },
+  );
   const countOf: Reader['countOf'] = (entries) =>
     entries.reduce((count, entry) => count + countOfEntry(entry), 0n);
 
@@ -96,33 +110,32 @@ export function readerOf(track: Track): Reader {
     const digits = signedDigits(count);
     const only = entries.length === 1 ? entries[0] : undefined;
     const mostVisits = 2 * digits.filter(Boolean).length + SPARE_VISITS;
+    const hiddenSlip = only ? 0 : COST.slipInHead;
     const lastTwice = (only && track.reached(at, 2n * count)[0]) ?? at;
-    const readings = only
-      ? [reading([at, at], entries, 'wrong', COST.skipped, { kind: 'skipped' })]
-      : [];
+    const readings = only ? [skipping(entries, at)] : [];
 
     for (let to = at + 1; to <= track.last; to++) {
       const stretch = track.stretch(at, to);
       const isNear =
         stretch.visits <= mostVisits && stretch.strokes <= mostVisits * STROKES_PER_VISIT;
       if (!isNear && to > lastTwice) break;
-      const most = budget(to) - hiddenCost(entries);
+      const most = budget(to) - hiddenCost(entries) - hiddenSlip;
       if (stretch.change === count || most < COST.carryMissed) continue;
-      const accounts = (only ? wrongNumbersOf(only) : [])
-        .filter((number) => number.count === stretch.change)
-        .map((number) => numberAccount(stretch, number));
+      const numbers = only && wrongNumbersOf(only).get(stretch.change);
+      const accounts = (numbers ?? []).map((number) => numberAccount(stretch, number));
       if (isNear) {
-        const unknown = unknownCost(stretch);
+        // Some other number altogether may have gone on.
+        const unknown = COST.unknown + stretch.visits * COST.eachUnknownVisit;
         accounts.push(
-          ...fingerAccounts(stretch, digits, track.lowestRod, Math.min(most, unknown + COST.habit)),
+          ...fingerAccounts(stretch, digits, track.lowestRod, Math.min(most, 2 * unknown)),
         );
-        if (unknown <= most) accounts.push({ slips: [{}], cost: unknown });
+        if (unknown <= most) accounts.push({ slips: [{}], cost: unknown + wasteIn(stretch) });
       }
       if (accounts.length > 0)
         readings.push(
           dearer(
             { from: at, to, entries, verdict: 'wrong', accounts },
-            inHeadCost(entries, at, to),
+            inHeadCost(entries, at, to) + hiddenSlip,
           ),
         );
     }
@@ -149,18 +162,43 @@ export function readerOf(track: Track): Reader {
         ),
     rest(entries, at, verdict) {
       const digitCount = sum(entries.map(({ amount }) => amount.length));
-      const lost = COST.lost + COST.eachLostDigit * digitCount;
+      const lost =
+        COST.lost +
+        COST.eachLostDigit * digitCount +
+        COST.eachLostMove * Math.min(MOST_LOST_MOVES, track.last - at);
+      // A short quotient is the commonest answer to come from the head, however many steps it stands for.
+      const stepsNotShown =
+        entries[0]?.purpose.kind === 'dividend'
+          ? 0
+          : Math.min(MOST_STEPS_NOT_SHOWN, entries.length);
       const couldBeAnswer =
+        entries.length > 1 &&
         track.last - at <= track.stretch(at, at).rods.length * 2 * STROKES_PER_VISIT;
       const answerOnly = couldBeAnswer
         ? COST.answerOnly +
           (at > 0 ? COST.inHead : 0) +
+          COST.eachStepNotShown * stepsNotShown +
           coincidenceCost(entries, at, track.last) +
-          directWaste(track.stretch(at, track.last))
+          2 * directWaste(track.stretch(at, track.last))
         : Infinity;
       return reading([at, track.last], entries, verdict, Math.min(lost, answerOnly));
     },
   };
+}
+
+/** No move at all for the first of these entries, nor for any after it. */
+export function skipping(entries: readonly Entry[], at: number): Reading {
+  const more = entries.length > 1 ? COST.rarerForm : 0;
+  const accounts: Account[] = [{ slips: [{ kind: 'skipped' }], cost: COST.skipped + more }];
+  const [{ amount = '', rod = 0 } = {}] = entries;
+  // A lone 5 is also what a five-bead that was left behind looks like.
+  const zeros = /^-?5(0*)$/.exec(amount)?.[1];
+  if (zeros !== undefined)
+    accounts.push({
+      slips: [{ kind: 'five', rod: rod + zeros.length }],
+      cost: COST.fiveNeedless + more,
+    });
+  return { from: at, to: at, entries, verdict: 'wrong', accounts };
 }
 
 export function dearer(read: Reading, extra: number): Reading {
@@ -182,18 +220,4 @@ function hiddenCost({ length }: readonly Entry[]): number {
 /** The cost of every move beyond taking each rod straight to its last digit. */
 function directWaste({ rods, start, end }: Stretch): number {
   return sum(rods.map((work, rod) => allWasteOn(work, start[rod] ?? 0, [end[rod] ?? 0])));
-}
-
-/** Some other number altogether went on. */
-function unknownCost({ visits, strokes }: Stretch): number {
-  const extraStrokes = Math.max(0, strokes - 2 * visits);
-  return COST.unknown + visits * COST.eachUnknownVisit + extraStrokes * COST.extraStroke;
-}
-
-function remembered<T>(compute: (entry: Entry) => T): (entry: Entry) => T {
-  const known = new Map<Entry, T>();
-  return (entry) => {
-    if (!known.has(entry)) known.set(entry, compute(entry));
-    return known.get(entry) as T;
-  };
 }

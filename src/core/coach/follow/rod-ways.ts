@@ -40,16 +40,21 @@ export function waysOnRod(rodCase: RodCase): RodWay[] {
 
 /** The waste on a rod that ended on the right digit. */
 export function rightCost({ from, to, digit, carry, work }: RodCase): number {
+  if (work.moves === 0 && carry === 0) return 0;
   const direct = wasteOn(work, from, to);
   if (carry === 0 || (digit === 0 && Math.abs(carry) === 1)) return direct;
   const one = Math.sign(carry);
-  const carries = Array<number>(Math.abs(carry)).fill(one);
-  const inTurn = (amounts: number[]): number => {
-    let value = from;
-    const stops = amounts.map((amount) => (value = onRod(value + amount)));
-    return stops.every((stop) => showed(work, stop)) ? wasteOn(work, from, ...stops) : Infinity;
-  };
-  return Math.min(inTurn([digit, ...carries]), inTurn([...carries, digit]), COST.shortcut + direct);
+  return Math.min(
+    wasteVia(work, from, onRod(from + digit), onRod(from + digit + one), to),
+    wasteVia(work, from, onRod(from + one), onRod(from + carry), to),
+    COST.shortcut + direct,
+  );
+}
+
+function wasteVia(work: RodWork, from: number, first: number, second: number, to: number): number {
+  return showed(work, first) && showed(work, second)
+    ? wasteOn(work, from, first, second, to)
+    : Infinity;
 }
 
 /** The rod took two amounts, and one of them went wrong. */
@@ -69,7 +74,6 @@ function slipsInTurn({ from, to, digit, carry, work }: RodCase, isCarryFirst: bo
   return ways;
 }
 
-/** Names the slip by which adding `amount` to `from` gave `to`. */
 function slipped(
   from: number,
   amount: number,
@@ -78,38 +82,52 @@ function slipped(
   waste: number,
   alsoOwed: number,
 ): RodWay {
-  const right = onRod(from + amount);
-  const off = Math.abs(to - right);
-  const way = (cost: number, kind?: SlipKind): RodWay => ({
+  const { kind, cost } = nameSlip(from, amount, to, isInCarry);
+  return {
     cost: cost + waste,
     owed: overflow(from + amount) + alsoOwed,
     slip: { kind, isInCarry },
-  });
+  };
+}
+
+/** The slip by which adding `amount` to `from` gave `to`. */
+function nameSlip(
+  from: number,
+  amount: number,
+  to: number,
+  isInCarry: boolean,
+): { kind?: SlipKind; cost: number } {
+  const right = onRod(from + amount);
+  const off = Math.abs(to - right);
   // A carry that was missed or doubled is for the rod that owed it to tell.
-  if (isInCarry && (to === from || to === onRod(right + amount))) return way(Infinity);
+  if (isInCarry && (to === from || to === onRod(right + amount))) return { cost: Infinity };
   if (off === 5)
-    return way(
-      isFiveDown(from) === isFiveDown(to) ? COST.fiveLeftBehind : COST.fiveNeedless,
-      'five',
-    );
+    return {
+      kind: 'five',
+      cost: isFiveDown(from) === isFiveDown(to) ? COST.fiveLeftBehind : COST.fiveNeedless,
+    };
   const needsFriend = right !== from + amount || (onesUp(right) - onesUp(from)) * amount < 0;
-  if (needsFriend) return way(COST.complement + off * COST.eachBeadOff, 'complement');
-  return way(COST.miscount);
+  return needsFriend
+    ? { kind: 'complement', cost: COST.complement + off * COST.eachBeadOff }
+    : { cost: COST.miscount };
 }
 
 /** The cost of whatever the hand did on a rod beyond taking it through these digits. */
 export function allWasteOn(work: RodWork, from: number, stops: readonly number[]): number {
-  let { strokes, visits } = work;
+  let { strokes, moves, visits } = work;
   let digit = from;
   let onesWay = 0;
   for (const stop of stops) {
     const way = Math.sign(onesUp(stop) - onesUp(digit)) || onesWay;
-    strokes -= Number(isFiveDown(stop) !== isFiveDown(digit)) + Number(way !== onesWay);
+    const fives = Number(isFiveDown(stop) !== isFiveDown(digit));
+    strokes -= fives + Number(way !== onesWay);
+    moves -= fives + Number(onesUp(stop) !== onesUp(digit));
     visits -= Number(stop !== digit);
     digit = stop;
     onesWay = way;
   }
-  return Math.max(0, strokes) * COST.extraStroke + Math.max(0, visits) * COST.extraVisit;
+  const inPieces = moves > 0 ? COST.beadByBead : 0;
+  return Math.max(inPieces, strokes * COST.extraStroke) + Math.max(0, visits) * COST.extraVisit;
 }
 
 /** A hand that has fumbled once on a rod is likely to go on fumbling there. */

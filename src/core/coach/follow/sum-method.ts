@@ -2,7 +2,14 @@ import { range } from '../../number/counts';
 import type { Entry } from '../../tasks/entry';
 import type { Method, Progress } from './align';
 import { COST } from './costs';
-import { reading, withNoRightMove, type Reader, type Reading, type Spot } from './readings';
+import {
+  reading,
+  skipping,
+  withNoRightMove,
+  type Reader,
+  type Reading,
+  type Spot,
+} from './readings';
 
 interface SumProgress extends Progress {
   readonly done: number;
@@ -53,8 +60,7 @@ export function sumMethod(
       if (left.length === 0 || (at === track.last && !areBeadsAnswer)) {
         yield { reading: reading([at, at], left, 'unjudged', 0) };
       } else if (at === track.last && count !== 0n) {
-        const cost = COST.skipped + (left.length > 1 ? COST.rarerForm : 0);
-        yield { reading: reading([at, at], left, 'wrong', cost, { kind: 'skipped' }) };
+        yield { reading: skipping(left, at) };
       } else {
         const endsRight = track.totalAt(at) + count === track.totalAt(track.last);
         yield { reading: reader.rest(left, at, endsRight ? 'right' : 'wrong') };

@@ -10,6 +10,7 @@ export interface RodWork {
   readonly visits: number;
   /** One-beads that go the same way, one after another, are one stroke. */
   readonly strokes: number;
+  readonly moves: number;
   /** A bit for each digit that the rod showed. */
   readonly shown: number;
   /** The sign of the last move of the one-beads. */
@@ -92,7 +93,13 @@ export function trackOf(moments: readonly Moment[], numbers: readonly Decimal[])
 }
 
 function standstill(at: number, digits: Rods): Stretch {
-  const rods = digits.map((digit) => ({ visits: 0, strokes: 0, shown: 1 << digit, onesWay: 0 }));
+  const rods = digits.map((digit) => ({
+    visits: 0,
+    strokes: 0,
+    moves: 0,
+    shown: 1 << digit,
+    onesWay: 0,
+  }));
   return { from: at, to: at, change: 0n, start: digits, end: digits, rods, visits: 0, strokes: 0 };
 }
 
@@ -112,6 +119,7 @@ function extend(stretch: Stretch, end: Rods, change: bigint): Stretch {
     return {
       visits: work.visits + newVisits,
       strokes: work.strokes + newStrokes,
+      moves: work.moves + 1,
       shown: work.shown | (1 << now),
       onesWay,
     };
