@@ -140,3 +140,10 @@ test('one digit that keeps slipping is not hidden by the others', () => {
   const record = range(1, 3).flatMap(() => [...rowsOf('x'), ...rowsOf('o'.repeat(15), 'ten+9')]);
   expect([slippingSkills(record), weakTechnique(record)]).toEqual([['ten+8'], 'ten']);
 });
+
+test('one mistake is one doubt, however many digits of a technique it needed', () => {
+  const record = ['later', 'earlier'].flatMap((answeredAt) =>
+    seenIn(onBeads(list(3, 8, 9), [50])).map((row) => ({ ...row, answeredAt })),
+  );
+  expect(techniqueMastery(record, 'ten').doubts).toBe(2);
+});

@@ -10,10 +10,12 @@ export interface Evidence {
   readonly doubts: number;
   /** The time that the right tries took. */
   readonly activeMs: number;
+  /** Set once it is stored, and shared by all the evidence of one attempt. */
+  readonly answeredAt?: string;
 }
 
 /** A learner's recent evidence, newest first. */
-export type SkillRecord = readonly (Evidence & { readonly answeredAt: string })[];
+export type SkillRecord = readonly Required<Evidence>[];
 
 export type Standing = 'solid' | 'slow' | 'needsWork' | 'unsure' | 'tooLittle';
 
@@ -48,15 +50,19 @@ export function masteryOf(record: readonly Evidence[], skills: readonly Skill[])
   const plain = { tries: 0, slips: 0, doubts: 0 };
   const weighed = { ...plain };
   let [activeMs, streak, isOneStep] = [0, 0, true];
+  let lastDoubtAt = '';
   for (const row of record) {
     const age = plain.tries + plain.doubts;
     if (age >= RECENT_TRIES) break;
     if (!skills.includes(row.skill)) continue;
     const weight = 0.5 ** (age / HALF_LIFE_TRIES);
     for (const count of COUNTS) {
+      // One mistake is one doubt, however many of these skills it needed.
+      if (count === 'doubts' && row.answeredAt === lastDoubtAt) continue;
       plain[count] += row[count];
       weighed[count] += row[count] * weight;
     }
+    if (row.doubts > 0) lastDoubtAt = row.answeredAt ?? '';
     activeMs += row.activeMs;
     if (plain.slips + plain.doubts === 0) streak = plain.tries;
     if (age === 0) isOneStep = isFact(row.skill) || techniqueOf(row.skill) !== undefined;

@@ -53,8 +53,8 @@ export const COST = {
   /** In a way of the child's own to the right digit and remainder. */
   eachOwnStroke: 0.6,
   mostForOwnWay: 9,
-  /** Whatever is done once an earlier slip has left no right move. */
-  noRightMove: 3.2,
+  /** Any digit, once an earlier slip has left none that is right. */
+  noRightDigit: 3.2,
 
   // Work that cannot be followed
   answerOnly: 6,

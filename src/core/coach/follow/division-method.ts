@@ -128,7 +128,7 @@ export function divisionMethod(
         if (own < lowestPlace || own > state.lastPlace) continue;
         const ways = waysFor(own, state.stage);
         const entry = ways.estimate('0', () => value);
-        const cost = hasRightDigit ? COST.wildGuess + COST.uncorrected : COST.noRightMove;
+        const cost = hasRightDigit ? COST.wildGuess + COST.uncorrected : COST.noRightDigit;
         leads.push(
           begin(reading([at, to], [entry], 'unjudged', cost), {
             ways,

@@ -1,5 +1,6 @@
 import { sum } from '../../number/counts';
 import { plus, type Decimal } from '../../number/decimal';
+import { movesBetween } from '../../soroban/moves';
 import type { Moment } from '../../soroban/trace';
 import { changeOf, type Entry } from '../../tasks/entry';
 import { kindsOf, type Slip, type SlipKind } from '../slips';
@@ -79,6 +80,11 @@ export function linesOf({ best, chances }: Alignment, moments: readonly Moment[]
         : { ...line, verdict: 'unjudged' };
     });
   }
+
+  // With no step right and no move to spare, slips at every step are less likely than a bare answer.
+  const isDirect = moments.length - 1 <= movesBetween('0', moments.at(-1)?.value ?? '0').length;
+  const isAllWrong = best.length > 1 && best.every(({ verdict }) => verdict === 'wrong');
+  if (isDirect && isAllWrong && best.some(({ from, to }) => from === to)) return [joined(best)];
 
   return runsOf(best, isInDoubt)
     .flatMap((run) =>

@@ -95,6 +95,18 @@ export function readerOf(track: Track): Reader {
     return hiddenCost(entries) + coincidenceCost(entries, from, to);
   }
 
+  function answerOnlyCost(entries: readonly Entry[], at: number): number {
+    const mostMoves = track.stretch(at, at).rods.length * 2 * STROKES_PER_VISIT;
+    if (entries.length === 1 || track.last - at > mostMoves) return Infinity;
+    const coincidences = coincidenceCost(entries, at, track.last);
+    // A quotient often comes from the head, however many steps it stands for.
+    const isQuotient = entries[0]?.purpose.kind === 'dividend' && coincidences === 0;
+    const steps = isQuotient ? 0 : Math.min(MOST_STEPS_NOT_SHOWN, entries.length);
+    const begun = at > 0 ? COST.inHead : 0;
+    const waste = 2 * directWaste(track.stretch(at, track.last));
+    return COST.answerOnly + COST.eachStepNotShown * steps + begun + coincidences + waste;
+  }
+
   function numberAccount(stretch: Stretch, { count, slip, cost }: WrongNumber): Account {
     const { from, to } = stretch;
     if (slip.kind !== 'twice') return { slips: [slip], cost: cost + wasteIn(stretch) };
@@ -162,26 +174,14 @@ export function readerOf(track: Track): Reader {
         ),
     rest(entries, at, verdict) {
       const digitCount = sum(entries.map(({ amount }) => amount.length));
-      const lost =
-        COST.lost +
-        COST.eachLostDigit * digitCount +
-        COST.eachLostMove * Math.min(MOST_LOST_MOVES, track.last - at);
-      // A short quotient is the commonest answer to come from the head, however many steps it stands for.
-      const stepsNotShown =
-        entries[0]?.purpose.kind === 'dividend'
-          ? 0
-          : Math.min(MOST_STEPS_NOT_SHOWN, entries.length);
-      const couldBeAnswer =
-        entries.length > 1 &&
-        track.last - at <= track.stretch(at, at).rods.length * 2 * STROKES_PER_VISIT;
-      const answerOnly = couldBeAnswer
-        ? COST.answerOnly +
-          (at > 0 ? COST.inHead : 0) +
-          COST.eachStepNotShown * stepsNotShown +
-          coincidenceCost(entries, at, track.last) +
-          2 * directWaste(track.stretch(at, track.last))
-        : Infinity;
-      return reading([at, track.last], entries, verdict, Math.min(lost, answerOnly));
+      const moveCount = Math.min(MOST_LOST_MOVES, track.last - at);
+      const lost = COST.lost + COST.eachLostDigit * digitCount + COST.eachLostMove * moveCount;
+      return reading(
+        [at, track.last],
+        entries,
+        verdict,
+        Math.min(lost, answerOnlyCost(entries, at)),
+      );
     },
   };
 }
@@ -210,7 +210,7 @@ export function dearer(read: Reading, extra: number): Reading {
 /** There is too little on the beads to take the entries from, so nothing done here is a new slip. */
 export function withNoRightMove({ from, to, entries, accounts }: Reading): Reading {
   const least = Math.min(...accounts.map(({ cost }) => cost));
-  return reading([from, to], entries, 'unjudged', Math.max(COST.noRightMove, least - COST.habit));
+  return reading([from, to], entries, 'unjudged', least - COST.habit);
 }
 
 function hiddenCost({ length }: readonly Entry[]): number {
