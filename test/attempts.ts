@@ -2,7 +2,7 @@ import { decimal } from '@/core/number/decimal';
 import { digitAt } from '@/core/number/digits';
 import { mark } from '@/core/session/marking';
 import { movesBetween, valueAfter } from '@/core/soroban/moves';
-import { wholeFrame } from '@/core/soroban/soroban';
+import { valueOf, wholeFrame } from '@/core/soroban/soroban';
 import { solve } from '@/core/tasks/solution';
 
 const taskFor =
@@ -43,4 +43,16 @@ export function properTotals(task, guess?) {
   return solve(task, guess)
     .flatMap(({ steps }) => steps.flatMap(({ moves }) => moves))
     .map((move) => (value = valueAfter(value, move)));
+}
+
+/** Moves real beads to the end of the parts, and throws if a bead or a rod is not there. */
+export function playMoves(parts, { rodCount, unitRod }) {
+  const rods = Array.from({ length: rodCount }, () => ({ five: 0, ones: 0 }));
+  for (const { rod, amount } of parts.flatMap(({ steps }) => steps.flatMap(({ moves }) => moves))) {
+    const beads = rods[rod + unitRod];
+    beads[Math.abs(amount) === 5 ? 'five' : 'ones'] += amount;
+    if (![0, 5].includes(beads.five) || beads.ones < 0 || beads.ones > 4)
+      throw new Error(`No bead for ${amount} on rod ${rod}`);
+  }
+  return valueOf({ digits: rods.map(({ five, ones }) => five + ones), unitRod });
 }

@@ -39,6 +39,11 @@ export function roundHalfUp(value: Decimal, places: number): Decimal {
   return decimal(new Exact(value).round(places, Big.roundHalfUp));
 }
 
+/** Drops every digit after that many places. */
+export function cutOff(value: Decimal, places: number): Decimal {
+  return decimal(new Exact(value).round(places, Big.roundDown));
+}
+
 /** Moves the digits that many places to the left: `shift(25, -1)` is 2.5. */
 export function shift(value: Decimal | number, places: number): Decimal {
   return decimal(`${value}e${places}`);

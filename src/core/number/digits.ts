@@ -15,8 +15,18 @@ export function digitCount(value: Decimal): number {
 /** Every place that any of the numbers is written on, from the left, as an abacus is worked. */
 export function placesOf(...values: Decimal[]): number[] {
   const whole = Math.max(...values.map(digitCount));
-  const fraction = Math.max(...values.map((value) => value.split('.')[1]?.length ?? 0));
+  const fraction = Math.max(...values.map(decimalPlaces));
   return Array.from({ length: whole + fraction }, (_, index) => whole - 1 - index);
+}
+
+/** The place of the first digit that is not zero: 1 for 47.02, and −2 for 0.02. */
+export function headPlace(value: Decimal): number {
+  return placesOf(value).find((place) => digitAt(value, place) > 0) ?? 0;
+}
+
+/** How many digits stand after the point. */
+export function decimalPlaces(value: Decimal): number {
+  return value.split('.')[1]?.length ?? 0;
 }
 
 /** As on a paper: "−1,562.9". */

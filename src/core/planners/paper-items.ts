@@ -1,8 +1,5 @@
-import { digitCount, placesOf } from '../number/digits';
 import type { Random } from '../number/random';
 import type { Item } from '../session/item';
-import { quotientRod } from '../session/marking';
-import type { Frame } from '../soroban/soroban';
 import {
   countOf,
   isWritten,
@@ -13,7 +10,8 @@ import { disciplineOf, rodCountOf, type Grade } from '../syllabus/grades';
 import { composeDecimals } from '../tasks/compose-decimals';
 import { composeLists } from '../tasks/compose-lists';
 import { composeProducts } from '../tasks/compose-products';
-import { answerOf, type Task } from '../tasks/task';
+import { frameFor } from '../tasks/frame';
+import type { Task } from '../tasks/task';
 import { promptOf } from './graded';
 
 /** A subject's problems. Fewer than the paper has keep its proportions. */
@@ -51,14 +49,6 @@ export function inputOnScreen(
   tasks: readonly Task[],
 ): Item['input'] {
   if (disciplineOf(subject.mode) !== 'abacus') return { kind: 'keypad' };
-  const needed = frameFor(tasks);
-  const frame = { ...needed, rodCount: Math.max(needed.rodCount, rodCountOf(grade)) };
+  const frame = frameFor(tasks, rodCountOf(grade));
   return isWritten(subject) ? { kind: 'keypad', frame, decimals: true } : { kind: 'beads', frame };
-}
-
-function frameFor(tasks: readonly Task[]): Frame {
-  const numbers = tasks.flatMap((task) => [...task.operands, answerOf(task)]);
-  const unitRod = Math.abs(Math.min(...placesOf(...numbers)));
-  const whole = tasks.map((task) => digitCount(answerOf(task)) + (quotientRod(task) ?? 1));
-  return { rodCount: Math.max(...whole, ...numbers.map(digitCount)) + unitRod, unitRod };
 }

@@ -1,8 +1,9 @@
-import { decimal, shift, type Decimal } from '../number/decimal';
-import { digitAt, digitCount, placesOf } from '../number/digits';
+import { cutOff, minus, shift, type Decimal } from '../number/decimal';
+import { decimalPlaces, digitAt, digitCount, placesOf } from '../number/digits';
 import { parseTypedNumber } from '../number/typed-number';
 import { lastValueOf } from '../soroban/trace';
-import { answerOf, type Task } from '../tasks/task';
+import { quotientOffset } from '../tasks/division';
+import { answerOf, unroundedOf, type Task } from '../tasks/task';
 import type { Attempt } from './attempt';
 import { frameOf, isProblem, type Item } from './item';
 import type { Work } from './work';
@@ -23,7 +24,7 @@ export interface WrongDigit {
 
 /** Where the proper division method leaves the ones of the quotient. */
 export function quotientRod(task: Task): number | undefined {
-  return task.op === 'div' ? digitCount(task.operands[1]) + 1 : undefined;
+  return task.op === 'div' ? quotientOffset(task.operands[1]) : undefined;
 }
 
 /** A quotient may stand at the unit rod or at the quotient rod; its length tells which is meant. */
@@ -31,11 +32,8 @@ export function readBeads(task: Task, beads: Decimal): BeadAnswer {
   const onesRod = quotientRod(task);
   if (onesRod === undefined || digitCount(beads) < digitCount(answerOf(task)) + 2)
     return { value: beads, onesRod: 0, leftOver: '0' };
-  return {
-    value: decimal(beads.slice(0, -onesRod) || 0),
-    onesRod,
-    leftOver: decimal(beads.slice(-onesRod)),
-  };
+  const value = cutOff(shift(beads, -onesRod), decimalPlaces(unroundedOf(task)));
+  return { value, onesRod, leftOver: minus(beads, shift(value, onesRod)) };
 }
 
 export function isRightOnBeads(task: Task, beads: Decimal): boolean {

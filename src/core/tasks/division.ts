@@ -1,5 +1,14 @@
-import { decimal, divide, isNegative, minus, plus, shift, type Decimal } from '../number/decimal';
-import { digitAt, digitCount, placesOf } from '../number/digits';
+import {
+  cutOff,
+  decimal,
+  divide,
+  isNegative,
+  minus,
+  plus,
+  shift,
+  type Decimal,
+} from '../number/decimal';
+import { digitAt, headPlace, placesOf } from '../number/digits';
 import { changeOf, type Entry, type Purpose } from './entry';
 
 /** Chooses the digit that is tried first at one stage of a division. */
@@ -17,13 +26,13 @@ export interface QuotientDigit {
   readonly takeAgain: Entry;
 }
 
-/** How many rods left of its own place a quotient digit stands. */
+/** How many rods left of its own place a quotient digit stands; right of it, if negative. */
 export function quotientOffset(divisor: Decimal): number {
-  return digitCount(divisor) + 1;
+  return headPlace(divisor) + 2;
 }
 
 export function quotientDigit(divisor: Decimal, place: number, stage: number): QuotientDigit {
-  const head = digitCount(divisor) - 1;
+  const head = headPlace(divisor);
   const rod = place + quotientOffset(divisor);
   const entry = (purpose: Purpose, amount: Decimal | number, on: number, at?: number): Entry => ({
     purpose,
@@ -93,5 +102,5 @@ export function divisionEntries(
 
 /** The digits from a place leftwards, as a whole number. */
 function digitsFrom(value: Decimal, place: number): Decimal {
-  return decimal(shift(value, -place).replace(/\..*/, ''));
+  return cutOff(shift(value, -place), 0);
 }

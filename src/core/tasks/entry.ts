@@ -3,6 +3,8 @@ import { shift, type Decimal } from '../number/decimal';
 /** Why a number goes on or off the abacus. */
 export type Purpose =
   | { readonly kind: 'term' | 'dividend' }
+  /** A 1 is put on a higher rod so that a subtraction will go, and taken off if it comes back. */
+  | { readonly kind: 'borrow' | 'repay' }
   | { readonly kind: 'product'; readonly left: number; readonly right: number }
   | {
       readonly kind: 'estimate';

@@ -29,6 +29,8 @@ export const METHOD_SKILLS = [
   // Choosing a quotient digit: where the first guess is right, and where it must be corrected.
   'quotient:digit',
   'quotient:corrected',
+  // Borrowing a 1, paying it back, and reading a total that is still below zero.
+  'below-zero',
 ] as const;
 export type MethodSkill = (typeof METHOD_SKILLS)[number];
 
@@ -66,6 +68,9 @@ export function placingSkill({ purpose, stage }: Entry): MethodSkill {
     case 'term':
     case 'dividend':
       return 'enter';
+    case 'borrow':
+    case 'repay':
+      return 'below-zero';
     case 'product':
       if (purpose.left * purpose.right < 10) return 'product:small';
       return stage === 0 ? 'product:first' : 'product:later';

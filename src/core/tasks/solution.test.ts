@@ -1,39 +1,20 @@
-import { div, list, mul } from '@test/attempts';
+import { div, list, mul, playMoves } from '@test/attempts';
 
-import { decimal } from '../number/decimal';
 import { seededRandom } from '../number/random';
 import { composeTasks } from '../planners/compose';
 import { isRightOnBeads } from '../session/marking';
+import { wholeFrame } from '../soroban/soroban';
 import { GRADES, MODES, rodCountOf } from '../syllabus/grades';
 import { skillsOf } from './skills';
 import { solve } from './solution';
-
-/** Moves real beads, and throws if one is not there to be moved. */
-function play(moves, rodCount) {
-  const rods = Array.from({ length: rodCount }, () => ({ five: 0, ones: 0 }));
-  for (const { rod, amount } of moves) {
-    if (Math.abs(amount) === 5) rods[rod].five += amount;
-    else rods[rod].ones += amount;
-    const { five, ones } = rods[rod];
-    if (![0, 5].includes(five) || ones < 0 || ones > 4)
-      throw new Error(`No bead for ${amount} on rod ${rod}`);
-  }
-  return decimal(
-    rods
-      .map(({ five, ones }) => five + ones)
-      .reverse()
-      .join(''),
-  );
-}
 
 test.each(MODES.flatMap((mode) => GRADES.map((grade) => [mode, grade])))(
   '%s %d: the moves are legal and end on an answer that Check accepts',
   (mode, grade) => {
     const tasks = [1, 2, 3].flatMap((seed) => composeTasks(grade, mode, 10, seededRandom(seed)));
-    const refused = tasks.filter((task) => {
-      const moves = solve(task).flatMap(({ steps }) => steps.flatMap((step) => step.moves));
-      return !isRightOnBeads(task, play(moves, rodCountOf(grade)));
-    });
+    const refused = tasks.filter(
+      (task) => !isRightOnBeads(task, playMoves(solve(task), wholeFrame(rodCountOf(grade)))),
+    );
     expect(refused).toEqual([]);
   },
 );

@@ -1,9 +1,10 @@
 import { decimal, plus, type Decimal } from '../number/decimal';
 import { digitAt, placesOf } from '../number/digits';
 import { termSteps, type DigitStep } from '../soroban/moves';
+import { listEntries } from './below-zero';
 import { divisionEntries, type Guess } from './division';
 import { changeOf, type Entry } from './entry';
-import { answerOf, type Task } from './task';
+import { answerOf, unroundedOf, type Task } from './task';
 
 /** An entry, with the moves that make it from a given total. */
 export interface Part extends Entry {
@@ -37,16 +38,11 @@ export function entriesOf(task: Task, guess = BY_ESTIMATE): Entry[] {
     case 'list':
     case 'set':
     case 'read':
-      return task.operands.map((amount, stage) => ({
-        purpose: { kind: 'term' },
-        amount,
-        rod: 0,
-        stage,
-      }));
+      return listEntries(task.operands);
     case 'mul':
       return productEntries(...task.operands);
     case 'div':
-      return divisionEntries(task.operands, answerOf(task), guess);
+      return divisionEntries(task.operands, unroundedOf(task), guess);
   }
 }
 

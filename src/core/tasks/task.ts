@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import {
   abs,
+  cutOff,
   decimalSchema,
   divide,
   isNegative,
@@ -49,6 +50,13 @@ export function answerOf(task: Task): Decimal {
     case 'pair':
       return minus(task.operands[1], task.operands[0]);
   }
+}
+
+/** What the work comes to before rounding. A division goes one digit past the last place kept. */
+export function unroundedOf(task: Task): Decimal {
+  if (task.op === 'mul') return times(...task.operands);
+  if (task.op !== 'div' || task.places === undefined) return answerOf(task);
+  return cutOff(divide(...task.operands), task.places + 1);
 }
 
 export function signOf(term: Decimal): '+' | '−' {

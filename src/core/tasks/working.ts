@@ -2,7 +2,7 @@ import { abs, plus, runningTotals, shift, times, type Decimal } from '../number/
 import { digitAt, placesOf, writeNumber } from '../number/digits';
 import type { Entry } from './entry';
 import { entriesOf } from './solution';
-import { answerOf, signOf, writeTask, type Task } from './task';
+import { answerOf, signOf, unroundedOf, writeTask, type Task } from './task';
 
 /** One line of a task worked on paper. */
 export interface WorkedLine {
@@ -18,7 +18,9 @@ export interface WorkedLine {
 /** A list term by term, and a product or a quotient place by place, in the order of the beads. */
 export function workingOf(task: Task): WorkedLine[] {
   if (task.op !== 'mul' && task.op !== 'div') {
-    const terms = entriesOf(task).map(({ amount }) => amount);
+    const terms = entriesOf(task).flatMap(({ purpose, amount }) =>
+      purpose.kind === 'term' ? amount : [],
+    );
     const totals = runningTotals(terms);
     return terms.map((term, key) => ({
       step: `${key === 0 ? '' : signOf(term)}${writeNumber(abs(term))}`,
@@ -30,7 +32,7 @@ export function workingOf(task: Task): WorkedLine[] {
   const { op } = task;
   const [left, right] = task.operands;
   const answer = answerOf(task);
-  const split = op === 'mul' ? left : answer;
+  const split = op === 'mul' ? left : unroundedOf(task);
   const lines = placesOf(split)
     .filter((place) => digitAt(split, place) > 0)
     .map((key): WorkedLine => {

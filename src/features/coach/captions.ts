@@ -41,6 +41,11 @@ export function stepCaption(t: TFunction, part: Part, step: DigitStep | undefine
       lead: t('coach.purpose.lower', { ...purpose }),
       detail: t('coach.makeIt', { total: purpose.left - 1 }),
     };
+  if (purpose.kind === 'borrow' || purpose.kind === 'repay')
+    return {
+      lead: t(`decimals.${purpose.kind}.why`),
+      detail: t(`decimals.${purpose.kind}.how`, { loan: writeNumber(shift(1, part.rod)) }),
+    };
 
   const why =
     purpose.kind === 'term' ? '' : t(`coach.purpose.${purpose.kind}`, { ...purpose, amount });

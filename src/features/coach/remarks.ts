@@ -3,7 +3,7 @@ import type { Line } from '@/core/coach/follow/lines';
 import type { SlipKind } from '@/core/coach/slips';
 import { abs, isNegative, minus, shift } from '@/core/number/decimal';
 import { writeNumber } from '@/core/number/digits';
-import type { Entry } from '@/core/tasks/entry';
+import { changeOf, type Entry } from '@/core/tasks/entry';
 import { writeTerm, type Task } from '@/core/tasks/task';
 import type { TFunction } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
@@ -26,6 +26,9 @@ export function entryLabel(t: TFunction, entry: Entry): string {
     case 'dividend':
     case 'takeAgain':
       return writeNumber(amount);
+    case 'borrow':
+    case 'repay':
+      return t(`decimals.${purpose.kind}.label`);
     case 'giveBack':
       return `+${writeNumber(amount)}`;
     case 'product':
@@ -71,10 +74,7 @@ function factWords(t: TFunction, task: Task, fact: Fact): Caption {
 
 /** "69 + 65", from the total that the child had. */
 function sumWords({ before, entries }: Line): string {
-  const [first = '0', ...terms] = [
-    ...(before === '0' ? [] : [before]),
-    ...entries.map(({ amount }) => amount),
-  ];
+  const [first = '0', ...terms] = [...(before === '0' ? [] : [before]), ...entries.map(changeOf)];
   return [writeNumber(first), ...terms.map(writeTerm)].join(' ');
 }
 
@@ -93,6 +93,9 @@ function stepWords(t: TFunction, line: Line, entry: Entry): string {
     case 'giveBack':
     case 'takeAgain':
       return t('coach.stepName.correcting');
+    case 'borrow':
+    case 'repay':
+      return t(`decimals.${entry.purpose.kind}.name`);
   }
 }
 

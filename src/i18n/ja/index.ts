@@ -2,6 +2,7 @@ export { abacus } from './abacus';
 export { coach } from './coach';
 export { common } from './common';
 export { course } from './course';
+export { decimals } from './decimals';
 export { exam } from './exam';
 export { flash } from './flash';
 export { freePlay } from './free-play';
