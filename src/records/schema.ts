@@ -74,6 +74,11 @@ export const chains = sqliteTable(
   ],
 );
 
+// SQLite uses a partial index only for a query that repeats its condition literally.
+export const canBeBest = sql`ending = 'finished' and isRetry = 0`;
+export const isAnswered = sql`userAnswer is not null`;
+export const awaitsCoach = sql`isCoached = 0`;
+
 export const sessions = sqliteTable(
   'sessions',
   {
@@ -109,6 +114,9 @@ export const sessions = sqliteTable(
     index('sessions_by_chain').on(table.chainId, table.part),
     index('sessions_by_kind').on(table.learnerId, table.kind, table.startedAt),
     index('sessions_by_day').on(table.learnerId, table.localDate, table.activeMs),
+    index('sessions_by_score')
+      .on(table.learnerId, table.kind, table.source, table.correct)
+      .where(canBeBest),
   ],
 );
 
@@ -118,10 +126,6 @@ export const plans = sqliteTable('plans', {
     .references(() => sessions.id, { onDelete: 'cascade' }),
   plan: text().notNull(),
 });
-
-// SQLite uses a partial index only for a query that repeats its condition literally.
-export const isAnswered = sql`userAnswer is not null`;
-export const awaitsCoach = sql`isCoached = 0`;
 
 export const attempts = sqliteTable(
   'attempts',
@@ -195,15 +199,19 @@ export const gradePasses = sqliteTable(
 );
 
 /** One for each sitting that was passed. It belongs to the learner of its chain. */
-export const certificates = sqliteTable('certificates', {
-  chainId: text()
-    .primaryKey()
-    .references(() => chains.id, { onDelete: 'cascade' }),
-  syllabus: text().$type<Syllabus>().notNull(),
-  grade: integer().$type<Grade>().notNull(),
-  discipline: text().$type<Discipline>().notNull(),
-  localDate: text().notNull(),
-});
+export const certificates = sqliteTable(
+  'certificates',
+  {
+    chainId: text()
+      .primaryKey()
+      .references(() => chains.id, { onDelete: 'cascade' }),
+    syllabus: text().$type<Syllabus>().notNull(),
+    grade: integer().$type<Grade>().notNull(),
+    discipline: text().$type<Discipline>().notNull(),
+    localDate: text().notNull(),
+  },
+  (table) => [index('certificates_by_grade').on(table.syllabus, table.discipline, table.grade)],
+);
 
 /** What came of one session of a course unit. They are ordered by id, which no clock can upset. */
 export const rounds = sqliteTable(

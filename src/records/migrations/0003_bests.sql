@@ -1,0 +1,2 @@
+CREATE INDEX `certificates_by_grade` ON `certificates` (`syllabus`,`discipline`,`grade`);--> statement-breakpoint
+CREATE INDEX `sessions_by_score` ON `sessions` (`learnerId`,`kind`,`source`,`correct`) WHERE ending = 'finished' and isRetry = 0;
