@@ -32,17 +32,19 @@ export function dependsOn(unit: Unit, other: Unit): boolean {
   return subjectOf(unit) !== 'mitori' || subjectOf(other) === 'mitori';
 }
 
+const OWN_SKILLS = new Map(UNITS.map(({ id, exercise }) => [id, ownSkills(exercise)]));
+
 /** Entering a number as it is written comes with the first units, and is no unit's own. */
 export function skillsTaughtBy(units: readonly Unit[]): Set<Skill> {
-  return new Set(['enter', ...units.flatMap(({ exercise }) => ownSkills(exercise))]);
+  return new Set(['enter', ...units.flatMap(({ id }) => OWN_SKILLS.get(id) ?? [])]);
 }
 
 /** The first unit that has problems for a skill. */
 export function unitTeaching(skill: Skill): Unit | undefined {
   if (skill === 'enter') return unitOf('two-digits');
   return UNITS.find(
-    ({ exercise }) =>
-      ownSkills(exercise).includes(skill) &&
+    ({ id, exercise }) =>
+      OWN_SKILLS.get(id)?.includes(skill) &&
       (exercise.kind !== 'moves' || casesOf(exercise).some(({ group }) => group === skill)),
   );
 }
