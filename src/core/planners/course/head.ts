@@ -1,14 +1,16 @@
 import { leastBy } from '../../number/counts';
 import type { Plan } from '../../session/plan';
 import { hasPassed, headSubjects, type Subject } from '../../syllabus/course/gates';
-import { HEAD_UNITS, PATH_UNITS, subjectOf } from '../../syllabus/course/path';
+import { HEAD_UNITS, PATH_UNITS } from '../../syllabus/course/path';
 import { STAGES } from '../../syllabus/course/stages';
 import { unitOf, type Unit } from '../../syllabus/course/units';
 import { GRADES, MODES, signOfMode } from '../../syllabus/grades';
+import { ownSkills } from '../../tasks/course/exercise';
+import type { Skill } from '../../tasks/skills';
 import { planSubject, type Room } from './grade-work';
-import { gradeInHand, isDone, solidUnits } from './place';
+import { gradeInHand, isDone } from './place';
 import type { CourseRecord } from './record';
-import { nextStep, planStep, type Planning } from './unit';
+import { canSumInHead, nextStep, planStep, type Planning } from './unit';
 
 /** The next unit in the head, or one that is due, or else a mental or flash grade. */
 export function planHead(planning: Planning, room: Room): Plan | undefined {
@@ -31,24 +33,22 @@ export function planHead(planning: Planning, room: Room): Plan | undefined {
   return unit && planStep({ unit, step: 'review' }, planning, room.ms);
 }
 
-/** A picture waits until its numbers have been read, and a sum until its moves are solid. */
+/** Each waits for the unit that it rests on, and a sum also for moves that are solid. */
 export function openHeadUnits(record: CourseRecord): Unit[] {
-  const solid = solidUnits(record);
-  return HEAD_UNITS.filter(({ restsOn }) =>
-    PATH_UNITS.slice(0, restsOn && unitOf(restsOn).number).every((unit) =>
-      unit.exercise.kind === 'moves' ? solid.includes(unit) : isDone(unit, record),
-    ),
+  return HEAD_UNITS.filter(
+    ({ exercise, restsOn }) =>
+      (!restsOn || isDone(unitOf(restsOn), record)) &&
+      (exercise.kind === 'picture' || canSumInHead(record)),
   );
 }
 
 /** The next grade of each mental and flash mode, as far as the beads allow. */
 export function subjectsInHead(record: CourseRecord): Subject[] {
   if (!HEAD_UNITS.every((unit) => isDone(unit, record))) return [];
-  const solid = solidUnits(record);
   const furthest = gradeInHand(record, record.hasPro);
   const open = GRADES.filter((grade) => grade >= furthest)
     .flatMap(headSubjects)
-    .filter((subject) => unitsUnder(subject).every((unit) => solid.includes(unit)));
+    .filter((subject) => skillsUnder(subject).every((skill) => record.solid.has(skill)));
   return MODES.flatMap((mode) => {
     const ladder = open.filter((subject) => subject.mode === mode);
     const passed = ladder.findLastIndex((subject) => hasPassed(subject, record.passes));
@@ -57,10 +57,10 @@ export function subjectsInHead(record: CourseRecord): Subject[] {
 }
 
 /** The head runs a grade behind the beads, and even its first grade has combined moves. */
-function unitsUnder({ grade, mode }: Subject): Unit[] {
+function skillsUnder({ grade, mode }: Subject): Skill[] {
+  const taughtFor = Math.max(STAGES.longDivision, Math.min(STAGES.combined, grade + 1));
+  const kinds = signOfMode(mode) === '+' ? ['moves'] : ['moves', 'long-work'];
   return PATH_UNITS.filter(
-    (unit) =>
-      unit.grade >= Math.max(STAGES.longDivision, Math.min(STAGES.combined, grade + 1)) &&
-      (signOfMode(mode) !== '+' || subjectOf(unit) === 'mitori'),
-  );
+    (unit) => unit.grade >= taughtFor && kinds.includes(unit.exercise.kind),
+  ).flatMap(({ exercise }) => ownSkills(exercise));
 }

@@ -4,8 +4,7 @@ import { STAGES } from '../../syllabus/course/stages';
 import type { Unit } from '../../syllabus/course/units';
 import { unitNeedsPro } from '../../syllabus/course/views';
 import { GRADES, gradeNeedsPro, HARDEST_FREE_GRADE, type Grade } from '../../syllabus/grades';
-import { ownSkills } from '../../tasks/course/exercise';
-import type { CourseRecord, Place } from './record';
+import type { Place } from './record';
 
 /** Passed, or taken as known. */
 export function isDone({ id }: Unit, { start, passed }: Place): boolean {
@@ -40,13 +39,4 @@ export function stopInHand(place: Place, hasPro: boolean): Stop {
   return unit && (isBeyondGate || !isReached(grade, place))
     ? { kind: 'unit', unit }
     : { kind: 'gate', grade };
-}
-
-/** Learnt or taken as known, with nothing of theirs slipping now. */
-export function solidUnits({ start, learnt, slipping }: CourseRecord): Unit[] {
-  return PATH_UNITS.filter(
-    ({ id, exercise }) =>
-      (learnt.includes(id) || start?.known.includes(id)) &&
-      !ownSkills(exercise).some((skill) => slipping.includes(skill)),
-  );
 }

@@ -80,8 +80,9 @@ export interface CourseRecord extends CourseHistory {
   readonly hasPro: boolean;
   /** The units whose review is due, the most pressing first. */
   readonly due: readonly UnitId[];
-  /** The skills that need work, those with most slips first. Table facts have their own map. */
+  /** The units' skills that need work, the worst first. Table facts have their own map. */
   readonly slipping: readonly Skill[];
+  readonly solid: ReadonlySet<Skill>;
 }
 
 export const RECENT_ROUNDS = 12;

@@ -7,7 +7,7 @@ import type { CourseRecord } from './record';
 import { planStep, unitOfSession, type Planning, type Step } from './unit';
 
 /** Any more would leave no time for what is due. */
-const MOST_MENDED = 2;
+const MOST_MENDED = 3;
 
 /** What has been slipping, then what is due, then facts that are not yet quick: each once a day. */
 export function planReview(planning: Planning, roomMs: number): Plan | undefined {

@@ -1,4 +1,4 @@
-import { masteryOf, type SkillRecord } from '../../coach/mastery';
+import type { SkillRecord } from '../../coach/mastery';
 import {
   dependsOn,
   HEAD_UNITS,
@@ -8,9 +8,9 @@ import {
 } from '../../syllabus/course/path';
 import type { Unit } from '../../syllabus/course/units';
 import { disciplineOf, GRADES } from '../../syllabus/grades';
-import { skillsOfTechnique } from '../../tasks/skills';
 import { isDone } from './place';
 import type { Place, Start } from './record';
+import { soundUnits } from './solid';
 
 export const BEGINNER: Start = { known: [], grade: GRADES[0] };
 
@@ -40,12 +40,9 @@ export function startFromRecords(
 ): Start | undefined {
   const isCovered = (unit: Unit): boolean =>
     passes.some(({ grade, mode }) => mode === subjectOf(unit) && grade <= unit.grade);
-  const isSound = ({ exercise }: Unit): boolean =>
-    exercise.kind === 'moves' &&
-    ['solid', 'slow'].includes(masteryOf(skills, skillsOfTechnique(exercise.technique)).standing);
-
+  const sound = soundUnits(skills);
   const sums = PATH_UNITS.filter(({ exercise }) => exercise.kind === 'moves');
-  const firstUnsound = sums.findIndex((unit) => !isCovered(unit) && !isSound(unit));
+  const firstUnsound = sums.findIndex((unit) => !isCovered(unit) && !sound.includes(unit));
   const shown = [
     ...PATH_UNITS.filter(isCovered),
     ...(firstUnsound === -1 ? sums : sums.slice(0, firstUnsound)),

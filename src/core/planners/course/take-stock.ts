@@ -1,14 +1,23 @@
-import { slippingSkills } from '../../coach/mastery';
-import { isFact, type Skill } from '../../tasks/skills';
+import { masteryOf, slippingSkills } from '../../coach/mastery';
+import { unitTeaching } from '../../syllabus/course/path';
+import { isFact } from '../../tasks/skills';
 import type { CourseHistory, CourseRecord } from './record';
+import { solidSkills } from './solid';
 import { dueUnits } from './spacing';
 
 /** Works out what needs going over today. It brings in the scheduler, so load it on demand. */
 export function takeStock(history: CourseHistory, today: string, hasPro: boolean): CourseRecord {
-  const slips = history.skills.filter((row) => row.slips > 0);
-  const countOf = (skill: Skill): number => slips.filter((row) => row.skill === skill).length;
   const slipping = slippingSkills(history.skills)
-    .filter((skill) => !isFact(skill))
-    .sort((one, other) => countOf(other) - countOf(one));
-  return { ...history, today, hasPro, slipping, due: dueUnits(history, history.rounds, today) };
+    .filter((skill) => !isFact(skill) && unitTeaching(skill))
+    .map((skill) => ({ skill, share: masteryOf(history.skills, [skill]).recentSlipShare }))
+    .sort((one, other) => other.share - one.share)
+    .map(({ skill }) => skill);
+  return {
+    ...history,
+    today,
+    hasPro,
+    slipping,
+    solid: solidSkills(history, slipping),
+    due: dueUnits(history, history.rounds, today),
+  };
 }

@@ -5,6 +5,7 @@ import { DAY_PARTS, type DayPart, type Plan } from '../../session/plan';
 import type { Session } from '../../session/session';
 import { gateSubjects, hasPassed } from '../../syllabus/course/gates';
 import { dependsOn, PATH_UNITS } from '../../syllabus/course/path';
+import { GRADES } from '../../syllabus/grades';
 import { needsRest, planWeakest, type Room } from './grade-work';
 import { openHeadUnits, planHead, subjectsInHead } from './head';
 import { spentMs } from './pace';
@@ -81,18 +82,22 @@ function planNew(planning: Planning, untilMs: number): Plan | undefined {
     return ms + SLACK_MS > SCRAP_MS ? planStep(step, planning, ms + SLACK_MS) : undefined;
   if (ms < SLACK_MS) return undefined;
 
-  const grade = gradeInHand(record, record.hasPro);
-  const subjects = isReached(grade, record) ? gateSubjects(grade) : [];
+  const inHand = gradeInHand(record, record.hasPro);
+  const grade = GRADES.findLast((one) => one >= inHand && isReached(one, record));
+  const subjects = grade ? gateSubjects(grade) : [];
   const unpassed = subjects.filter((subject) => !hasPassed(subject, record.passes));
   const room = roomForGrade(planning, ms);
   if (step) {
     const atGate = needsRest(unpassed, record) ? undefined : planWeakest(unpassed, planning, room);
     return atGate ?? planStep(step, planning, ms);
   }
-  const isAtTheTop = subjects.length > 0 && unpassed.length === 0;
+  const isAllPassed = subjects.length > 0 && unpassed.length === 0;
   return (
-    planWeakest(isAtTheTop ? [...subjects, ...subjectsInHead(record)] : subjects, planning, room) ??
-    planWhileStuck(planning, ms)
+    planWeakest(
+      isAllPassed ? [...subjects, ...subjectsInHead(record)] : subjects,
+      planning,
+      room,
+    ) ?? planWhileStuck(planning, ms)
   );
 }
 

@@ -5,14 +5,14 @@ import { PRACTICE, type Plan } from '../../session/plan';
 import { linesOf } from '../../session/score';
 import type { Session } from '../../session/session';
 import type { UnitStep } from '../../session/source';
-import { PATH_UNITS, skillsTaughtBy } from '../../syllabus/course/path';
+import { skillsTaughtBy } from '../../syllabus/course/path';
 import { unitOf, type Unit } from '../../syllabus/course/units';
-import type { Skill } from '../../tasks/skills';
+import { unitsOfDrill } from '../../syllabus/course/views';
+import { moveSkill, type Skill } from '../../tasks/skills';
 import type { WishFor } from '../wish';
 import { examplesOf, problemsOf } from './items';
 import { isCredited, isPass, totalOf, TRIAL_PROBLEMS, trialOf } from './judge';
 import { fitting, paceOf } from './pace';
-import { solidUnits } from './place';
 import type { CourseRecord, Round } from './record';
 
 const GUIDED_PROBLEMS = 3;
@@ -23,6 +23,8 @@ const LEAST_ALONE = 2;
 const PROBLEMS_AT_ONCE = 5;
 /** After longer than this, a unit that was left halfway begins again. */
 const MOST_DAYS_HALFWAY = 3;
+/** A unit that keeps being missed is left alone for the next day too. */
+const MISSES_OF_A_WALL = 3;
 
 /** What every plan of the course is made from. */
 export interface Planning {
@@ -72,7 +74,9 @@ export function nextStep(unit: Unit, record: CourseRecord): Step | undefined {
   const since = record.rounds.slice(record.rounds.indexOf(last));
   if (unit.restsOn && !since.some((round) => round.unit === unit.restsOn))
     return { unit: unitOf(unit.restsOn), step: 'review', mends: [] };
-  return last.localDate === record.today ? undefined : teach;
+  const misses = rounds.filter((round) => round.step === 'alone' && round.verdict === 'missed');
+  const daysAside = misses.length < MISSES_OF_A_WALL ? 1 : 2;
+  return daysBetween(last.localDate, record.today) < daysAside ? undefined : teach;
 }
 
 /** The plan of one step, cut to the time that there is for it at this child's pace. */
@@ -140,10 +144,14 @@ function itemsOf({ unit, step, mends }: Step, { earlier, record, random }: Plann
   }
 }
 
-/** Work in the head keeps to moves that are solid on the beads, and needs the simple ones. */
-function movesForHead(record: CourseRecord): Set<Skill> {
-  const simple = PATH_UNITS.filter(({ stage }) => stage === 'simple');
-  return skillsTaughtBy([...simple, ...solidUnits(record)]);
+/** Adding one bead is enough to make sums from. */
+export function canSumInHead({ solid }: CourseRecord): boolean {
+  return solid.has(moveSkill({ technique: 'direct', amount: 1 }));
+}
+
+/** The moves that are solid on the beads. A child who opens the unit early gets the simple ones. */
+function movesForHead(record: CourseRecord): ReadonlySet<Skill> {
+  return canSumInHead(record) ? record.solid : skillsTaughtBy(unitsOfDrill('direct'));
 }
 
 function unseenIn(session: Session): Item[] {
