@@ -85,16 +85,18 @@ function planNew(planning: Planning, untilMs: number): Plan | undefined {
   const inHand = gradeInHand(record, record.hasPro);
   const grade = GRADES.findLast((one) => one >= inHand && isReached(one, record));
   const subjects = grade ? gateSubjects(grade) : [];
-  const unpassed = subjects.filter((subject) => !hasPassed(subject, record.passes));
+  const unpassed = subjects.filter(
+    (subject) => grade === inHand && !hasPassed(subject, record.passes),
+  );
   const room = roomForGrade(planning, ms);
   if (step) {
     const atGate = needsRest(unpassed, record) ? undefined : planWeakest(unpassed, planning, room);
     return atGate ?? planStep(step, planning, ms);
   }
-  const isAllPassed = subjects.length > 0 && unpassed.length === 0;
+  const hasNoGateToPass = subjects.length > 0 && unpassed.length === 0;
   return (
     planWeakest(
-      isAllPassed ? [...subjects, ...subjectsInHead(record)] : subjects,
+      hasNoGateToPass ? [...subjects, ...subjectsInHead(record)] : subjects,
       planning,
       room,
     ) ?? planWhileStuck(planning, ms)
