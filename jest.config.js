@@ -40,6 +40,8 @@ function project(platform, testMatch) {
       '^@assets/(.*)$': '<rootDir>/assets/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
     },
+    // Looking up a global is slow in Jest's sandbox, and the rules do little else.
+    sandboxInjectedGlobals: ['Math', 'Number', 'String', 'Array', 'Object'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     // The database's queue steps on microtasks, which take no time on a device either.
     fakeTimers: { doNotFake: ['queueMicrotask'] },
