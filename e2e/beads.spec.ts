@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { dragBead, fingerOn, readBeads, setBeads, tapBead, touch } from './support/beads';
+import { countCommits } from './support/commits';
 import { shown } from './support/play';
 
 test.use({ viewport: { width: 1024, height: 720 } });
@@ -119,16 +120,8 @@ test('the abacus takes the room that is left, and asks for a turn if that is nar
 });
 
 test('a guided move brings new words and a new hand with no React commit', async ({ page }) => {
-  await page.addInitScript(() => {
-    window.commits = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: () => window.commits++,
-    };
-  });
+  const commits = await countCommits(page);
   await page.goto('/session?grade=7&mode=mitori&style=guided');
-  const commits = () => page.evaluate(() => window.commits);
   const guidance = async () => ({
     cue: await shown(page, /^cue-/).first().getAttribute('data-testid'),
     words: await shown(page, 'advice').textContent(),

@@ -11,6 +11,12 @@ const LEARNERS = 8;
 const MAKERS = {
   /** A new install. */
   async empty() {},
+  /** A child whose parent has opened all the free units. */
+  async placed(page: Page) {
+    await page.goto('/');
+    await follow(page, ['settings starting-point', passGate, 'start-gate-7']);
+    await page.getByTestId('start-gate-7').and(page.locator('[aria-checked=true]')).waitFor();
+  },
   /** Pro, many learners with long names, a session with mistakes and a passed examination. */
   async full(page: Page) {
     await page.goto('/');

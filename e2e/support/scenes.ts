@@ -2,6 +2,8 @@
 // controls, so a new screen joins all three with one row, and another for its largest content.
 import type { Page } from '@playwright/test';
 
+import { unitOf, type UnitId } from '../../src/core/syllabus/course/units';
+import { answerWrongly, doItem, inHand } from './course';
 import type { Household } from './households';
 import { enter, shown } from './play';
 import { passGate } from './pro';
@@ -78,11 +80,34 @@ const LONGEST_FLASH = [
   runUntil('flash-term'),
 ];
 
+/** Scrolls back down the path to a unit, and opens it. */
+function unit(id: UnitId): Step[] {
+  const stone = `unit-${unitOf(id).number}`;
+  SCROLLS[id] ??= async (page: Page) => {
+    const list = shown(page, 'path-map').locator('div[tabindex="0"]').first();
+    while (!(await shown(page, stone).count()))
+      await list.evaluate(
+        (list) => new Promise((done) => setTimeout(done, 60, (list.scrollTop += 400))),
+      );
+  };
+  return ['path', SCROLLS[id], stone];
+}
+/** Kept, since a row goes on from the last only if its steps are the very same. */
+const SCROLLS = {};
+
+/** A slow child's day is soon over. */
+async function finishDay(page: Page) {
+  while ((await inHand(page)) !== 'today-done') {
+    await page.clock.fastForward('02:50');
+    await doItem(page);
+  }
+}
+
 // prettier-ignore
 export const TOURS: Record<string, Tour> = {
   'a beginner': {
     household: 'empty',
-    routes: ['index', 'free-play', 'tutorial/index', 'tutorial/[step]', 'lesson/[op]', 'select', 'drills', 'today'],
+    routes: ['index', 'free-play', 'tutorial/index', 'tutorial/[step]', 'select', 'drills'],
     scenes: {
       'Home': HOME,
       'animals': { steps: ['pick-animal'], sign: 'animal-cat' },
@@ -92,13 +117,36 @@ export const TOURS: Record<string, Tour> = {
       'tutorial step': { steps: ['tile-tutorial step-1'], sign: 'target', isVariant },
       'tutorial hint': { steps: ['tile-tutorial step-1 check'], sign: 'hint' },
       'tutorial Show me': { steps: ['tile-tutorial step-1 check show-me'], sign: 'my-turn' },
-      'lesson': { steps: ['tile-tutorial lesson-div'], sign: 'watch' },
-      'lesson, playing': { steps: ['tile-tutorial lesson-div watch'], sign: 'step-forward' },
       'mode select': { steps: ['tile-abacus'], sign: 'start' },
       'drills': { steps: ['tile-abacus drills'], sign: 'drill-five' },
       'ways to work': { steps: ['tile-abacus how'], sign: 'style-guided' },
       'reading options': { steps: ['tile-abacus how style-read-aloud'], sign: 'pace-slow' },
+    },
+  },
+  'a first day': {
+    household: 'empty',
+    routes: ['path', 'tables', 'today'],
+    scenes: {
+      'path': { steps: ['path'], sign: 'path-play', inView: /^(path-play|unit-1)$/ },
+      'times tables': { steps: ['path tables'], sign: 'fact-map' },
       'first Today': { steps: ['today'], sign: 'beginner', spoiledBy: /^(beginner|placement)$/ },
+      'placement': { steps: ['today placement'], sign: 'skip', isVariant },
+      'end of the day': { steps: ['today beginner', finishDay], sign: 'today-done', spoiledBy: /./ },
+    },
+  },
+  'the course': {
+    household: 'placed',
+    routes: ['unit', 'lesson/[op]'],
+    scenes: {
+      'path, at a gate': { steps: ['path'], sign: 'path-play', isVariant },
+      'example': { steps: ['tile-tutorial lesson-mul'], sign: 'watch-again' },
+      'guided sum': { steps: [...unit('five-add-4'), doItem], sign: 'check' },
+      'two pairs': { steps: [...unit('three-digits'), 'next next next next'], sign: 'picture-pairs', isVariant },
+      'pair': { steps: [...unit('ten-pairs'), doItem, doItem], sign: 'item-pair-guided', isVariant },
+      'pair, corrected': { steps: [...unit('ten-pairs'), doItem, doItem, answerWrongly], sign: 'next', isVariant },
+      'beads to read': { steps: [...unit('numbers-100-999'), doItem, 'next'], sign: 'pointing-hand', isVariant },
+      'table fact': { steps: [...unit('table-9-1'), 'next'], sign: 'pointing-hand', isVariant },
+      'quotient digit': { steps: [...unit('one-rod-left'), 'next next next next'], sign: 'picture-placing', isVariant },
     },
   },
   'sessions': {

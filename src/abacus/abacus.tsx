@@ -1,10 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WrongDigit } from '@/core/session/marking';
 import { Drawing } from '@/ui/art/drawing';
 import { useBySize, useLayout } from '@/ui/layout/use-layout';
-import { useSize } from '@/ui/layout/use-size';
+import { useSize, type Size } from '@/ui/layout/use-size';
 import { usePalette } from '@/ui/theme/theme';
 
 import { frameSvg } from './art/frame';
@@ -15,7 +15,7 @@ import type { CueStore, Stroke } from './cues/stroke';
 import { useCueStore } from './cues/use-cue-store';
 import { BeadField } from './field/bead-field';
 import type { BeadFieldProps } from './field/bead-field-props';
-import { fitGeometry, tallestAspectRatio, type Geometry } from './geometry';
+import { fitGeometry, placeLeft, tallestAspectRatio, type Geometry } from './geometry';
 import { RodDigits } from './rod-digits';
 import { TurnTip } from './turn-tip';
 import { useBeadFeedback } from './use-bead-feedback';
@@ -23,6 +23,12 @@ import { WrongRods } from './wrong-rods';
 
 /** In dp. On narrower rods a child's finger often takes the neighbour. */
 const NARROW_ROD = 36;
+
+/** The room above the frame, and where the rods stand in it. */
+export interface RodRuler extends Size {
+  readonly pitch: number;
+  readonly middleOf: (place: number) => number;
+}
 
 interface AbacusProps {
   controller: AbacusController;
@@ -36,16 +42,18 @@ interface AbacusProps {
   cues?: Stroke | CueStore;
   /** Writes each rod's digit beneath it. Not for where reading the beads is the task. */
   showsDigits?: boolean;
+  /** Draws above the rods, where the right digits of a mistake would stand. */
+  overRods?: (ruler: RodRuler) => ReactNode;
 }
 
 /** Fills its parent's width and as much height as it can use, and gives height up when that is short. */
 export function Abacus(props: AbacusProps): ReactElement {
-  const { controller, wrongDigits, showsDigits } = props;
+  const { controller, wrongDigits, showsDigits, overRods } = props;
   const { rodCount, unitRod } = controller;
   const { isLandscape } = useLayout();
   const figureRoom = useFigureRoom();
   const margins = {
-    marginTop: wrongDigits ? figureRoom.above : 0,
+    marginTop: wrongDigits || overRods ? figureRoom.above : 0,
     marginBottom: showsDigits ? figureRoom.below : 0,
   };
   const [box, measured] = useSize(`${margins.marginTop} ${margins.marginBottom} ${rodCount}`);
@@ -87,16 +95,23 @@ function Instrument({
   fade,
   cues,
   showsDigits,
+  overRods,
   geometry,
 }: AbacusProps & { geometry: Geometry }): ReactElement {
   const { card } = usePalette();
   const { above, below } = useFigureRoom();
   const store = useCueStore(cues);
-  const { width, height, frame } = geometry;
+  const { width, height, frame, pitch } = geometry;
+  const middleOf = (place: number): number => placeLeft(geometry, place) + pitch / 2;
   return (
     <View testID="abacus" style={{ width, height }}>
       <View style={{ position: 'absolute', inset: frame / 2, backgroundColor: card }} />
       {wrongDigits && <WrongRods digits={wrongDigits} geometry={geometry} room={above} />}
+      {overRods && (
+        <View style={{ position: 'absolute', bottom: height }}>
+          {overRods({ width, height: above, pitch, middleOf })}
+        </View>
+      )}
       {store && <Highlight store={store} geometry={geometry} />}
       <View>
         <Drawing svg={frameSvg(geometry, markedRod)} width={width} height={height} />

@@ -1,9 +1,12 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Decimal } from '@/core/number/decimal';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
+import { SignButton } from '@/ui/controls/sign-button';
 import { useStateFor } from '@/ui/state/use-state-for';
 
 import type { AbacusController } from './controller';
@@ -12,10 +15,13 @@ import type { AbacusController } from './controller';
 export function ClearButton({
   controller,
   locked = false,
+  isSign = false,
   style,
 }: {
   controller: AbacusController;
   locked?: boolean;
+  /** A sign in place of its word. */
+  isSign?: boolean;
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
   const { t } = useTranslation();
@@ -33,14 +39,12 @@ export function ClearButton({
     setCleared(() => before);
   }
 
-  return (
-    <Button
-      key={String(canUndo)}
-      testID="clear"
-      kind="secondary"
-      label={t(canUndo ? 'common.undo' : 'common.clear')}
-      onPress={swap}
-      style={style}
-    />
+  const sign = canUndo ? Undo2 : Eraser;
+  const label = t(canUndo ? 'common.undo' : 'common.clear');
+  const button = { testID: 'clear', label, onPress: swap, style };
+  return isSign ? (
+    <SignButton key={label} {...button} signs={[sign]} />
+  ) : (
+    <Button key={label} {...button} kind="minor" icon={sign} />
   );
 }

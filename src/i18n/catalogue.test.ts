@@ -21,10 +21,19 @@ test('Japanese has every English message, with the same placeholders', () => {
 });
 
 test('children’s screens use no kanji but 算', () => {
-  const { abacus, home, practice, exam, tutorial, freePlay, flash } = ja;
+  const { abacus, home, practice, exam, tutorial, freePlay, flash, course, path, tables } = ja;
   expect(
-    entriesOf({ abacus, home, practice, exam, tutorial, freePlay, flash }).filter(([, text]) =>
-      /\p{Script=Han}/u.test(text.replaceAll('算', '')),
-    ),
+    entriesOf({
+      abacus,
+      home,
+      practice,
+      exam,
+      tutorial,
+      freePlay,
+      flash,
+      course,
+      path,
+      tables,
+    }).filter(([, text]) => /\p{Script=Han}/u.test(text.replaceAll('算', ''))),
   ).toEqual([]);
 });

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { sum } from '@/core/number/counts';
 import { MINUTE_MS } from '@/core/number/days';
-import { unitOf } from '@/core/syllabus/course/units';
+import { unitOf, type Unit } from '@/core/syllabus/course/units';
 import type { Exam } from '@/core/syllabus/examinations';
 import { countOf, fullMarks, type Paper } from '@/core/syllabus/examinations/paper';
 import type { Source } from '@/core/session/source';
@@ -34,6 +34,11 @@ export function paperSubjectName(t: TFunction, mode: Mode): string {
   return t(`exam.subject.${mode}`);
 }
 
+/** "Friends of 5 · Add 4". */
+export function unitName(t: TFunction, { stage, id }: Unit): string {
+  return `${t(`course.stages.${stage}`)} · ${t(`course.units.${id}`)}`;
+}
+
 /** "Grade 9 · Add and subtract". */
 export function sourceName(t: TFunction, source: Source): string {
   switch (source.kind) {
@@ -44,10 +49,8 @@ export function sourceName(t: TFunction, source: Source): string {
     }
     case 'subject':
       return `${examName(t, source)} · ${paperSubjectName(t, source.mode)}`;
-    case 'unit': {
-      const { stage, figure } = unitOf(source.unit);
-      return `${t(`course.stages.${stage}`)} · ${figure}`;
-    }
+    case 'unit':
+      return unitName(t, unitOf(source.unit));
     case 'placement':
       return t('course.placement');
     case 'facts':

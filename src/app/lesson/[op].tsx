@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
-import { LESSONS, LessonScreen } from '@/features/lessons';
+import { LESSONS } from '@/core/syllabus/course/views';
+import { LessonScreen } from '@/features/lessons';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { useLink } from '@/ui/navigation/use-link';
 

@@ -39,6 +39,8 @@ export const itemSchema = z.object({
   prompt: promptSchema,
   input: inputSchema,
   help: z.enum(['watch', 'guided', 'alone']),
+  /** For a child who may not read: it is narrated, and explained in pictures. */
+  isTaught: z.optional(z.boolean()),
   /** Which of its unit's cases it covers. */
   caseId: z.optional(z.string()),
   /** The child had this answer without the moves, and is asked to show them. */

@@ -35,6 +35,6 @@ export function useTodayCard(): Pick<TodayCardProps, 'parts' | 'week' | 'onStart
       isStamped: stamped.includes(date),
     })),
     onStart: () => router.navigate(sessionHref({ kind: isDone ? 'extra' : 'today' })),
-    onOpenPath: () => router.navigate('/tutorial'),
+    onOpenPath: () => router.navigate('/path'),
   };
 }

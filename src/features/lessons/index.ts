@@ -1,1 +1,2 @@
-export { LESSONS, LessonScreen } from './lesson-screen';
+export { LessonScreen } from './lesson-screen';
+export { UnitScreen } from './unit-screen';

@@ -1,89 +1,52 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import House from 'lucide-react-native/icons/house';
+import Play from 'lucide-react-native/icons/play';
+import Pointer from 'lucide-react-native/icons/pointer';
+import type { ReactElement } from 'react';
 
-import { wholeFrame } from '@/core/soroban/soroban';
-import { Abacus, useAbacus } from '@/abacus';
+import type { Wish } from '@/core/planners/wish';
+import type { Lesson } from '@/core/syllabus/course/views';
 import type { Grade } from '@/core/syllabus/grades';
-import { quotientRod } from '@/core/session/marking';
-import type { Task } from '@/core/tasks/task';
-import { CoachCard, PlayerControls, useDemonstration } from '@/features/coach';
+import { ChainRunner } from '@/features/practice';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
-import { Header } from '@/ui/layout/header';
-import { Screen } from '@/ui/layout/screen';
+import { Notice } from '@/ui/layout/notice';
+import { ScrollScreen } from '@/ui/layout/screen';
+import { HomeButton } from '@/ui/navigation/home-button';
 import { sessionHref } from '@/ui/navigation/session-links';
-import { ACTION, Workbench } from '@/ui/layout/workbench';
 
-export const LESSONS = ['mul', 'div'] as const;
-type Lesson = (typeof LESSONS)[number];
-
-const EXAMPLES: Record<Lesson, readonly [Task, Task]> = {
-  mul: [
-    { op: 'mul', operands: ['34', '6'] },
-    { op: 'mul', operands: ['27', '43'] },
-  ],
-  // In the second, the first guess is too big and has to be corrected.
-  div: [
-    { op: 'div', operands: ['84', '2'] },
-    { op: 'div', operands: ['864', '27'] },
-  ],
-};
-const ROD_COUNT = 7;
 const FIRST_GRADE_TO_TRY: Grade = 9;
 
-/** The idea in a few words, two worked examples, and then guided practice. */
+/** The examples of every unit on multiplying or on dividing, and then guided practice. */
 export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
-  const [index, setIndex] = useState(-1);
-  const examples = EXAMPLES[lesson];
-  const abacus = useAbacus(wholeFrame(ROD_COUNT));
-  const demonstration = useDemonstration(abacus, examples[index]);
-  const task = examples[index] ?? examples[0];
-  const isLast = index === examples.length - 1;
-  const advance = (): void => setIndex(index + 1);
-  const practise = (): void =>
-    router.replace(
-      sessionHref({ kind: 'graded', grade: FIRST_GRADE_TO_TRY, mode: lesson, style: 'guided' }),
-    );
+  const wish: Wish = { kind: 'lesson', lesson };
+  const practice: Wish = {
+    kind: 'graded',
+    grade: FIRST_GRADE_TO_TRY,
+    mode: lesson,
+    style: 'guided',
+  };
   return (
-    <Screen header={<Header title={t(`coach.lessons.${lesson}`)} />}>
-      <Workbench
-        panel={
-          demonstration ? (
-            <CoachCard task={task} entry={demonstration.part} {...demonstration.caption} />
-          ) : (
-            <CoachCard task={task} detail={t(`coach.lessons.${lesson}Intro`)} />
-          )
-        }
-        instrument={
-          <Abacus
-            locked
-            controller={abacus}
-            markedRod={quotientRod(task)}
-            cues={demonstration?.player.cues}
-          />
-        }
-        actions={
-          demonstration ? (
-            <>
-              <PlayerControls player={demonstration.player} />
-              <Button
-                testID="next"
-                label={t(isLast ? 'coach.lessons.try' : 'common.next')}
-                onPress={isLast ? practise : advance}
-                style={ACTION.main}
-              />
-            </>
-          ) : (
+    <ChainRunner
+      wish={wish}
+      renderResult={({ isDone }) => (
+        <ScrollScreen>
+          <Notice
+            icon={Pointer}
+            title={t(isDone ? 'course.endings.shown' : 'course.endings.stopped')}
+          >
             <Button
-              testID="watch"
-              label={t('coach.lessons.watch')}
-              onPress={advance}
-              style={ACTION.main}
+              testID="go-on"
+              icon={Play}
+              isIconSolid
+              label={t(isDone ? 'coach.lessons.try' : 'course.goOn')}
+              onPress={() => router.replace(sessionHref(isDone ? practice : wish))}
             />
-          )
-        }
-      />
-    </Screen>
+            <HomeButton kind="secondary" icon={House} />
+          </Notice>
+        </ScrollScreen>
+      )}
+    />
   );
 }

@@ -15,7 +15,15 @@ import { applyLanguage } from './language';
 import { StorageBanner } from './storage-banner';
 
 /** Where a stroke across the beads must not be taken for a swipe back. */
-const BEAD_ROUTES = ['session', 'today', 'exam', 'free-play', 'tutorial/[step]'];
+const BEAD_ROUTES = [
+  'session',
+  'today',
+  'unit',
+  'lesson/[op]',
+  'exam',
+  'free-play',
+  'tutorial/[step]',
+];
 
 /** Each screen fails alone, so the records and their unsaved answers outlive a render error. */
 function guardScreen({ children }: { children: ReactElement }): ReactElement {

@@ -62,7 +62,9 @@ function Stops({ learnerId }: { learnerId: string }): ReactElement[] | null {
           .map((stone) => ({
             value: keyOf(stone),
             label:
-              stone.kind === 'unit' ? stone.unit.figure : t('common.grade', { grade: stone.grade }),
+              stone.kind === 'unit'
+                ? t(`course.units.${stone.unit.id}`)
+                : t('common.grade', { grade: stone.grade }),
             testID: `start-${keyOf(stone)}`,
           }))}
         value={keyOf(stopInHand(place, isPro))}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
@@ -44,6 +45,12 @@ export function StepListScreen(): ReactElement {
         ))}
       </View>
       <Section title={t('coach.lessons.title')}>
+        <LinkRow
+          testID="tables"
+          picture={<IconDisc icon={Grid3x3} size={48} />}
+          label={t('course.stages.tables')}
+          onPress={() => router.navigate('/tables')}
+        />
         <LinkRow
           testID="lesson-mul"
           picture={<Emblem name="mul" size={48} />}

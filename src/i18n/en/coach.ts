@@ -160,11 +160,6 @@ export const coach = {
     title: 'Next lessons',
     mul: 'How to multiply',
     div: 'How to divide',
-    watch: 'Watch',
     try: 'Let me try',
-    mulIntro:
-      'Keep both numbers off the beads. Multiply their digits from the left, and add each answer at its own place.',
-    divIntro:
-      'Set the big number. Guess a digit of the answer, put it to the left, and take away what it uses up. If there is not enough, make the guess 1 less. The answer ends at the blue diamond.',
   },
 };

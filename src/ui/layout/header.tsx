@@ -15,6 +15,8 @@ const LONG_TITLE = 24;
 
 interface HeaderProps {
   title: string;
+  /** Stands in the title's place, for a child who cannot read it. */
+  figure?: ReactElement;
   /** A page is left by going back; a task in progress is quit. */
   exit?: 'back' | 'quit';
   onExit?: () => void;
@@ -37,6 +39,7 @@ function titleSize(
 
 export function Header({
   title,
+  figure,
   exit = 'back',
   onExit = goBack,
   children,
@@ -52,18 +55,24 @@ export function Header({
         label={t(isPage ? 'common.back' : 'common.close')}
         onPress={onExit}
       />
-      <Text
-        role="heading"
-        aria-level={1}
-        variant={isPage && !layout.isShort ? 'heading' : 'label'}
-        size={titleSize(title, isPage, layout)}
-        color={isPage ? 'ink' : 'inkSoft'}
-        centered
-        numberOfLines={2}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      {figure ? (
+        <View role="heading" aria-level={1} aria-label={title} style={styles.figure}>
+          {figure}
+        </View>
+      ) : (
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={isPage && !layout.isShort ? 'heading' : 'label'}
+          size={titleSize(title, isPage, layout)}
+          color={isPage ? 'ink' : 'inkSoft'}
+          centered
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
       <View style={styles.end}>{children}</View>
     </View>
   );
@@ -72,6 +81,7 @@ export function Header({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
+  figure: { flex: 1, alignItems: 'center' },
   end: {
     minWidth: TOUCH_SIZE,
     flexDirection: 'row',

@@ -26,6 +26,7 @@ const light = {
   amberWash: '#FDEBC6',
   /** Persimmon, for bars and shapes. It is too light for text. */
   kaki: '#E8913A',
+  onKaki: '#2A1F1A',
   scrim: 'rgba(30, 20, 12, 0.55)',
 };
 
@@ -53,6 +54,7 @@ const dark: Palette = {
   amber: '#EDB766',
   amberWash: '#4B3C2C',
   kaki: '#E8913A',
+  onKaki: '#2A1F1A',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

@@ -70,6 +70,7 @@ export function itemOf(
     prompt,
     input,
     help,
+    isTaught: true,
   });
 
   switch (exercise.kind) {

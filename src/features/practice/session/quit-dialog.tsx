@@ -1,3 +1,5 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
@@ -18,10 +20,17 @@ export function QuitDialog({
       message={t('practice.quit.message')}
       onDismiss={onStay}
     >
-      <Button testID="quit-stay" label={t('practice.quit.stay')} onPress={onStay} />
+      <Button
+        testID="quit-stay"
+        icon={Play}
+        isIconSolid
+        label={t('practice.quit.stay')}
+        onPress={onStay}
+      />
       <Button
         testID="quit-confirm"
         kind="secondary"
+        icon={DoorOpen}
         label={t('practice.quit.leave')}
         onPress={onQuit}
       />

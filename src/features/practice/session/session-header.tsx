@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isTimed } from '@/core/session/plan';
+import { itemOf } from '@/core/session/session';
+import { HelpSteps } from '@/features/course';
 import { useTranslation } from '@/i18n';
 import { sourceName } from '@/i18n/source-names';
 import { Header } from '@/ui/layout/header';
@@ -16,31 +18,40 @@ import { TimeLeft } from './time-left';
 
 export function SessionHeader({ actor, view }: RunningSession): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape, isShort } = useLayout();
+  const { isLandscape, isShort, isTablet } = useLayout();
   const { plan, index, phase } = view;
   const number = index + 1;
   const total = plan.items.length;
   const hasClock = isTimed(plan.policy) && phase === 'answering';
-  const marks = phase !== 'flashing' && <MarksRow marks={marksOf(view, index)} />;
+  const { isTaught, help } = itemOf(view);
+  const steps = isTaught ? <HelpSteps help={help} dayPart={plan.dayPart} /> : undefined;
+  // Problems that are planned one by one would each be "1/1".
+  const isCounted = total > 1 || plan.policy.marks === 'each';
+  const hasMarks = phase !== 'flashing' && (!isTaught || (help === 'alone' && isCounted));
+  const marks = hasMarks && <MarksRow marks={marksOf(view, index)} />;
   return (
     <>
       <Header
         exit="quit"
         title={sourceName(t, plan.source)}
+        figure={isTablet ? undefined : steps}
         onExit={() => actor.send({ type: 'ASK_TO_QUIT' })}
       >
+        {isTablet && <View style={styles.marksBeside}>{steps}</View>}
         {isLandscape && <View style={styles.marksBeside}>{marks}</View>}
         {hasClock && <TimeLeft actor={actor} />}
-        <Text
-          testID="counter"
-          role="status"
-          aria-label={t('practice.counter', { number, total })}
-          variant="label"
-          color="inkSoft"
-          style={styles.counter}
-        >
-          {`${number}/${total}`}
-        </Text>
+        {isCounted && (
+          <Text
+            testID="counter"
+            role="status"
+            aria-label={t('practice.counter', { number, total })}
+            variant="label"
+            color="inkSoft"
+            style={styles.counter}
+          >
+            {`${number}/${total}`}
+          </Text>
+        )}
       </Header>
       {!isLandscape && (
         <View style={{ paddingBottom: isShort ? space.xs : space.md }}>{marks}</View>

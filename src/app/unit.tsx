@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import * as z from 'zod/mini';
+
+import { unitIdSchema } from '@/core/session/source';
+import { UnitScreen } from '@/features/lessons';
+import { LostScreen } from '@/ui/navigation/lost-screen';
+import { useLink } from '@/ui/navigation/use-link';
+
+const linkSchema = z.object({ unit: unitIdSchema });
+
+export default function UnitRoute(): ReactElement {
+  const link = useLink(linkSchema);
+  return link ? <UnitScreen unit={link.unit} /> : <LostScreen />;
+}

@@ -1,0 +1,11 @@
+export { AnswerChoices } from './answer-choices';
+export { Board } from './board';
+export { HelpSteps } from './help-steps';
+export { Narration, SpeakerButton } from './narration';
+export { PointingHand } from './pointing-hand';
+export { still } from './scene';
+export { RodNotes } from './scene-picture';
+export { useGlimpse, type Glimpse } from './use-glimpse';
+export { useLesson, type Lesson } from './use-lesson';
+export { useNarrator } from './use-narrator';
+export { chantIn, oneLine } from './words';

@@ -1,0 +1,2 @@
+export { PathEnding } from './path-ending';
+export { PathScreen } from './path-screen';

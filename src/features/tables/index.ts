@@ -1,0 +1,2 @@
+export { FactMap } from './fact-map';
+export { TablesScreen } from './tables-screen';

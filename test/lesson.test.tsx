@@ -1,0 +1,38 @@
+import { screen } from 'expo-router/testing-library';
+
+import { openApp, tap, wait } from './app';
+import { readBeads } from './beads';
+import { speechEngine } from './stand-ins/speech';
+
+const heard = () => speechEngine.heard.map(({ text }) => text).filter((text) => text.length > 1);
+
+beforeEach(() => {
+  speechEngine.reset();
+  speechEngine.install('en-US');
+});
+
+test('an example is narrated a beat at a time, and each caption waits for the child', async () => {
+  await openApp('/unit?unit=five-add-4');
+  await wait(2000);
+  await tap('next');
+  for (const ms of [1500, 1500, 6000]) await wait(ms);
+  expect(readBeads()).toBe(7);
+  expect(screen.getByTestId('advice')).toHaveTextContent(/Add 5, then take 1 away/);
+  expect(screen.getByTestId('picture-pairs', { includeHiddenElements: true })).toBeTruthy();
+
+  await tap('hear-again');
+  await wait(4000);
+  await tap('next');
+  await tap('quit');
+  await wait(4000);
+  const step = 'Add 4. Add 5, then take 1 away.';
+  expect(heard()).toEqual(['Set 3.', step, step, 'That makes 7.']);
+});
+
+test('with the sound off, nothing is said and the lesson goes on', async () => {
+  await openApp('/settings');
+  for (const handle of ['sound', 'back', 'tile-tutorial', 'lesson-mul', 'next']) await tap(handle);
+  await wait(4000);
+  expect(readBeads()).toBe(10);
+  expect(heard()).toEqual([]);
+});
