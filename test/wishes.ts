@@ -2,6 +2,7 @@ import { wishSchema } from '@/core/planners/wish';
 
 /** The values of a field that has only so many, and otherwise one that a number or an id can take. */
 function valuesOf(field): unknown[] {
+  if (field.def.type === 'optional') return [undefined];
   return field._zod.values ? [...field._zod.values] : [field.def.type === 'number' ? 1000 : 'id'];
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { wishSchema } from '@/core/planners/wish';
+import { SYLLABUSES } from '@/core/syllabus/examinations';
 import { ExamScreen } from '@/features/exam';
 import { usePreferences } from '@/records';
 import { LostScreen } from '@/ui/navigation/lost-screen';
@@ -9,5 +10,9 @@ import { useLink } from '@/ui/navigation/use-link';
 export default function ExamRoute(): ReactElement {
   const [{ syllabus }] = usePreferences();
   const wish = useLink(wishSchema, { kind: 'exam', syllabus });
-  return wish?.kind === 'exam' ? <ExamScreen wish={wish} /> : <LostScreen />;
+  if (wish?.kind !== 'exam') return <LostScreen />;
+  // There is one flash paper, and its certificate must not name another body.
+  return (
+    <ExamScreen wish={wish.discipline === 'flash' ? { ...wish, syllabus: SYLLABUSES[0] } : wish} />
+  );
 }

@@ -18,9 +18,17 @@ export { setRecordsAside } from './file-choice';
 export { flashBests } from './flash-bests';
 export { gradeBests } from './grade-bests';
 export { chainSummaries, type ChainSummary, type SessionSummary } from './history';
-export { newLearner, PICTURES, type Learner, type Settings } from './household';
+export { newLearner, PICTURES, preferencesOf, type Learner, type Settings } from './household';
 export * from './household-hooks';
 export { hasPass, loadCertificate, type Certificate, type GradePass } from './passes';
+export {
+  dropPrintedPaper,
+  loadPrintedPaper,
+  paperNumber,
+  savePrintedPaper,
+  type PrintedPaper,
+  type WaitingPaper,
+} from './printed-papers';
 export { RecordsProvider, startRecords, useOpenRecords, type OpenRecords } from './provider';
 export * from './record-hooks';
 export { salvageRecords, type Salvage } from './salvage';

@@ -8,15 +8,17 @@ import {
   chains,
   evidence,
   gradePasses,
+  printedPapers,
   rounds,
   sessions,
   stamps,
   starts,
 } from './schema';
 
-/** Deletes sessions, attempts, passes and the course. Settings, tutorial ticks and purchases stay. */
+/** Deletes sessions, passes, the course and waiting papers. Settings, ticks and purchases stay. */
 export async function deleteRecords(tx: Transaction, learnerIds: readonly string[]): Promise<void> {
   await tx.delete(chains).where(inArray(chains.learnerId, learnerIds));
+  await tx.delete(printedPapers).where(inArray(printedPapers.learnerId, learnerIds));
   await tx.delete(starts).where(inArray(starts.learnerId, learnerIds));
   await tx.delete(gradePasses).where(inArray(gradePasses.learnerId, learnerIds));
 }

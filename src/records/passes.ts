@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
 
 import type { Grade, Mode } from '@/core/syllabus/grades';
 
@@ -23,18 +23,17 @@ export function hasPass(passes: readonly GradePass[], grade: Grade, mode: Mode):
   return passes.some((pass) => pass.grade === grade && pass.mode === mode);
 }
 
-/** Null unless this learner earned one in that sitting. */
+/** Null unless that sitting earned one. */
 export async function loadCertificate(
   records: Records,
-  learnerId: string,
   chainId: string,
-): Promise<Certificate | null> {
+): Promise<(Certificate & { learnerId: string }) | null> {
   const [certificate = null] = await records.read((db) =>
     db
-      .select(getTableColumns(certificates))
+      .select({ ...getTableColumns(certificates), learnerId: chains.learnerId })
       .from(certificates)
       .innerJoin(chains, eq(chains.id, certificates.chainId))
-      .where(and(eq(chains.id, chainId), eq(chains.learnerId, learnerId))),
+      .where(eq(chains.id, chainId)),
   );
   return certificate;
 }

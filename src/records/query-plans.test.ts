@@ -37,11 +37,7 @@ test.each([
     ({ records }) => chainSummaries(records, { learnerId: 'a', kind: 'exam' }),
     'chains_by_kind (learnerId=? AND kind=?)',
   ],
-  [
-    'a certificate',
-    ({ records }) => loadCertificate(records, 'a', 'b'),
-    'certificates_1 (chainId=?)',
-  ],
+  ['a certificate', ({ records }) => loadCertificate(records, 'b'), 'certificates_1 (chainId=?)'],
   ['one session', ({ records }) => loadChain(records, 'first'), 'attempts_in_order (sessionId=?)'],
   ['habits', ({ records }) => knownHabits(records, 'a'), 'attempts_by_day (learnerId=?)'],
   [

@@ -2,10 +2,13 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 
+import type { Exam } from '@/core/syllabus/examinations';
+
 import type { Records } from './database';
 import { useLearner } from './household-hooks';
 import { deleteRecords, moveChain } from './ownership';
 import { passesOf, type GradePass } from './passes';
+import { waitingPapers, type WaitingPaper } from './printed-papers';
 import { useOpenRecords } from './provider';
 import { TOPICS, type Topic } from './topics';
 
@@ -27,6 +30,16 @@ export function useRecordsQuery<T>(
 export function usePasses(): GradePass[] | undefined {
   const { id } = useLearner();
   return useRecordsQuery(['passes', id], (records) => passesOf(records, id)).data;
+}
+
+export function useWaitingPapers({ syllabus, grade, discipline }: Exam): WaitingPaper[] {
+  const { id } = useLearner();
+  const exam = { syllabus, grade, discipline };
+  return (
+    useRecordsQuery(['practice', 'printed', id, exam], (records) =>
+      waitingPapers(records, id, exam),
+    ).data ?? []
+  );
 }
 
 export function useUnsavedCount(): number {

@@ -213,6 +213,17 @@ export const certificates = sqliteTable(
   (table) => [index('certificates_by_grade').on(table.syllabus, table.discipline, table.grade)],
 );
 
+/** A sitting that was printed, from then until it is marked. Its chain takes its id. */
+export const printedPapers = sqliteTable('printed_papers', {
+  id: text().primaryKey(),
+  learnerId: owner(),
+  syllabus: text().$type<Syllabus>().notNull(),
+  grade: integer().$type<Grade>().notNull(),
+  discipline: text().$type<Discipline>().notNull(),
+  localDate: text().notNull(),
+  plans: text().notNull(),
+});
+
 /** What came of one session of a course unit. They are ordered by id, which no clock can upset. */
 export const rounds = sqliteTable(
   'rounds',

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, notInArray, sql } from 'drizzle-orm';
 
 import { wishSchema } from '@/core/planners/wish';
 import type { Attempt } from '@/core/session/attempt';
@@ -14,7 +14,16 @@ import type { Chain, ChainSession } from './chains';
 import type { Transaction } from './connection';
 import { leaveDraft } from './drafts';
 import type { Outbox } from './outbox';
-import { attempts, certificates, chains, gradePasses, plans, sessions } from './schema';
+import { dropPrintedPaper } from './printed-papers';
+import {
+  attempts,
+  certificates,
+  chains,
+  gradePasses,
+  plans,
+  printedPapers,
+  sessions,
+} from './schema';
 import type { Topic } from './topics';
 
 /**
@@ -73,8 +82,13 @@ export function createSessionSaver(outbox: Outbox, chain: Chain, first: ChainSes
   };
 }
 
-export function closeChain(tx: Transaction, id: string, state: 'left' | 'done'): Promise<unknown> {
-  return tx.update(chains).set({ state }).where(eq(chains.id, id));
+export async function closeChain(
+  tx: Transaction,
+  id: string,
+  state: 'left' | 'done',
+): Promise<void> {
+  await tx.update(chains).set({ state }).where(eq(chains.id, id));
+  if (state === 'done') await dropPrintedPaper(tx, id);
 }
 
 async function begin(
@@ -116,6 +130,11 @@ async function begin(
 async function leaveOtherChains(tx: Transaction, ownId: string): Promise<void> {
   const isOther = and(eq(chains.state, 'open'), ne(chains.id, ownId));
   const others = tx.select({ id: chains.id }).from(chains).where(isOther);
+  // A paper that was sat on paper goes on waiting for its answers.
+  const ends = notInArray(
+    sessions.chainId,
+    tx.select({ id: printedPapers.id }).from(printedPapers),
+  );
   const lastAnswer = sql`(select max(${attempts.answeredAt}) from ${attempts} where ${attempts.sessionId} = ${sessions.id})`;
   await tx
     .update(sessions)
@@ -124,7 +143,7 @@ async function leaveOtherChains(tx: Transaction, ownId: string): Promise<void> {
       draft: null,
       endedAt: sql`coalesce(${lastAnswer}, ${sessions.startedAt})`,
     })
-    .where(and(inArray(sessions.chainId, others), isNull(sessions.ending)));
+    .where(and(inArray(sessions.chainId, others), isNull(sessions.ending), ends));
   await tx.update(chains).set({ state: 'left' }).where(isOther);
 }
 

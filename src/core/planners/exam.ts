@@ -10,14 +10,15 @@ import type { WishFor } from './wish';
 
 /** The next paper of a sitting. The last earns the certificate, if all before it were passed. */
 export function planSitting(
-  { syllabus, grade, discipline }: Exam,
+  { syllabus, grade, discipline, printout }: WishFor<'exam'>,
   earlier: readonly Session[],
+  printed: readonly Plan[] | undefined,
   random: Random,
 ): Plan | undefined {
   const exam = { syllabus, grade, discipline };
   const handedIn = earlier.filter(isComplete);
   const [paper, ...later] = papersOf(exam).slice(handedIn.length);
-  const plan = paper && planPaper(exam, paper, random);
+  const plan = printout ? printed?.[handedIn.length] : paper && planPaper(exam, paper, random);
   if (!plan || later.length > 0 || !handedIn.every(isPassed)) return plan;
   return { ...plan, policy: { ...plan.policy, earns: { kind: 'certificate', ...exam } } };
 }

@@ -17,6 +17,8 @@ import type { Wish } from './wish';
 export interface LearnerRecord {
   /** The session that a retry goes over. */
   readonly retried?: Session;
+  /** The papers that a printout holds. */
+  readonly printed?: readonly Plan[];
   /** For a wish that `followsCourse`. */
   readonly course?: CourseRecord;
 }
@@ -47,7 +49,7 @@ export function planNext(
     case 'free-flash':
       return planFlash(wish, random);
     case 'exam':
-      return planSitting(wish, earlier, random);
+      return planSitting(wish, earlier, record.printed, random);
     case 'subject':
       return planPaperSubject(wish, random);
     case 'retry':

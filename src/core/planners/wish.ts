@@ -39,7 +39,8 @@ export const wishSchema = z.discriminatedUnion('kind', [
   drillSchema,
   danSchema,
   freeFlashSchema,
-  z.object({ kind: z.literal('exam'), ...examFields }),
+  // `printout` names papers that were printed. Without it, new ones are sat on the screen.
+  z.object({ kind: z.literal('exam'), ...examFields, printout: z.optional(z.string()) }),
   subjectSchema.check(z.refine((wish) => wish.mode !== 'flash' && findSubject(wish) !== undefined)),
   z.object({ kind: z.literal('retry'), sessionId: z.string() }),
   z.object({ kind: z.literal('today') }),

@@ -20,6 +20,8 @@ const policySchema = z.object({
   limitMs: z.optional(z.int()),
   /** For each answer. */
   answerLimitMs: z.optional(z.int()),
+  /** The items are on paper. The clock runs alone, and the answers are typed once it has stopped. */
+  isOnPaper: z.optional(z.boolean()),
   /** Skip takes the work as it stands, so that a child can say that they do not know. */
   allowsBlank: z.optional(z.boolean()),
   /** The items in order, as runs with the points for each answer. Otherwise each is worth one. */

@@ -18,6 +18,8 @@ export const draftSchema = z.object({
   works: z.record(z.string(), workSchema),
   stopwatch: stopwatchSchema,
   ending: z.optional(z.enum(ENDINGS)),
+  /** The work on paper is over, in this way and after this long, and waits to be typed in. */
+  pensDown: z.optional(z.object({ ending: z.enum(ENDINGS), workedMs: z.number() })),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
@@ -46,8 +48,8 @@ export function restore(plan: Plan, stored: readonly Attempt[] = [], draft = NO_
   };
 }
 
-export function draftOf({ index, works, stopwatch, ending }: Session): Draft {
-  return { index, works, stopwatch, ending };
+export function draftOf({ index, works, stopwatch, ending, pensDown }: Session): Draft {
+  return { index, works, stopwatch, ending, pensDown };
 }
 
 export function itemOf({ plan, index }: Pick<Session, 'plan' | 'index'>): Item {

@@ -62,8 +62,14 @@ export const sourceSchema = z.discriminatedUnion('kind', [
   drillSchema,
   danSchema,
   freeFlashSchema,
-  // A paper that holds several subjects has no mode.
-  z.object({ kind: z.literal('paper'), ...examFields, mode: z.optional(z.enum(MODES)) }),
+  z.object({
+    kind: z.literal('paper'),
+    ...examFields,
+    /** A paper that holds several subjects has none. */
+    mode: z.optional(z.enum(MODES)),
+    /** Only its whole time was measured, and not that of each problem. */
+    isOnPaper: z.optional(z.boolean()),
+  }),
   subjectSchema,
   z.object({ kind: z.literal('unit'), unit: unitIdSchema, step: z.enum(UNIT_STEPS) }),
   z.object({ kind: z.literal('placement'), unit: unitIdSchema }),

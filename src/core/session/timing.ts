@@ -1,4 +1,5 @@
 import { handIn } from './answering';
+import { endPaper } from './on-paper';
 import { isTimed } from './plan';
 import { withWork, workOf, type Session } from './session';
 import { advance, awayMs, start, type Instant } from './stopwatch';
@@ -7,12 +8,17 @@ const MINUTE_MS = 60_000;
 const IDLE_LIMIT_MS = 3 * MINUTE_MS;
 const BREAK_LIMIT_MS = 5 * MINUTE_MS;
 
+/** Typing in a paper's answers is not against the clock. */
+function limitOf({ plan, pensDown }: Session): number {
+  return pensDown ? Infinity : (plan.policy.limitMs ?? Infinity);
+}
+
 /** Counts the time up to `now`, for the session and for the item that is being worked. */
 export function tick(session: Session, now: Instant): Session {
   const { policy } = session.plan;
   const stopwatch = advance(session.stopwatch, now, {
-    idleMs: isTimed(policy) ? Infinity : IDLE_LIMIT_MS,
-    paperMs: policy.limitMs ?? Infinity,
+    idleMs: isTimed(policy) && !session.pensDown ? Infinity : IDLE_LIMIT_MS,
+    paperMs: limitOf(session),
   });
   const isWorking = !session.attempts[session.index] || session.index in session.works;
   if (!isWorking || session.ending) return { ...session, stopwatch };
@@ -35,6 +41,8 @@ export function goAway(session: Session, now: Instant): Session {
 export function comeBack(session: Session, now: Instant): Session {
   const back = { ...session, stopwatch: start(session.stopwatch, now) };
   if (session.ending) return back;
+  // A child at a real soroban works on while the screen is locked, so that is no break.
+  if (session.plan.policy.isOnPaper) return isPaperOver(back) ? endPaper(back, 'timeUp') : back;
   if (isPaperOver(back)) return handIn(session, 'timeUp');
   if (awayMs(session.stopwatch, now) <= BREAK_LIMIT_MS) return back;
   return isTimed(session.plan.policy)
@@ -49,12 +57,12 @@ export function openAnswer(session: Session): Session {
   return withWork(session, { dueAtMs: session.stopwatch.paperMs + answerLimitMs });
 }
 
-export function isPaperOver({ plan, stopwatch }: Session): boolean {
-  return stopwatch.paperMs >= (plan.policy.limitMs ?? Infinity);
+export function isPaperOver(session: Session): boolean {
+  return session.stopwatch.paperMs >= limitOf(session);
 }
 
 /** Until the paper, or the answer in hand, is due. Infinity without a limit. */
 export function timeLeftMs(session: Session): number {
-  const dueAtMs = session.works[session.index]?.dueAtMs ?? session.plan.policy.limitMs;
-  return Math.max(0, (dueAtMs ?? Infinity) - session.stopwatch.paperMs);
+  const dueAtMs = session.works[session.index]?.dueAtMs ?? limitOf(session);
+  return Math.max(0, dueAtMs - session.stopwatch.paperMs);
 }

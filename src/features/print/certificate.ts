@@ -13,6 +13,7 @@ const STYLE = markup`
   main { display: flex; flex-direction: column; align-items: center; justify-content: space-evenly; padding: 12mm; border: 7pt double #27457B; outline: .75pt solid #B92C1B; outline-offset: -5mm; text-align: center }
   h1 { color: #27457B; font-size: 32pt; letter-spacing: .04em }
   h2 { margin-top: 3mm; font-size: 24pt }
+  .body { margin-top: 3mm; font-size: 13pt }
   svg { width: 96mm }
   .name { min-width: 120mm; min-height: 18mm; margin-top: 3mm; border-bottom: .75pt solid; font-size: 30pt; font-weight: bold; overflow-wrap: anywhere }
   .stamp { width: 36mm; border: 5pt double; border-radius: 50%; color: #B92C1B; font-size: 16pt; font-weight: bold; line-height: 32.5mm; transform: rotate(-10deg) }
@@ -21,7 +22,7 @@ const STYLE = markup`
 /** With no name, the line is left for a pen. */
 export function certificateOf(
   t: TFunction,
-  { grade, discipline, localDate }: Certificate,
+  { syllabus, grade, discipline, localDate }: Certificate,
   name: string,
   paper: Paper,
 ): Printout {
@@ -30,7 +31,7 @@ export function certificateOf(
       <h1>${title}</h1>
       ${new Markup(abacusPictureSvg(`${grade}`, 9, 900).svg)}
       <div>${t('print.certificate.awardedTo')}<p class="name" dir="auto">${name}</p></div>
-      <div>${t('print.certificate.body')}<h2>${t('common.grade', { grade })} · ${t(`common.discipline.${discipline}`)}</h2></div>
+      <div>${t('print.certificate.body')}<h2>${t('common.grade', { grade })} · ${t(`common.discipline.${discipline}`)}</h2><p class="body">${t('print.certificate.syllabus', { body: t(`print.bodies.${syllabus}`) })}</p></div>
       <p class="stamp">${t('practice.result.passed')}</p>
       <p>${dateName(t, localDate)}</p>
       <small>${t('print.certificate.notOfficial')}</small>

@@ -18,13 +18,13 @@ const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH'];
 
 interface PrintPageProps {
   title: string;
-  /** Loads its layout on demand. */
-  compose: (paper: Paper) => Promise<Printout>;
+  compose: (paper: Paper) => Printout | Promise<Printout>;
+  onPrinted?: () => void;
   children: ReactNode;
 }
 
 /** The print sheet leads out of the app, so it stands behind the gate. */
-export function PrintPage({ title, compose, children }: PrintPageProps): ReactElement {
+export function PrintPage({ title, compose, onPrinted, children }: PrintPageProps): ReactElement {
   const { t } = useTranslation();
   const [paper, setPaper] = useState<Paper>(() =>
     LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'Letter' : 'A4',
@@ -32,10 +32,14 @@ export function PrintPage({ title, compose, children }: PrintPageProps): ReactEl
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
   function start(): void {
     setStatus('busy');
-    compose(paper)
+    Promise.resolve(paper)
+      .then(compose)
       .then(print)
       .then(
-        () => setStatus('idle'),
+        () => {
+          setStatus('idle');
+          onPrinted?.();
+        },
         () => setStatus('failed'),
       );
   }

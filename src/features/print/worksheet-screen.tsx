@@ -13,12 +13,15 @@ import { useTranslation } from '@/i18n';
 import { modeName } from '@/i18n/source-names';
 import { newSeed } from '@/platform/ids';
 import { useChosenGrade, useIsPro } from '@/purchases';
+import { usePreferences } from '@/records';
 import { Choices } from '@/ui/controls/choices';
 import { GradeGrid } from '@/ui/controls/grade-grid';
 import { Section } from '@/ui/layout/section';
 import { Text } from '@/ui/theme/text';
 
 import { PrintPage } from './print-page';
+import { SyllabusChoices } from './syllabus-choices';
+import { worksheetOf } from './worksheet';
 
 const PRINTED_MODES = [...MODES_OF.abacus, ...MODES_OF.mental];
 
@@ -27,16 +30,19 @@ export function WorksheetScreen(): ReactElement {
   const isPro = useIsPro();
   const isLocked = (option: Grade): boolean => !isPro && gradeNeedsPro(option);
   const [wishedGrade, setGrade] = useState(useChosenGrade());
+  const [preferences] = usePreferences();
+  const [syllabus, setSyllabus] = useState(preferences.syllabus);
   const [mode, setMode] = useState<Mode>('mitori');
   const grade = isLocked(wishedGrade) ? HARDEST_FREE_GRADE : wishedGrade;
   return (
     <PrintPage
       title={t('print.worksheets')}
-      compose={async (paper) =>
-        (await import('./layouts')).worksheetOf(t, { grade, mode, paper }, seededRandom(newSeed()))
-      }
+      compose={(paper) => worksheetOf(t, { syllabus, grade, mode, paper }, seededRandom(newSeed()))}
     >
       <Text color="inkSoft">{t('print.hint')}</Text>
+      <Section title={t('print.body')}>
+        <SyllabusChoices value={syllabus} onChange={setSyllabus} />
+      </Section>
       <Section title={t('print.grade')}>
         <GradeGrid
           testID="sheet-grade"

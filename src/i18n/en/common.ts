@@ -50,6 +50,7 @@ export const common = {
   },
   tryAgain: 'Try again',
   marks: '{{right}} right, {{wrong}} not right, {{left}} to go',
+  unmarked: '{{answered}} done, {{left}} to go',
   missedLine: '{{problem}}: {{given}}. {{correct}} is the right answer.',
   lost: { title: 'Nothing here', message: 'That page is not in this app.' },
   freeFlash: 'My own flash',

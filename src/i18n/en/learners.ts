@@ -26,7 +26,7 @@ export const learners = {
   resetAll: 'Reset everyone’s records',
   thisDevice: 'the learner on this device',
   resetWarning:
-    'Every session, answer and passed grade of {{names}} will be deleted, with their place on the course, their skills and their stamps. Settings, tutorial ticks and Pro stay. This cannot be undone.',
+    'Every session, answer and passed grade of {{names}} will be deleted, with their place on the course, their skills, their stamps and any printed papers that are waiting. Settings, tutorial ticks and Pro stay. This cannot be undone.',
   resetDone: 'The records were deleted.',
   separator: ', ',
   word: 'delete',

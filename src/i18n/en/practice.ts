@@ -16,7 +16,7 @@ export const practice = {
     leave: 'Stop',
   },
   handIn: {
-    title: 'That was the last one',
+    title: 'Ready to hand it in?',
     message: 'Not answered yet: {{open}}',
     allAnswered: 'Every problem has an answer.',
     lookAgain: 'Look again',

@@ -52,6 +52,7 @@ export const common: Catalogue['common'] = {
   },
   tryAgain: 'もういちど',
   marks: 'せいかい {{right}}、まちがい {{wrong}}、のこり {{left}}',
+  unmarked: 'おわった もんだい {{answered}}、のこり {{left}}',
   missedLine: '{{problem}}、{{given}}。{{correct}} が せいかい。',
   lost: { title: 'みつかりません', message: 'その ページは ありません。' },
   freeFlash: 'じゆうフラッシュ',

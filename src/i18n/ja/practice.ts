@@ -18,7 +18,7 @@ export const practice: Catalogue['practice'] = {
     leave: 'やめる',
   },
   handIn: {
-    title: 'さいごの もんだいです',
+    title: 'ていしゅつ する？',
     message: 'まだの もんだい：{{open}}もん',
     allAnswered: 'ぜんぶ こたえたよ。',
     lookAgain: 'みなおす',

@@ -20,6 +20,8 @@ const LAYOUTS = {
   line: { rows: [[1, 2, 3, 4, 5, 6, 7, 8, 9, 0, 'erase']] },
   tallSigned: { rows: [[7, 8, 9], [4, 5, 6], [1, 2, 3], ['minus', 0, 'point', 'erase']] },
   flatSigned: { rows: [[1, 2, 3, 4, 5], [6, 7, 8, 9, 0], ['minus', 'point', 'erase']] },
+  wideSigned: { rows: [[1, 2, 3, 4, 5, 6, 7], [8, 9, 0, 'minus', 'point', 'erase']], wide: 'erase' },
+  signs: { rows: [['minus', 'point']] },
 } satisfies Record<string, Layout>;
 
 interface Layout {
@@ -35,8 +37,10 @@ interface KeypadProps {
   onMinus?: () => void;
   /** Fewer, longer rows, for a screen that also holds an abacus. */
   flat?: boolean;
-  /** With `flat`, one row across a phone on its side. It has no room for a point or a minus. */
+  /** With `flat`, as few rows as a wide screen allows: one, or two with the signs. */
   line?: boolean;
+  /** Only the point and the minus, for where they must stand apart from the digits. */
+  signsOnly?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -48,14 +52,17 @@ export const Keypad = memo(function Keypad({
   onMinus,
   flat = false,
   line = false,
+  signsOnly = false,
   style,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const shape = flat ? 'flat' : 'tall';
   const unsigned = line ? 'line' : shape;
-  const { rows, wide }: Layout =
-    LAYOUTS[onPoint || onMinus ? (`${shape}Signed` as const) : unsigned];
+  const signed = line ? 'wideSigned' : (`${shape}Signed` as const);
+  const { rows, wide }: Layout = signsOnly
+    ? LAYOUTS.signs
+    : LAYOUTS[onPoint || onMinus ? signed : unsigned];
   const signs = { point: { face: '.', onPress: onPoint }, minus: { face: '−', onPress: onMinus } };
 
   function drawKey(key: Key): ReactElement | undefined {

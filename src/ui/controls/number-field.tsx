@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { FIGURE_EM, widthInFigures } from '../figures/fit-figures';
 import { Badge } from '../layout/badge';
 import { usePalette } from '../theme/theme';
 import { fonts, radius, space, TOUCH_SIZE } from '../theme/tokens';
 import { useBySize } from '../layout/use-layout';
+import { useSize } from '../layout/use-size';
 import { notePress } from './tap-guard';
 import type { NumberEntry } from './use-number-entry';
 
-/** The characters that the narrowest field holds at full size. */
-const ROOM = 10;
+/** Its padding and its border. */
+const EDGES = 2 * (space.xs + 2);
 
 interface NumberFieldProps {
   label: string;
@@ -23,9 +25,11 @@ interface NumberFieldProps {
 export function NumberField({ label, entry, onSubmit, testID }: NumberFieldProps): ReactElement {
   const palette = usePalette();
   const fullSize = useBySize({ short: 26, phone: 32, tablet: 44 });
-  const fontSize = fullSize * Math.max(0.5, Math.min(1, ROOM / entry.text.length));
+  const [box, measured] = useSize();
+  const fitting = ((box?.width ?? Infinity) - EDGES) / (widthInFigures([entry.text]) * FIGURE_EM);
+  const fontSize = Math.max(fullSize / 2, Math.min(fullSize, fitting));
   return (
-    <View>
+    <View {...measured}>
       <TextInput
         testID={testID}
         aria-label={label}
@@ -72,7 +76,7 @@ export function NumberField({ label, entry, onSubmit, testID }: NumberFieldProps
 const styles = StyleSheet.create({
   input: {
     width: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xs,
     paddingVertical: 0,
     borderWidth: 2,
     borderRadius: radius.md,

@@ -18,7 +18,7 @@ export function widthInFigures(texts: readonly string[]): number {
   const widthOf = (character: string): number => {
     if (' ,.'.includes(character)) return 0.5;
     if ('+−×÷'.includes(character)) return 1.25;
-    return character > '~' ? 1 / FIGURE_EM : 1;
+    return character > '¥' ? 1 / FIGURE_EM : 1;
   };
   return Math.max(0, ...texts.map((text) => sum([...text].map(widthOf))));
 }

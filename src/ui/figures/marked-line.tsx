@@ -2,9 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { writeNumber } from '@/core/number/digits';
 import type { Line } from '@/core/session/score';
-import { answerOf, writeTask } from '@/core/tasks/task';
+import { answerOf, writeAmount, writeTask } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 
 import { Mark } from '../art/mark';
@@ -16,23 +15,31 @@ import { space, TOUCH_SIZE } from '../theme/tokens';
 /** A problem with its mark and answer. A wrong one opens its review. */
 export function MarkedLine({
   line: { item, attempt },
+  number,
   onReview,
 }: {
   line: Line;
+  /** As it stood on its paper. */
+  number?: number;
   onReview: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const problem = writeTask(item.task);
   const isCorrect = attempt?.isCorrect;
-  const given = attempt?.given ? writeNumber(attempt.given) : t('practice.noAnswer');
-  const correct = writeNumber(answerOf(item.task));
+  const given = attempt?.given ? writeAmount(item.task, attempt.given) : t('practice.noAnswer');
+  const correct = writeAmount(item.task, answerOf(item.task));
   const label = isCorrect
     ? t('exam.line', { problem, given, mark: t('common.right') })
     : t('common.missedLine', { problem, given, correct });
   const style = [styles.line, { borderColor: palette.hairline }];
   const content = (
     <>
+      {number !== undefined && (
+        <Text variant="tag" color="inkSoft" centered style={styles.number}>
+          {number}
+        </Text>
+      )}
       <Mark kind={isCorrect ? 'right' : 'wrong'} />
       <Text style={styles.words}>{problem}</Text>
       <View style={styles.answers}>
@@ -68,6 +75,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderRadius: 0,
   },
+  number: { minWidth: 20, marginRight: -space.xs },
   words: { flex: 1 },
   answers: { alignItems: 'flex-end' },
 });

@@ -12,17 +12,19 @@ export function MarksRow({ marks }: { marks: readonly MarkKind[] }): ReactElemen
   const { t } = useTranslation();
   const count = (...kinds: MarkKind[]): number =>
     marks.filter((mark) => kinds.includes(mark)).length;
+  const [right, wrong, answered] = [count('right'), count('wrong'), count('answered')];
+  const left = count('current', 'waiting');
+  const label =
+    answered > 0 && right + wrong === 0
+      ? t('common.unmarked', { answered, left })
+      : t('common.marks', { right, wrong, left });
   const isLong = marks.length > 10;
   const size = (isLong ? 13 : 20) + (useLayout().isTablet ? 6 : 0);
   return (
     <View
       accessible
       role="img"
-      aria-label={t('common.marks', {
-        right: count('right'),
-        wrong: count('wrong'),
-        left: count('current', 'waiting'),
-      })}
+      aria-label={label}
       style={[styles.row, { gap: isLong ? space.xs / 2 : space.sm }]}
     >
       {marks.map((kind, index) => (

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { sum } from '@/core/number/counts';
 import type { Decimal } from '@/core/number/decimal';
-import { writeNumber } from '@/core/number/digits';
+import { digitCount, writeNumber } from '@/core/number/digits';
 
-import { FIGURE_EM, fitList, inColumns, LINE_EM } from './fit-figures';
+import { FIGURE_EM, fitList, inColumns, LINE_EM, widthInFigures } from './fit-figures';
 import { Tappable } from '../controls/tappable';
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
 import { radius, washOf, type Palette } from '../theme/tokens';
+import { FollowingScroll } from '../layout/following-scroll';
 import type { Size } from '../layout/use-size';
+
+/** Only an examination has a list of this many digits. It scrolls before it gets too small to read. */
+const LONG_LIST = { digits: 50, leastSize: 16, scrollingSize: 20 };
 
 export interface TermListProps {
   /** The boxed line. */
@@ -40,8 +45,20 @@ export function TermList({
   ...marks
 }: TermListProps & { terms: readonly Decimal[]; box: Size; maxSize: number }): ReactElement {
   const palette = usePalette();
-  const characters = Math.max(...terms.map((term) => writeNumber(term).length));
-  const { rows, size } = fitList(box, terms.length, characters, maxSize);
+  const isLong = sum(terms.map(digitCount)) >= LONG_LIST.digits;
+  const written = terms.map(writeNumber);
+  const characters = isLong
+    ? widthInFigures(written) - 1
+    : Math.max(...written.map(({ length }) => length));
+  const whole = fitList(box, terms.length, characters, maxSize);
+  const tall = fitList(
+    { ...box, height: Infinity },
+    terms.length,
+    characters,
+    LONG_LIST.scrollingSize,
+  );
+  const scrolls = isLong && whole.size < Math.min(LONG_LIST.leastSize, tall.size);
+  const { rows, size } = scrolls ? tall : whole;
   const width = size * (characters * FIGURE_EM + 0.6);
   const lines = terms.map((term, index) => (
     <Term
@@ -57,7 +74,7 @@ export function TermList({
   const columns = inColumns(lines, rows);
   // A line between the columns says that they are read down, not across.
   const ruled = { paddingLeft: size * 0.2, borderLeftWidth: 1, borderColor: washOf(palette.ink) };
-  return (
+  const list = (
     <View style={[styles.columns, { gap: size * 0.2 }]}>
       {columns.map((column, index) => (
         <View key={index} style={[{ minWidth: width }, index > 0 && ruled]}>
@@ -68,6 +85,19 @@ export function TermList({
         </View>
       ))}
     </View>
+  );
+  return scrolls ? (
+    <FollowingScroll
+      tabIndex={0}
+      at={activeTerm ?? 0}
+      pitch={Math.round(size * LINE_EM)}
+      style={box}
+      contentContainerStyle={styles.scrolled}
+    >
+      {list}
+    </FollowingScroll>
+  ) : (
+    list
   );
 }
 
@@ -115,6 +145,7 @@ function Term({
 }
 
 const styles = StyleSheet.create({
+  scrolled: { alignItems: 'center' },
   columns: { flexDirection: 'row' },
   term: { minHeight: 0, minWidth: 0, alignItems: 'flex-end', userSelect: 'none' },
   rule: { height: 2.5, borderRadius: 2 },

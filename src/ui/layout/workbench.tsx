@@ -19,6 +19,8 @@ export interface WorkbenchProps {
   actions: ReactNode;
   /** A keypad gains nothing from a tablet's width, so the panel takes half of it. */
   isEven?: boolean;
+  /** An abacus of many rods takes some of the panel's width. */
+  isWide?: boolean;
 }
 
 /**
@@ -32,14 +34,16 @@ export function Workbench({
   keys,
   actions,
   isEven,
+  isWide,
 }: WorkbenchProps): ReactElement {
   const { isLandscape, isTablet } = useLayout();
   const gap = useGutter();
   const isBeside = isLandscape && instrument !== undefined;
   // With no height for three things, the keys run along the foot and the buttons stand at the right.
   const isSpread = useIsLow() && keys !== undefined;
-  const tabletShare = isEven ? '50%' : '32%';
-  const phoneShare = isSpread ? '28%' : '40%';
+  const [onTablet, onPhone] = isWide ? (['26%', '31%'] as const) : (['32%', '40%'] as const);
+  const tabletShare = isEven ? '50%' : onTablet;
+  const phoneShare = isSpread ? '28%' : onPhone;
   const beside = {
     panel: { width: isTablet ? tabletShare : phoneShare },
     tools: EVEN_SHARE,

@@ -4,6 +4,7 @@ import type { SkillRecord } from '../../coach/mastery';
 import { gradeSchema, unitIdSchema, type UnitStep } from '../../session/source';
 import type { Subject } from '../../syllabus/course/gates';
 import type { UnitId } from '../../syllabus/course/units';
+import type { Syllabus } from '../../syllabus/examinations';
 import type { Skill } from '../../tasks/skills';
 
 export type Verdict =
@@ -78,6 +79,8 @@ export interface CourseRecord extends CourseHistory {
   /** The local date. */
   readonly today: string;
   readonly hasPro: boolean;
+  /** Whose papers the learner will sit. */
+  readonly syllabus: Syllabus;
   /** The units whose review is due, the most pressing first. */
   readonly due: readonly UnitId[];
   /** The units' skills that need work, the worst first. Table facts have their own map. */

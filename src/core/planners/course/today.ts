@@ -9,6 +9,7 @@ import { GRADES } from '../../syllabus/grades';
 import { needsRest, planWeakest, type Room } from './grade-work';
 import { openHeadUnits, planHead, subjectsInHead } from './head';
 import { spentMs } from './pace';
+import { planPaperWork } from './paper-work';
 import { gradeInHand, isDone, isReached, unitsAhead } from './place';
 import type { CourseRecord } from './record';
 import { planReview } from './reviews';
@@ -81,6 +82,8 @@ function planNew(planning: Planning, untilMs: number): Plan | undefined {
   if (isInHand)
     return ms + SLACK_MS > SCRAP_MS ? planStep(step, planning, ms + SLACK_MS) : undefined;
   if (ms < SLACK_MS) return undefined;
+  const paperWork = planPaperWork(planning);
+  if (paperWork) return paperWork;
 
   const inHand = gradeInHand(record, record.hasPro);
   const grade = GRADES.findLast((one) => one >= inHand && isReached(one, record));

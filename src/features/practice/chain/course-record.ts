@@ -4,6 +4,7 @@ import type { CourseHistory, CourseRecord, Round } from '@/core/planners/course/
 import { localDateOf } from '@/platform/local-day';
 import {
   courseHistory,
+  preferencesOf,
   saveRound,
   saveStamp,
   saveStart,
@@ -43,7 +44,9 @@ export async function readCourse(
     import('@/core/planners/course/take-stock'),
     settleRounds(open, chain),
   ]);
-  return takeStock(history, localDateOf(Date.now()), hasPro);
+  const learner = open.household.getState().learners.find(({ id }) => id === chain.learnerId);
+  const syllabus = learner && preferencesOf(learner).syllabus;
+  return takeStock(history, localDateOf(Date.now()), hasPro, syllabus);
 }
 
 /** A day that is done earns its stamp, and a placement check gives a starting point. */

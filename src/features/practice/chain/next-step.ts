@@ -1,6 +1,7 @@
 import { seededRandom } from '@/core/number/random';
 import { needsPro } from '@/core/planners/locks';
 import { followsCourse, hasParts, planNext, type LearnerRecord } from '@/core/planners/plan-next';
+import type { Wish } from '@/core/planners/wish';
 import { isComplete } from '@/core/session/score';
 import { restore } from '@/core/session/session';
 import { newId, newSeed } from '@/platform/ids';
@@ -9,6 +10,7 @@ import {
   chainOfSession,
   createSessionSaver,
   loadChain,
+  loadPrintedPaper,
   unfinishedChain,
   type Chain,
   type ChainSession,
@@ -28,6 +30,10 @@ type PendingStep = ChainStep | Promise<ChainStep>;
 
 type ChainServices = OpenRecords & { readonly isPro: boolean };
 
+function printoutOf(wish: Wish): string | undefined {
+  return wish.kind === 'exam' ? wish.printout : undefined;
+}
+
 function planStep(chain: Chain, record: LearnerRecord): ChainStep {
   const plan = planNext(chain.wish, chain.sessions, record, seededRandom(newSeed()));
   if (!plan) return { kind: 'done', chain };
@@ -38,6 +44,14 @@ function planStep(chain: Chain, record: LearnerRecord): ChainStep {
 function planFromRecords(services: ChainServices, chain: Chain): PendingStep {
   const { wish } = chain;
   if (followsCourse(wish)) return planCourse(services, chain);
+  if (printoutOf(wish)) {
+    return loadPrintedPaper(services.records, chain.id).then((paper) =>
+      planStep(
+        { ...chain, learnerId: paper?.learnerId ?? chain.learnerId },
+        { printed: paper?.plans },
+      ),
+    );
+  }
   if (wish.kind !== 'retry' || chain.sessions.length > 0) return planStep(chain, {});
   // The mistakes stay with the child who made them.
   return chainOfSession(services.records, wish.sessionId).then((parent) =>
@@ -65,6 +79,8 @@ function cutShort(services: ChainServices, step: ChainStep, localDate?: string):
 export function stepAfter(services: ChainServices, chain: Chain, hasQuit: boolean): PendingStep {
   const last = chain.sessions.at(-1);
   if (last && !isComplete(last)) {
+    // Only a paper sat on paper is left with no ending, to be taken up again.
+    if (!last.ending) return { kind: 'left', chain };
     // The result of a retry offers the mistakes that it did not get to.
     const kind = last.ending === 'quit' && !last.plan.retryOf ? 'left' : 'stopped';
     return cutShort(services, { kind, chain });
@@ -92,6 +108,9 @@ export function firstStep(
   fresh: Chain,
   linkedId: string | undefined,
 ): PendingStep {
+  const printout = printoutOf(fresh.wish);
+  if (printout && fresh.id !== printout)
+    return firstStep(services, { ...fresh, id: printout }, printout);
   if (!linkedId && !hasParts(fresh.wish)) return planFromRecords(services, fresh);
   const today = localDateOf(Date.now());
   const found = linkedId
@@ -103,7 +122,8 @@ export function firstStep(
     if (!chain || !last) return planFromRecords(services, fresh);
     if (!last.ending) return takeUp(services, chain, last);
     if (chain.state === 'done') return { kind: 'done', chain };
-    const goesOn = chain.localDate === today && (!linkedId || isComplete(last));
+    const goesOn =
+      printout !== undefined || (chain.localDate === today && (!linkedId || isComplete(last)));
     return goesOn
       ? planFromRecords(services, chain)
       : cutShort(services, { kind: 'stopped', chain }, chain.localDate);

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isComplete, linesOf, mistakesOf, type Line } from '@/core/session/score';
+import { subjectsOf } from '@/core/session/subjects';
 import { useTranslation } from '@/i18n';
+import { paperSubjectName } from '@/i18n/source-names';
 import type { ChainSession } from '@/records';
 import { Button } from '@/ui/controls/button';
 import { MarkedLine } from '@/ui/figures/marked-line';
@@ -15,9 +17,8 @@ import { space } from '@/ui/theme/tokens';
 interface MarkedSessionProps {
   session: ChainSession;
   title: string;
-  detail: string;
-  score: string;
-  testID?: string;
+  detail?: string;
+  score?: string;
   onReview: (line: Line) => void;
 }
 
@@ -27,40 +28,67 @@ export function MarkedSession({
   title,
   detail,
   score,
-  testID,
   onReview,
 }: MarkedSessionProps): ReactElement {
   const { t } = useTranslation();
-  // What a child stopped short of is no mistake.
-  const lines = linesOf(session).filter(({ attempt }) => attempt || isComplete(session));
+  const lines = linesOf(session);
+  const subjects = subjectsOf(session.plan);
+  const isPaper = session.plan.policy.order === 'free';
   return (
-    <>
-      <Card testID={testID} style={styles.sheet}>
-        <View style={styles.head}>
-          <View style={styles.words}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
-            </Text>
+    <Card style={styles.sheet}>
+      <View style={styles.head}>
+        <View style={styles.words}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {detail && (
             <Text variant="caption" color="inkSoft">
               {detail}
             </Text>
-          </View>
+          )}
+        </View>
+        {score && (
           <Text testID="score" variant="title">
             {score}
           </Text>
-        </View>
-        {lines.map((line, index) => (
-          <MarkedLine key={index} line={line} onReview={() => onReview(line)} />
-        ))}
-      </Card>
+        )}
+      </View>
       {mistakesOf(session).length > 0 && (
         <Button
           testID="retry"
           label={t('practice.result.retry')}
           onPress={() => router.navigate(sessionHref({ kind: 'retry', sessionId: session.id }))}
+          style={styles.retry}
         />
       )}
-    </>
+      {subjects.map(({ mode, first, count }) => (
+        <Fragment key={first}>
+          {mode && subjects.length > 1 && (
+            <Text
+              role="heading"
+              aria-level={3}
+              variant="label"
+              color="accent"
+              style={styles.subject}
+            >
+              {paperSubjectName(t, mode)}
+            </Text>
+          )}
+          {lines.slice(first, first + count).map(
+            (line, at) =>
+              // What a child stopped short of is no mistake.
+              (line.attempt || isComplete(session)) && (
+                <MarkedLine
+                  key={at}
+                  line={line}
+                  number={isPaper ? at + 1 : undefined}
+                  onReview={() => onReview(line)}
+                />
+              ),
+          )}
+        </Fragment>
+      ))}
+    </Card>
   );
 }
 
@@ -68,4 +96,6 @@ const styles = StyleSheet.create({
   sheet: { gap: 0, paddingVertical: space.sm },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   words: { flex: 1 },
+  retry: { marginBottom: space.md },
+  subject: { paddingVertical: space.sm },
 });

@@ -17,6 +17,7 @@ import { goHome } from '@/ui/navigation/navigation';
 import { sessionHref } from '@/ui/navigation/session-links';
 import { COLUMN_WIDTH } from '@/ui/theme/tokens';
 
+import { ProjectedMarks } from './projected-marks';
 import { ResultActions } from './result-actions';
 import { ScoreBoard } from './score-board';
 import { useWayOn } from './use-way-on';
@@ -49,6 +50,7 @@ export function ResultScreen({ session }: { session: ChainSession }): ReactEleme
       }
     >
       <ScoreBoard session={session} />
+      <ProjectedMarks session={session} />
       {way && <DrillSuggestion session={way.origin} onStart={start} />}
     </ScrollScreen>
   );

@@ -1,28 +1,43 @@
 import { useSelector } from '@xstate/react';
 import type { ReactElement } from 'react';
 
-import { handIn } from '@/core/session/answering';
-import { scoreOf } from '@/core/session/score';
+import { answeredItems } from '@/core/session/free-order';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Dialog } from '@/ui/layout/dialog';
 
 import type { SessionActor, SessionSnapshot } from './session-machine';
 
-function unansweredCount({ context }: SessionSnapshot): number {
-  const { total, answered } = scoreOf(handIn(context.session, 'finished'));
-  return total - answered;
+/** Undefined while the answers are still on paper. */
+function unansweredCount({ context: { session } }: SessionSnapshot): number | undefined {
+  if (session.plan.policy.isOnPaper && !session.pensDown) return undefined;
+  return answeredItems(session).filter((isAnswered) => !isAnswered).length;
 }
 
 /** At the end of a paper: go round again, or hand it in. */
 export function HandInDialog({ actor }: { actor: SessionActor }): ReactElement {
   const { t } = useTranslation();
   const open = useSelector(actor, unansweredCount);
+  const stay = (): void => actor.send({ type: 'STAY' });
+  const handIn = (): void => actor.send({ type: 'HAND_IN' });
+  if (open === undefined) {
+    return (
+      <Dialog title={t('exam.onPaper.stopClock')} onDismiss={stay}>
+        <Button testID="go-round" label={t('practice.quit.stay')} onPress={stay} />
+        <Button
+          testID="hand-in"
+          kind="secondary"
+          label={t('exam.onPaper.typeNow')}
+          onPress={handIn}
+        />
+      </Dialog>
+    );
+  }
   return (
     <Dialog
       title={t('practice.handIn.title')}
       message={open > 0 ? t('practice.handIn.message', { open }) : t('practice.handIn.allAnswered')}
-      onDismiss={() => actor.send({ type: 'STAY' })}
+      onDismiss={stay}
     >
       <Button
         testID="go-round"
@@ -34,7 +49,7 @@ export function HandInDialog({ actor }: { actor: SessionActor }): ReactElement {
         testID="hand-in"
         kind={open > 0 ? 'secondary' : 'primary'}
         label={t('practice.handIn.confirm')}
-        onPress={() => actor.send({ type: 'HAND_IN' })}
+        onPress={handIn}
       />
     </Dialog>
   );

@@ -7,9 +7,11 @@ import { Button } from '@/ui/controls/button';
 import { Dialog } from '@/ui/layout/dialog';
 
 export function QuitDialog({
+  message,
   onStay,
   onQuit,
 }: {
+  message?: string;
   onStay: () => void;
   onQuit: () => void;
 }): ReactElement {
@@ -17,7 +19,7 @@ export function QuitDialog({
   return (
     <Dialog
       title={t('practice.quit.title')}
-      message={t('practice.quit.message')}
+      message={message ?? t('practice.quit.message')}
       onDismiss={onStay}
     >
       <Button

@@ -8,11 +8,11 @@ import { useTranslation } from '@/i18n';
 import { sourceName } from '@/i18n/source-names';
 import { Header } from '@/ui/layout/header';
 import { MarksRow } from '@/ui/figures/marks-row';
-import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
 import { useLayout } from '@/ui/layout/use-layout';
 
 import { marksOf } from '../marks-of';
+import { Counter } from './counter';
 import type { RunningSession } from './use-session';
 import { TimeLeft } from './time-left';
 
@@ -20,13 +20,11 @@ export function SessionHeader({ actor, view }: RunningSession): ReactElement {
   const { t } = useTranslation();
   const { isLandscape, isShort, isTablet } = useLayout();
   const { plan, index, phase } = view;
-  const number = index + 1;
-  const total = plan.items.length;
   const hasClock = isTimed(plan.policy) && phase === 'answering';
   const { isTaught, help } = itemOf(view);
   const steps = isTaught ? <HelpSteps help={help} dayPart={plan.dayPart} /> : undefined;
   // Problems that are planned one by one would each be "1/1".
-  const isCounted = total > 1 || plan.policy.marks === 'each';
+  const isCounted = plan.items.length > 1 || plan.policy.marks === 'each';
   const hasMarks = phase !== 'flashing' && (!isTaught || (help === 'alone' && isCounted));
   const marks = hasMarks && <MarksRow marks={marksOf(view, index)} />;
   return (
@@ -40,18 +38,7 @@ export function SessionHeader({ actor, view }: RunningSession): ReactElement {
         {isTablet && <View style={styles.marksBeside}>{steps}</View>}
         {isLandscape && <View style={styles.marksBeside}>{marks}</View>}
         {hasClock && <TimeLeft actor={actor} />}
-        {isCounted && (
-          <Text
-            testID="counter"
-            role="status"
-            aria-label={t('practice.counter', { number, total })}
-            variant="label"
-            color="inkSoft"
-            style={styles.counter}
-          >
-            {`${number}/${total}`}
-          </Text>
-        )}
+        {isCounted && <Counter {...view} />}
       </Header>
       {!isLandscape && (
         <View style={{ paddingBottom: isShort ? space.xs : space.md }}>{marks}</View>
@@ -62,5 +49,4 @@ export function SessionHeader({ actor, view }: RunningSession): ReactElement {
 
 const styles = StyleSheet.create({
   marksBeside: { marginHorizontal: space.md },
-  counter: { marginRight: space.sm },
 });

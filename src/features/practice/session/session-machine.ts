@@ -11,8 +11,10 @@ import {
 } from 'xstate';
 
 import type { Random } from '@/core/number/random';
-import { answer, handIn, hasAnswer, interruptFlash, moveBeads } from '@/core/session/answering';
+import { answer, hasAnswer, interruptFlash, moveBeads } from '@/core/session/answering';
+import { answeredItems, turnTo } from '@/core/session/free-order';
 import { isProblem } from '@/core/session/item';
+import { endPaper } from '@/core/session/on-paper';
 import { itemOf, nextOpenIndex, withWork, workOf, type Session } from '@/core/session/session';
 import type { Instant } from '@/core/session/stopwatch';
 import { comeBack, goAway, openAnswer, tick, timeLeftMs, touch } from '@/core/session/timing';
@@ -35,7 +37,7 @@ interface Input {
 
 interface Context extends Omit<Input, 'isInForeground'> {
   /** The question that stands over the session. */
-  readonly asking?: 'quit' | 'handIn';
+  readonly asking?: 'quit' | 'handIn' | 'strip';
 }
 
 export type SessionEvent =
@@ -43,6 +45,8 @@ export type SessionEvent =
   | { type: 'MOVE_BEADS'; index: number; change: BeadChange }
   | { type: 'TYPE'; change: (text: string) => string }
   | { type: 'KEEP_PLACE'; place: number | undefined }
+  | { type: 'GO_TO'; index: number }
+  | { type: 'ASK'; about: 'handIn' | 'strip' }
   | { type: 'CHECK' | 'NEXT' | 'SKIP' | 'GO_ROUND' | 'HAND_IN' | 'FIRST_TERM' | 'LAST_TERM' }
   | { type: 'TOUCH' | 'SAVE' | 'BACKGROUND' | 'FOREGROUND' | 'ASK_TO_QUIT' | 'STAY' | 'QUIT' };
 
@@ -54,10 +58,17 @@ const byHand = (rule: Rule) => ({ type: 'apply', params: { clock: touch, rule } 
 const byItself = (rule: Rule) => ({ type: 'apply', params: { clock: tick, rule } }) as const;
 
 const unchanged: Rule = (session) => session;
-const poseNext: Rule = (session) => ({
-  ...session,
-  index: nextOpenIndex(session) ?? session.index,
-});
+const poseNext: Rule = (session) => turnTo(session, nextOpenIndex(session) ?? session.index);
+/** Answers from paper have no attempts until they are handed in, so the round starts at a blank. */
+const goRound: Rule = (session, context) =>
+  session.pensDown
+    ? turnTo(session, Math.max(0, answeredItems(session).indexOf(false)))
+    : poseNext(session, context);
+/** Leaving does not end a paper that lies on the desk. Its clock runs on, and its answers can wait. */
+const quit: Rule = (session, { now }) =>
+  session.plan.policy.isOnPaper
+    ? goAway(session, now())
+    : { ...session, ending: session.ending ?? 'quit' };
 
 /** Every way of practising runs on this machine. It knows items and a policy, and nothing else. */
 export const sessionMachine = setup({
@@ -101,6 +112,9 @@ export const sessionMachine = setup({
       enqueue.cancel('rest');
       enqueue.raise({ type: 'SAVE' }, { id: 'rest', delay: REST_MS });
     }),
+    dropPaperQuestion: assign({
+      asking: ({ context: { asking } }) => (asking === 'quit' ? asking : undefined),
+    }),
     save: ({ context }) => void context.save(context.session),
   },
 }).createMachine({
@@ -122,10 +136,7 @@ export const sessionMachine = setup({
         FOREGROUND: { actions: [byItself((session, { now }) => comeBack(session, now())), 'save'] },
         ASK_TO_QUIT: { actions: [byHand(unchanged), assign({ asking: 'quit' })] },
         STAY: { actions: [byHand(unchanged), assign({ asking: undefined })] },
-        QUIT: {
-          target: 'ending',
-          actions: byHand((session) => ({ ...session, ending: session.ending ?? 'quit' })),
-        },
+        QUIT: { target: 'ending', actions: byHand(quit) },
       },
       states: {
         posing: {
@@ -166,8 +177,11 @@ export const sessionMachine = setup({
                 timeLeft: [
                   {
                     guard: 'hasPaperLimit',
-                    target: '#session.ending',
-                    actions: byItself((session) => handIn(session, 'timeUp')),
+                    target: '#session.running.posing',
+                    actions: [
+                      byItself((session) => endPaper(session, 'timeUp')),
+                      'dropPaperQuestion',
+                    ],
                   },
                   { target: '#session.running.writing', actions: byItself(answer) },
                 ],
@@ -210,12 +224,27 @@ export const sessionMachine = setup({
             GO_ROUND: {
               guard: 'isFreeOrder',
               target: 'posing',
-              actions: [byHand(poseNext), assign({ asking: undefined })],
+              actions: [byHand(goRound), 'dropPaperQuestion'],
             },
+            GO_TO: {
+              guard: 'isFreeOrder',
+              target: 'posing',
+              actions: [
+                {
+                  type: 'apply',
+                  params: ({ event }) => ({
+                    clock: touch,
+                    rule: (session) => turnTo(session, event.index),
+                  }),
+                },
+                'dropPaperQuestion',
+              ],
+            },
+            ASK: { guard: 'isFreeOrder', actions: assign({ asking: ({ event }) => event.about }) },
             HAND_IN: {
               guard: 'isFreeOrder',
-              target: '#session.ending',
-              actions: byHand((session) => handIn(session, 'finished')),
+              target: 'posing',
+              actions: [byHand((session) => endPaper(session, 'finished')), 'dropPaperQuestion'],
             },
           },
         },

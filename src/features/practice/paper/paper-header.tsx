@@ -1,0 +1,54 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactElement } from 'react';
+
+import { frameOf, type Item } from '@/core/session/item';
+import { useTranslation } from '@/i18n';
+import { sourceName } from '@/i18n/source-names';
+import { IconButton } from '@/ui/controls/button';
+import { Header } from '@/ui/layout/header';
+import { useLayout } from '@/ui/layout/use-layout';
+
+import { isWrittenOut } from '../bench/use-key-fold';
+import { Counter } from '../session/counter';
+import { TimeLeft } from '../session/time-left';
+import type { RunningSession } from '../session/use-session';
+import { ProblemStrip } from './problem-strip';
+
+const TALL_LIST_TERMS = 10;
+
+function fillsAPhone(item: Item): boolean {
+  const isTall = item.task.operands.length >= TALL_LIST_TERMS;
+  return isWrittenOut(item) || (isTall && frameOf(item) !== undefined);
+}
+
+/** Over a paper that is worked in any order: its clock, and its strip or the button to unfold it. */
+export function PaperHeader(running: RunningSession): ReactElement {
+  const { t } = useTranslation();
+  const { isShort, isTablet } = useLayout();
+  const { actor, view } = running;
+  const { source, items, policy } = view.plan;
+  const isOnScreen = !policy.isOnPaper;
+  const isFolded = isShort || (!isTablet && items.some(fillsAPhone));
+  return (
+    <>
+      <Header
+        exit="quit"
+        title={sourceName(t, source)}
+        onExit={() => actor.send({ type: 'ASK_TO_QUIT' })}
+      >
+        {isOnScreen && <TimeLeft actor={actor} />}
+        {(isOnScreen || view.pensDown) && <Counter {...view} />}
+        {isOnScreen && isFolded && (
+          <IconButton
+            testID="unfold-strip"
+            icon={LayoutGrid}
+            color="accent"
+            label={t('exam.strip.title')}
+            onPress={() => actor.send({ type: 'ASK', about: 'strip' })}
+          />
+        )}
+      </Header>
+      {isOnScreen && !isFolded && <ProblemStrip {...running} />}
+    </>
+  );
+}

@@ -1,2 +1,0 @@
-export { certificateOf } from './certificate';
-export { worksheetOf } from './worksheet';
