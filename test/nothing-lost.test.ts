@@ -57,6 +57,7 @@ test('after random practice, exams, kills and clock changes, the records equal t
   const child = createChild(random);
   jest.useFakeTimers({ now: new Date(2026, 2, 1, 23, 55) });
   await (await launchRecords()).addLearner('B');
+  disk.kill();
   await openApp();
 
   async function act(name: string) {
