@@ -7,6 +7,9 @@ import { playSession, readProblem, startSession } from './play';
 import { solve } from './solve';
 import { disk } from './stand-ins/sqlite';
 
+// On a few problems a slip could lie in either of two steps.
+jest.mock('@/platform/ids', () => ({ ...jest.requireActual('@/platform/ids'), newSeed: () => 1 }));
+
 test('no mark shows before its answer is stored, and a stray bead does not reach the review', async () => {
   await openApp();
   await startSession(10, 'mul');

@@ -4,6 +4,7 @@ import { digitAt, placesOf } from '../number/digits';
 import type { DigitStep } from '../soroban/moves';
 import { changeOf, type Entry } from '../tasks/entry';
 import { partsFrom, type Part } from '../tasks/solution';
+import { COST } from './follow/costs';
 import { wrongNumbers } from './follow/number-slips';
 import { scaleOf } from './follow/track';
 import type { SlipKind } from './slips';
@@ -20,7 +21,7 @@ export function workableParts(before: Decimal, entries: readonly Entry[]): Part[
   return partsFrom(before, short === -1 ? entries : entries.slice(0, short - 1));
 }
 
-/** With no moves to go by: the slips that would turn `before` and these entries into `after`. */
+/** With no moves to go by: the usual slips that would turn `before` and these entries into `after`. */
 export function suspectsInSum(
   before: Decimal,
   entries: readonly Entry[],
@@ -38,7 +39,7 @@ export function suspectsInSum(
     return [
       ...(instead === 0n ? ['skipped' as const] : []),
       ...wrongNumbers(part, count).flatMap(
-        (wrong) => (wrong.count === instead && wrong.slip.kind) || [],
+        (wrong) => (wrong.count === instead && wrong.cost <= COST.table && wrong.slip.kind) || [],
       ),
       ...part.steps.flatMap((step) => fingerKinds(step, error)),
     ].map((kind) => ({ kind, entry: entries[at] ?? part }));

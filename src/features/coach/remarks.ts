@@ -105,8 +105,8 @@ const MOST_TERMS_SAID = 2;
 function totalsWords(t: TFunction, line: Line): Caption {
   const { entries } = line;
   const [entry] = entries;
-  const [before, expected, after] = [line.before, line.expected, line.after].map(writeNumber);
-  const values = { before, expected, after, sum: sumWords(line) };
+  const [expected, after] = [line.expected, line.after].map(writeNumber);
+  const values = { expected, after, sum: sumWords(line) };
   const isSum = entry?.purpose.kind === 'term' && (line.before !== '0' || entries.length > 1);
   if (isSum && entries.length <= MOST_TERMS_SAID)
     return { lead: t('coach.fact.sum', values), detail: '' };

@@ -107,7 +107,7 @@ export const coach = {
   fact: {
     sum: '{{sum}} is {{expected}}, and your beads said {{after}}.',
     step: 'Your beads said {{after}}, not {{expected}}.',
-    stretch: 'These steps take {{before}} to {{expected}}. Your beads said {{after}}.',
+    stretch: 'After these steps your beads said {{after}}, not {{expected}}.',
     check: '{{given}} × {{divisor}} is {{product}}, not {{dividend}}.',
     leftOver: 'The answer is there, but {{amount}} is left over.',
     copied: 'Your beads said {{beads}}, but you typed {{given}}.',

@@ -86,7 +86,7 @@ export const coach: Catalogue['coach'] = {
   },
   sheet: {
     list: 'もんだい',
-    step: 'じゅんばん',
+    step: 'しき',
     yourTotal: 'じぶんの かず',
     yourBeads: 'じぶんの たま',
     shouldBe: 'ほんとうは',
@@ -109,7 +109,7 @@ export const coach: Catalogue['coach'] = {
   fact: {
     sum: '{{sum}}は {{expected}}。たまは {{after}}だったよ。',
     step: 'たまは {{expected}}じゃなくて {{after}}だったよ。',
-    stretch: 'ここで {{before}}は {{expected}}に なるよ。たまは {{after}}だったよ。',
+    stretch: 'ここまでで {{expected}}。たまは {{after}}だったよ。',
     check: '{{given}} × {{divisor}}は {{product}}。{{dividend}}に ならないね。',
     leftOver: 'こたえは あるけど、{{amount}}が のこっているよ。',
     copied: 'たまは {{beads}}だけど、{{given}}と いれたよ。',
