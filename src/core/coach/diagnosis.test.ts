@@ -65,6 +65,12 @@ test.each([
   ],
   ['a guess left too small', div(56, 7), [56, 756, 707], '1 digitTooSmall'],
   ['a guess left too big', div(56, 7), [56, 956], '1 digitTooBig'],
+  [
+    'a product borrowed from the guess itself',
+    div(81, 27),
+    [81, 4081, 4001, 3973],
+    '1 digitTooBig',
+  ],
   ['a dividend set wrong', div(84, 2), [48, 2048, 2008, 2408, 2400], '0 misread'],
   [
     'a slip among twenty digits',

@@ -123,7 +123,7 @@ function search<State extends Progress>(
     target.cost = cost;
     target.via = edge;
     target.habits = source.habits.concat(kindsOf(accounts[costs.indexOf(own)]?.slips ?? []));
-    for (let moment = to; cost < (least[moment] ?? 0); moment--) least[moment] = cost;
+    for (let moment = to; cost < (least[moment] ?? -Infinity); moment--) least[moment] = cost;
   }
 
   while (open.length > 0) {

@@ -56,6 +56,9 @@ export const COST = {
   /** Any digit, once an earlier slip has left none that is right. */
   noRightDigit: 3.2,
 
+  /** The least for whatever is done when there is too little to take away. */
+  noRightMove: 1.7,
+
   // Work that cannot be followed
   answerOnly: 6,
   eachStepNotShown: 1.2,

@@ -210,7 +210,7 @@ export function dearer(read: Reading, extra: number): Reading {
 /** There is too little on the beads to take the entries from, so nothing done here is a new slip. */
 export function withNoRightMove({ from, to, entries, accounts }: Reading): Reading {
   const least = Math.min(...accounts.map(({ cost }) => cost));
-  return reading([from, to], entries, 'unjudged', least - COST.habit);
+  return reading([from, to], entries, 'unjudged', Math.max(COST.noRightMove, least - COST.habit));
 }
 
 function hiddenCost({ length }: readonly Entry[]): number {
