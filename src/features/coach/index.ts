@@ -1,6 +1,5 @@
 export { Advice, LiveAdvice } from './advice';
 export { stepCaption, strokeWords, type Caption } from './captions';
-export { CoachCard } from './coach-card';
 export { GuidePanel } from './guide-panel';
 export { GuidedProblem } from './guided-problem';
 export { OwnTotals } from './own-totals';
