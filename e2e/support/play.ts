@@ -30,7 +30,8 @@ export async function readProblem(page: Page): Promise<{ lines: string[]; answer
 export async function enter(page: Page, value: number) {
   await shown(page, 'check').waitFor();
   if ((await shown(page, 'answer-input').count()) === 0) return setBeads(page, value);
-  for (const digit of String(value)) await shown(page, `key-${digit}`).tap();
+  const signs: Record<string, string> = { '.': 'point', '-': 'minus' };
+  for (const key of String(value)) await shown(page, `key-${signs[key] ?? key}`).tap();
 }
 
 /** Taps Check and waits for the next problem or the result, passing through a review if told to. */

@@ -1,14 +1,8 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { GENERATED, span, storedPage, table } from '@test/generated-page';
 
 import { danRow, DANS } from './dan';
 import { gradeNeedsPro, GRADES, MODES_OF, PASS_SCORE, rodCountOf } from './grades';
 import { LADDER } from './ladder';
-
-const PAGE = `${__dirname}/../../../docs/grades.md`;
-
-const table = (head, rows) =>
-  [head, head.map(() => '---'), ...rows].map((cells) => `| ${cells.join(' | ')} |`).join('\n');
-const span = (min, max) => (min === max ? min : `${min}–${max}`);
 
 function cell({ shapes, singleDigit, terms, digitsMin, digitsMax, minusTerms, flashIntervalMs }) {
   if (shapes)
@@ -27,9 +21,9 @@ function cell({ shapes, singleDigit, terms, digitsMin, digitsMax, minusTerms, fl
 
 const cells = (discipline, grade) => MODES_OF[discipline].map((mode) => cell(LADDER[mode][grade]));
 
-const page = () => `# Grades
+const PAGE = `# Grades
 
-<!-- Generated from the code by \`npm run docs:grades\`. -->
+${GENERATED}
 
 The grades are modelled on Japanese soroban examinations. They are for practice and are not official. Their numbers are whole and never negative; the [mock examinations](examinations.md) add decimals and negative totals.
 
@@ -56,7 +50,7 @@ ${table(
 
 ## Flash beyond grade 1
 
-The dan levels follow a different examining body from the grades, so dan 1 does not continue from grade 1.
+The dan levels follow a different examining body from the grades.
 
 ${table(
   ['Dan', 'Flash'],
@@ -64,8 +58,6 @@ ${table(
 )}
 `;
 
-if (process.env.npm_lifecycle_event === 'docs:grades') writeFileSync(PAGE, page());
-
 test('docs/grades.md shows the ladder as it is', () => {
-  expect(readFileSync(PAGE, 'utf8')).toBe(page());
+  expect(storedPage('grades.md', PAGE)).toBe(PAGE);
 });

@@ -2,8 +2,23 @@ import { answerAs, startOf } from '@test/course';
 import { launchRecords } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
 
+import { seededRandom } from '@/core/number/random';
+import { planPrinted } from '@/core/planners/printed';
+import { endPaper } from '@/core/session/on-paper';
+import { withWork } from '@/core/session/session';
 import { comeBack, touch } from '@/core/session/timing';
-import { courseHistory, coursePlace, createSessionSaver, saveStart, stampedDates } from '@/records';
+import { answerOf } from '@/core/tasks/task';
+import {
+  closeChain,
+  courseHistory,
+  coursePlace,
+  createSessionSaver,
+  loadCertificate,
+  savePrintedPaper,
+  saveStart,
+  stampedDates,
+  waitingPapers,
+} from '@/records';
 import { deleteRecords, moveChain } from '@/records/ownership';
 
 import { firstStep, stepAfter } from './next-step';
@@ -147,4 +162,70 @@ test('Reset clears the course, the starting point and the stamps', async () => {
     untouched,
     [],
   ]);
+});
+
+describe('a printed paper', () => {
+  const exam = { syllabus: 'zenshuren', grade: 9, discipline: 'abacus' };
+  const wish = { kind: 'exam', ...exam, printout: 'printed' };
+  const plans = planPrinted(exam, seededRandom(1));
+  const waiting = () => waitingPapers(app.records, app.learnerId, exam);
+
+  /** Takes the step's paper as far as `rule` does, and stores it. */
+  async function sit({ chain, session: first }, rule) {
+    const session = rule(comeBack(first, { monotonicMs: 0, wallMs: Date.now() }));
+    await createSessionSaver(app.outbox, chain, first)(session);
+    return stepAfter(app, { ...chain, sessions: [...chain.sessions.slice(0, -1), session] }, false);
+  }
+  function typedIn(session) {
+    const typed = session.plan.items
+      .slice(0, -1)
+      .reduce(
+        (paper, { task }, index) => withWork({ ...paper, index }, { typed: answerOf(task) }),
+        session,
+      );
+    return endPaper(typed.pensDown ? typed : endPaper(typed, 'finished'), 'finished');
+  }
+
+  beforeEach(() => {
+    const paper = {
+      ...exam,
+      id: 'printed',
+      learnerId: app.learnerId,
+      localDate: '2026-03-01',
+      plans,
+    };
+    return app.outbox.post((tx) => savePrintedPaper(tx, paper));
+  });
+
+  test('waits through days and other practice, and is then recorded like any mock', async () => {
+    onDay(4);
+    expect((await sit(await begin(wish), (session) => session)).kind).toBe('left');
+    await work(await begin(PAIRS));
+    onDay(6);
+    await launch();
+    expect(await waiting()).toMatchObject([{ id: 'printed', isBegun: true }]);
+    await sit(await begin(wish), typedIn);
+    onDay(9);
+    const { kind, chain } = await sit(await begin(wish), typedIn);
+    expect([kind, ...chain.sessions.map(({ ending }) => ending)]).toEqual([
+      'done',
+      'timeUp',
+      'finished',
+    ]);
+    expect(chain.sessions.map(({ plan }) => plan.items)).toEqual(plans.map(({ items }) => items));
+
+    await app.outbox.post((tx) => closeChain(tx, chain.id, 'done'));
+    expect(await loadCertificate(app.records, chain.id)).toMatchObject(exam);
+    expect(await waiting()).toEqual([]);
+    const retry = await begin({ kind: 'retry', sessionId: chain.sessions[1].id });
+    expect(retry.session.plan.items).toMatchObject([
+      { task: plans[1].items[14].task, input: { kind: 'beads' } },
+    ]);
+  });
+
+  test('goes with a reset', async () => {
+    expect(await waiting()).toMatchObject([{ isBegun: false }]);
+    await app.outbox.post((tx) => deleteRecords(tx, [app.learnerId]));
+    expect(await waiting()).toEqual([]);
+  });
 });

@@ -3,6 +3,7 @@ import { createActor } from 'xstate';
 
 import { seededRandom } from '@/core/number/random';
 import { planNext } from '@/core/planners/plan-next';
+import { planPrinted } from '@/core/planners/printed';
 import { isPassed, scoreOf } from '@/core/session/score';
 import { draftOf, itemOf, restore, workOf } from '@/core/session/session';
 import { timeLeftMs } from '@/core/session/timing';
@@ -46,6 +47,8 @@ function run(session, isInForeground = true) {
     task,
     send,
     enter,
+    type: (text) => actor.send({ type: 'TYPE', change: () => text }),
+    goTo: (index) => actor.send({ type: 'GO_TO', index }),
     view: () => viewOf(actor.getSnapshot()),
     /** A second for each. */
     async play(offsets) {
@@ -281,5 +284,64 @@ describe('an examination paper', () => {
       expect(paper.store.session.attempts[index]).toMatchObject({ given: null, isCorrect: false });
     }
     expect(paper.view().phase).toBe('flashing');
+  });
+});
+
+describe('a paper in any order', () => {
+  test('takes a changed answer, and keeps one that was only rubbed out', async () => {
+    const paper = start(examWish('mental'));
+    await paper.play([1, 0]);
+    paper.goTo(0);
+    paper.enter();
+    paper.goTo(1);
+    paper.type('');
+    paper.goTo(7);
+    paper.goTo(1);
+    expect(paper.view().typed).toBe(answerOf(paper.task()));
+    paper.send('HAND_IN');
+    await wait(0);
+    expect(scoreOf(paper.store.session)).toEqual({ correct: 2, answered: 2, total: 20 });
+  });
+});
+
+describe('a paper sat on paper', () => {
+  const exam = { syllabus: 'nissho', grade: 10, discipline: 'abacus' };
+  const sit = () => run(restore(planPrinted(exam, seededRandom(1))[0]));
+
+  test('keeps its clock through a locked screen and a kill, and then waits days for its answers', async () => {
+    let paper = sit();
+    await paper.goAway(8 * MINUTE);
+    paper = await paper.kill(6 * MINUTE);
+    expect([timeLeftMs(paper.current()), paper.view().pensDown]).toEqual([6 * MINUTE, undefined]);
+    await wait(6 * MINUTE);
+    expect(paper.view()).toMatchObject({ phase: 'answering', pensDown: { ending: 'timeUp' } });
+
+    for (let typed = 0; typed < 6; typed++) {
+      paper.enter();
+      paper.send('SKIP');
+    }
+    await wait(0);
+    paper = await paper.kill(3 * 24 * 60 * MINUTE);
+    paper.goTo(20);
+    paper.send('GO_ROUND');
+    expect(paper.view().index).toBe(6);
+    paper.send('HAND_IN');
+    await wait(0);
+    const { session } = paper.store;
+    expect([session.ending, isPassed(session)]).toEqual(['timeUp', true]);
+    expect(session.attempts[0].activeMs).toBe((20 * MINUTE) / 6);
+  });
+
+  test('is not ended by leaving, and its clock can be stopped early', async () => {
+    let paper = sit();
+    paper.send('ASK_TO_QUIT', 'QUIT');
+    await wait(0);
+    paper = await paper.kill(9 * MINUTE);
+    paper.send('HAND_IN');
+    await wait(30 * MINUTE);
+    expect(paper.view()).toMatchObject({
+      phase: 'answering',
+      pensDown: { ending: 'finished', workedMs: 9 * MINUTE },
+    });
   });
 });
