@@ -72,6 +72,21 @@ async function damageRecords(page: Page) {
 
 const MENTAL = session(10, 'mental_mitori');
 const PAPER = 'grade-10 tile-mental start-exam start-paper';
+const ON_PAPER = 'grade-10 tile-abacus start-exam on-paper';
+const SIT_PRINTED = [
+  ON_PAPER,
+  'print-paper',
+  passGate,
+  'print waiting-paper start-paper',
+  runUntil('finish'),
+];
+const passHalfAnHour = (page: Page) => page.clock.fastForward('30:00');
+const untilChosen = (page: Page) =>
+  shown(page, 'syllabus-nissho').and(page.locator('[aria-checked=true]')).waitFor();
+const nissho = (grade: number): Step[] => [
+  `grade-${grade} tile-abacus start-exam syllabus-nissho`,
+  untilChosen,
+];
 const LONGEST_FLASH = [
   'tile-flash flash-plus',
   ...Array(3).fill('digits-more'),
@@ -175,6 +190,30 @@ export const TOURS: Record<string, Tour> = {
       'paper': { steps: ['grade-10 tile-abacus start-exam start-paper'], sign: 'time-left' },
       'hand it in?': { steps: [PAPER, ...Array(20).fill('skip')], sign: 'hand-in' },
       'marks': { steps: [PAPER, runOutOfTime], sign: 'score' },
+    },
+  },
+  'the top papers': {
+    household: 'full',
+    routes: [],
+    scenes: {
+      'cover': { steps: nissho(1), sign: 'practise-div', isVariant },
+      'longest list': { steps: [...nissho(1), 'start-paper'], sign: 'term', isVariant },
+      'its keys': { steps: [...nissho(1), 'start-paper keys', LONGEST_ANSWER], sign: 'key-minus' },
+      'strip': { steps: [...nissho(1), 'start-paper unfold-strip'], sign: 'fold-strip' },
+      'decimals': { steps: [...nissho(1), 'start-paper unfold-strip strip-31'], sign: 'rounding', isVariant },
+      'marks': { steps: [...nissho(1), 'start-paper unfold-strip strip-31', runOutOfTime], sign: 'total-score', isVariant },
+    },
+  },
+  'on paper': {
+    household: 'empty',
+    routes: ['print-paper'],
+    scenes: {
+      'projected marks': { steps: ['grade-10 tile-mental start-exam practise-mental_mitori', answerAll(10)], sign: 'projection', isVariant },
+      'cover': { steps: [ON_PAPER], sign: 'print-paper', isVariant },
+      'printing': { steps: [ON_PAPER, 'print-paper', passGate], sign: 'print' },
+      'waiting': { steps: [ON_PAPER, 'print-paper', passGate, 'print'], sign: 'waiting-paper', isVariant },
+      'clock': { steps: SIT_PRINTED, sign: 'time-left', isVariant },
+      'answers': { steps: [...SIT_PRINTED, passHalfAnHour], sign: 'pens-down' },
     },
   },
   'the longest problems': {

@@ -36,6 +36,7 @@ export async function moveChain(tx: Transaction, id: string, learnerId: string):
   await tx.update(rounds).set({ learnerId }).where(inArray(rounds.sessionId, sessionIds));
   await tx.update(starts).set({ learnerId }).where(eq(starts.chainId, id));
   await tx.update(stamps).set({ learnerId }).where(eq(stamps.chainId, id));
+  await tx.update(printedPapers).set({ learnerId }).where(eq(printedPapers.id, id));
   await tx.update(sessions).set({ learnerId }).where(isOwnSession);
   await tx.update(chains).set({ learnerId }).where(eq(chains.id, id));
   await recountPasses(tx, [chain.learnerId, learnerId]);

@@ -1,13 +1,18 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
+import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Syllabus } from '@/core/syllabus/examinations';
 import { paperLabel, SyllabusChoices } from '@/features/print';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
+import { ChoiceCard } from '@/ui/controls/choice-card';
 import { Choices } from '@/ui/controls/choices';
 import { Section } from '@/ui/layout/section';
 import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/tokens';
 
 import type { CoverChoices } from './use-cover-choices';
 
@@ -29,6 +34,7 @@ export function CoverOptions({ syllabus, choices }: CoverOptionsProps): ReactEle
         options={(['screen', 'paper'] as const).map((value) => ({
           value,
           label: t(`exam.where.${value}`),
+          icon: value === 'paper' ? Pencil : Tablet,
           testID: `on-${value}`,
         }))}
         value={where}
@@ -41,16 +47,22 @@ export function CoverOptions({ syllabus, choices }: CoverOptionsProps): ReactEle
       )}
       {where === 'paper' && chosen && (
         <Section title={t('exam.onPaper.waiting')}>
-          <Choices
-            label={t('exam.onPaper.waiting')}
-            options={waiting.map((paper) => ({
-              value: paper.id,
-              label: paperLabel(t, paper),
-              testID: 'waiting-paper',
-            }))}
-            value={chosen.id}
-            onChange={choices.choose}
-          />
+          <View role="radiogroup" aria-label={t('exam.onPaper.waiting')} style={styles.papers}>
+            {waiting.map((paper) => (
+              <ChoiceCard
+                key={paper.id}
+                testID="waiting-paper"
+                label={paperLabel(t, paper)}
+                isChosen={paper === chosen}
+                onPress={() => choices.choose(paper.id)}
+                style={styles.paper}
+              >
+                <Text variant="label" centered>
+                  {paperLabel(t, paper)}
+                </Text>
+              </ChoiceCard>
+            ))}
+          </View>
           <Button
             testID="print-paper"
             kind="quiet"
@@ -63,3 +75,8 @@ export function CoverOptions({ syllabus, choices }: CoverOptionsProps): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  papers: { gap: space.sm },
+  paper: { justifyContent: 'center', paddingHorizontal: space.xxl },
+});

@@ -14,12 +14,18 @@ import { ScrollScreen } from '@/ui/layout/screen';
 import { useLayout } from '@/ui/layout/use-layout';
 import { useAskBeforeLeaving } from '@/ui/navigation/use-ask-before-leaving';
 import { Text } from '@/ui/theme/text';
+import { radius } from '@/ui/theme/tokens';
 
 import { CoverOptions } from './cover-options';
 import { PaperCard } from './paper-card';
 import { useCoverChoices } from './use-cover-choices';
 
-const SCENERY = { position: 'absolute', left: 0, bottom: 0, width: 340, height: 120 } as const;
+const SCENERY = {
+  flexGrow: 1,
+  minHeight: 96,
+  borderRadius: radius.xl,
+  overflow: 'hidden',
+} as const;
 
 interface ExamCoverProps extends CoverProps {
   exam: WishFor<'exam'>;
@@ -30,7 +36,7 @@ interface ExamCoverProps extends CoverProps {
 /** The breath before each paper. The clock does not run here. */
 export function ExamCover({ exam, chain, onStart, onCall, onLeave }: ExamCoverProps): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isLandscape } = useLayout();
+  const { isShort } = useLayout();
   const handedIn = chain.sessions.filter(isComplete).length;
   const choices = useCoverChoices(exam, handedIn > 0);
   const [isAsking, setAsking] = useState(false);
@@ -61,7 +67,6 @@ export function ExamCover({ exam, chain, onStart, onCall, onLeave }: ExamCoverPr
 
   return (
     <ScrollScreen
-      backdrop={isTablet && isLandscape && <Landscape view="peak" style={SCENERY} />}
       header={<Header exit="quit" title={t('exam.title', exam)} />}
       footer={<Button {...mainAction()} />}
     >
@@ -78,11 +83,18 @@ export function ExamCover({ exam, chain, onStart, onCall, onLeave }: ExamCoverPr
         exam.discipline !== 'flash' && <CoverOptions syllabus={exam.syllabus} choices={choices} />
       )}
       {papersOf(exam).map((paper, index) => (
-        <PaperCard key={index} exam={exam} paper={paper} isHandedIn={index < handedIn} />
+        <PaperCard
+          key={index}
+          exam={exam}
+          paper={paper}
+          isHandedIn={index < handedIn}
+          offersPractice={handedIn === 0}
+        />
       ))}
       <Text variant="caption" color="inkSoft" centered>
         {`${t('exam.marksAtEnd')}\n${t('exam.modelledOn', { body: t(`exam.syllabus.${exam.syllabus}`) })}`}
       </Text>
+      {!isShort && <Landscape view="country" style={SCENERY} />}
       {isAsking && <QuitDialog onStay={() => setAsking(false)} onQuit={onLeave} />}
     </ScrollScreen>
   );

@@ -20,6 +20,7 @@ interface PaperCardProps {
   exam: Exam;
   paper: Paper;
   isHandedIn: boolean;
+  offersPractice: boolean;
 }
 
 /** What a paper holds and asks, with the way to practise each of its subjects. */
@@ -27,6 +28,7 @@ export function PaperCard({
   exam: { syllabus, grade },
   paper,
   isHandedIn,
+  offersPractice,
 }: PaperCardProps): ReactElement {
   const { t } = useTranslation();
   const { accentWash } = usePalette();
@@ -46,7 +48,7 @@ export function PaperCard({
                 isMixed ? t('exam.pointsEach', { problems: countOf(subject), points }) : terms
               }
             />
-            {mode !== 'flash' && !isHandedIn && (
+            {mode !== 'flash' && offersPractice && (
               <Button
                 testID={`practise-${mode}`}
                 kind="quiet"

@@ -40,6 +40,7 @@ export function RoundingNote({ task }: { task: Task }): ReactElement | null {
 
 const styles = StyleSheet.create({
   note: {
+    alignSelf: 'center',
     marginTop: space.xs,
     paddingHorizontal: space.sm,
     borderRadius: radius.md,

@@ -17,9 +17,9 @@ import {
   savePrintedPaper,
   saveStart,
   stampedDates,
-  waitingPapers,
 } from '@/records';
 import { deleteRecords, moveChain } from '@/records/ownership';
+import { waitingPapers } from '@/records/printed-papers';
 
 import { firstStep, stepAfter } from './next-step';
 

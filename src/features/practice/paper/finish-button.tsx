@@ -17,7 +17,7 @@ export function FinishButton({
       {...look}
       testID="finish"
       label={t('exam.finish')}
-      onPress={() => actor.send({ type: 'ASK', about: 'handIn' })}
+      onPress={() => actor.send({ type: 'ASK', about: 'finishEarly' })}
     />
   );
 }

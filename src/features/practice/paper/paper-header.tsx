@@ -2,8 +2,9 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 
 import { frameOf, type Item } from '@/core/session/item';
+import { subjectsOf } from '@/core/session/subjects';
 import { useTranslation } from '@/i18n';
-import { sourceName } from '@/i18n/source-names';
+import { paperSubjectName, sourceName } from '@/i18n/source-names';
 import { IconButton } from '@/ui/controls/button';
 import { Header } from '@/ui/layout/header';
 import { useLayout } from '@/ui/layout/use-layout';
@@ -24,16 +25,18 @@ function fillsAPhone(item: Item): boolean {
 /** Over a paper that is worked in any order: its clock, and its strip or the button to unfold it. */
 export function PaperHeader(running: RunningSession): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isTablet } = useLayout();
+  const { isShort, isTablet, isLandscape } = useLayout();
   const { actor, view } = running;
   const { source, items, policy } = view.plan;
   const isOnScreen = !policy.isOnPaper;
   const isFolded = isShort || (!isTablet && items.some(fillsAPhone));
+  const mode = subjectsOf(view.plan).findLast(({ first }) => first <= view.index)?.mode;
+  const isNarrow = isOnScreen && !isTablet && !isLandscape;
   return (
     <>
       <Header
         exit="quit"
-        title={sourceName(t, source)}
+        title={mode && isNarrow ? paperSubjectName(t, mode) : sourceName(t, source)}
         onExit={() => actor.send({ type: 'ASK_TO_QUIT' })}
       >
         {isOnScreen && <TimeLeft actor={actor} />}

@@ -14,8 +14,14 @@ function unansweredCount({ context: { session } }: SessionSnapshot): number | un
   return answeredItems(session).filter((isAnswered) => !isAnswered).length;
 }
 
-/** At the end of a paper: go round again, or hand it in. */
-export function HandInDialog({ actor }: { actor: SessionActor }): ReactElement {
+interface HandInDialogProps {
+  actor: SessionActor;
+  /** The child asked to finish, and has a problem in hand to go back to. */
+  isEarly: boolean;
+}
+
+/** Before a paper is taken in: go on with it, or hand it in. */
+export function HandInDialog({ actor, isEarly }: HandInDialogProps): ReactElement {
   const { t } = useTranslation();
   const open = useSelector(actor, unansweredCount);
   const stay = (): void => actor.send({ type: 'STAY' });
@@ -33,6 +39,7 @@ export function HandInDialog({ actor }: { actor: SessionActor }): ReactElement {
       </Dialog>
     );
   }
+  const goRound = open > 0 ? 'practice.handIn.goBack' : 'practice.handIn.lookAgain';
   return (
     <Dialog
       title={t('practice.handIn.title')}
@@ -42,8 +49,8 @@ export function HandInDialog({ actor }: { actor: SessionActor }): ReactElement {
       <Button
         testID="go-round"
         kind={open > 0 ? 'primary' : 'secondary'}
-        label={t(open > 0 ? 'practice.handIn.goBack' : 'practice.handIn.lookAgain')}
-        onPress={() => actor.send({ type: 'GO_ROUND' })}
+        label={t(isEarly ? 'practice.quit.stay' : goRound)}
+        onPress={() => actor.send({ type: isEarly ? 'STAY' : 'GO_ROUND' })}
       />
       <Button
         testID="hand-in"

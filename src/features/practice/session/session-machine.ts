@@ -37,7 +37,7 @@ interface Input {
 
 interface Context extends Omit<Input, 'isInForeground'> {
   /** The question that stands over the session. */
-  readonly asking?: 'quit' | 'handIn' | 'strip';
+  readonly asking?: 'quit' | 'handIn' | 'finishEarly' | 'strip';
 }
 
 export type SessionEvent =
@@ -46,7 +46,7 @@ export type SessionEvent =
   | { type: 'TYPE'; change: (text: string) => string }
   | { type: 'KEEP_PLACE'; place: number | undefined }
   | { type: 'GO_TO'; index: number }
-  | { type: 'ASK'; about: 'handIn' | 'strip' }
+  | { type: 'ASK'; about: 'finishEarly' | 'strip' }
   | { type: 'CHECK' | 'NEXT' | 'SKIP' | 'GO_ROUND' | 'HAND_IN' | 'FIRST_TERM' | 'LAST_TERM' }
   | { type: 'TOUCH' | 'SAVE' | 'BACKGROUND' | 'FOREGROUND' | 'ASK_TO_QUIT' | 'STAY' | 'QUIT' };
 

@@ -66,7 +66,9 @@ export function SessionRunner({ session, save, onEnd }: SessionRunnerProps): Rea
           onQuit={() => actor.send({ type: 'QUIT' })}
         />
       )}
-      {isOpen && asking === 'handIn' && <HandInDialog actor={actor} />}
+      {isOpen && (asking === 'handIn' || asking === 'finishEarly') && (
+        <HandInDialog actor={actor} isEarly={asking === 'finishEarly'} />
+      )}
       {isOpen && asking === 'strip' && <StripDialog {...running} />}
     </View>
   );
