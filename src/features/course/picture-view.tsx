@@ -16,7 +16,13 @@ export function PictureView({ picture, box }: { picture: Picture; box: Size }): 
   const palette = usePalette();
   const mostScale = useBySize({ short: 1.6, phone: 2, tablet: 3 });
   if (picture.kind !== 'beads')
-    return <PlateView plate={plateOf(picture, palette)} box={box} mostScale={mostScale} />;
+    return (
+      <PlateView
+        plate={plateOf(picture, palette, box.height > 0.9 * box.width)}
+        box={box}
+        mostScale={mostScale}
+      />
+    );
   const rodCount = Math.max(FEWEST_RODS, digitCount(picture.value));
   return (
     <AbacusPicture

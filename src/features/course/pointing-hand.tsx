@@ -6,8 +6,8 @@ import { Drawing } from '@/ui/art/drawing';
 import { Hop } from '@/ui/art/hop';
 import { useBySize } from '@/ui/layout/use-layout';
 
-/** The teacher's hand, tapping its parent. It takes no room and no touches. */
-export function PointingHand({ from }: { from: 'above' | 'right' }): ReactElement {
+/** The teacher's hand, tapping its parent, or from `below` the beads above it. It takes no touches. */
+export function PointingHand({ from }: { from: 'above' | 'right' | 'below' }): ReactElement {
   const unit = useBySize({ short: 0.42, phone: 0.52, tablet: 0.7 });
   const [left, top, width, height] = HAND_BOX;
   return (
@@ -27,5 +27,6 @@ const styles = StyleSheet.create({
   tip: { position: 'absolute', pointerEvents: 'none' },
   point: { width: 1, height: 1 },
   above: { left: '22%', top: '38%', transform: [{ rotate: '195deg' }] },
+  below: { left: '50%', top: '-130%' },
   right: { left: '72%', top: '50%', transform: [{ rotate: '-55deg' }] },
 });

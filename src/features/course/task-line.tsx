@@ -6,7 +6,7 @@ import { sum } from '@/core/number/counts';
 import { isNegative, type Decimal } from '@/core/number/decimal';
 import { placesOf, writeNumber } from '@/core/number/digits';
 import type { Part } from '@/core/tasks/solution';
-import { answerOf, writeTask, type Task } from '@/core/tasks/task';
+import { answerOf, writeAmount, writeTask, type Task } from '@/core/tasks/task';
 import { FIGURE_EM, fitFigures, LINE_EM, widthInFigures } from '@/ui/figures/fit-figures';
 import { termBox } from '@/ui/figures/term-list';
 import { useBySize } from '@/ui/layout/use-layout';
@@ -27,9 +27,13 @@ interface Token {
 
 const IN_PLACE = { x: 0, y: 0, testID: 'term-in-hand' };
 
-function digitTokens(value: Decimal, isIn: (part: Part, place: number) => boolean): Token[] {
+function digitTokens(
+  value: Decimal,
+  written: string,
+  isIn: (part: Part, place: number) => boolean,
+): Token[] {
   const places = placesOf(value);
-  return [...writeNumber(value)].map((text) => {
+  return [...written].map((text) => {
     const place = /\d/.test(text) ? places.shift() : undefined;
     return place === undefined ? { text } : { text, isIn: (part) => isIn(part, place) };
   });
@@ -61,11 +65,13 @@ function tokensOf(task: Task, isAnswered: boolean): Token[] {
       return [
         ...digitTokens(
           task.operands[0],
+          writeAmount(task, task.operands[0]),
           ({ places }, at) => task.op === 'mul' && places?.[0] === at,
         ),
         { text: task.op === 'mul' ? ' × ' : ' ÷ ' },
         ...digitTokens(
           task.operands[1],
+          writeNumber(task.operands[1]),
           ({ places, purpose }, at) => purpose.kind === 'estimate' || places?.[1] === at,
         ),
       ];

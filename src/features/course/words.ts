@@ -62,7 +62,7 @@ function questionWords(t: TFunction, { task, prompt, input }: Item): Words {
   if (prompt.kind === 'flashed') return oneLine(t('practice.whatTotal'));
   const spoken = t('course.say.whatIs', { sum });
   if (input.kind === 'beads') return { ...oneLine(t('course.say.onBeads')), spoken };
-  return 'fade' in input ? oneLine(t('course.say.imagine')) : oneLine(spoken);
+  return oneLine('fade' in input ? t('course.say.imagine') : spoken);
 }
 
 function answerWords(t: TFunction, { task }: Item): Words {

@@ -1,5 +1,5 @@
-import { useContext, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useContext, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sum } from '@/core/number/counts';
@@ -10,6 +10,7 @@ import { useCoursePlace, useLearner } from '@/records';
 import { Drawing } from '@/ui/art/drawing';
 import { useBySize } from '@/ui/layout/use-layout';
 import { useSize, type Size } from '@/ui/layout/use-size';
+import { useStateFor } from '@/ui/state/use-state-for';
 import { SchemeContext } from '@/ui/theme/theme';
 
 import { bandHeight, BandView } from './band-view';
@@ -23,6 +24,10 @@ interface PathMapProps {
 
 const HEAD_STOPS = HEAD_UNITS.map((unit) => ({ kind: 'unit', unit }) as const);
 const HORIZON = 132;
+/** The road runs this far under the mist at the horizon's foot. */
+const MIST = 12;
+/** How far down the view the child's band ends. */
+const HERE_SHARE = 0.8;
 /** A map that is lower than this many horizons has no room for one. */
 const LEAST_HORIZONS = 3.6;
 
@@ -32,15 +37,13 @@ export function PathMap(props: PathMapProps): ReactElement {
   const place = useCoursePlace(useLearner().id);
   const backgroundColor = EARTH[useContext(SchemeContext)].meadow;
   const [box, measured] = useSize();
-  // The list runs from the top of the screen, where the path ends.
+  // The bands run from the top of the screen, where the path ends.
   const bands =
     place && bandsOf(stonesOf(place, isPro), stonesOf(place, isPro, HEAD_STOPS)).reverse();
   const here = bands?.findIndex(({ spots }) => spots.some(({ stone }) => stone.isHere)) ?? 0;
   return (
     <View testID="path-map" {...measured} style={[styles.map, { backgroundColor }]}>
-      {box && bands && (
-        <Country key={`${here} ${box.width}`} {...props} box={box} bands={bands} here={here} />
-      )}
+      {box && bands && <Country {...props} box={box} bands={bands} here={here} />}
     </View>
   );
 }
@@ -59,44 +62,56 @@ function Country({
   onPlay,
 }: CountryProps): ReactElement {
   const scheme = useContext(SchemeContext);
-  const list = useRef<FlatList<Band>>(null);
+  const scroller = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
   const scale = Math.min(width / LAND_WIDTH, useBySize({ short: 0.95, phone: 1.15, tablet: 1.5 }));
   const sky = height > LEAST_HORIZONS * HORIZON * scale ? HORIZON * scale + insets.top : 0;
+  const skyline = Math.max(0, sky - MIST * scale);
+  const view = height - skyline;
   const heights = bands.map((band) => bandHeight(band, scale));
-  const between = (first: number, end: number): number => sum(heights.slice(first, end));
-  const top = heights.findIndex((_, index) => index === here || between(index, here + 1) < height);
+  const topOf = (index: number): number => sum(heights.slice(0, index));
+  const length = sum(heights);
+  const start = Math.max(0, Math.min(length - view, topOf(here + 1) - HERE_SHARE * view));
+
+  useLayoutEffect(() => scroller.current?.scrollTo({ y: start, animated: false }), [start]);
+  const stepOf = (y: number): number => Math.round((2 * y) / view);
+  const [step, setStep] = useStateFor(`${start} ${view}`, () => stepOf(start));
+  // What is in view, and most of a screen on either side of it.
+  const isNear = (index: number): boolean =>
+    stepOf(topOf(index + 1)) >= step - 1 && stepOf(topOf(index)) <= step + 3;
+
   return (
     <View style={StyleSheet.absoluteFill}>
-      <FlatList
-        ref={list}
+      <ScrollView
+        ref={scroller}
+        testID="path-scroller"
         tabIndex={0}
-        data={bands}
-        getItemLayout={(_, index) => ({
-          index,
-          offset: between(0, index),
-          length: between(index, index + 1),
-        })}
-        initialScrollIndex={top}
-        onContentSizeChange={() =>
-          list.current?.scrollToIndex({ index: here, viewPosition: 0.6, animated: false })
-        }
-        initialNumToRender={Math.ceil(height / Math.min(...heights))}
-        windowSize={3}
-        removeClippedSubviews={false}
+        contentOffset={{ x: 0, y: start }}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          const next = stepOf(contentOffset.y);
+          if (next !== step) setStep(() => next);
+        }}
         showsVerticalScrollIndicator={false}
-        renderItem={({ item, index }) => (
-          <BandView
-            band={item}
-            nth={index}
-            width={width}
-            scale={scale}
-            onOpen={onOpen}
-            onPlay={onPlay}
-          />
+        style={{ marginTop: skyline }}
+        contentContainerStyle={{ height: length }}
+      >
+        {bands.map(
+          (band, index) =>
+            isNear(index) && (
+              <View key={band.key} style={{ position: 'absolute', top: topOf(index) }}>
+                <BandView
+                  band={band}
+                  nth={index}
+                  width={width}
+                  scale={scale}
+                  onOpen={onOpen}
+                  onPlay={onPlay}
+                />
+              </View>
+            ),
         )}
-        style={{ marginTop: Math.max(0, sky - 12 * scale) }}
-      />
+      </ScrollView>
       {sky > 0 && (
         <View style={styles.horizon}>
           <Drawing

@@ -65,7 +65,7 @@ export function UnitStone({
     <Tappable
       testID={keyOf(stone)}
       tone="sunken"
-      label={labelOf(t, stone)}
+      label={`${figure}, ${labelOf(t, stone)}`}
       disabled={!isOpen}
       onPress={() => onOpen(stone)}
       style={[styles.spot, box, { left: (x - 42) * scale, top: (y - 28) * scale }]}

@@ -43,6 +43,7 @@ export function PlacementQuestion({
 }
 
 const RODS = 3;
+const SUM = '8+7=15';
 
 function Answer({ isNew, onPress }: { isNew: boolean; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +53,7 @@ function Answer({ isNew, onPress }: { isNew: boolean; onPress: () => void }): Re
   return (
     <Tappable
       testID={isNew ? 'beginner' : 'placement'}
-      label={label}
+      label={isNew ? label : `${SUM} ${label}`}
       onPress={onPress}
       style={[styles.answer, { borderColor: isNew ? palette.pine : palette.hairline }]}
     >
@@ -65,7 +66,7 @@ function Answer({ isNew, onPress }: { isNew: boolean; onPress: () => void }): Re
               <Companion animal={picture} mood={isNew ? 'thinking' : 'pleased'} size={size} />
               <View style={styles.beads}>
                 <Text variant="figure" color="accent" size={size * (isNew ? 0.23 : 0.13)}>
-                  {isNew ? '?' : '8+7=15'}
+                  {isNew ? '?' : SUM}
                 </Text>
                 <AbacusPicture value={isNew ? '0' : '15'} rodCount={RODS} width={beads} />
               </View>

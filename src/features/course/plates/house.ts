@@ -4,7 +4,7 @@ import { bead } from '@/ui/art/motifs';
 import { each, faint, line, outlined, PAINT, shape, slab } from '@/ui/art/svg';
 import type { Palette } from '@/ui/theme/tokens';
 
-import { beside, label, layered, moved, plate, tile, type Piece, type Plate } from './plate';
+import { above, beside, label, layered, moved, plate, tile, type Piece, type Plate } from './plate';
 
 const PITCH = 27;
 const ROW = 21;
@@ -14,11 +14,13 @@ const FIGURE_ROW = 36;
 const MOVES_ROW = 38;
 
 /** Two friends live in one house, and its roof says what they make together. */
-export function houses({ pairs, isAsked = false }: PictureOf<'pairs'>, palette: Palette): Plate {
-  return beside(
-    pairs.map((pair) => house(pair, isAsked, palette)),
-    4,
-  );
+export function houses(
+  { pairs, isAsked = false }: PictureOf<'pairs'>,
+  palette: Palette,
+  isTall: boolean,
+): Plate {
+  const homes = pairs.map((pair) => house(pair, isAsked, palette));
+  return isTall ? above(homes, 12) : beside(homes, 4);
 }
 
 function house({ whole, part, moves }: Pair, isAsked: boolean, palette: Palette): Plate {

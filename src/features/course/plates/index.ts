@@ -9,12 +9,16 @@ import { guess, placing, product, start, tooBig } from './long-work';
 import { label, plate, tile, type Plate } from './plate';
 
 /** A picture of beads is the abacus's own to draw. */
-export function plateOf(picture: Exclude<Picture, { kind: 'beads' }>, palette: Palette): Plate {
+export function plateOf(
+  picture: Exclude<Picture, { kind: 'beads' }>,
+  palette: Palette,
+  isTall = false,
+): Plate {
   switch (picture.kind) {
     case 'count':
       return counters(picture, palette);
     case 'pairs':
-      return houses(picture, palette);
+      return houses(picture, palette, isTall);
     case 'groups':
       return groups(picture, palette);
     case 'start':

@@ -65,6 +65,21 @@ export function beside(plates: readonly Plate[], gap: number): Plate {
   );
 }
 
+/** In a column, centred. */
+export function above(plates: readonly Plate[], gap: number): Plate {
+  const width = Math.max(...plates.map((one) => one.width));
+  return plates.reduce(
+    (column, next) =>
+      plate(
+        width,
+        column.height + gap + next.height,
+        column,
+        moved((width - next.width) / 2, column.height + gap, next),
+      ),
+    plate(width, -gap),
+  );
+}
+
 export type Tint = 'accent' | 'pine' | 'amber' | 'vermilion';
 
 /** Figures in a box, centred on a point. */
