@@ -32,9 +32,9 @@ export async function rightAnswer(page: Page): Promise<number> {
   const [, task] = (await inHand(page)).split('-');
   if (task === 'read') return readBeads(page);
   if (task === 'set') return Number(await shown(page, 'target').textContent());
-  const { lines, answer } = await readProblem(page);
-  const [part, whole] = lines[0].match(/\d+/g);
-  return task === 'pair' ? whole - part : answer;
+  if (task !== 'pair') return (await readProblem(page)).answer;
+  const [part, whole] = (await shown(page, 'problem').textContent()).match(/\d+/g);
+  return whole - part;
 }
 
 export async function giveAnswer(page: Page, answer: number) {
