@@ -26,8 +26,8 @@ const HEAD_STOPS = HEAD_UNITS.map((unit) => ({ kind: 'unit', unit }) as const);
 const HORIZON = 132;
 /** The road runs this far under the mist at the horizon's foot. */
 const MIST = 12;
-/** How far down the view the child's band ends. */
-const HERE_SHARE = 0.8;
+/** How far down the view the child stands. */
+const HERE_SHARE = 0.52;
 /** A map that is lower than this many horizons has no room for one. */
 const LEAST_HORIZONS = 3.6;
 
@@ -71,7 +71,9 @@ function Country({
   const heights = bands.map((band) => bandHeight(band, scale));
   const topOf = (index: number): number => sum(heights.slice(0, index));
   const length = sum(heights);
-  const start = Math.max(0, Math.min(length - view, topOf(here + 1) - HERE_SHARE * view));
+  const spot = bands[here]?.spots.find(({ stone }) => stone.isHere);
+  const feet = topOf(here) + scale * (spot?.y ?? 0);
+  const start = Math.max(0, Math.min(length - view, feet - HERE_SHARE * view));
 
   useLayoutEffect(() => scroller.current?.scrollTo({ y: start, animated: false }), [start]);
   const stepOf = (y: number): number => Math.round((2 * y) / view);

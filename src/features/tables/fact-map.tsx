@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n';
 import { useSize } from '@/ui/layout/use-size';
 import { Text } from '@/ui/theme/text';
 import { usePalette } from '@/ui/theme/theme';
-import { EVEN_SHARE, space, type ColorName, type Palette } from '@/ui/theme/tokens';
+import { EVEN_SHARE, space, washOf, type ColorName, type Palette } from '@/ui/theme/tokens';
 
 const INKS = {
   quick: 'onPrimary',
@@ -23,7 +23,7 @@ function lookOf(state: FactState, palette: Palette): ViewStyle {
     quick: { backgroundColor: palette.primary },
     slow: { backgroundColor: palette.accentWash, borderColor: palette.accent },
     slipped: { borderStyle: 'dashed', borderColor: palette.vermilion },
-    unmet: { backgroundColor: palette.sunken },
+    unmet: { backgroundColor: washOf(palette.inkSoft) },
   };
   return looks[state];
 }

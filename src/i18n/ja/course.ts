@@ -8,7 +8,7 @@ export const course: Catalogue['course'] = {
     ten: '10の ともだち',
     combined: '5と 10を いっしょに',
     across50: '50を またぐ',
-    tables: 'くく',
+    tables: 'かけざんの くく',
     multiplying: 'かけざん',
     bigger: 'おおきな かず',
     dividing: 'わりざん',

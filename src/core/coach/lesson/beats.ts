@@ -30,7 +30,12 @@ export function partsOf({ task, input }: Item): Part[] {
 }
 
 /** A pair always has its picture. Other pictures are a help, so work done alone has none. */
-export function questionBeat({ task, help, input }: Item): Beat {
+export function questionBeat({ task, prompt, help, input }: Item): Beat {
+  // What is to be held in the head must not stay on the board.
+  if (prompt.kind === 'flashed')
+    return { kind: 'question', picture: { kind: 'cards', count: task.operands.length } };
+  if (prompt.kind === 'pictured' && prompt.shownMs)
+    return { kind: 'question', picture: { kind: 'look' } };
   const hasPicture = task.op === 'pair' || (help !== 'alone' && input.kind === 'choices');
   return { kind: 'question', picture: hasPicture ? questionPicture(task, true) : undefined };
 }

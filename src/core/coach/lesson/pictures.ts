@@ -18,6 +18,10 @@ export type Picture =
   /** So many things. With a `sign`, they are added or taken away. */
   | { kind: 'count'; value: Decimal; sign?: '+' | '−'; isAsked?: boolean }
   | { kind: 'beads'; value: Decimal }
+  /** An eye, for beads that are there only for a moment. */
+  | { kind: 'look' }
+  /** The cards of a flash, face down, waiting to be added up. */
+  | { kind: 'cards'; count: number }
   | { kind: 'pairs'; pairs: readonly Pair[]; isAsked?: boolean }
   | { kind: 'groups'; op: 'mul' | 'div'; size: number; count: number; isAsked: boolean }
   /** The factors' digits count out the `rod` on which a multiplication starts. */

@@ -5,6 +5,7 @@ import type { Palette } from '@/ui/theme/tokens';
 
 import { counters, groups } from './counters';
 import { houses } from './house';
+import { cards, eye } from './in-the-head';
 import { guess, placing, product, start, tooBig } from './long-work';
 import { label, plate, tile, type Plate } from './plate';
 
@@ -19,6 +20,10 @@ export function plateOf(
       return counters(picture, palette);
     case 'pairs':
       return houses(picture, palette, isTall);
+    case 'look':
+      return eye(palette);
+    case 'cards':
+      return cards(picture, palette);
     case 'groups':
       return groups(picture, palette);
     case 'start':
