@@ -15,21 +15,21 @@ export interface ProjectorProps {
   onCue: (cue: FlashCue) => void;
 }
 
-interface SlideProps {
-  value?: number | Decimal;
-  ref?: Ref<NativeText>;
-}
-
-export function TermSlide({ value, size, ref }: SlideProps & { size: number }): ReactElement {
+export function TermSlide({ value, size }: { value: Decimal; size: number }): ReactElement {
   return (
-    <Text ref={ref} testID="flash-term" variant="figure" size={size} centered>
+    <Text testID="flash-term" variant="figure" size={size} centered>
       {value}
     </Text>
   );
 }
 
+interface CountSlideProps {
+  value?: number;
+  ref?: Ref<NativeText>;
+}
+
 /** Small, blue and ringed, so that a child never adds it to the terms. */
-export function CountSlide({ value, ref }: SlideProps): ReactElement {
+export function CountSlide({ value, ref }: CountSlideProps): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.ring, { borderColor: palette.accent }]}>
