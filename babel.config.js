@@ -1,6 +1,6 @@
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: [['inline-import', { extensions: ['.sql'] }]],
-  // Jest cannot run import(), which loads the chart and the printouts.
+  // Jest cannot run import(), which loads the chart.
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -38,7 +38,7 @@ const zones = [
       ...features.filter((f) => f !== feature).map((f) => `./src/features/${f}`),
     ],
     from: `./src/features/${feature}`,
-    except: ['./index.ts'],
+    except: ['./index.ts', './on-home.ts'],
     message: 'Features meet only through their index.ts.',
   })),
 ];

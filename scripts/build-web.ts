@@ -31,7 +31,7 @@ function compileEagerly(path: string): void {
 
 async function main(): Promise<void> {
   expo(['export', '--platform', 'web', ...process.argv.slice(2)], { ABACUS_STORE: '0' });
-  for (const path of filesIn('dist').filter((name) => /\/entry-\w+\.js$/.test(name)))
+  for (const path of filesIn('dist').filter((name) => /\/(entry|rest)-\w+\.js$/.test(name)))
     compileEagerly(`dist/${path}`);
   const page = readFileSync('dist/index.html', 'utf8');
   writeFileSync('dist/index.html', page.replace('</head>', `${preloads().join('')}</head>`));

@@ -2,12 +2,12 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { press } from './fingers';
-import { launch } from '@/features/shell/launch';
-
 import { disk } from './stand-ins/sqlite';
 
 // The router's test library swaps in a mock that runs no animation, and flash needs the real one.
 jest.dontMock('react-native-reanimated');
+// Only now, since it brings in every screen.
+const { launch } = jest.requireActual('@/features/shell/launch');
 
 const appStateListeners = new Set<(state: string) => void>();
 

@@ -1,3 +1,4 @@
+import { evidenceOf } from '@/core/coach/evidence';
 import { seededRandom } from '@/core/number/random';
 import { planNext } from '@/core/planners/plan-next';
 import { answer, handIn, moveBeads } from '@/core/session/answering';
@@ -47,7 +48,7 @@ export function playedOut(plan, rightCount = Infinity): Session {
 /** Launches the records without any screen, with short ways to fill them. */
 export async function launchRecords(onDamage = () => {}) {
   disk.kill();
-  const open = await startRecords(onDamage);
+  const open = await startRecords(onDamage, async () => ({ evidenceOf }));
   const learnerId = open.household.getState().learners[0].id;
   const chains = new Map();
 

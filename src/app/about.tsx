@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/features/settings';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('AboutScreen');

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
-import { CertificateScreen } from '@/features/print';
+import { laterScreen } from '@/features/shell';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { useLink } from '@/ui/navigation/use-link';
+
+const CertificateScreen = laterScreen('CertificateScreen');
 
 const linkSchema = z.object({ sitting: z.string() });
 

@@ -1,1 +1,3 @@
-export { DrillsScreen as default } from '@/features/drills';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('DrillsScreen');

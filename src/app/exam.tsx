@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 
 import { wishSchema } from '@/core/planners/wish';
 import { SYLLABUSES } from '@/core/syllabus/examinations';
-import { ExamScreen } from '@/features/exam';
+import { laterScreen } from '@/features/shell';
 import { usePreferences } from '@/records';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { useLink } from '@/ui/navigation/use-link';
+
+const ExamScreen = laterScreen('ExamScreen');
 
 export default function ExamRoute(): ReactElement {
   const [{ syllabus }] = usePreferences();

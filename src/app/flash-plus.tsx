@@ -1,1 +1,3 @@
-export { FlashPlusScreen as default } from '@/features/flash-plus';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('FlashPlusScreen');

@@ -1,1 +1,3 @@
-export { FreePlayScreen as default } from '@/features/free-play';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('FreePlayScreen');

@@ -1,1 +1,3 @@
-export { LearnersScreen as default } from '@/features/learners';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('LearnersScreen');

@@ -1,1 +1,3 @@
-export { PathScreen as default } from '@/features/path';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('PathScreen');

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
 import { examFields } from '@/core/session/source';
-import { PrintPaperScreen } from '@/features/print';
+import { laterScreen } from '@/features/shell';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { useLink } from '@/ui/navigation/use-link';
+
+const PrintPaperScreen = laterScreen('PrintPaperScreen');
 
 const linkSchema = z.object({ ...examFields, discipline: z.enum(['abacus', 'mental']) });
 

@@ -1,1 +1,3 @@
-export { ProScreen as default } from '@/features/pro';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('ProScreen');

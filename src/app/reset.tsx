@@ -1,1 +1,3 @@
-export { ResetScreen as default } from '@/features/learners';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('ResetScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('SettingsScreen');

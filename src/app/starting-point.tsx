@@ -1,1 +1,3 @@
-export { StartingPointScreen as default } from '@/features/today';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('StartingPointScreen');

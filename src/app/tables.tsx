@@ -1,1 +1,3 @@
-export { TablesScreen as default } from '@/features/tables';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('TablesScreen');

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
 import { unitIdSchema } from '@/core/session/source';
-import { UnitScreen } from '@/features/lessons';
+import { laterScreen } from '@/features/shell';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { useLink } from '@/ui/navigation/use-link';
+
+const UnitScreen = laterScreen('UnitScreen');
 
 const linkSchema = z.object({ unit: unitIdSchema });
 

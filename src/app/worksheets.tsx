@@ -1,1 +1,3 @@
-export { WorksheetScreen as default } from '@/features/print';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('WorksheetScreen');

@@ -1,5 +1,8 @@
 import type * as en from './en';
 
+export const LANGUAGES = ['en', 'ja'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
 type Translated<Messages> = {
   readonly [Key in keyof Messages]: Messages[Key] extends string
     ? string

@@ -1,33 +1,30 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
-
 import { createInstance, type TFunction } from 'i18next';
 import { useMemo, useSyncExternalStore } from 'react';
 
-import type { Catalogue } from './catalogue';
-import * as en from './en';
-import * as ja from './ja';
+import { LANGUAGES, type Language } from './catalogue';
+import { bundled, fetchCatalogue } from './catalogues';
 
-export type { TFunction };
-
-export const LANGUAGES = ['en', 'ja'] as const;
-export type Language = (typeof LANGUAGES)[number];
-
-const resources: Record<Language, { translation: Catalogue }> = {
-  en: { translation: en },
-  ja: { translation: ja },
-};
+export { LANGUAGES, type Language, type TFunction };
 
 export const i18n = createInstance();
 
 void i18n.init({
-  resources,
+  resources: bundled,
   lng: 'en',
   initAsync: false,
   showSupportNotice: false,
   // Messages are drawn as text, never as markup, and a name is never searched for placeholders.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
+
+export function hasLanguage(language: Language): boolean {
+  return i18n.hasResourceBundle(language, 'translation');
+}
+
+export async function loadLanguage(language: Language): Promise<void> {
+  if (hasLanguage(language)) return;
+  i18n.addResourceBundle(language, 'translation', { ...(await fetchCatalogue(language)) });
+}
 
 export function currentLanguage(): Language {
   return LANGUAGES.find((language) => language === i18n.language) ?? 'en';

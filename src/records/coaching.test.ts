@@ -9,6 +9,7 @@ import { PRACTICE } from '@/core/session/plan';
 import { withWork } from '@/core/session/session';
 
 import { knownHabits, skillRecord, slipExample } from '.';
+import { KEPT_PER_SKILL } from './evidence';
 import { deleteRecords, moveChain } from './ownership';
 
 jest.mock('@/core/coach/evidence', () => ({
@@ -70,6 +71,33 @@ test('what was waiting at launch is worked off, and only the latest rows are rea
   await rest();
   expect(waiting()).toEqual([]);
   expect(await slipsOf(open)).toEqual(Array(ROWS_PER_SKILL).fill(0));
+});
+
+test('a skill keeps only the rows that are still read, and other skills and siblings lose none', async () => {
+  const open = await launchRecords();
+  const sibling = await open.addLearner('Sibling');
+  await work(open, 'a', NO_CARRY);
+  await rest();
+  const addOlder = (learnerId, skill) =>
+    disk.query(`with recursive ages(age) as (select 1 union all select age + 1 from ages limit 300)
+      insert into evidence select '${learnerId}' || age, '${learnerId}', '${skill}',
+        date('2001-01-01', -age || ' days'), 1, 0, 0, null, 1000 from ages`);
+  disk.query('pragma foreign_keys = off');
+  addOlder(open.learnerId, 'ten+9');
+  addOlder(open.learnerId, 'fact:7x8');
+  addOlder(sibling, 'ten+9');
+  await work(open, 'b', RIGHT);
+  await rest();
+
+  const count = (learnerId, skill) =>
+    disk.query('select 1 from evidence where learnerId = ? and skill = ?', [learnerId, skill])
+      .length;
+  expect([
+    count(open.learnerId, 'ten+9'),
+    count(open.learnerId, 'fact:7x8'),
+    count(sibling, 'ten+9'),
+  ]).toEqual([KEPT_PER_SKILL, 300, 300]);
+  expect((await slipsOf(open)).slice(0, 3)).toEqual([0, 1, 0]);
 });
 
 test('a coach that throws goes on to the next answer, and tries again only at the next launch', async () => {

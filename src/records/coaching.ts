@@ -1,10 +1,10 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 
-import { evidenceOf, type Sighting } from '@/core/coach/evidence';
+import type { evidenceOf, Sighting } from '@/core/coach/evidence';
 
 import type { Transaction } from './connection';
 import type { Records } from './database';
-import { latestAttempt } from './evidence';
+import { dropOldEvidence, latestAttempt } from './evidence';
 import type { Outbox } from './outbox';
 import { attempts, awaitsCoach, evidence } from './schema';
 
@@ -13,11 +13,19 @@ const AFTER_ANSWER_MS = 100;
 /** Leaves the thread to the screen while a backlog is worked off. */
 const BETWEEN_ATTEMPTS_MS = 20;
 
+/** Home does not wait for the coach's code. */
+export type LoadCoach = () => Promise<{ evidenceOf: typeof evidenceOf }>;
+
 /**
  * Draws evidence from each stored attempt in the background, newest first. An attempt waits in the
  * records until that has succeeded, so a failure here costs nothing and is tried at the next launch.
  */
-export function startCoach(records: Records, outbox: Outbox, onCaughtUp: () => void): void {
+export function startCoach(
+  records: Records,
+  outbox: Outbox,
+  loadCoach: LoadCoach,
+  onCaughtUp: () => void,
+): void {
   const failedIds: string[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
   let hasDrawn = false;
@@ -30,9 +38,10 @@ export function startCoach(records: Records, outbox: Outbox, onCaughtUp: () => v
       return;
     }
     const { row, line } = next;
+    const coach = await loadCoach();
     let sightings: Sighting[];
     try {
-      sightings = line?.attempt ? evidenceOf(line.item, line.attempt) : [];
+      sightings = line?.attempt ? coach.evidenceOf(line.item, line.attempt) : [];
     } catch {
       failedIds.push(row.id);
       return wakeIn(BETWEEN_ATTEMPTS_MS);
@@ -68,5 +77,7 @@ async function saveEvidence(
   if (!owner) return;
   await tx.delete(evidence).where(eq(evidence.attemptId, id));
   const rows = sightings.map((sighting) => ({ ...sighting, ...owner, attemptId: id, answeredAt }));
-  if (rows.length > 0) await tx.insert(evidence).values(rows);
+  if (rows.length === 0) return;
+  await tx.insert(evidence).values(rows);
+  await dropOldEvidence(tx, id);
 }

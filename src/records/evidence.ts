@@ -8,6 +8,7 @@ import type { Line } from '@/core/session/score';
 import type { Skill } from '@/core/tasks/skills';
 
 import { attemptOfRow } from './chains';
+import type { Transaction } from './connection';
 import type { Records } from './database';
 import { attempts, evidence, plans } from './schema';
 import { readJson } from './stored-json';
@@ -76,6 +77,18 @@ export async function knownHabits(records: Records, learnerId: string): Promise<
       .where(and(inArray(evidence.attemptId, recent), isNotNull(evidence.slipKind)));
   });
   return habitsOf(rows.flatMap(({ name }) => SLIP_KINDS.find((kind) => kind === name) ?? []));
+}
+
+/** Habits look back furthest, and an attempt has at most one row for a skill. */
+export const KEPT_PER_SKILL = ATTEMPTS_FOR_HABITS;
+
+/** Of the skills that this attempt showed, deletes the rows that nothing will read again. */
+export function dropOldEvidence(tx: Transaction, attemptId: string): Promise<unknown> {
+  return tx.run(sql`delete from evidence where rowid in (
+    select stale.rowid from evidence as seen, evidence as stale
+    where seen.attemptId = ${attemptId} and stale.rowid in (
+      select rowid from evidence where learnerId = seen.learnerId and skill = seen.skill
+      order by answeredAt desc limit -1 offset ${KEPT_PER_SKILL}))`);
 }
 
 /** The learner's latest wrong answer in which one of these skills slipped, ready for its review. */

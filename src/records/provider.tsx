@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { startCoach } from './coaching';
+import { startCoach, type LoadCoach } from './coaching';
 import { openRecords, type Records } from './database';
 import { loadHousehold, type Household } from './household';
 import { createOutbox, type Outbox } from './outbox';
@@ -14,7 +14,10 @@ export interface OpenRecords {
   readonly queries: QueryClient;
 }
 
-export async function startRecords(onDamage: () => void): Promise<OpenRecords> {
+export async function startRecords(
+  onDamage: () => void,
+  loadCoach: LoadCoach,
+): Promise<OpenRecords> {
   const records = await openRecords(onDamage);
   const household = await loadHousehold(records);
   const outbox = createOutbox(records);
@@ -25,7 +28,12 @@ export async function startRecords(onDamage: () => void): Promise<OpenRecords> {
   outbox.state.subscribe(({ outdated }) =>
     new Set(outdated).forEach((topic) => void queries.invalidateQueries({ queryKey: [topic] })),
   );
-  startCoach(records, outbox, () => void queries.invalidateQueries({ queryKey: ['skills'] }));
+  startCoach(
+    records,
+    outbox,
+    loadCoach,
+    () => void queries.invalidateQueries({ queryKey: ['skills'] }),
+  );
   return { records, outbox, household: createStore(() => household), queries };
 }
 

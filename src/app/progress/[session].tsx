@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
-import { SessionDetailScreen } from '@/features/progress';
+import { laterScreen } from '@/features/shell';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { useLink } from '@/ui/navigation/use-link';
+
+const SessionDetailScreen = laterScreen('SessionDetailScreen');
 
 const linkSchema = z.object({ session: z.string() });
 

@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '@/features/progress';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('ProgressScreen');

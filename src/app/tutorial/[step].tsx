@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
 import { TUTORIAL_STEPS } from '@/core/syllabus/tutorial';
-import { StepScreen } from '@/features/tutorial';
+import { laterScreen } from '@/features/shell';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { useLink } from '@/ui/navigation/use-link';
+
+const StepScreen = laterScreen('StepScreen');
 
 const linkSchema = z.object({ step: z.int() });
 

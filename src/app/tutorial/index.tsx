@@ -1,1 +1,3 @@
-export { StepListScreen as default } from '@/features/tutorial';
+import { laterScreen } from '@/features/shell';
+
+export default laterScreen('StepListScreen');

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AnimalDialog, LearnerSwitcher } from '@/features/learners';
+import { AnimalDialog, LearnerSwitcher } from '@/features/learners/on-home';
 import { useTranslation } from '@/i18n';
 import { useLearner, useLearners } from '@/records';
 import { IconButton } from '@/ui/controls/button';

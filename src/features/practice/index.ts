@@ -1,6 +1,5 @@
 export { ChainRunner, type CoverProps, type ResultProps } from './chain/chain-runner';
 export { Lock } from './chain/lock';
-export { ResumeAtLaunch } from './chain/resume-at-launch';
 export { useCall } from './paper/use-call';
 export { PracticeScreen } from './practice-screen';
 export { MarkedSession } from './result/marked-session';

@@ -1,1 +1,2 @@
 export { AppShell } from './app-shell';
+export { laterScreen } from './later/later-screen';

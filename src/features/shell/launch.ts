@@ -9,6 +9,7 @@ import { startRecords, storageStatus, troubleOf, type OpenRecords, type Trouble 
 import { fonts } from '@/ui/theme/tokens';
 
 import { applyLanguage } from './language';
+import { loadRest } from './later/later-screen';
 
 export type Startup =
   | { readonly stage: 'opening' }
@@ -16,7 +17,11 @@ export type Startup =
   | { readonly stage: 'blocked'; readonly cause: Trouble | 'elsewhere' }
   | { readonly stage: 'ready'; readonly open: OpenRecords; readonly shop: Shop };
 
-const startup = createStore<Startup>(() => ({ stage: 'opening' }));
+const OPENING: Startup = { stage: 'opening' };
+
+const startup = createStore<Startup>(() => OPENING);
+/** A browser fetches the catalogue, and until then nothing can be said. */
+const hasWords = createStore(() => false);
 
 const report = (next: Startup): void => startup.setState(next, true);
 const block = (cause: Trouble | 'elsewhere'): void => report({ stage: 'blocked', cause });
@@ -26,7 +31,8 @@ storageStatus.subscribe(({ migrated }) => {
 });
 
 export function useStartup(): Startup {
-  return useStore(startup);
+  const now = useStore(startup);
+  return useStore(hasWords) ? now : OPENING;
 }
 
 /**
@@ -34,17 +40,17 @@ export function useStartup(): Startup {
  * process, and never for a mount: Android mounts the app again whenever it recreates the activity.
  */
 export async function launch(): Promise<void> {
-  report({ stage: 'opening' });
+  report(OPENING);
   // Without its typeface the app still reads, in the system's.
   const typeface = loadAsync({ [fonts.regular]: regular, [fonts.bold]: bold }).catch(
     () => undefined,
   );
+  const words = applyLanguage('device').then(() => hasWords.setState(true));
   try {
-    applyLanguage('device');
     await claimStorage(() => block('elsewhere'));
-    const open = await startRecords(() => block('damaged'));
-    const [shop] = await Promise.all([startShop(open.records), typeface]);
-    applyLanguage(open.household.getState().settings.language);
+    const open = await startRecords(() => block('damaged'), loadRest);
+    const [shop] = await Promise.all([startShop(open.records), typeface, words]);
+    await applyLanguage(open.household.getState().settings.language);
     const now = startup.getState();
     // A write that nothing here waits for may have met damage in the meantime.
     if (now.stage !== 'blocked' || now.cause !== 'damaged') report({ stage: 'ready', open, shop });

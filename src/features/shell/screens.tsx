@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { ResumeAtLaunch } from '@/features/practice';
 import { FeedbackSettingsContext } from '@/platform/feedback-settings';
 import { onDeviceLanguageChange } from '@/platform/languages';
 import { usePreloadedSounds } from '@/platform/sound';
@@ -12,6 +11,8 @@ import { usePalette } from '@/ui/theme/theme';
 
 import { CrashScreen } from './crash-screen';
 import { applyLanguage } from './language';
+import { loadRest } from './later/later-screen';
+import { ResumeAtLaunch } from './resume-at-launch';
 import { StorageBanner } from './storage-banner';
 
 /** Where a stroke across the beads must not be taken for a swipe back. */
@@ -43,9 +44,10 @@ export function Screens(): ReactElement {
   const { vibration, sound, language } = useSettings();
   const feedback = useMemo(() => ({ vibration, sound }), [vibration, sound]);
   usePreloadedSounds(sound);
+  useEffect(() => void loadRest(), []);
   useEffect(() => {
-    applyLanguage(language);
-    return onDeviceLanguageChange(() => applyLanguage(language));
+    void applyLanguage(language);
+    return onDeviceLanguageChange(() => void applyLanguage(language));
   }, [language]);
   return (
     <FeedbackSettingsContext value={feedback}>

@@ -41,6 +41,10 @@ export const storage = {
   startAfresh: 'Begin new records',
   afreshWarning:
     'The app will stop using everyone’s old records and start empty. The old file stays on the device.',
+  late: {
+    title: 'Still loading',
+    message: 'This part of the app has not arrived yet. It will open as soon as it does.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your answers so far are kept.',

@@ -42,6 +42,10 @@ export const storage: Catalogue['storage'] = {
   goOn: '続ける',
   startAfresh: '新しい記録を始める',
   afreshWarning: '全員の古い記録を使わず、最初から始めます。古いファイルは端末に残ります。',
+  late: {
+    title: 'よみこんでいます',
+    message: 'すこし まってね。よみこめたら、すぐに ひらきます。',
+  },
   crash: {
     title: 'うまく いきませんでした',
     message: 'ここまでの こたえは のこっています。',

@@ -6,7 +6,7 @@ import type { CourseHistory, CourseRecord } from './record';
 import { solidSkills } from './solid';
 import { dueUnits } from './spacing';
 
-/** Works out what needs going over today. It brings in the scheduler, so load it on demand. */
+/** Works out what needs going over today. */
 export function takeStock(
   history: CourseHistory,
   today: string,

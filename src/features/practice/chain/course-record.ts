@@ -1,6 +1,7 @@
 import { judge } from '@/core/planners/course/judge';
 import { placedStart } from '@/core/planners/course/placement';
 import type { CourseHistory, CourseRecord, Round } from '@/core/planners/course/record';
+import { takeStock } from '@/core/planners/course/take-stock';
 import { localDateOf } from '@/platform/local-day';
 import {
   courseHistory,
@@ -40,10 +41,7 @@ export async function readCourse(
   chain: Chain,
   hasPro: boolean,
 ): Promise<CourseRecord> {
-  const [{ takeStock }, history] = await Promise.all([
-    import('@/core/planners/course/take-stock'),
-    settleRounds(open, chain),
-  ]);
+  const history = await settleRounds(open, chain);
   const learner = open.household.getState().learners.find(({ id }) => id === chain.learnerId);
   const syllabus = learner && preferencesOf(learner).syllabus;
   return takeStock(history, localDateOf(Date.now()), hasPro, syllabus);

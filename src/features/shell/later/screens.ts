@@ -1,0 +1,16 @@
+export { DrillsScreen } from '@/features/drills';
+export { ExamScreen } from '@/features/exam';
+export { FlashPlusScreen } from '@/features/flash-plus';
+export { FreePlayScreen } from '@/features/free-play';
+export { LearnersScreen, ResetScreen } from '@/features/learners';
+export { LessonScreen, UnitScreen } from '@/features/lessons';
+export { PathScreen } from '@/features/path';
+export { PracticeScreen } from '@/features/practice';
+export { CertificateScreen, PrintPaperScreen, WorksheetScreen } from '@/features/print';
+export { ProScreen } from '@/features/pro';
+export { ProgressScreen, SessionDetailScreen } from '@/features/progress';
+export { SelectScreen } from '@/features/select';
+export { AboutScreen, SettingsScreen } from '@/features/settings';
+export { TablesScreen } from '@/features/tables';
+export { StartingPointScreen, TodayScreen } from '@/features/today';
+export { StepListScreen, StepScreen } from '@/features/tutorial';
