@@ -13,7 +13,9 @@ test('nothing is laid out or painted while terms show', async ({ page }) => {
   expect(work).toEqual({ layouts: 0, paints: 0 });
 });
 
-test('the page’s text and a screen reader have the term that is lit, and no other', async ({ page }) => {
+test('the page’s text and a screen reader have the term that is lit, and no other', async ({
+  page,
+}) => {
   await page.clock.install();
   await page.goto(FLASH);
   await shown(page, 'flash-stage').waitFor();

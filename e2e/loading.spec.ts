@@ -8,7 +8,9 @@ test('Home’s scripts are within their budget', () => {
   expect(homeKb('dist')).toBeLessThanOrEqual(HOME_BUDGET_KB);
 });
 
-test('Home shows without the other screens, which are fetched until they come', async ({ page }) => {
+test('Home shows without the other screens, which are fetched until they come', async ({
+  page,
+}) => {
   await page.route('**/rest-*.js', (route) => route.abort());
   await page.goto('/');
   await shown(page, 'tile-free-play').tap();

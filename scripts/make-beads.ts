@@ -1,4 +1,4 @@
-// Draws the sheet of beads as the one bitmap that all of a phone's beads share.
+// Draws the sheet of beads as the one bitmap that all beads share.
 import { chromium } from '@playwright/test';
 
 import { BEAD_SHEET_SVG, BEAD_SIZE, SHEET_WOODS } from '../src/abacus/art/bead';

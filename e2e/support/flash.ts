@@ -63,7 +63,8 @@ export async function renderingWhileTermsShow(page: Page) {
   ]);
   await cdp.detach();
 
-  const timesOf = (kind: string) => events.flatMap(({ name, ts }) => (name === kind ? Number(ts) : []));
+  const timesOf = (kind: string) =>
+    events.flatMap(({ name, ts }) => (name === kind ? Number(ts) : []));
   const changes = timesOf('TimeStamp');
   const count = (kind: string) =>
     timesOf(kind).filter((ts) => ts > Math.min(...changes) && ts < Math.max(...changes)).length;

@@ -1,11 +1,14 @@
-import { DateTime } from 'luxon';
+import { DateTime, Settings } from 'luxon';
 import { useSyncExternalStore } from 'react';
 
 import { onForegroundChange } from './foreground';
 
+// Dates are named by the catalogues, and asking the system for its locale slows the start.
+Settings.defaultLocale = 'en-US';
+
 /** YYYY-MM-DD in the zone that the device is in now. */
 export function localDateOf(ms: number): string {
-  return DateTime.fromMillis(ms, { locale: 'en-US' }).toFormat('yyyy-MM-dd');
+  return DateTime.fromMillis(ms).toFormat('yyyy-MM-dd');
 }
 
 /** The local dates from the Monday to the Sunday around one. */

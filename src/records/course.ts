@@ -20,6 +20,7 @@ import { certificates, chains, rounds, sessions, stamps, starts } from './schema
 import { readJson } from './stored-json';
 
 type StoredRound = typeof rounds.$inferSelect;
+export type StoredHistory = Omit<CourseHistory, 'rounds'> & { rounds: StoredRound[] };
 
 const everyUnit = sql`json_each(${JSON.stringify(UNIT_IDS)}) as units`;
 
@@ -55,10 +56,7 @@ export async function coursePlace(records: Records, learnerId: string): Promise<
   };
 }
 
-export async function courseHistory(
-  records: Records,
-  learnerId: string,
-): Promise<Omit<CourseHistory, 'rounds'> & { rounds: StoredRound[] }> {
+export async function courseHistory(records: Records, learnerId: string): Promise<StoredHistory> {
   const [place, rounds, work, skills] = await Promise.all([
     coursePlace(records, learnerId),
     recentRounds(records, learnerId),

@@ -17,6 +17,8 @@ export interface Records {
   read<T>(query: (db: Database) => Promise<T>): Promise<T>;
   /** All or nothing. On a full disk, `change` runs a second time. */
   write(change: Change): Promise<void>;
+  /** Writes asked for so far. What was read holds until this changes. */
+  writeCount(): number;
 }
 
 async function openCurrentFile(): Promise<Database> {
@@ -54,8 +56,13 @@ export async function openRecords(onDamage: () => void): Promise<Records> {
     queue.pause();
     onDamage();
   });
+  let writeCount = 0;
   return {
     read: (query) => queue.add(() => query(db)),
-    write: (change) => queue.add(() => writeOrSpendReserve(db, change)),
+    write(change) {
+      writeCount++;
+      return queue.add(() => writeOrSpendReserve(db, change));
+    },
+    writeCount: () => writeCount,
   };
 }

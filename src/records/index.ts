@@ -7,7 +7,14 @@ export {
   type ChainSession,
   type StoredChain,
 } from './chains';
-export { certifiedGrades, courseHistory, coursePlace, recentWork, stampedDates } from './course';
+export {
+  certifiedGrades,
+  courseHistory,
+  coursePlace,
+  recentWork,
+  stampedDates,
+  type StoredHistory,
+} from './course';
 export * from './course-hooks';
 export { saveRound, saveStamp, saveStart } from './course-log';
 export { dailyStats, idleDay, type DailyStat } from './daily-stats';

@@ -1,11 +1,12 @@
+import sheet from '@assets/images/beads.png';
+import { Asset } from 'expo-asset';
 import { memo, useContext, useLayoutEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
-import { svgUrl } from '@/ui/art/drawing.web';
 import { SchemeContext } from '@/ui/theme/theme';
 
-import { BEAD_SHEET_SVG, SHEET_WOODS, type Wood } from '../art/bead';
+import { SHEET_WOODS, type Wood } from '../art/bead';
 import { BEADS, beadTop, rodLeft, rodsFromLeft } from '../geometry';
 import { beadName, type BeadFieldProps } from './bead-field-props';
 import { bindBeads } from './bind-beads.web';
@@ -13,6 +14,9 @@ import { SETTLE_MS } from './touches';
 
 /** A glide starts this far in, or its first frame would show the bead where it was. */
 const HEAD_START_MS = 21;
+
+// A bitmap, since a drawing is laid out and painted once for each bead. Fetched before it is needed.
+const SHEET = Object.assign(new Image(), { src: Asset.fromModule(sheet).uri });
 
 const wood = (name: Wood): string =>
   `background-position-x: ${(100 * SHEET_WOODS.indexOf(name)) / (SHEET_WOODS.length - 1)}%;`;
@@ -22,7 +26,7 @@ const wood = (name: Wood): string =>
 const STYLE = `
 .beads { position: absolute; inset: 0; touch-action: none; user-select: none; -webkit-user-select: none; contain: strict; }
 .beads > div { position: absolute; top: 0; bottom: 0; outline-offset: -3px; cursor: pointer; }
-.beads i { position: absolute; width: 100%; background: url("${svgUrl(BEAD_SHEET_SVG)}") 0 0 / ${100 * SHEET_WOODS.length}% 100% no-repeat; pointer-events: none; }
+.beads i { position: absolute; width: 100%; background: url("${SHEET.src}") 0 0 / ${100 * SHEET_WOODS.length}% 100% no-repeat; pointer-events: none; }
 .beads-light i { ${wood('light')} }
 .beads-dark i { ${wood('dark')} }
 .beads .counted { ${wood('counted')} }

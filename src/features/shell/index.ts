@@ -1,2 +1,2 @@
 export { AppShell } from './app-shell';
-export { laterScreen } from './later/later-screen';
+export { laterScreen, LookAhead } from './later/later-screen';

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { BEGINNER, startFromRecords } from '@/core/planners/course/start';
+import { readingAtHand } from '@/features/practice';
 import { coursePlace, skillRecord, useLearner, useOpenRecords, useSetStart } from '@/records';
 
 interface FirstDay {
@@ -15,9 +16,12 @@ export function useFirstDay(): FirstDay {
   const { records } = useOpenRecords();
   const { showBoundary } = useErrorBoundary();
   const setStart = useSetStart(id);
-  const [state, setState] = useState<FirstDay['state']>('reading');
+  const [state, setState] = useState<FirstDay['state']>(() =>
+    readingAtHand(records, id)?.history?.start ? 'placed' : 'reading',
+  );
 
   const findStart = useEffectEvent(async (): Promise<FirstDay['state']> => {
+    if (state === 'placed') return state;
     const place = await coursePlace(records, id);
     if (place.start) return 'placed';
     const start = startFromRecords(place, await skillRecord(records, id));

@@ -1,4 +1,12 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
 export interface Size {
@@ -11,13 +19,16 @@ interface MeasuredProps {
   readonly onLayout: (event: LayoutChangeEvent) => void;
 }
 
+/** What views that are never laid out take their size to be. */
+export const AssumedSizeContext = createContext<Size | undefined>(undefined);
+
 /**
  * The size of the view that is given the returned props: unknown at first, but never at a paint.
  * A layout event comes a frame late, so a change of `arrangement` measures again before the paint.
  */
 export function useSize(arrangement?: unknown): [Size | undefined, MeasuredProps] {
   const ref = useRef<View>(null);
-  const [size, setSize] = useState<Size>();
+  const [size, setSize] = useState(useContext(AssumedSizeContext));
 
   function resize({ width, height }: Size): void {
     // A screen that is covered by another measures zero on the web.

@@ -4,25 +4,25 @@ import type { CourseHistory, CourseRecord, Round } from '@/core/planners/course/
 import { takeStock } from '@/core/planners/course/take-stock';
 import { localDateOf } from '@/platform/local-day';
 import {
-  courseHistory,
   preferencesOf,
   saveRound,
   saveStamp,
   saveStart,
   type Chain,
   type OpenRecords,
+  type StoredHistory,
 } from '@/records';
 
 /**
  * Judges and stores those of the chain's sessions that have no round yet. The history includes
  * them even while the write waits, so that a full disk does not hold the child at one step.
  */
-export async function settleRounds(
-  { records, outbox }: OpenRecords,
+export function settleRounds(
+  { outbox }: OpenRecords,
   chain: Chain,
+  history: StoredHistory,
   localDate = localDateOf(Date.now()),
-): Promise<CourseHistory> {
-  const history = await courseHistory(records, chain.learnerId);
+): CourseHistory {
   const lastJudged = chain.sessions.findLastIndex(({ id }) =>
     history.rounds.some(({ sessionId }) => sessionId === id),
   );
@@ -36,12 +36,12 @@ export async function settleRounds(
   return { ...history, rounds };
 }
 
-export async function readCourse(
+export function courseOf(
   open: OpenRecords,
   chain: Chain,
+  history: CourseHistory,
   hasPro: boolean,
-): Promise<CourseRecord> {
-  const history = await settleRounds(open, chain);
+): CourseRecord {
   const learner = open.household.getState().learners.find(({ id }) => id === chain.learnerId);
   const syllabus = learner && preferencesOf(learner).syllabus;
   return takeStock(history, localDateOf(Date.now()), hasPro, syllabus);

@@ -8,6 +8,7 @@ import { newId, newSeed } from '@/platform/ids';
 import { localDateOf } from '@/platform/local-day';
 import {
   chainOfSession,
+  courseHistory,
   createSessionSaver,
   loadChain,
   loadPrintedPaper,
@@ -15,9 +16,12 @@ import {
   type Chain,
   type ChainSession,
   type OpenRecords,
+  type StoredChain,
+  type StoredHistory,
 } from '@/records';
 
-import { readCourse, saveOutcome, settleRounds } from './course-record';
+import { courseOf, saveOutcome, settleRounds } from './course-record';
+import { readingAtHand } from './read-ahead';
 
 /** Where a chain stands: in its last session, or over. */
 export type ChainStep =
@@ -62,17 +66,26 @@ function planFromRecords(services: ChainServices, chain: Chain): PendingStep {
   );
 }
 
-async function planCourse(services: ChainServices, chain: Chain): Promise<ChainStep> {
-  const step = planStep(chain, { course: await readCourse(services, chain, services.isPro) });
-  if (step.kind === 'done' && chain.sessions.length > 0) await saveOutcome(services, chain);
-  return step;
+function planCourse(services: ChainServices, chain: Chain): PendingStep {
+  function planFrom(stored: StoredHistory): PendingStep {
+    const history = settleRounds(services, chain, stored);
+    const step = planStep(chain, { course: courseOf(services, chain, history, services.isPro) });
+    const hasOutcome = step.kind === 'done' && chain.sessions.length > 0;
+    return hasOutcome ? saveOutcome(services, chain).then(() => step) : step;
+  }
+  const reading = readingAtHand(services.records, chain.learnerId);
+  return reading
+    ? planFrom(reading.history)
+    : courseHistory(services.records, chain.learnerId).then(planFrom);
 }
 
 /** The answers that were given still count towards their unit. */
 function cutShort(services: ChainServices, step: ChainStep, localDate?: string): PendingStep {
-  return followsCourse(step.chain.wish)
-    ? settleRounds(services, step.chain, localDate).then(() => step)
-    : step;
+  if (!followsCourse(step.chain.wish)) return step;
+  return courseHistory(services.records, step.chain.learnerId).then((history) => {
+    settleRounds(services, step.chain, history, localDate);
+    return step;
+  });
 }
 
 /** What follows once the chain's last session has ended. */
@@ -113,11 +126,8 @@ export function firstStep(
     return firstStep(services, { ...fresh, id: printout }, printout);
   if (!linkedId && !hasParts(fresh.wish)) return planFromRecords(services, fresh);
   const today = localDateOf(Date.now());
-  const found = linkedId
-    ? loadChain(services.records, linkedId)
-    : unfinishedChain(services.records, fresh.learnerId, fresh.wish, today);
 
-  return found.then((chain) => {
+  function goOn(chain: StoredChain | undefined): PendingStep {
     const last = chain?.sessions.at(-1);
     if (!chain || !last) return planFromRecords(services, fresh);
     if (!last.ending) return takeUp(services, chain, last);
@@ -127,5 +137,11 @@ export function firstStep(
     return goesOn
       ? planFromRecords(services, chain)
       : cutShort(services, { kind: 'stopped', chain }, chain.localDate);
-  });
+  }
+
+  if (linkedId) return loadChain(services.records, linkedId).then(goOn);
+  const reading = fresh.wish.kind === 'today' && readingAtHand(services.records, fresh.learnerId);
+  return reading
+    ? goOn(reading.halfway)
+    : unfinishedChain(services.records, fresh.learnerId, fresh.wish, today).then(goOn);
 }

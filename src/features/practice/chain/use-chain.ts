@@ -38,8 +38,11 @@ export function useChain(wish: Wish): RunningChain {
   useEffect(() => {
     if ('then' in pending) return void pending.then(setStep, showBoundary);
     const { kind, chain } = pending;
-    // The link names the chain, so that a reload comes back to it.
-    if (kind === 'session') return navigation.setParams({ chain: chain.id });
+    if (kind === 'session') {
+      // The link names the chain, so that a reload comes back to it. The first item is drawn first.
+      const timer = setTimeout(() => navigation.setParams({ chain: chain.id }));
+      return () => clearTimeout(timer);
+    }
     void outbox.post((tx) => closeChain(tx, chain.id, kind === 'done' ? 'done' : 'left'));
     if (kind === 'left') goBack();
   }, [pending, outbox, navigation, showBoundary]);

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import * as rest from './rest';
 
 export type Rest = typeof rest;
@@ -11,4 +13,9 @@ export async function loadRest(): Promise<Rest> {
 /** A screen that Home does not wait for. */
 export function laterScreen<Name extends keyof Screens>(name: Name): Screens[Name] {
   return rest.screens[name];
+}
+
+/** Stands beside Home, and prepares for the next tap. */
+export function LookAhead(): ReactElement | undefined {
+  return <rest.LookAhead />;
 }

@@ -35,6 +35,11 @@ export function laterScreen(name: keyof Screens): ComponentType<object> {
   };
 }
 
+export function LookAhead(): ReactElement | undefined {
+  const { rest } = useStore(loaded);
+  return rest && <rest.LookAhead />;
+}
+
 function LaterScreen({ name, props }: { name: keyof Screens; props: object }): ReactElement {
   const Screen = useStore(loaded).rest?.screens[name] as ComponentType<object> | undefined;
   return Screen ? <Screen {...props} /> : <StillLoading />;

@@ -2,4 +2,5 @@
 // scripts shared ahead of Home.
 export { evidenceOf } from '@/core/coach/evidence';
 
+export { LookAhead } from './look-ahead';
 export * as screens from './screens';

@@ -1,0 +1,1 @@
+export { ReadAhead as LookAhead } from '@/features/practice';
