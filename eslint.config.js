@@ -32,6 +32,12 @@ const zones = [
     from: ['./src/records', './src/purchases'],
     message: 'The abacus only draws beads and reports moves.',
   },
+  {
+    target: './src/app',
+    from: './src/features',
+    except: ['./home', './shell'],
+    message: 'Home would wait for this. Use laterScreen.',
+  },
   ...features.map((feature) => ({
     target: [
       './src/app',

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { laterScreen } from '@/features/shell';
+import { HomeScreen } from '@/features/home';
 import { LookAhead } from '@/features/shell';
-
-const HomeScreen = laterScreen('HomeScreen');
 
 export default function HomeRoute(): ReactElement {
   return (

@@ -2,7 +2,6 @@ export { DrillsScreen } from '@/features/drills';
 export { ExamScreen } from '@/features/exam';
 export { FlashPlusScreen } from '@/features/flash-plus';
 export { FreePlayScreen } from '@/features/free-play';
-export { HomeScreen } from '@/features/home';
 export { LearnersScreen, ResetScreen } from '@/features/learners';
 export { LessonScreen, UnitScreen } from '@/features/lessons';
 export { PathScreen } from '@/features/path';
