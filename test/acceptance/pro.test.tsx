@@ -77,6 +77,7 @@ test.each(['local', 'store'])(
     await buyYearly();
     await tap('pro-done');
     expect(locks()).toBe(0);
+    expect(screen.getByTestId('grade-5')).toBeChecked();
 
     disk.wipe();
     appStore.reset();

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { seededRandom } from '@/core/number/random';
 import { useTranslation } from '@/i18n';
-import { numberWords } from '@/i18n/number-words';
 import { newSeed } from '@/platform/ids';
 import { IconDisc } from '@/ui/art/icon-disc';
 import { Button } from '@/ui/controls/button';
@@ -20,20 +19,16 @@ import { useNumberEntry } from '@/ui/controls/use-number-entry';
 import { useLayout } from '@/ui/layout/use-layout';
 import { Workbench } from '@/ui/layout/workbench';
 
-const TRIES = 3;
+import { drawRiddles } from './riddles';
 
-/** Three different three-digit numbers. */
-function drawNumbers(): number[] {
-  const random = seededRandom(newSeed());
-  const numbers = new Set<number>();
-  while (numbers.size < TRIES) numbers.add(random.int(101, 999));
-  return [...numbers];
-}
+const TRIES = 3;
 
 export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
   const { t, language } = useTranslation();
   const { isShort } = useLayout();
-  const [[number = 0, ...spare], setNumbers] = useState(drawNumbers);
+  const [[riddle, ...spare], setRiddles] = useState(() =>
+    drawRiddles(TRIES, language, seededRandom(newSeed())),
+  );
   const [text, setText] = useState('');
   const entry = useNumberEntry(text, setText);
   const hasMissed = spare.length < TRIES - 1;
@@ -42,9 +37,9 @@ export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
     const typed = entry.read();
     if (typed === undefined) return;
     setText('');
-    if (typed === String(number)) onPass();
+    if (typed === riddle?.digits) onPass();
     else if (spare.length === 0) goBack();
-    else setNumbers(spare);
+    else setRiddles(spare);
   }
 
   return (
@@ -55,11 +50,16 @@ export function Challenge({ onPass }: { onPass: () => void }): ReactElement {
           <>
             <Card style={styles.card}>
               {!isShort && <IconDisc icon={KeyRound} tint="amber" size={64} style={styles.key} />}
-              <Text key={number} role="status" color={hasMissed ? 'vermilion' : 'inkSoft'} centered>
+              <Text
+                key={riddle?.digits}
+                role="status"
+                color={hasMissed ? 'vermilion' : 'inkSoft'}
+                centered
+              >
                 {t(hasMissed ? 'pro.gate.wrong' : 'pro.gate.ask')}
               </Text>
               <Text testID="gate-words" variant="title" centered>
-                {numberWords(number, language)}
+                {riddle?.words}
               </Text>
             </Card>
             <NumberField

@@ -1,13 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { onForegroundChange } from '@/platform/foreground';
 import { LeadsKeyboardContext } from '@/ui/controls/button';
+import { Coverable } from '@/ui/layout/coverable';
 
 import { Challenge } from './challenge';
-
-/** A purchase can end a moment before its sheet uncovers the app. A later return is a new visit. */
-const SHEET_CLOSING_MS = 3000;
+import { usePass } from './use-pass';
 
 interface ParentalGateProps {
   /** Keeps the pass while the store's sheet covers the app. */
@@ -15,24 +13,20 @@ interface ParentalGateProps {
   children: ReactNode;
 }
 
-/** Stands in for its children until it is passed. The pass ends when the screen is left. */
-export function ParentalGate({
-  holdOpen = false,
-  children,
-}: ParentalGateProps): ReactElement | null {
-  const [isPassed, setPassed] = useState(false);
+/** Stands in for its children until it is passed. If it closes again, they wait as they were left. */
+export function ParentalGate({ holdOpen = false, children }: ParentalGateProps): ReactElement {
+  const { isPassed, pass } = usePass(holdOpen);
   const isFocused = useIsFocused();
-  if (isPassed && !isFocused) setPassed(false);
-
-  useEffect(() => {
-    if (holdOpen) return;
-    const releasedAtMs = Date.now();
-    return onForegroundChange((inForeground) => {
-      if (!inForeground || Date.now() - releasedAtMs > SHEET_CLOSING_MS) setPassed(false);
-    });
-  }, [holdOpen]);
-
-  if (!isFocused) return null;
-  if (!isPassed) return <Challenge onPass={() => setPassed(true)} />;
-  return <LeadsKeyboardContext value={false}>{children}</LeadsKeyboardContext>;
+  const [wasOpened, setOpened] = useState(false);
+  if (isPassed && isFocused && !wasOpened) setOpened(true);
+  return (
+    <>
+      {wasOpened && (
+        <Coverable isCovered={!isPassed || !isFocused}>
+          <LeadsKeyboardContext value={false}>{children}</LeadsKeyboardContext>
+        </Coverable>
+      )}
+      {!isPassed && isFocused && <Challenge onPass={pass} />}
+    </>
+  );
 }

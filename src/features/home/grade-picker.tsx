@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isGatePassed } from '@/core/syllabus/course/gates';
 import { gradeNeedsPro, type Grade } from '@/core/syllabus/grades';
+import { useUnlock } from '@/features/pro';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade, useIsPro } from '@/purchases';
 import { useChangeLearner, usePasses } from '@/records';
@@ -16,6 +16,7 @@ export function GradePicker(): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const changeLearner = useChangeLearner();
+  const unlock = useUnlock();
   const chosen = useChosenGrade();
   const isPro = useIsPro();
   const passes = usePasses();
@@ -33,7 +34,9 @@ export function GradePicker(): ReactElement {
         chosen={chosen}
         isLocked={isLocked}
         isPassed={isPassed}
-        onPress={(grade) => (isLocked(grade) ? router.navigate('/pro') : changeLearner({ grade }))}
+        onPress={(grade) =>
+          isLocked(grade) ? unlock(() => changeLearner({ grade })) : changeLearner({ grade })
+        }
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import {
@@ -9,6 +8,7 @@ import {
   type Mode,
 } from '@/core/syllabus/grades';
 import { seededRandom } from '@/core/number/random';
+import { useUnlock } from '@/features/pro';
 import { useTranslation } from '@/i18n';
 import { modeName } from '@/i18n/source-names';
 import { newSeed } from '@/platform/ids';
@@ -28,6 +28,7 @@ const PRINTED_MODES = [...MODES_OF.abacus, ...MODES_OF.mental];
 export function WorksheetScreen(): ReactElement {
   const { t } = useTranslation();
   const isPro = useIsPro();
+  const unlock = useUnlock();
   const isLocked = (option: Grade): boolean => !isPro && gradeNeedsPro(option);
   const [wishedGrade, setGrade] = useState(useChosenGrade());
   const [preferences] = usePreferences();
@@ -48,7 +49,9 @@ export function WorksheetScreen(): ReactElement {
           testID="sheet-grade"
           chosen={grade}
           isLocked={isLocked}
-          onPress={(option) => (isLocked(option) ? router.navigate('/pro') : setGrade(option))}
+          onPress={(option) =>
+            isLocked(option) ? unlock(() => setGrade(option)) : setGrade(option)
+          }
         />
       </Section>
       <Section title={t('print.subject')}>

@@ -1,2 +1,3 @@
 export { ProScreen } from './pro-screen';
 export { proDetail } from './pro-detail';
+export { useUnlock } from './use-unlock';

@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n';
 import { PurchasesForbidden, useShop, useShopState, type Plan } from '@/purchases';
 import { Parade } from '@/ui/art/parade';
 import { Button } from '@/ui/controls/button';
+import { useIsCovered } from '@/ui/layout/coverable';
 import { Header } from '@/ui/layout/header';
 import { ScrollScreen } from '@/ui/layout/screen';
 import { useLayout } from '@/ui/layout/use-layout';
@@ -30,7 +31,8 @@ export function Offer(): ReactElement {
   const [plan, setPlan] = useState<Plan>('yearly');
   const chosen = offerings?.find((offering) => offering.plan === plan) ?? offerings?.[0];
   const isBusy = status === 'busy';
-  useEffect(() => shop.clearStatus, [shop]);
+  const isCovered = useIsCovered();
+  useEffect(() => (isCovered ? undefined : shop.clearStatus), [shop, isCovered]);
   return (
     <ScrollScreen
       header={<Header title={t('pro.title')} />}

@@ -3,7 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const pro: Catalogue['pro'] = {
   gate: {
     title: '保護者の方へ',
-    ask: '次の数を数字で入力してください',
+    ask: '次の数を算用数字で入力してください',
     field: '数字',
     wrong: '違います。新しい数をどうぞ。',
     submit: '進む',

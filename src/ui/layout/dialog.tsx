@@ -6,15 +6,17 @@ import { Overlay, type OverlayProps } from '@/platform/overlay';
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
+import { useIsCovered } from './coverable';
 
 interface DialogProps extends Omit<OverlayProps, 'label'> {
   title: string;
   message?: string;
 }
 
-/** A question over the current screen. It is open for as long as it is rendered. */
-export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+/** A question over the current screen. It is open while it is rendered and its page shows. */
+export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement | null {
   const palette = usePalette();
+  if (useIsCovered()) return null;
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>

@@ -1,8 +1,8 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Line } from '@/core/session/score';
+import { Coverable } from '@/ui/layout/coverable';
 import { Header } from '@/ui/layout/header';
 import { Screen } from '@/ui/layout/screen';
 
@@ -21,8 +21,7 @@ export function WithReview({ title, isExam = false, children }: WithReviewProps)
   usePreventRemove(reviewed !== undefined, close);
   return (
     <>
-      {/* Stays mounted under a review, so that the child comes back to the same place. */}
-      <View style={reviewed ? styles.hidden : styles.fill}>{children(setReviewed)}</View>
+      <Coverable isCovered={reviewed !== undefined}>{children(setReviewed)}</Coverable>
       {reviewed && (
         <Screen header={<Header title={title} onExit={close} />}>
           <MistakeReview line={reviewed} isExam={isExam} onBack={close} />
@@ -31,5 +30,3 @@ export function WithReview({ title, isExam = false, children }: WithReviewProps)
     </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
