@@ -86,7 +86,16 @@ test('a session done under the wrong name moves with its pass', async ({ page })
   await playSession(page);
   await tapAll(page, 'home', 'tile-progress');
   await expect(shown(page, 'pass-10-mental_mul')).toBeVisible();
-  await tapAll(page, 'recent-session', 'move-to-2');
+  await shown(page, 'recent-session').tap();
+  await expect(shown(page, 'move-to-2')).toBeInViewport();
+  await shown(page, 'move-to-2').tap();
+  await passGate(page);
+  await expect(page.getByText('will go from Learner 1 to Sister')).toBeVisible();
+  await shown(page, 'cancel').tap();
+  await expect(shown(page, 'move-to-1')).toBeChecked();
+  await shown(page, 'move-to-2').tap();
+  await passGate(page);
+  await shown(page, 'confirm').tap();
   await expect(shown(page, 'move-to-2')).toBeChecked();
 
   await shown(page, 'back').tap();
@@ -95,6 +104,10 @@ test('a session done under the wrong name moves with its pass', async ({ page })
   await shown(page, 'learner-2').tap();
   await expect(shown(page, 'today-problems')).toHaveText('10');
   await expect(shown(page, 'pass-10-mental_mul')).toBeVisible();
+
+  // Looking at Sister has not made it her turn.
+  await shown(page, 'back').tap();
+  await expect(shown(page, 'learner-1')).toBeChecked();
 });
 
 test('a reset needs the typed word, and deletes only the records that it names', async ({
@@ -109,7 +122,7 @@ test('a reset needs the typed word, and deletes only the records that it names',
   await tapAll(page, 'cancel', 'reset-2');
   await expect(page.getByRole('dialog')).toContainText('passed grade of Sister will');
   await confirmWith(page, ' Ｄelete ');
-  await expect(page.getByText('The records were deleted.')).toBeVisible();
+  await expect(page.getByText('The records of Sister were deleted.')).toBeVisible();
   await expectToday(page, [1, 0]);
 
   await answerSome(page, 2, 1);
@@ -117,7 +130,7 @@ test('a reset needs the typed word, and deletes only the records that it names',
   await shown(page, 'reset-all').tap();
   await expect(page.getByRole('dialog')).toContainText('of Learner 1, Sister will');
   await confirmWith(page, 'delete');
-  await expect(page.getByText('The records were deleted.')).toBeVisible();
+  await expect(page.getByText('The records of Learner 1, Sister were deleted.')).toBeVisible();
   await expectToday(page, [0, 0]);
 });
 

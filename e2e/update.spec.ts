@@ -57,10 +57,10 @@ test('passes, sittings and certificates are as they were, and techniques are rep
   ]);
   await shown(page, 'more-sittings').tap();
   await expect(shown(page, 'sitting')).toHaveText([
-    'Grade 6 · Mental · Not passed yet',
+    'Zenshuren grade 6 · Mental · Unfinished',
     'Grade 10 · Flash · Passed',
-    'Grade 8 · Abacus Practice · Not passed yet',
-    'Grade 9 · Abacus Practice · Passed',
+    'Zenshuren grade 8 · Abacus Practice · Unfinished',
+    'Zenshuren grade 9 · Abacus Practice · Passed',
   ]);
   await expect(shown(page, 'exam-paper')).toHaveText([
     /1:17 · Passed14\/20$/,

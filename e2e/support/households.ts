@@ -4,8 +4,8 @@ import type { Browser, Page } from '@playwright/test';
 import { passGate } from './pro';
 import { answerAll, follow, goHome, type } from './steps';
 
-/** The longest name allowed, in the widest letter. */
-export const LONG_NAME = 'W'.repeat(24);
+/** With a digit after it, the longest name allowed, in the widest letter. */
+export const LONG_NAME = 'W'.repeat(23);
 const LEARNERS = 8;
 
 const MAKERS = {
@@ -20,11 +20,14 @@ const MAKERS = {
   /** Pro, many learners with long names, a session with mistakes and a passed examination. */
   async full(page: Page) {
     await page.goto('/');
-    const name = [type('learner-name', LONG_NAME), 'save'];
+    const name = (number: number) => [type('learner-name', LONG_NAME + number), 'save'];
     await follow(page, [
       ...['grade-1', passGate, 'buy pro-done'],
-      ...['settings learners', passGate, 'edit-learner-1', ...name],
-      ...Array.from({ length: LEARNERS - 1 }, () => ['add-learner', ...name]).flat(),
+      ...['settings learners', passGate, 'edit-learner-1', ...name(1)],
+      ...Array.from({ length: LEARNERS - 1 }, (_, index) => [
+        'add-learner',
+        ...name(index + 2),
+      ]).flat(),
       ...[goHome, 'grade-10 tile-mental start-exam start-paper', answerAll(20)],
       ...[goHome, 'grade-1 tile-mental start', answerAll(10)],
     ]);

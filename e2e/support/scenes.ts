@@ -242,12 +242,14 @@ export const TOURS: Record<string, Tour> = {
   },
   'a large family': {
     household: 'full',
-    routes: ['progress/index', 'progress/[session]', 'certificate', 'learners', 'reset', 'starting-point'],
+    routes: ['progress/index', 'progress/[session]', 'move-session', 'certificate', 'learners', 'reset', 'starting-point'],
     scenes: {
       'Home': HOME,
-      'Progress': { steps: ['tile-progress'], sign: 'chart' },
+      'Progress': { steps: ['tile-progress'], sign: 'readiness' },
+      'the week’s mistake': { steps: ['tile-progress to-work-on'], sign: 'next', isVariant },
       'past session': { steps: ['tile-progress recent-session'], sign: 'score' },
       'past mistake': { steps: ['tile-progress recent-session line-wrong'], sign: 'next', isVariant },
+      'move it?': { steps: ['tile-progress recent-session move-to-2', passGate], sign: 'confirm', spoiledBy: /^confirm$/ },
       'certificate': { steps: ['tile-progress certificate', passGate], sign: 'print' },
       'Settings': { steps: ['settings'], sign: 'vibration', isVariant },
       'learners': { steps: ['settings learners', passGate], sign: 'add-learner' },

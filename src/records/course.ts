@@ -11,12 +11,11 @@ import {
 import { canPassGrade } from '@/core/planners/graded';
 import { gradedSchema } from '@/core/session/source';
 import { UNIT_IDS, type UnitId } from '@/core/syllabus/course/units';
-import type { Grade } from '@/core/syllabus/grades';
 
 import type { Records } from './database';
 import { skillRecord } from './evidence';
 import { passesOf } from './passes';
-import { certificates, chains, rounds, sessions, stamps, starts } from './schema';
+import { rounds, sessions, stamps, starts } from './schema';
 import { readJson } from './stored-json';
 
 type StoredRound = typeof rounds.$inferSelect;
@@ -75,7 +74,7 @@ function recentRounds(records: Records, learnerId: string): Promise<StoredRound[
   );
 }
 
-export async function recentWork(records: Records, learnerId: string): Promise<GradedWork[]> {
+async function recentWork(records: Records, learnerId: string): Promise<GradedWork[]> {
   const { source, correct, answered, activeMs, localDate } = sessions;
   const rows = await records.read((db) =>
     db
@@ -112,16 +111,4 @@ export async function stampedDates(
       .where(and(eq(stamps.learnerId, learnerId), between(stamps.localDate, first, last))),
   );
   return rows.map(({ localDate }) => localDate);
-}
-
-/** The grades whose abacus mock the learner has passed. */
-export async function certifiedGrades(records: Records, learnerId: string): Promise<Grade[]> {
-  const owner = sql`(select ${chains.learnerId} from ${chains} where ${chains.id} = ${certificates.chainId})`;
-  const rows = await records.read((db) =>
-    db
-      .select()
-      .from(certificates)
-      .where(and(eq(certificates.discipline, 'abacus'), eq(owner, learnerId))),
-  );
-  return rows.map(({ grade }) => grade);
 }

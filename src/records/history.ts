@@ -19,12 +19,28 @@ export interface ChainSummary {
   readonly id: string;
   readonly learnerId: string;
   readonly wish: Wish;
+  readonly state: (typeof chains.$inferSelect)['state'];
   readonly hasCertificate: boolean;
   readonly sessions: readonly [SessionSummary, ...SessionSummary[]];
 }
 
 /** A session that was only opened and left is in no list and no figure. */
 export const wasPractised = sql`(${sessions.answered} > 0 or ${sessions.ending} in ('finished', 'timeUp'))`;
+
+export async function lastPracticeDate(
+  records: Records,
+  learnerId: string,
+): Promise<string | undefined> {
+  const [last] = await records.read((db) =>
+    db
+      .select({ date: sessions.localDate })
+      .from(sessions)
+      .where(and(eq(sessions.learnerId, learnerId), wasPractised))
+      .orderBy(desc(sessions.localDate))
+      .limit(1),
+  );
+  return last?.date;
+}
 
 /** Newest first. */
 export async function chainSummaries(
@@ -66,7 +82,7 @@ export async function chainSummaries(
 
   return found
     .sort((one, other) => other.startedAt.localeCompare(one.startedAt))
-    .flatMap(({ id, learnerId, certificate, ...row }) => {
+    .flatMap(({ id, learnerId, state, certificate, ...row }) => {
       const wish = readJson(wishSchema, row.wish);
       const [first, ...later] = parts.flatMap((part) => {
         const source = part.chainId === id && readJson(sourceSchema, part.source);
@@ -77,6 +93,7 @@ export async function chainSummaries(
         id,
         learnerId,
         wish,
+        state,
         hasCertificate: certificate !== null,
         sessions: [first, ...later],
       };

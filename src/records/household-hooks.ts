@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { Preferences } from '@/core/planners/preferences';
@@ -31,11 +32,16 @@ export function useLearners(): Household['learners'] {
   return useStore(useOpenRecords().household, ({ learners }) => learners);
 }
 
-/** The learner who is practising now. */
+/** The id of a learner whose records are being looked at, which changes nobody's turn to practise. */
+export const ViewedLearnerContext = createContext<string | undefined>(undefined);
+
+/** The learner who is being looked at, or else the one who is practising now. */
 export function useLearner(): Learner {
+  const viewedId = useContext(ViewedLearnerContext);
   return useStore(
     useOpenRecords().household,
-    ({ settings, learners }) => learners.find(({ id }) => id === settings.learnerId) ?? learners[0],
+    ({ settings, learners }) =>
+      learners.find(({ id }) => id === (viewedId ?? settings.learnerId)) ?? learners[0],
   );
 }
 

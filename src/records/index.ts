@@ -1,3 +1,4 @@
+export { flashBests, gradeBests } from './bests';
 export {
   chainOfSession,
   loadChain,
@@ -7,14 +8,7 @@ export {
   type ChainSession,
   type StoredChain,
 } from './chains';
-export {
-  certifiedGrades,
-  courseHistory,
-  coursePlace,
-  recentWork,
-  stampedDates,
-  type StoredHistory,
-} from './course';
+export { courseHistory, coursePlace, stampedDates, type StoredHistory } from './course';
 export * from './course-hooks';
 export { saveRound, saveStamp, saveStart } from './course-log';
 export { dailyStats, idleDay, type DailyStat } from './daily-stats';
@@ -22,9 +16,12 @@ export type { Records } from './database';
 export { readEntitlement, writeEntitlement, type EntitlementRow } from './entitlement-cache';
 export { knownHabits, skillRecord, slipExample } from './evidence';
 export { setRecordsAside } from './file-choice';
-export { flashBests } from './flash-bests';
-export { gradeBests } from './grade-bests';
-export { chainSummaries, type ChainSummary, type SessionSummary } from './history';
+export {
+  chainSummaries,
+  lastPracticeDate,
+  type ChainSummary,
+  type SessionSummary,
+} from './history';
 export { newLearner, PICTURES, preferencesOf, type Learner, type Settings } from './household';
 export * from './household-hooks';
 export { hasPass, loadCertificate, type Certificate, type GradePass } from './passes';
@@ -43,3 +40,4 @@ export { closeChain, createSessionSaver, type SaveSession } from './session-log'
 export { storageStatus } from './storage-status';
 export { troubleOf, type Trouble } from './trouble';
 export { useReserve } from './use-reserve';
+export { latestMistake, timedWeeks, weeklyWork, type WeekOfWork, type Weeks } from './weekly-work';

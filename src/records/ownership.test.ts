@@ -44,6 +44,23 @@ test('moving a session gives both learners the first pass that they now have', a
   expect(holdingsOf(learnerId)).toEqual(NOTHING);
 });
 
+test.each(['first', 'retry', 'last'])(
+  'a session and its retries move together, from %s',
+  async (moved) => {
+    const { records, learnerId, finishSession, addLearner } = await launchRecords();
+    const sibling = await addLearner('B');
+    await finishSession('first', { wrongCount: 3 });
+    await finishSession('retry', { wish: { kind: 'retry', sessionId: 'first' } });
+    await finishSession('last', { wish: { kind: 'retry', sessionId: 'retry' } });
+    await finishSession('other', { wrongCount: 5 });
+    await records.write((tx) => moveChain(tx, moved, sibling));
+    expect([holdingsOf(learnerId), holdingsOf(sibling)]).toEqual([
+      { sessions: ['other'], attempts: 10, passes: [] },
+      { sessions: ['first', 'last', 'retry'], attempts: 14, passes: ['2026-03-01'] },
+    ]);
+  },
+);
+
 test('a paper moves with the rest of its examination, and with no other', async () => {
   const { records, finishSession, addLearner } = await launchRecords();
   const sibling = await addLearner('B');

@@ -1,13 +1,15 @@
-import { examWish, launchRecords } from '@test/sample-records';
+import { examWish, gradedWish, launchRecords } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
 
+import { flashBests } from './bests';
 import { loadChain, unfinishedChain } from './chains';
-import { certifiedGrades, courseHistory, stampedDates } from './course';
+import { courseHistory, stampedDates } from './course';
 import { dailyStats } from './daily-stats';
 import { knownHabits, skillRecord } from './evidence';
-import { flashBests } from './flash-bests';
-import { chainSummaries } from './history';
+import { examRecord } from './exam-record';
+import { chainSummaries, lastPracticeDate } from './history';
 import { loadCertificate } from './passes';
+import { latestMistake, timedWeeks, weeklyWork } from './weekly-work';
 
 // The app never gathers statistics, so SQLite plans alike for an empty database and a full one.
 function plannedSteps(): string[] {
@@ -38,6 +40,11 @@ test.each([
     'chains_by_kind (learnerId=? AND kind=?)',
   ],
   ['a certificate', ({ records }) => loadCertificate(records, 'b'), 'certificates_1 (chainId=?)'],
+  [
+    'personal bests',
+    ({ records }) => flashBests(records, 'a'),
+    'sessions_by_score (learnerId=? AND kind=? AND source>?)',
+  ],
   ['one session', ({ records }) => loadChain(records, 'first'), 'attempts_in_order (sessionId=?)'],
   ['habits', ({ records }) => knownHabits(records, 'a'), 'attempts_by_day (learnerId=?)'],
   [
@@ -50,7 +57,11 @@ test.each([
     ({ records }) => stampedDates(records, 'a', '2026-03-02', '2026-03-08'),
     'stamps_by_day (learnerId=? AND localDate>? AND localDate<?)',
   ],
-  ['mocks passed', ({ records }) => certifiedGrades(records, 'a'), 'chains_1 (id=?)'],
+  [
+    'the last day',
+    ({ records }) => lastPracticeDate(records, 'a'),
+    'sessions_by_day (learnerId=?)',
+  ],
   ['saving an answer', ({ begin }) => begin('a').answer(true), 'chains_by_state (state=?)'],
   [
     'the day’s unfinished sitting',
@@ -66,10 +77,22 @@ test.each([
   expect(plannedSteps()).not.toContainEqual(expect.stringMatching(UNBOUNDED));
 });
 
-test('personal bests read only the sessions that can hold one', async () => {
-  await flashBests((await launchRecords()).records, 'a', { kind: 'dan', limit: 10 });
+const WEEKS = { learnerId: 'a', today: '2026-03-30', count: 8 };
+
+test.each([
+  ['the weeks', (records) => weeklyWork(records, WEEKS)],
+  ['their times', (records) => timedWeeks(records, WEEKS, [gradedWish()])],
+  ['their last mistake', (records) => latestMistake(records, WEEKS, [gradedWish()])],
+  ['readiness', (records) => examRecord(records, 'a', 'nissho', WEEKS.today)],
+])('%s: reads only the sessions of those days', async (_, query) => {
+  const { records } = await launchRecords();
+  disk.log = [];
+  await query(records);
   expect(plannedSteps()).toContainEqual(
-    expect.stringContaining('sessions_by_kind (learnerId=? AND kind=?)'),
+    expect.stringContaining('sessions_by_day (learnerId=? AND localDate>? AND localDate<?)'),
+  );
+  expect(plannedSteps()).not.toContainEqual(
+    expect.stringMatching(/SCAN (attempts|sessions|certificates)/),
   );
 });
 

@@ -11,22 +11,23 @@ import { Text } from '@/ui/theme/text';
 import { FlashRow } from './flash-row';
 import { FreeSetting } from './free-setting';
 
-const BESTS_SHOWN = 5;
-
 export function FlashPlusScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLearner();
-  const { data: danBests = [] } = useRecordsQuery(['practice', 'dan-bests', id], (records) =>
-    flashBests(records, id, { kind: 'dan', limit: DANS.length }),
+  const { data: bests = [] } = useRecordsQuery(['practice', 'flash-bests', id], (records) =>
+    flashBests(records, id),
   );
-  const { data: ownBests = [] } = useRecordsQuery(['practice', 'free-flash-bests', id], (records) =>
-    flashBests(records, id, { kind: 'free-flash', limit: BESTS_SHOWN }),
-  );
+  const ownBests = bests
+    .flatMap(({ source, correct }) => (source.kind === 'free-flash' ? { ...source, correct } : []))
+    .sort(
+      (one, other) =>
+        one.digits - other.digits || one.terms - other.terms || other.intervalMs - one.intervalMs,
+    );
   return (
     <ScrollScreen header={<Header title={t('home.select.flashPlus')} />}>
       <Section title={t('common.freeFlash')}>
         <FreeSetting />
-        {ownBests.map(({ wish, correct }) => (
+        {ownBests.map(({ correct, ...wish }) => (
           <FlashRow key={JSON.stringify(wish)} wish={wish} best={correct} />
         ))}
       </Section>
@@ -35,7 +36,7 @@ export function FlashPlusScreen(): ReactElement {
           <FlashRow
             key={dan}
             wish={{ kind: 'dan', dan }}
-            best={danBests.find(({ wish }) => wish.kind === 'dan' && wish.dan === dan)?.correct}
+            best={bests.find(({ source }) => source.kind === 'dan' && source.dan === dan)?.correct}
           />
         ))}
       </Section>

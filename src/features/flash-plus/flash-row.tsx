@@ -22,7 +22,7 @@ export function FlashRow({
   best,
 }: {
   wish: FlashWish;
-  best: number | null | undefined;
+  best: number | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const { isLocked, start } = useFlashStart(wish);
@@ -45,7 +45,7 @@ export function FlashRow({
       }
       onPress={start}
       badge={
-        typeof best === 'number'
+        best !== undefined
           ? {
               text: t('flash.plus.best', { correct: best, total: PROBLEMS_PER_SESSION }),
               color: 'vermilion',

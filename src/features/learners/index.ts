@@ -1,6 +1,8 @@
 export { AnimalDialog } from './animal-dialog';
 export { useNamedLearners } from './identity';
+export { LearnerChoices } from './learner-choices';
 export { LearnerSwitcher } from './learner-switcher';
 export { LearnersScreen } from './learners-screen';
-export { MoveSession } from './move-session';
+export { MoveSessionScreen } from './move-session-screen';
 export { ResetScreen } from './reset-screen';
+export { SessionOwner } from './session-owner';

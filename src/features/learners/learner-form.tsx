@@ -7,11 +7,12 @@ import { Dialog } from '@/ui/layout/dialog';
 import { TextField } from '@/ui/controls/text-field';
 
 import { AnimalChoices } from './animal-choices';
-
-const MAX_NAME_LENGTH = 24;
+import { faultOfName, MAX_NAME_LENGTH, tidyName } from './names';
 
 interface LearnerFormProps {
   learner: Learner;
+  /** What the others are called. */
+  takenNames: readonly string[];
   onSave: (learner: Learner) => void;
   onCancel: () => void;
   /** Absent for a new learner, and for the only one. */
@@ -20,6 +21,7 @@ interface LearnerFormProps {
 
 export function LearnerForm({
   learner,
+  takenNames,
   onSave,
   onCancel,
   onRemove,
@@ -30,10 +32,9 @@ export function LearnerForm({
   const [complaint, setComplaint] = useState<string>();
 
   function save(): void {
-    const name = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
-    if (name === '') setComplaint(t('learners.nameMissing'));
-    else if ([...name].length > MAX_NAME_LENGTH)
-      setComplaint(t('learners.nameTooLong', { max: MAX_NAME_LENGTH }));
+    const name = tidyName(typed);
+    const fault = faultOfName(name, takenNames);
+    if (fault) setComplaint(t(`learners.${fault}`, { max: MAX_NAME_LENGTH }));
     else onSave({ ...learner, name, picture });
   }
 
@@ -44,7 +45,10 @@ export function LearnerForm({
         label={t('learners.name')}
         complaint={complaint}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={(text) => {
+          setTyped(text);
+          setComplaint(undefined);
+        }}
         onSubmitEditing={save}
       />
       <AnimalChoices value={picture} onChange={setPicture} />

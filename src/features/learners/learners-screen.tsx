@@ -57,6 +57,7 @@ function LearnerList(): ReactElement {
       {open && !open.isRemoving && (
         <LearnerForm
           learner={open.learner}
+          takenNames={learners.filter((other) => other !== stored).map(({ name }) => name)}
           onSave={(learner) => {
             editor.save(learner);
             close();

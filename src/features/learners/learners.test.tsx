@@ -1,5 +1,5 @@
-import { openApp, restartApp, tap } from '@test/app';
-import { numberOfWords } from '@test/gate-words';
+import { openApp, restartApp, setForeground, tap } from '@test/app';
+import { passGate } from '@test/pro';
 import { launchRecords } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -14,8 +14,7 @@ async function submit(field: string, text: string, button: string) {
 async function openPastGate(url: string) {
   disk.kill();
   await openApp(url);
-  const words = screen.getByTestId('gate-words').props.children;
-  await submit('gate-input', String(numberOfWords(words)), 'gate-submit');
+  await passGate();
 }
 
 /** Two learners, each with a passed session. */
@@ -28,7 +27,7 @@ async function seedFamily() {
 
 const column = (sql: string) => disk.query(sql).flatMap(Object.values);
 
-test('a name is refused when blank or too long, and otherwise stays plain text', async () => {
+test('a name is refused when blank, too long or taken, and otherwise stays plain text', async () => {
   await openPastGate('/learners');
   await tap('edit-learner-1');
   expect(screen.queryByTestId('remove')).toBeNull();
@@ -40,6 +39,8 @@ test('a name is refused when blank or too long, and otherwise stays plain text',
 
   const markup = `<b>{{name}}$t(a)');--`;
   await tap('add-learner');
+  await submit('learner-name', '𠮷田نور', 'save');
+  expect(screen.getByText('Another learner has that name.')).toBeOnTheScreen();
   await submit('learner-name', markup, 'save');
   await tap('edit-learner-2');
   await tap('remove');
@@ -75,18 +76,21 @@ test.each([
   expect(column('select language from settings')).toEqual([language]);
 });
 
-test('a reset that could not be written is not called done', async () => {
+test('a reset that could not be written is not called done, and the word of it does not linger', async () => {
+  const done = 'The records of Learner 1, はな were deleted.';
   await seedFamily();
   await openPastGate('/reset');
   await tap('reset-all');
   disk.setFull(true);
   await submit('confirm-word', 'delete', 'confirm');
   expect(screen.getByTestId('unsaved')).toBeOnTheScreen();
-  expect(screen.queryByText('The records were deleted.')).toBeNull();
+  expect(screen.queryByText(done)).toBeNull();
 
   disk.setFull(false);
-  expect(await screen.findByText('The records were deleted.', {}, { timeout: 5000 })).toBeTruthy();
+  expect(await screen.findByText(done, {}, { timeout: 5000 })).toBeTruthy();
   expect(column('select id from attempts')).toEqual([]);
+  for (const handle of ['reset-1', 'cancel']) await tap(handle);
+  expect(screen.queryByText(done)).toBeNull();
 });
 
 test('each learner keeps a grade of their own, also after a restart', async () => {
@@ -98,4 +102,21 @@ test('each learner keeps a grade of their own, also after a restart', async () =
   expect(screen.getByTestId('grade-8')).toBeChecked();
   await tap('learner-1');
   expect(screen.getByTestId('grade-10')).toBeChecked();
+});
+
+test('a moment away closes the gate but keeps the form, and the pass ends with the visit', async () => {
+  await openApp('/settings');
+  await tap('learners');
+  await passGate();
+  await tap('add-learner');
+  fireEvent.changeText(screen.getByTestId('learner-name'), 'Ha');
+  await setForeground(false);
+  await setForeground(true);
+  expect(screen.queryByTestId('learner-name', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByTestId('add-learner')).toBeNull();
+  await passGate();
+  expect(screen.getByTestId('learner-name')).toHaveDisplayValue('Ha');
+
+  for (const handle of ['cancel', 'back', 'learners']) await tap(handle);
+  expect(screen.getByTestId('gate-words')).toBeOnTheScreen();
 });

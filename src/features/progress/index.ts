@@ -1,2 +1,2 @@
+export { SessionDetailScreen } from './history/session-detail-screen';
 export { ProgressScreen } from './progress-screen';
-export { SessionDetailScreen } from './session-detail-screen';

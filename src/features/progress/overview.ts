@@ -1,29 +1,18 @@
-import { DateTime } from 'luxon';
+import { range } from '@/core/number/counts';
+import { daysBefore, WEEK_DAYS } from '@/core/number/days';
+import { dailyStats, idleDay, lastPracticeDate, type DailyStat, type Records } from '@/records';
 
-import {
-  dailyStats,
-  chainSummaries,
-  idleDay,
-  type DailyStat,
-  type Records,
-  type ChainSummary,
-} from '@/records';
+export const SPANS = [WEEK_DAYS, 30] as const;
 
-export const SPANS = [7, 30] as const;
-const SESSIONS_SHOWN = 8;
-
-export interface Overview {
+interface Overview {
   /** The last thirty days, today last, with the idle ones as zeros. */
   readonly days: readonly DailyStat[];
-  readonly chains: readonly ChainSummary[];
+  /** Undefined until there has been any practice. */
+  readonly lastDate: string | undefined;
 }
 
-/** Counted on the calendar, where daylight saving cannot add or lose a day. */
 export function datesUpTo(today: string, count: number): string[] {
-  const last = DateTime.fromISO(today, { zone: 'utc', locale: 'en-US' });
-  return Array.from({ length: count }, (_, index) =>
-    last.minus({ days: count - 1 - index }).toFormat('yyyy-MM-dd'),
-  );
+  return range(1, count).map((day) => daysBefore(today, count - day));
 }
 
 /** Every query is bounded, so ten years of records cost what one month's do. */
@@ -33,12 +22,12 @@ export async function loadOverview(
   today: string,
 ): Promise<Overview> {
   const dates = datesUpTo(today, Math.max(...SPANS));
-  const [stats, chains] = await Promise.all([
+  const [stats, lastDate] = await Promise.all([
     dailyStats(records, learnerId, dates[0] ?? today, today),
-    chainSummaries(records, { learnerId, limit: SESSIONS_SHOWN }),
+    lastPracticeDate(records, learnerId),
   ]);
   return {
     days: dates.map((date) => stats.find((stat) => stat.date === date) ?? idleDay(date)),
-    chains,
+    lastDate,
   };
 }

@@ -5,46 +5,46 @@ import { DISCIPLINES, GRADES, MODES_OF, signOfMode } from '@/core/syllabus/grade
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import { sourceName } from '@/i18n/source-names';
-import { hasPass, type GradePass } from '@/records';
+import { hasPass, usePasses, type GradePass } from '@/records';
 import { Button } from '@/ui/controls/button';
-import { Card } from '@/ui/layout/card';
 import { Mark } from '@/ui/art/mark';
-import { Section } from '@/ui/layout/section';
 import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
+
+import { Panel } from './panel';
 
 const LATEST_SHOWN = 5;
 const CELL_SIZE = 18;
 
-export function Passes({ passes }: { passes: readonly GradePass[] }): ReactElement {
+export function Passes(): ReactElement | null {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
+  const passes = usePasses();
+  if (!passes) return null;
   const shown = showsAll ? passes : passes.slice(0, LATEST_SHOWN);
   return (
-    <Section title={t('progress.passed')}>
-      <Card>
-        <PassMap passes={passes} />
-        {passes.length === 0 && <Text color="inkSoft">{t('progress.nonePassed')}</Text>}
-        {shown.map(({ grade, mode, localDate }) => (
-          <View key={`${grade} ${mode}`} testID={`pass-${grade}-${mode}`} style={styles.pass}>
-            <Text variant="label" style={styles.fill}>
-              {sourceName(t, { kind: 'graded', grade, mode, style: 'plain' })}
-            </Text>
-            <Text variant="caption" color="inkSoft">
-              {dateName(t, localDate)}
-            </Text>
-          </View>
-        ))}
-        {shown.length < passes.length && (
-          <Button
-            testID="all-passes"
-            kind="quiet"
-            label={t('progress.showAll')}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
-      </Card>
-    </Section>
+    <Panel title={t('progress.passed')}>
+      <PassMap passes={passes} />
+      {passes.length === 0 && <Text color="inkSoft">{t('progress.nonePassed')}</Text>}
+      {shown.map(({ grade, mode, localDate }) => (
+        <View key={`${grade} ${mode}`} testID={`pass-${grade}-${mode}`} style={styles.pass}>
+          <Text variant="label" style={styles.fill}>
+            {sourceName(t, { kind: 'graded', grade, mode, style: 'plain' })}
+          </Text>
+          <Text variant="caption" color="inkSoft">
+            {dateName(t, localDate)}
+          </Text>
+        </View>
+      ))}
+      {shown.length < passes.length && (
+        <Button
+          testID="all-passes"
+          kind="quiet"
+          label={t('progress.showAll')}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Panel>
   );
 }
 

@@ -1,29 +1,67 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Line } from '@/core/session/score';
 import { TechniqueReport } from '@/features/drills';
-import { LearnerSwitcher } from '@/features/learners';
+import { LearnerChoices } from '@/features/learners';
+import { WithReview } from '@/features/practice';
 import { useTranslation } from '@/i18n';
 import { useToday } from '@/platform/local-day';
-import { idleDay, useLearner, usePasses, useRecordsQuery } from '@/records';
+import { idleDay, useLearner, useLearners, useRecordsQuery, ViewedLearnerContext } from '@/records';
+import { Companion } from '@/ui/art/companion';
+import { Portrait } from '@/ui/art/portrait';
 import { Button } from '@/ui/controls/button';
 import { Header } from '@/ui/layout/header';
 import { ScrollScreen } from '@/ui/layout/screen';
-import { Section } from '@/ui/layout/section';
-import { Text } from '@/ui/theme/text';
-import { COLUMN_WIDTH, space } from '@/ui/theme/tokens';
 import { useLayout } from '@/ui/layout/use-layout';
+import { Text } from '@/ui/theme/text';
+import { COLUMN_WIDTH, EVEN_SHARE, space } from '@/ui/theme/tokens';
 
+import { PathReport, TablesReport } from './course-report';
+import { History } from './history/history';
 import { loadOverview } from './overview';
 import { Passes } from './passes';
-import { ChainRow } from './session-row';
-import { Sittings } from './sittings';
 import { Today } from './today';
 import { Trend } from './trend';
+import { GettingBetter } from './week/getting-better';
+import { ThisWeek } from './week/this-week';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isLandscape } = useLayout();
+  const [viewedId, setViewedId] = useState(useLearner().id);
+  const learners = useLearners();
+  const { picture } = learners.find(({ id }) => id === viewedId) ?? learners[0];
+  return (
+    <ViewedLearnerContext value={viewedId}>
+      <WithReview title={t('progress.week.toWorkOn')}>
+        {(review) => (
+          <ScrollScreen
+            maxWidth={2 * COLUMN_WIDTH}
+            header={
+              <Header title={t('progress.title')}>
+                <Portrait animal={picture} size={40} />
+              </Header>
+            }
+          >
+            {learners.length > 1 && (
+              <LearnerChoices
+                label={t('progress.whose')}
+                testID="learner"
+                value={viewedId}
+                onChange={setViewedId}
+              />
+            )}
+            <Report key={viewedId} onReview={review} />
+          </ScrollScreen>
+        )}
+      </WithReview>
+    </ViewedLearnerContext>
+  );
+}
+
+function Report({ onReview }: { onReview: (line: Line) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const { id } = useLearner();
   const today = useToday();
   const {
@@ -33,18 +71,12 @@ export function ProgressScreen(): ReactElement {
   } = useRecordsQuery(['practice', 'overview', id, today], (records) =>
     loadOverview(records, id, today),
   );
-  const passes = usePasses();
-  const latest = overview?.chains[0]?.sessions.at(-1);
+  const isWide = isTablet && overview?.lastDate !== undefined;
   // Today's figures are drawn first, and the rest of the long page behind them.
-  const showsRest = useDeferredValue(overview !== undefined, false);
-  const isWide = (isTablet || isLandscape) && latest !== undefined;
-  const column = [styles.column, isWide && styles.half];
+  const days = useDeferredValue(overview?.lastDate ? overview.days : null, null);
+  const column = [styles.column, isWide && EVEN_SHARE];
   return (
-    <ScrollScreen
-      maxWidth={isWide ? 2 * COLUMN_WIDTH : COLUMN_WIDTH}
-      header={<Header title={t('progress.title')} />}
-    >
-      <LearnerSwitcher />
+    <>
       {isError && (
         <>
           <Text role="alert">{t('progress.failed')}</Text>
@@ -52,34 +84,54 @@ export function ProgressScreen(): ReactElement {
         </>
       )}
       {overview && (
-        <View style={isWide ? styles.columns : styles.column}>
+        <View style={[styles.column, isWide && styles.beside]}>
           <View style={column}>
             <Today
               day={overview.days.at(-1) ?? idleDay(today)}
-              lastPracticeDate={latest?.localDate}
+              lastPracticeDate={overview.lastDate}
             />
-            {showsRest && latest && <Trend days={overview.days} />}
-            {showsRest && passes && <Passes passes={passes} />}
+            {!overview.lastDate && <NoPractice />}
+            {days && (
+              <>
+                <ThisWeek days={days} onReview={onReview} />
+                <Trend days={days} />
+                {!isWide && <GettingBetter />}
+                <TechniqueReport />
+                <PathReport />
+                <TablesReport />
+              </>
+            )}
           </View>
-          {showsRest && latest && (
+          {days && (
             <View style={column}>
-              <Section title={t('progress.sessions')}>
-                {overview.chains.map((chain) => (
-                  <ChainRow key={chain.id} chain={chain} />
-                ))}
-              </Section>
-              <TechniqueReport />
-              <Sittings key={id} learnerId={id} />
+              {isWide && <GettingBetter />}
+              <Passes />
+              <History />
             </View>
           )}
         </View>
       )}
-    </ScrollScreen>
+    </>
+  );
+}
+
+function NoPractice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.empty}>
+      <Companion animal={useLearner().picture} size={120} />
+      <Text variant="title" centered>
+        {t('progress.empty')}
+      </Text>
+      <Text color="inkSoft" centered>
+        {t('progress.emptyDetail')}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', justifyContent: 'space-between' },
   column: { gap: space.md },
-  half: { width: '48.5%' },
+  beside: { flexDirection: 'row' },
+  empty: { alignItems: 'center', gap: space.sm, padding: space.xl },
 });

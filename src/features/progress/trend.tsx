@@ -1,42 +1,51 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { accuracyPercent, sum } from '@/core/number/counts';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import type { DailyStat } from '@/records';
-import { Card } from '@/ui/layout/card';
 import { Choices } from '@/ui/controls/choices';
-import { Fitted } from '@/ui/layout/fitted';
-import { Mark } from '@/ui/art/mark';
-import { Section } from '@/ui/layout/section';
 import { Text } from '@/ui/theme/text';
-import { usePalette } from '@/ui/theme/theme';
-import { space } from '@/ui/theme/tokens';
 
-import { LazyChart } from './lazy-chart';
+import { ColumnChart } from './charts/column-chart';
 import { SPANS } from './overview';
-
-const CHART_HEIGHT = 180;
+import { Panel } from './panel';
 
 export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const [span, setSpan] = useState<number>(SPANS[0]);
-  const shown = useMemo(() => days.slice(-span), [days, span]);
-  const practised = shown.filter(({ problems }) => problems > 0);
+  const shown = days.slice(-span);
+  const columns = shown.map(({ date, problems, correct }) => ({
+    label: dateName(t, date, 'short'),
+    amount: problems || undefined,
+    percent: accuracyPercent(correct, problems),
+  }));
+  const practised = columns.flatMap(({ label, amount, percent }) =>
+    amount ? t('progress.day', { date: label, count: amount, percent }) : [],
+  );
   const total = (field: 'problems' | 'firstTries' | 'firstTryCorrect'): number =>
     sum(shown.map((day) => day[field]));
   const firstTry = accuracyPercent(total('firstTryCorrect'), total('firstTries'));
-  const inWords = practised.map(({ date, problems, correct }) =>
-    t('progress.day', {
-      date: dateName(t, date, 'short'),
-      count: problems,
-      percent: accuracyPercent(correct, problems),
-    }),
-  );
   return (
-    <Section title={t('progress.chart')}>
+    <Panel
+      title={t('progress.chart')}
+      aside={
+        <Text testID="trend-summary" variant="caption" color="inkSoft">
+          {t('progress.summary', { count: total('problems'), days: practised.length, span })}
+        </Text>
+      }
+    >
+      <ColumnChart
+        testID="chart"
+        columns={columns}
+        amountName={t('progress.problems')}
+        sentences={[t('progress.chart'), ...practised]}
+      />
+      {firstTry !== undefined && (
+        <Text variant="caption" color="inkSoft" centered>
+          {t('progress.firstTry', { percent: firstTry })}
+        </Text>
+      )}
       <Choices
         label={t('progress.chart')}
         options={SPANS.map((value) => ({
@@ -47,42 +56,6 @@ export function Trend({ days }: { days: readonly DailyStat[] }): ReactElement {
         value={span}
         onChange={setSpan}
       />
-      <Card>
-        <Text testID="trend-summary" variant="label">
-          {t('progress.summary', { count: total('problems'), days: practised.length, span })}
-        </Text>
-        <Fitted
-          testID="chart"
-          accessible
-          role="img"
-          aria-label={[t('progress.chart'), ...inWords].join('. ')}
-          style={styles.chart}
-        >
-          {(box) => <LazyChart days={shown} {...box} />}
-        </Fitted>
-        <View style={styles.legend}>
-          <View
-            style={[
-              styles.swatch,
-              { backgroundColor: palette.accentWash, borderColor: palette.accent },
-            ]}
-          />
-          <Text variant="caption">{t('progress.problems')}</Text>
-          <Mark kind="right" size={12} />
-          <Text variant="caption">{t('progress.accuracy')}</Text>
-          {firstTry !== undefined && (
-            <Text variant="caption" color="inkSoft">
-              {t('progress.firstTry', { percent: firstTry })}
-            </Text>
-          )}
-        </View>
-      </Card>
-    </Section>
+    </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, overflow: 'hidden' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  swatch: { width: 10, height: 14, borderWidth: 1, borderRadius: 2 },
-});

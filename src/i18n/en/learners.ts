@@ -11,6 +11,7 @@ export const learners = {
   save: 'Save',
   nameMissing: 'Type a name.',
   nameTooLong: 'Use at most {{max}} characters.',
+  nameTaken: 'Another learner has that name.',
   pictures: {
     cat: 'Cat',
     rabbit: 'Rabbit',
@@ -27,12 +28,18 @@ export const learners = {
   thisDevice: 'the learner on this device',
   resetWarning:
     'Every session, answer and passed grade of {{names}} will be deleted, with their place on the course, their skills, their stamps and any printed papers that are waiting. Settings, tutorial ticks and Pro stay. This cannot be undone.',
-  resetDone: 'The records were deleted.',
+  resetDone: 'The records of {{names}} were deleted.',
   separator: ', ',
   word: 'delete',
   /** Every accepted way to type the word, with spaces between. */
   spellings: 'delete',
   typeWord: 'Type “{{word}}” to confirm',
   wrongWord: 'That is not the word “{{word}}”.',
-  move: 'Who did this session?',
+  move: {
+    owner: 'Who did this session?',
+    question: 'Move this session?',
+    detail:
+      'This session of {{date}} will go from {{from}} to {{to}}, with any pass that it earned. A session and its retries move together.',
+    confirm: 'Move it',
+  },
 };

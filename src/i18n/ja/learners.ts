@@ -13,6 +13,7 @@ export const learners: Catalogue['learners'] = {
   save: '保存',
   nameMissing: '名前を入力してください。',
   nameTooLong: '{{max}}文字以内で入力してください。',
+  nameTaken: '同じ名前のお子さまがいます。',
   pictures: {
     cat: 'ねこ',
     rabbit: 'うさぎ',
@@ -29,11 +30,17 @@ export const learners: Catalogue['learners'] = {
   thisDevice: 'この端末のお子さま',
   resetWarning:
     '{{names}}の練習・解答・合格の記録と、コースの進み具合、技の記録、スタンプ、まだ採点していない印刷済みの問題をすべて削除します。設定、使い方の進み具合、Proは残ります。元には戻せません。',
-  resetDone: '記録を消去しました。',
+  resetDone: '{{names}}の記録を消去しました。',
   separator: '、',
   word: 'さくじょ',
   spellings: 'さくじょ 削除 サクジョ sakujo sakuzyo delete',
   typeWord: '確認のため「{{word}}」と入力してください',
   wrongWord: '「{{word}}」と入力してください。',
-  move: 'この練習をしたのは',
+  move: {
+    owner: 'この練習をしたのは',
+    question: 'この練習を移しますか？',
+    detail:
+      '{{date}}のこの練習を、合格の記録とともに{{from}}から{{to}}へ移します。元の練習とそのやり直しは一緒に移ります。',
+    confirm: '移す',
+  },
 };

@@ -27,7 +27,7 @@ export function LazyChart(props: ComponentProps<typeof Chart>): ReactElement | n
   );
   if (!script) return failureCount > 0 ? apology : null;
   return (
-    <ErrorBoundary fallback={apology} resetKeys={[props.days]}>
+    <ErrorBoundary fallback={apology} resetKeys={[props.columns]}>
       <script.default {...props} />
     </ErrorBoundary>
   );
