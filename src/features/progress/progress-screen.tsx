@@ -39,7 +39,7 @@ export function ProgressScreen(): ReactElement {
             maxWidth={2 * COLUMN_WIDTH}
             header={
               <Header title={t('progress.title')}>
-                <Portrait animal={picture} size={40} />
+                <Portrait animal={picture} size={36} />
               </Header>
             }
           >

@@ -84,7 +84,7 @@ export const progress = {
   },
   path: {
     title: 'Place on the path',
-    notBegun: 'Today, on Home, finds the place',
+    notBegun: 'Not begun: tap Today on Home',
     atGate: 'Working to pass grade {{grade}}',
     passed: '{{passed}} of {{total}} units passed',
     skipped: '{{skipped}} taken as known',

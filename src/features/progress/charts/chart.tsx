@@ -76,8 +76,7 @@ function optionOf(columns: readonly Column[], width: number, palette: Palette): 
             show:
               room >= LABEL_WIDTH ||
               column === marked.at(-1) ||
-              (column === marked[0] && marked.length * room > 2 * LABEL_WIDTH),
-            align: index * room < FIGURE_WIDTH && room < FIGURE_WIDTH ? 'left' : 'center',
+              (column === marked[0] && room >= FIGURE_WIDTH && marked.length > 2),
           },
         })),
       },

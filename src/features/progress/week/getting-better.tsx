@@ -106,5 +106,5 @@ function WeeksChart({ forms, today }: { forms: readonly WeekForm[]; today: strin
 
 const styles = StyleSheet.create({
   chooser: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -83,5 +83,5 @@ export function ReadinessReport({ readiness }: { readiness: Readiness }): ReactE
 const styles = StyleSheet.create({
   report: { gap: space.sm },
   foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grounds: { flex: 1 },
+  grounds: { flex: 1, minWidth: 0 },
 });
