@@ -21,12 +21,12 @@ async function addSibling(page: Page, name: string) {
   await tapAll(page, 'save', 'back', 'back');
 }
 
-/** From Home and back to it, by a relaunch. */
+/** From Home and back to it. */
 async function answerSome(page: Page, learner: number, count: number) {
   await shown(page, `learner-${learner}`).tap();
   await startSession(page, 10, 'mental_mul');
   await playSession(page, { count });
-  await page.goto('/');
+  await tapAll(page, 'quit', 'quit-confirm', 'back');
 }
 
 /** The first learner has answered one problem today, and Sister, the current one, two. */

@@ -31,7 +31,7 @@ const LARGER_VIEWS: View[] = [
 ];
 
 /** Keys and steppers, where the same one twice counts twice. */
-const REPEATS = /^key-|^step-(back|forward)$|-(less|more)$/;
+const REPEATS = /^key-|^step-(back|forward)$|-(less|more|strand)$/;
 
 async function launch(page: Page, household) {
   await install(page, household);
