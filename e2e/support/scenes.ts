@@ -108,6 +108,10 @@ function unit(id: UnitId): Step[] {
   return ['path', scroll, stone];
 }
 
+const watchUntil = (handle: string) => async (page: Page) => {
+  while (!(await shown(page, handle).count())) await shown(page, 'next').dispatchEvent('click');
+};
+
 /** A slow child's day is soon over. */
 async function finishDay(page: Page) {
   while ((await inHand(page)) !== 'today-done') {
@@ -154,10 +158,10 @@ export const TOURS: Record<string, Tour> = {
       'path, at a gate': { steps: ['path'], sign: 'path-play', isVariant },
       'example': { steps: ['tile-tutorial lesson-mul'], sign: 'watch-again' },
       'guided sum': { steps: [...unit('five-add-4'), doItem], sign: 'check' },
-      'two pairs': { steps: [...unit('combined-mixed'), 'next next next next'], sign: 'picture-pairs', isVariant },
+      'two pairs': { steps: [...unit('combined-mixed'), watchUntil('picture-pairs')], sign: 'picture-pairs', isVariant },
       'pair, corrected': { steps: [...unit('ten-pairs'), doItem, doItem, answerWrongly], sign: 'next', isVariant },
       'beads to read': { steps: [...unit('numbers-100-999'), doItem, 'next'], sign: 'pointing-hand', isVariant },
-      'quotient digit': { steps: [...unit('one-rod-left'), 'next next next next'], sign: 'picture-placing', isVariant },
+      'quotient digit': { steps: [...unit('one-rod-left'), watchUntil('picture-placing')], sign: 'picture-placing', isVariant },
     },
   },
   'sessions': {
