@@ -50,8 +50,8 @@ test('passes, sittings and certificates are as they were, and techniques are rep
     /Grade 8 · Add and subtract\s*1 Mar 2026/,
   ]);
   await expect(shown(page, 'recent-session')).toContainText([
-    /Grade 1 · Multiply.*0:28.*1\/10/,
-    /My own flash.*0:39.*3\/10/,
+    /Grade 1 · Multiply.*0:28 · Unfinished1\/2/,
+    /My own flash.*0:39 · Unfinished3\/4/,
     /Dan 2.*0:08 · Retry.*2\/2/,
     /Dan 2.*1:27 · Passed.*8\/10/,
   ]);
@@ -65,7 +65,7 @@ test('passes, sittings and certificates are as they were, and techniques are rep
   await expect(shown(page, 'exam-paper')).toHaveText([
     /1:17 · Passed14\/20$/,
     /1:18 · Passed12\/15$/,
-    /0:512\/15$/,
+    /0:51 · Unfinished2\/3$/,
     /2:23 · Passed10\/15$/,
     /7:16 · Passed10\/15$/,
   ]);
@@ -93,7 +93,8 @@ test('bests, ticks, settings and Pro are as they were', async ({ page }) => {
   await expect(shown(page, 'step-6')).toBeDisabled();
 
   await page.goto('/flash-plus');
-  await expect(shown(page, 'best')).toHaveText(/1-digit × 2 · 0.8 s each.*3\/10/);
+  // Both tries at the free setting were abandoned.
+  await expect(shown(page, 'best')).toHaveCount(0);
   await expect(shown(page, 'dan-2')).toContainText('8/10');
 });
 

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod/mini';
 
-import { MoveSessionScreen } from '@/features/learners';
+import { laterScreen } from '@/features/shell';
 import { LostScreen } from '@/ui/navigation/lost-screen';
 import { useLink } from '@/ui/navigation/use-link';
+
+const MoveSessionScreen = laterScreen('MoveSessionScreen');
 
 const linkSchema = z.object({ session: z.string(), to: z.string() });
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isGatePassed } from '@/core/syllabus/course/gates';
 import { gradeNeedsPro, type Grade } from '@/core/syllabus/grades';
-import { useUnlock } from '@/features/pro';
+import { useUnlock } from '@/features/pro/on-home';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade, useIsPro } from '@/purchases';
 import { useChangeLearner, usePasses } from '@/records';

@@ -2,7 +2,7 @@ export { DrillsScreen } from '@/features/drills';
 export { ExamScreen } from '@/features/exam';
 export { FlashPlusScreen } from '@/features/flash-plus';
 export { FreePlayScreen } from '@/features/free-play';
-export { LearnersScreen, ResetScreen } from '@/features/learners';
+export { LearnersScreen, MoveSessionScreen, ResetScreen } from '@/features/learners';
 export { LessonScreen, UnitScreen } from '@/features/lessons';
 export { PathScreen } from '@/features/path';
 export { PracticeScreen } from '@/features/practice';
