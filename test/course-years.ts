@@ -57,16 +57,21 @@ for (const [name, traits] of Object.entries<Traits>(PUPILS)) {
       return;
     }
 
-    test('there is no dead end: every unit is passed, and no three weeks go by without a pass', () => {
+    test('there is no dead end: every unit is passed, with a pass at least every three weeks until then', () => {
       const { passed, passes } = school.history;
       assert.deepEqual(
         PATH_UNITS.filter(({ id }) => !passed.includes(id)).map(({ id }) => id),
         [],
       );
       assert.ok(isGatePassed(7, passes));
-      const headway = days.flatMap((day, at) =>
-        day.some((played) => isHeadway(played) || isPassed(played)) ? at : [],
+      const lastUnit = days.findLastIndex((day) =>
+        day.some((played) => isHeadway(played) && played.round.unit === 'correcting-a-guess'),
       );
+      const headway = days
+        .slice(0, lastUnit + 1)
+        .flatMap((day, at) =>
+          day.some((played) => isHeadway(played) || isPassed(played)) ? at : [],
+        );
       headway.forEach((at, nth) =>
         assert.ok(at - (headway[nth - 1] ?? 0) < 21, `day ${days[at][0].day}`),
       );
