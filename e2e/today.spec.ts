@@ -60,5 +60,5 @@ test('a learner with a pass is not asked whether they are new, and starts after 
   await passGate(page);
   await expect(
     shown(page, /^start-unit-/).and(page.getByRole('radio', { checked: true })),
-  ).toContainText('+6 +7');
+  ).toHaveText('Add 6 and 7');
 });
