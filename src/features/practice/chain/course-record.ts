@@ -2,7 +2,6 @@ import { judge } from '@/core/planners/course/judge';
 import { placedStart } from '@/core/planners/course/placement';
 import type { CourseHistory, CourseRecord, Round } from '@/core/planners/course/record';
 import { takeStock } from '@/core/planners/course/take-stock';
-import { localDateOf } from '@/platform/local-day';
 import {
   preferencesOf,
   saveRound,
@@ -21,7 +20,7 @@ export function settleRounds(
   { outbox }: OpenRecords,
   chain: Chain,
   history: StoredHistory,
-  localDate = localDateOf(Date.now()),
+  localDate: string,
 ): CourseHistory {
   const lastJudged = chain.sessions.findLastIndex(({ id }) =>
     history.rounds.some(({ sessionId }) => sessionId === id),
@@ -41,17 +40,21 @@ export function courseOf(
   chain: Chain,
   history: CourseHistory,
   hasPro: boolean,
+  localDate: string,
 ): CourseRecord {
   const learner = open.household.getState().learners.find(({ id }) => id === chain.learnerId);
   const syllabus = learner && preferencesOf(learner).syllabus;
-  return takeStock(history, localDateOf(Date.now()), hasPro, syllabus);
+  return takeStock(history, localDate, hasPro, syllabus);
 }
 
 /** A day that is done earns its stamp, and a placement check gives a starting point. */
-export async function saveOutcome({ outbox }: OpenRecords, chain: Chain): Promise<void> {
+export async function saveStampOrStart(
+  { outbox }: OpenRecords,
+  chain: Chain,
+  localDate: string,
+): Promise<void> {
   if (chain.wish.kind === 'today') {
-    const today = localDateOf(Date.now());
-    await outbox.post((tx) => saveStamp(tx, chain, today), ['practice']);
+    await outbox.post((tx) => saveStamp(tx, chain, localDate), ['practice']);
   } else if (chain.wish.kind === 'placement') {
     const start = placedStart(chain.sessions);
     await outbox.post((tx) => saveStart(tx, chain.learnerId, start, chain.id), ['passes']);

@@ -105,6 +105,15 @@ test('a kill just after the tenth answer does not lose the pass', async () => {
   });
 });
 
+test('a day that is closed after its last answer gets its own stamp at the next launch', async () => {
+  const { id } = await finish(TODAY);
+  for (const undo of ['delete from stamps', `update chains set state = 'open'`]) disk.query(undo);
+  onDay(2);
+  await launch();
+  expect((await firstStep(app, { wish: TODAY }, id)).kind).toBe('done');
+  expect(await stampsOf()).toEqual(['2026-03-01']);
+});
+
 test('a child who quits during the last review of a part is not given the next', async () => {
   expect((await stepAfter(app, await work(await begin(TODAY)), true)).kind).toBe('left');
 });

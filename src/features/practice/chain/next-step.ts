@@ -20,7 +20,7 @@ import {
   type StoredHistory,
 } from '@/records';
 
-import { courseOf, saveOutcome, settleRounds } from './course-record';
+import { courseOf, saveStampOrStart, settleRounds } from './course-record';
 import { readingAtHand } from './read-ahead';
 
 /** Where a chain stands: in its last session, or over. */
@@ -66,12 +66,18 @@ function planFromRecords(services: ChainServices, chain: Chain): PendingStep {
   );
 }
 
-function planCourse(services: ChainServices, chain: Chain): PendingStep {
+function planCourse(
+  services: ChainServices,
+  chain: Chain,
+  localDate = localDateOf(Date.now()),
+): PendingStep {
   function planFrom(stored: StoredHistory): PendingStep {
-    const history = settleRounds(services, chain, stored);
-    const step = planStep(chain, { course: courseOf(services, chain, history, services.isPro) });
-    const hasOutcome = step.kind === 'done' && chain.sessions.length > 0;
-    return hasOutcome ? saveOutcome(services, chain).then(() => step) : step;
+    const history = settleRounds(services, chain, stored, localDate);
+    const step = planStep(chain, {
+      course: courseOf(services, chain, history, services.isPro, localDate),
+    });
+    const isFulfilled = step.kind === 'done' && chain.sessions.length > 0;
+    return isFulfilled ? saveStampOrStart(services, chain, localDate).then(() => step) : step;
   }
   const reading = readingAtHand(services.records, chain.learnerId);
   return reading
@@ -80,7 +86,11 @@ function planCourse(services: ChainServices, chain: Chain): PendingStep {
 }
 
 /** The answers that were given still count towards their unit. */
-function cutShort(services: ChainServices, step: ChainStep, localDate?: string): PendingStep {
+function cutShort(
+  services: ChainServices,
+  step: ChainStep,
+  localDate = localDateOf(Date.now()),
+): PendingStep {
   if (!followsCourse(step.chain.wish)) return step;
   return courseHistory(services.records, step.chain.learnerId).then((history) => {
     settleRounds(services, step.chain, history, localDate);
@@ -101,9 +111,11 @@ export function stepAfter(services: ChainServices, chain: Chain, hasQuit: boolea
   const next = planFromRecords(services, chain);
   if (!hasQuit) return next;
   // A child who leaves during a last review is shown a result, but is given nothing more to do.
-  return Promise.resolve(next).then((step) =>
-    step.kind === 'session' ? { kind: 'left', chain } : step,
-  );
+  return unlessDone(next, { kind: 'left', chain });
+}
+
+function unlessDone(next: PendingStep, instead: ChainStep): PendingStep {
+  return Promise.resolve(next).then((step) => (step.kind === 'done' ? step : instead));
 }
 
 /** Today never leads to the gate, so it drops a session whose Pro has lapsed and plans another. */
@@ -134,9 +146,12 @@ export function firstStep(
     if (chain.state === 'done') return { kind: 'done', chain };
     const goesOn =
       printout !== undefined || (chain.localDate === today && (!linkedId || isComplete(last)));
-    return goesOn
-      ? planFromRecords(services, chain)
-      : cutShort(services, { kind: 'stopped', chain }, chain.localDate);
+    if (goesOn) return planFromRecords(services, chain);
+    const stopped: ChainStep = { kind: 'stopped', chain };
+    // An earlier day that was closed after its last answer has still earned its stamp.
+    return followsCourse(chain.wish) && isComplete(last)
+      ? unlessDone(planCourse(services, chain, chain.localDate), stopped)
+      : cutShort(services, stopped, chain.localDate);
   }
 
   if (linkedId) return loadChain(services.records, linkedId).then(goOn);
