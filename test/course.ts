@@ -1,3 +1,4 @@
+import { plus } from '@/core/number/decimal';
 import { BEGINNER, startAt } from '@/core/planners/course/start';
 import { answer } from '@/core/session/answering';
 import { itemOf, restore, withWork } from '@/core/session/session';
@@ -29,7 +30,7 @@ export const startOf = (at: string | number) =>
 export function answerAs(session, how: 'right' | 'total' | 'wrong') {
   const { task, help } = itemOf(session);
   if (help === 'watch') return answer(session);
-  const typed = String(Number(answerOf(task)) + Number(how === 'wrong'));
+  const typed = plus(answerOf(task), how === 'wrong' ? '1' : '0');
   const totals = how === 'right' ? solve(task).map(({ after }) => after) : [typed];
   return answer(withWork(session, { trace: traceThrough(totals), typed }));
 }

@@ -1,4 +1,9 @@
-import { div, mul } from './attempts';
+import { seededRandom } from '@/core/number/random';
+import { subjectItems } from '@/core/planners/paper-items';
+import { papersOf } from '@/core/syllabus/examinations';
+import { needsReading } from '@/core/tasks/quantity';
+
+import { attemptAt, div, itemFor, list, mul, properTotals, traceThrough } from './attempts';
 
 /** As the top grades set them: rounded to three places, or to a whole yen. */
 export const plain = (task) => ({ ...task, places: 3 });
@@ -17,3 +22,26 @@ export const WORKED_EXAMPLES = [
   [plain(div(0.936, 0.0048)), '195', '195'],
   [yen(div(2817, 0.64)), '4401.5', '4402'],
 ];
+
+export const BELOW_ZERO = [list(15, 22, -63, 10), list(3280, -5240, 2500), list(51, -82, 37, -26)];
+
+const FRAME = { rodCount: 27, unitRod: 13 };
+
+export const writtenItem = (task) =>
+  itemFor(task, { input: { kind: 'keypad', frame: FRAME, decimals: true } });
+
+/** Worked on the screen's beads, through these totals or else as the teacher does, and then typed. */
+export const worked = (task, answer, totals = properTotals(task)) =>
+  attemptAt(writtenItem(task), { trace: traceThrough(totals), typed: `${answer}` });
+
+/** Worked on a real soroban, so that only the answer is known. */
+export const onPaper = (task, answer) =>
+  attemptAt(itemFor(task, { input: { kind: 'keypad', decimals: true } }), { typed: `${answer}` });
+
+/** Those tasks of a top grade's abacus papers that have a point, a rounding or a sign. */
+export const paperTasks = (syllabus, grade, seed) =>
+  papersOf({ syllabus, grade, discipline: 'abacus' })
+    .flatMap(({ subjects }) => subjects)
+    .flatMap((subject) => subjectItems(subject, grade, seededRandom(seed)))
+    .map(({ task }) => task)
+    .filter(needsReading);

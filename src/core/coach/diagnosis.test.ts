@@ -11,14 +11,18 @@ import {
   traceThrough,
   typed,
 } from '@test/attempts';
+import { BELOW_ZERO, paperTasks, writtenItem } from '@test/written-tasks';
 
 import { plus } from '../number/decimal';
 import { seededRandom } from '../number/random';
 import { composeTasks } from '../planners/compose';
 import { wholeFrame } from '../soroban/soroban';
-import { momentsOf } from '../soroban/trace';
+import { lastValueOf, momentsOf } from '../soroban/trace';
 import { GRADES, MODES_OF } from '../syllabus/grades';
 import { changeOf } from '../tasks/entry';
+import { frameFor } from '../tasks/frame';
+import { needsReading, quantityOn } from '../tasks/quantity';
+import { answerOf } from '../tasks/task';
 import { blamedStage, diagnose } from './diagnosis';
 
 /** Each finding in short: the stage that is blamed, what is stated, and what is asked. */
@@ -223,17 +227,26 @@ test('a product taken from the right is marked in that order', () => {
   expect(marks(onBeads(mul(234, 2), [8, 68, 668]))).toEqual(['8 right', '68 right', '668 wrong']);
 });
 
-const anyTask = fc
+const gradedTask = fc
   .tuple(fc.constantFrom(...GRADES), fc.constantFrom(...MODES_OF.abacus), fc.integer())
   .map(([grade, mode, seed]) => composeTasks(grade, mode, 1, seededRandom(seed))[0]);
+
+const anyTask = fc.oneof(
+  { arbitrary: gradedTask, weight: 2 },
+  fc.constantFrom(...paperTasks('zenshuren', 3, 1), ...BELOW_ZERO, ...BELOW_ZERO),
+);
+
+/** An answer with a point, a rounding or a sign is typed. */
+const attemptThrough = (task, trace, typed = answerOf(task)) =>
+  attemptAt((needsReading(task) ? writtenItem : itemFor)(task), { trace, typed });
 
 test('right work has no slip, whichever digits a division guesses', () => {
   fc.assert(
     fc.property(anyTask, fc.integer({ min: 1, max: 9 }), (task, digit) => {
       const totals = properTotals(task, ({ firstGuess }) => Math.min(firstGuess, digit));
-      expect(said(onBeads(task, totals))).toEqual([]);
+      expect(said(attemptThrough(task, traceThrough(totals)))).toEqual([]);
     }),
-    { seed: 1, numRuns: 30 },
+    { seed: 1, numRuns: 45 },
   );
 });
 
@@ -243,8 +256,8 @@ test('whatever the hand does, the lines tell the trace, and a wrong answer has a
     fc.property(anyTask, fc.array(nudge, { minLength: 1, maxLength: 12 }), (task, nudges) => {
       const trace = traceThrough(properTotals(task));
       for (const { at, rod, digit } of nudges)
-        Object.assign(trace[at % trace.length], { rod, digit });
-      const attempt = attemptAt(itemFor(task), { trace });
+        Object.assign(trace[at % trace.length], { rod: rod - frameFor([task]).unitRod, digit });
+      const attempt = attemptThrough(task, trace, quantityOn(task, lastValueOf(trace)));
       const { lines, findings } = diagnose(attempt);
 
       const stood = momentsOf(trace).map(({ value }) => value);
@@ -258,6 +271,6 @@ test('whatever the hand does, the lines tell the trace, and a wrong answer has a
       }
       expect(attempt.isCorrect || findings.length > 0).toBe(true);
     }),
-    { seed: 2, numRuns: 50 },
+    { seed: 2, numRuns: 75 },
   );
 });

@@ -1,11 +1,14 @@
-import { times, type Decimal } from '../number/decimal';
+import { minus, plus, times, type Decimal } from '../number/decimal';
 import type { Attempt } from '../session/attempt';
 import { readBeads } from '../session/marking';
-import type { Entry } from '../tasks/entry';
+import { changeOf, type Entry } from '../tasks/entry';
+import { needsReading } from '../tasks/quantity';
 import { entriesOf, RIGHT_AT_ONCE } from '../tasks/solution';
-import { answerOf } from '../tasks/task';
+import { answerOf, roundedFor } from '../tasks/task';
 import { followTrace } from './follow/follow';
 import type { Line } from './follow/lines';
+import { ownWorking, type OwnWorking } from './reading/own-working';
+import { displacedLines, readingSlipIn, type ReadingSlip } from './reading/reading-slip';
 import type { SlipKind } from './slips';
 import { suspectsInQuotient, suspectsInSum, type Suspect } from './suspects';
 
@@ -20,7 +23,9 @@ export type Fact =
   /** The quotient is right, but beads stand to its right. */
   | { readonly is: 'leftOver'; readonly amount: Decimal }
   /** What was typed is not the right answer that the beads showed. */
-  | { readonly is: 'copied'; readonly beads: Decimal; readonly given: Decimal };
+  | { readonly is: 'copied'; readonly beads: Decimal; readonly given: Decimal }
+  /** What the work comes to as an answer. With a line, the slip began there. */
+  | { readonly is: 'reading'; readonly slip: ReadingSlip; readonly line?: Line };
 
 export interface Question extends Suspect {
   /** The same slip would fit at no other entry. */
@@ -41,13 +46,26 @@ export interface Diagnosis {
 
 /** Marks an attempt as a teacher does. `habits`, strongest first, choose questions and never facts. */
 export function diagnose(attempt: Attempt, habits: readonly SlipKind[] = []): Diagnosis {
-  const lines = workedLines(attempt);
+  const working = needsReading(attempt.task) ? ownWorking(attempt) : undefined;
+  const slip = working && readingSlipIn(attempt, working);
+  if (working && slip?.rodsOff) {
+    const lines = displacedLines(working);
+    return { lines, findings: [{ fact: { is: 'reading', slip, line: lines[0] } }] };
+  }
+
+  const lines = working?.lines ?? workedLines(attempt);
   const known = [...lines.flatMap(({ certain }) => certain), ...habits];
   const findings = lines
     .filter(({ verdict }) => verdict === 'wrong')
     .map((line) => findingIn(line, known));
+  if (slip) findings.push({ fact: { is: 'reading', slip } });
   const isUnexplained = findings.length === 0 && !attempt.isCorrect;
-  return { lines, findings: isUnexplained ? [findingInAnswer(attempt, known)] : findings };
+  return {
+    lines,
+    findings: isUnexplained
+      ? [copiedFrom(working, attempt) ?? findingInAnswer(attempt, known)]
+      : findings,
+  };
 }
 
 /** The term, table product or quotient digit that a line is blamed on, if it is just one. */
@@ -81,6 +99,16 @@ function findingIn(line: Line, habits: readonly SlipKind[]): Finding {
   return { fact: { is: 'totals', line }, question };
 }
 
+function copiedFrom(
+  working: OwnWorking | undefined,
+  { task, given }: Attempt,
+): Finding | undefined {
+  const ending = working?.ending;
+  if (given === null || !ending || roundedFor(task, ending.quantity) !== answerOf(task))
+    return undefined;
+  return { fact: { is: 'copied', beads: ending.quantity, given } };
+}
+
 function findingInAnswer({ task, given, beads }: Attempt, habits: readonly SlipKind[]): Finding {
   if (given === null || task.op === 'pair') return {};
   const right = answerOf(task);
@@ -91,8 +119,11 @@ function findingInAnswer({ task, given, beads }: Attempt, habits: readonly SlipK
       : { fact: { is: 'copied', beads: right, given } };
   }
   const entries = entriesOf(task, RIGHT_AT_ONCE).filter(({ amount }) => amount !== '0');
-  if (task.op !== 'div')
-    return { question: questionFrom(suspectsInSum('0', entries, given), habits) };
+  if (task.op !== 'div') {
+    // The beads would be as far out as the answer is, whatever was borrowed or rounded away.
+    const total = entries.map(changeOf).reduce(plus, minus(given, right));
+    return { question: questionFrom(suspectsInSum('0', entries, total), habits) };
+  }
 
   const [dividend, divisor] = task.operands;
   const isExact = times(right, divisor) === dividend;

@@ -2,6 +2,7 @@ import { sum } from '../number/counts';
 import type { Attempt } from '../session/attempt';
 import { frameOf, type Item } from '../session/item';
 import type { DigitStep } from '../soroban/moves';
+import { needsReading } from '../tasks/quantity';
 import {
   amountSkill,
   factSkill,
@@ -9,6 +10,7 @@ import {
   isMethod,
   moveSkill,
   placingSkill,
+  readingSkillsOf,
   skillsOfPart,
   techniqueOf,
   type Skill,
@@ -17,6 +19,8 @@ import type { Part } from '../tasks/solution';
 import { followTrace } from './follow/follow';
 import type { Line } from './follow/lines';
 import type { Evidence } from './mastery';
+import { ownWorking, type OwnWorking } from './reading/own-working';
+import { readingSlipIn } from './reading/reading-slip';
 import type { Slip, SlipKind } from './slips';
 import { workableParts } from './suspects';
 
@@ -39,12 +43,16 @@ const doubted = (skill: Skill): Sighting => ({ ...NOTHING, skill, doubts: 1 });
 export function evidenceOf(item: Item, attempt: Attempt): Sighting[] {
   if (item.help !== 'alone' || attempt.given === null) return [];
   const start = item.input.kind === 'beads' ? item.input.start : undefined;
-  const lines = followTrace(attempt).filter((line, at) => at > 0 || line.after !== start);
+  const working = needsReading(attempt.task) ? ownWorking(attempt) : undefined;
+  const lines = (working?.lines ?? followTrace(attempt)).filter(
+    (line, at) => at > 0 || line.after !== start,
+  );
   const rows = [
     ...skillsByAnswer(item, attempt).map((skill) =>
       attempt.isCorrect ? right(skill, attempt.activeMs) : slipped(skill),
     ),
     ...lines.flatMap((line) => evidenceInLine(line, lines)),
+    ...(working ? evidenceInReading(attempt, working) : []),
   ];
   return [...new Set(rows.map(({ skill }) => skill))].map((skill) => {
     const own = rows.filter((row) => row.skill === skill);
@@ -72,6 +80,20 @@ function skillsByAnswer(item: Item, { task }: Attempt): Skill[] {
   const isTableFact = task.op === 'mul' && task.operands.every((factor) => /^[1-9]$/.test(factor));
   const facts = isTableFact ? [factSkill(Number(task.operands[0]), Number(task.operands[1]))] : [];
   return [...new Set([...named, ...facts])];
+}
+
+/** The point and the rounding show in the answer itself. Borrowing must be seen, if there are beads. */
+function evidenceInReading(attempt: Attempt, working: OwnWorking): Sighting[] {
+  const { task, trace, isCorrect, activeMs } = attempt;
+  const skills = readingSkillsOf(task);
+  const isUnseen = task.op === 'list' && trace !== null && !working.ending;
+  if (isCorrect) return isUnseen ? [] : skills.map((skill) => right(skill, activeMs));
+
+  const slip = readingSlipIn(attempt, working);
+  if (!slip)
+    return working.lines.some(({ verdict }) => verdict === 'wrong') ? [] : skills.map(doubted);
+  const isOfRounding = slip.kind === 'cutOff' || slip.kind === 'misrounded';
+  return (isOfRounding ? ['rounding'] : skills.slice(0, 1)).map(slip.isCertain ? slipped : doubted);
 }
 
 function evidenceInLine(line: Line, lines: readonly Line[]): Sighting[] {

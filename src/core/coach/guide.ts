@@ -54,9 +54,12 @@ export function followBeads(guide: Guide, value: Decimal, isJump = false): Guide
   if (isClear) return { ...guideThrough(guide.task), cleared: guide };
 
   const guessed = withOwnGuess(guide, value);
+  const estimate = guessed?.parts[guessed.index - 1];
   const isFairGuess =
     guessed &&
-    guessed.parts[guessed.index - 1]?.purpose.kind === 'estimate' &&
+    estimate?.purpose.kind === 'estimate' &&
+    // Taking a product off can pass through the very total that the guess left.
+    digitAt(value, estimate.rod) !== digitAt(guide.value, estimate.rod) &&
     !guessed.parts.some(({ purpose }, at) => at >= guessed.index && purpose.kind === 'raise');
   const placed =
     isFairGuess && guessed.rightTotal === value

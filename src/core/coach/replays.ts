@@ -1,5 +1,5 @@
 import type { Decimal } from '../number/decimal';
-import { digitCount } from '../number/digits';
+import { decimalPlaces, digitCount } from '../number/digits';
 import { movesBetween, type BeadMove } from '../soroban/moves';
 import type { Frame } from '../soroban/soroban';
 import { momentsOf, type Trace } from '../soroban/trace';
@@ -28,7 +28,9 @@ export function ownMoves(
 /** The right way through a line from the child's own total. Empty if it cannot be done on the frame. */
 export function partsToRedo({ before, entries }: Line, { rodCount, unitRod }: Frame): Part[] {
   const parts = workableParts(before, entries);
-  const fits = parts.every(({ after }) => digitCount(after) <= rodCount - unitRod);
+  const fits = parts.every(
+    ({ after }) => digitCount(after) <= rodCount - unitRod && decimalPlaces(after) <= unitRod,
+  );
   return fits && parts.length === entries.length ? parts : [];
 }
 

@@ -29,6 +29,11 @@ export function decimalPlaces(value: Decimal): number {
   return value.split('.')[1]?.length ?? 0;
 }
 
+/** Its sign and digits, without the point or the zeros at either end: "225" for 0.0225 and 22,500. */
+export function figuresOf(value: Decimal): string {
+  return value.replace('.', '').replace(/^(-?)0+|0+$/g, '$1');
+}
+
 /** As on a paper: "−1,562.9". */
 export function writeNumber(value: Decimal): string {
   return value.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ',')).replace('-', '−');

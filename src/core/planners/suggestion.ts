@@ -8,6 +8,7 @@ import type { WishFor } from './wish';
 /** The one thing worth practising: a weak technique, or else the fact or method that slipped last. */
 export function drillToSuggest(
   record: readonly Evidence[],
+  hasPro = false,
 ): WishFor<'drill' | 'facts' | 'unit'> | undefined {
   const technique = weakTechnique(record);
   if (technique) return { kind: 'drill', technique };
@@ -15,7 +16,7 @@ export function drillToSuggest(
     if (isFact(skill)) return { kind: 'facts' };
     // A number that was skipped or misread calls for care, which no unit teaches.
     const unit = isMethod(skill) && skill !== 'enter' ? unitTeaching(skill) : undefined;
-    if (unit && !unitNeedsPro(unit)) return { kind: 'unit', unit: unit.id };
+    if (unit && (hasPro || !unitNeedsPro(unit))) return { kind: 'unit', unit: unit.id };
   }
   return undefined;
 }

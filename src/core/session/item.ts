@@ -53,6 +53,11 @@ export function frameOf({ input }: Item): Frame | undefined {
   return 'frame' in input ? input.frame : undefined;
 }
 
+/** The beads are only the working, and the answer is typed with its point and its sign. */
+export function isWrittenOut({ input }: Item): boolean {
+  return input.kind === 'keypad' && input.frame !== undefined && input.decimals === true;
+}
+
 /** An example that is only watched takes no answer and gets no mark. */
 export function isProblem({ help }: Item): boolean {
   return help !== 'watch';

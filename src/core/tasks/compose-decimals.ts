@@ -3,9 +3,7 @@ import { digitCount } from '../number/digits';
 import type { Random } from '../number/random';
 import { shapeTurns, type ProductRow } from './compose-products';
 import { drawDistinct, drawFactor } from './draw';
-import { answerOf, type Task } from './task';
-
-const PLAIN_PLACES = 3;
+import { answerOf, PLAIN_PLACES, type Task } from './task';
 
 /** A division that is `rounded` does not come out exactly. */
 type Kind = 'whole' | 'decimal' | 'rounded';

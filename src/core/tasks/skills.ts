@@ -1,6 +1,8 @@
 import { range } from '../number/counts';
 import { TECHNIQUES, type DigitStep, type Technique } from '../soroban/moves';
+import { goesBelowZero } from './below-zero';
 import type { Entry } from './entry';
+import { hasPoint, needsRounding } from './quantity';
 import { solve, type Part } from './solution';
 import type { Task } from './task';
 
@@ -29,6 +31,10 @@ export const METHOD_SKILLS = [
   // Choosing a quotient digit: where the first guess is right, and where it must be corrected.
   'quotient:digit',
   'quotient:corrected',
+  // Placing the point in a product and in a quotient, and rounding either.
+  'point:mul',
+  'point:div',
+  'rounding',
   // Borrowing a 1, paying it back, and reading a total that is still below zero.
   'below-zero',
 ] as const;
@@ -97,7 +103,17 @@ export function skillsOfPart(part: Part): Skill[] {
   return [...new Set([amountSkill(part), placingSkill(part)]), ...part.steps.map(moveSkill)];
 }
 
+/** What it takes to write the answer from the beads. */
+export function readingSkillsOf(task: Task): MethodSkill[] {
+  if (goesBelowZero(task.operands)) return ['below-zero'];
+  const point = task.op === 'mul' ? 'point:mul' : 'point:div';
+  return [
+    ...(hasPoint(task) ? ([point] as const) : []),
+    ...(needsRounding(task) ? (['rounding'] as const) : []),
+  ];
+}
+
 /** Every skill that the teacher's way through a task needs, once each. */
 export function skillsOf(task: Task): Skill[] {
-  return [...new Set(solve(task).flatMap(skillsOfPart))];
+  return [...new Set([...solve(task).flatMap(skillsOfPart), ...readingSkillsOf(task)])];
 }

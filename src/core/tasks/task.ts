@@ -35,21 +35,26 @@ export const taskSchema = z.discriminatedUnion('op', [
 ]);
 export type Task = z.infer<typeof taskSchema>;
 
+/** Examinations round plain numbers to this many places, and money to a whole yen. */
+export const PLAIN_PLACES = 3;
+
 export function answerOf(task: Task): Decimal {
   switch (task.op) {
     case 'list':
       return task.operands.reduce(plus);
     case 'mul':
-    case 'div': {
-      const exact = (task.op === 'mul' ? times : divide)(...task.operands);
-      return task.places === undefined ? exact : roundHalfUp(exact, task.places);
-    }
+    case 'div':
+      return roundedFor(task, (task.op === 'mul' ? times : divide)(...task.operands));
     case 'set':
     case 'read':
       return task.operands[0];
     case 'pair':
       return minus(task.operands[1], task.operands[0]);
   }
+}
+
+export function roundedFor(task: Task, value: Decimal): Decimal {
+  return 'places' in task && task.places !== undefined ? roundHalfUp(value, task.places) : value;
 }
 
 /** What the work comes to before rounding. A division goes one digit past the last place kept. */

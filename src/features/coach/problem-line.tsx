@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Decimal } from '@/core/number/decimal';
+import { times, type Decimal } from '@/core/number/decimal';
 import { digitAt, writeNumber } from '@/core/number/digits';
 import type { Entry } from '@/core/tasks/entry';
-import { answerOf, writeTask, writeTerm, type Task } from '@/core/tasks/task';
+import { unroundedOf, writeTask, writeTerm, type Task } from '@/core/tasks/task';
 import { termBox } from '@/ui/figures/term-list';
 import { useBySize } from '@/ui/layout/use-layout';
 import { Text } from '@/ui/theme/text';
@@ -25,7 +25,8 @@ const LONG_LINE = 24;
 /** The problem on a line or two. A division has its quotient, since its steps go by those digits. */
 export function ProblemLine({ task, entry, isSmall = false }: ProblemLineProps): ReactElement {
   const palette = usePalette();
-  const answer = answerOf(task);
+  const answer = unroundedOf(task);
+  const yen = 'isYen' in task && task.isYen && '¥';
   const line = task.op === 'div' ? `${writeTask(task)} = ${writeNumber(answer)}` : writeTask(task);
   const fullSize = useBySize(
     isSmall ? { short: 16, phone: 24, tablet: 28 } : { short: 22, phone: 30, tablet: 38 },
@@ -52,6 +53,7 @@ export function ProblemLine({ task, entry, isSmall = false }: ProblemLineProps):
   const [left, right] = entry?.places ?? [];
   return (
     <Text variant="figure" size={size} centered={isSmall}>
+      {yen}
       {task.op === 'mul' && (
         <>
           {pointed(task.operands[0], left)} × {pointed(task.operands[1], right)}
@@ -59,8 +61,9 @@ export function ProblemLine({ task, entry, isSmall = false }: ProblemLineProps):
       )}
       {task.op === 'div' && (
         <>
-          {writeNumber(task.operands[0])} ÷ {pointed(task.operands[1], right)} ={' '}
+          {writeNumber(task.operands[0])} ÷ {pointed(task.operands[1], right)} = {yen}
           {pointed(answer, entry && isAboutOwnDigit(entry, answer) ? undefined : left)}
+          {times(answer, task.operands[1]) !== task.operands[0] && '…'}
         </>
       )}
       {task.op !== 'mul' && task.op !== 'div' && line}

@@ -9,6 +9,7 @@ import type { TFunction } from '@/i18n';
 import { rodName } from '@/i18n/rod-names';
 
 import type { Caption } from './captions';
+import { readingRemark } from './reading-remarks';
 
 /** What the coach says of a finding: what is certain, and then any guess, as a question. */
 export function remarkOn(t: TFunction, task: Task, { fact, question }: Finding): Caption {
@@ -40,10 +41,11 @@ export function entryLabel(t: TFunction, entry: Entry): string {
   }
 }
 
-function nameOf({ purpose, amount }: Entry): string {
-  return purpose.kind === 'product'
-    ? `${purpose.left} × ${purpose.right}`
-    : writeNumber(abs(amount));
+function nameOf(entry: Entry): string {
+  const { purpose, amount } = entry;
+  if (purpose.kind === 'product') return `${purpose.left} × ${purpose.right}`;
+  const isLoan = purpose.kind === 'borrow' || purpose.kind === 'repay';
+  return writeNumber(abs(isLoan ? changeOf(entry) : amount));
 }
 
 function factWords(t: TFunction, task: Task, fact: Fact): Caption {
@@ -63,6 +65,8 @@ function factWords(t: TFunction, task: Task, fact: Fact): Caption {
       const [given, product] = [fact.given, fact.product].map(writeNumber);
       return { lead: t('coach.fact.check', { given, divisor, product, dividend }), detail: '' };
     }
+    case 'reading':
+      return readingRemark(t, task, fact.slip);
     case 'leftOver':
       return { lead: t('coach.fact.leftOver', { amount: writeNumber(fact.amount) }), detail: '' };
     case 'copied': {

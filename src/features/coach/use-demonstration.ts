@@ -6,10 +6,11 @@ import { lessonAt, type Lesson } from '@/core/coach/replays';
 import { writeNumber } from '@/core/number/digits';
 import type { DigitStep } from '@/core/soroban/moves';
 import type { Part } from '@/core/tasks/solution';
-import { answerOf, type Task } from '@/core/tasks/task';
+import type { Task } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 
 import { stepCaption, type Caption } from './captions';
+import { answerCaption } from './reading-captions';
 
 export interface Demonstration {
   readonly player: MovePlayer;
@@ -20,7 +21,7 @@ export interface Demonstration {
   readonly step?: DigitStep;
 }
 
-function scriptOf(task: Task, { parts, first, isWhole }: Lesson) {
+function scriptOf({ parts, first, isWhole }: Lesson) {
   const beats = parts.flatMap((part, at) =>
     part.steps.flatMap((step) => step.moves.map((move) => ({ at, part, step, move }))),
   );
@@ -29,7 +30,8 @@ function scriptOf(task: Task, { parts, first, isWhole }: Lesson) {
     startValue: parts[0]?.before ?? '0',
     moves: beats.map(({ move }) => move),
     startIndex: beats.filter(({ at }) => at < first).length,
-    result: isWhole ? answerOf(task) : (parts.at(-1)?.after ?? '0'),
+    isWhole,
+    total: parts.at(-1)?.after ?? '0',
   };
 }
 
@@ -41,13 +43,15 @@ export function useDemonstration(
 ): Demonstration | undefined {
   const { t } = useTranslation();
   const script = useMemo(
-    () => task && scriptOf(task, lessonAt(task, line, abacus)),
+    () => task && scriptOf(lessonAt(task, line, abacus)),
     [task, line, abacus],
   );
   const player = useMovePlayer(abacus, script);
-  if (!script) return undefined;
+  if (!task || !script) return undefined;
 
   const { part, step } = script.beats[player.index] ?? {};
-  const done = { lead: t('coach.done', { answer: writeNumber(script.result) }), detail: '' };
+  const done = script.isWhole
+    ? answerCaption(t, task)
+    : { lead: t('coach.done', { answer: writeNumber(script.total) }), detail: '' };
   return { player, part, step, caption: part ? stepCaption(t, part, step) : done };
 }

@@ -6,10 +6,12 @@ import { followBeads, nextStroke, type Guide } from '@/core/coach/guide';
 import type { Decimal } from '@/core/number/decimal';
 import { writeNumber } from '@/core/number/digits';
 import type { BeadMove, DigitStep } from '@/core/soroban/moves';
+import { needsReading } from '@/core/tasks/quantity';
 import type { Part } from '@/core/tasks/solution';
 import { useTranslation, type TFunction } from '@/i18n';
 
 import { stepCaption, type Caption } from './captions';
+import { readingCaption } from './reading-captions';
 
 interface GuideState extends Caption {
   readonly cues: readonly BeadMove[];
@@ -82,6 +84,7 @@ function stateOf(t: TFunction, guide: Guide): Omit<GuideState, 'cues'> {
   if (isOff)
     return { part, step, lead: t('coach.offTrack'), detail: t('coach.undoIt'), undoTo: rightTotal };
   if (part) return { part, step, ...stepCaption(t, part, step) };
+  if (task && needsReading(task)) return { ...readingCaption(t, task), isDone: true };
   const lead = task ? t('coach.doneCheck') : t('coach.redone', { total: writeNumber(rightTotal) });
   return { lead, detail: '', isDone: true };
 }

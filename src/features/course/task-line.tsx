@@ -63,6 +63,7 @@ function tokensOf(task: Task, isAnswered: boolean): Token[] {
     case 'mul':
     case 'div':
       return [
+        ...(task.isYen ? [{ text: '¥' }] : []),
         ...digitTokens(
           task.operands[0],
           writeAmount(task, task.operands[0]),

@@ -39,6 +39,10 @@ test.each([
   ['starting-rod', 1, ['Count the digits: 3. So start on rod 3.', '3 × 6 = 18.']],
   ['two-rods-left', 0, ['Set 84.', '2 fits in 8. Go two rods left.']],
   ['one-rod-left', 0, ['Set 126.', '3 does not fit in 1. Go one rod left.']],
+  ['point-in-products', 1, ['Count whole digits.', 'Count 2 − 1. Start on the ones rod.']],
+  ['point-in-quotients', 1, ['Then add 1.', 'Count −2 + 1. The ones move 1 right.', 'Set 0.084.']],
+  ['rounding', 1, ['Round to 3 places. Work one digit past that.']],
+  ['below-zero', 0, ['Set 37.', 'Too little to take from. Borrow 1,000.']],
 ])('how %s opens', (unit, nth, openings) => {
   const item = examplesOf(unitOf(unit), random)[nth];
   const captions = exampleBeats(item).map((beat) => captionOf(item, beat));

@@ -11,7 +11,7 @@ import {
   type Beat,
 } from '@/core/coach/lesson/beats';
 import type { Decimal } from '@/core/number/decimal';
-import type { Item } from '@/core/session/item';
+import { isWrittenOut, type Item } from '@/core/session/item';
 import type { Trace } from '@/core/soroban/trace';
 import { answerOf } from '@/core/tasks/task';
 import { useGuide, type Guidance } from '@/features/coach';
@@ -50,9 +50,10 @@ export function useLesson(item: Item, abacus: AbacusController, standing: Standi
   const { mark, problemsRight, trace } = standing;
   const delayMs = handDelayMs(problemsRight);
   const example = useExample(item, abacus);
+  const isOnBeads = input.kind === 'beads' || isWrittenOut(item);
   const guide = useGuide(
     abacus,
-    help === 'guided' && input.kind === 'beads' && mark !== 'wrong' ? abacus : undefined,
+    help === 'guided' && isOnBeads && mark !== 'wrong' ? abacus : undefined,
     () =>
       task.op === 'set'
         ? followBeads(guideAlong({ task, parts: partsOf(item) }), abacus.value())

@@ -1,8 +1,16 @@
 import type { Beat } from '@/core/coach/lesson/beats';
+import type { Note } from '@/core/coach/lesson/reading-beats';
 import { writeNumber } from '@/core/number/digits';
 import type { Item } from '@/core/session/item';
-import { answerOf, writeTask } from '@/core/tasks/task';
-import { stepCaption, type Caption } from '@/features/coach';
+import { hasPoint, needsReading } from '@/core/tasks/quantity';
+import { answerOf, writeTask, type Task } from '@/core/tasks/task';
+import {
+  answerCaption,
+  pointCaption,
+  roundingRule,
+  stepCaption,
+  type Caption,
+} from '@/features/coach';
 import type { Language, TFunction } from '@/i18n';
 import { chantOf } from '@/i18n/chant';
 
@@ -16,17 +24,24 @@ export function oneLine(lead: string): Words {
   return { lead, detail: '' };
 }
 
-export function wordsOf(t: TFunction, item: Item, { kind, part, step, picture }: Beat): Words {
+export function wordsOf(
+  t: TFunction,
+  item: Item,
+  { kind, note, part, step, picture }: Beat,
+): Words {
   const { task } = item;
   const answer = writeNumber(answerOf(task));
   if (kind === 'question') return questionWords(t, item);
   if (kind === 'answer') return answerWords(t, item);
+  if (note) return noteWords(t, task, note);
+  if (!part && needsReading(task)) return answerCaption(t, task);
   if (!part) {
     const detail = task.op === 'div' ? t('course.say.atDiamond') : '';
     return { lead: t('coach.done', { answer }), detail };
   }
 
   if (kind === 'place' && picture?.kind === 'start') {
+    if (hasPoint(task)) return pointCaption(t, task);
     const rods = { rods: picture.rod + 1 };
     return { lead: t('course.say.countDigits', rods), detail: t('course.say.startOn', rods) };
   }
@@ -46,6 +61,13 @@ export function wordsOf(t: TFunction, item: Item, { kind, part, step, picture }:
   if (part.purpose.kind === 'dividend') return oneLine(caption.lead);
   if (part.purpose.kind !== 'term' || part.stage > 0) return caption;
   return { lead: setWords(t, writeNumber(part.after)), detail: step ? caption.detail : '' };
+}
+
+function noteWords(t: TFunction, task: Task, note: Note): Words {
+  if (note === 'point') return pointCaption(t, task);
+  if (note === 'roundingRule')
+    return { lead: roundingRule(t, task), detail: task.op === 'div' ? t('decimals.onePast') : '' };
+  return { lead: t(`decimals.notes.${note}.lead`), detail: t(`decimals.notes.${note}.detail`) };
 }
 
 function setWords(t: TFunction, number: string): string {

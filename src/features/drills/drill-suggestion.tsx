@@ -7,6 +7,7 @@ import { frameOf } from '@/core/session/item';
 import type { Session } from '@/core/session/session';
 import { useTranslation } from '@/i18n';
 import { sourceName } from '@/i18n/source-names';
+import { useIsPro } from '@/purchases';
 import { skillRecord, useLearner, useRecordsQuery } from '@/records';
 import { LinkRow } from '@/ui/controls/link-row';
 
@@ -21,7 +22,8 @@ export function DrillSuggestion({ session, onStart }: DrillSuggestionProps): Rea
   const { data: record } = useRecordsQuery(['skills', id, 'all'], (records) =>
     skillRecord(records, id),
   );
-  const wish = record && drillToSuggest(record);
+  const hasPro = useIsPro();
+  const wish = record && drillToSuggest(record, hasPro);
   if (!wish || !session.plan.items.some(frameOf)) return null;
   const name = sourceName(t, wish.kind === 'unit' ? { ...wish, step: 'alone' } : wish);
   return (

@@ -1,8 +1,9 @@
 import { sum } from '../../number/counts';
 import type { Account, Slip } from '../slips';
 import { COST } from './costs';
-import { rightCost, waysOnRod } from './rod-ways';
-import type { Stretch } from './track';
+import { remembered } from './remembered';
+import { rightCost, waysOnRod, type RodWay } from './rod-ways';
+import type { RodWork, Stretch } from './track';
 
 /** An account that costs this much more than the best one changes nothing that is said. */
 const NEGLIGIBLE = 6;
@@ -42,6 +43,17 @@ export function fingerAccounts(
   const sign = Math.sign(digits.at(-1) ?? 0);
   const accounts: Account[] = [];
   let limit = budget;
+  const keyOf = (at: number, carries: number): number => at + carries * rods.length;
+  const cheapestTo: number[] = [];
+  const waysAt = remembered<[number, number, RodWork], RodWay[]>(keyOf, (at, carries, work) =>
+    waysOnRod({
+      from: start[at] ?? 0,
+      to: end[at] ?? 0,
+      digit: digits[at] ?? 0,
+      carry: sign * carries,
+      work,
+    }),
+  );
 
   function walk(at: number, carries: number, cost: number, slips: readonly Slip[]): void {
     if (cost > limit) return;
@@ -51,15 +63,14 @@ export function fingerAccounts(
       limit = Math.min(limit, cost + NEGLIGIBLE);
       return;
     }
+    // Without this, ten digits would branch into tens of thousands of accounts.
+    const key = keyOf(at, carries);
+    const cheapest = Math.min(cost, cheapestTo[key] ?? cost);
+    cheapestTo[key] = cheapest;
+    if (cost > cheapest + NEGLIGIBLE) return;
+
     const rod = lowestRod + at;
-    const rodCase = {
-      from: start[at] ?? 0,
-      to: end[at] ?? 0,
-      digit: digits[at] ?? 0,
-      carry: sign * carries,
-      work,
-    };
-    for (const { cost: own, owed, slip } of waysOnRod(rodCase)) {
+    for (const { cost: own, owed, slip } of waysAt(at, carries, work)) {
       const total = cost + own - reliefFor(slip, slips);
       if (total > limit) continue;
       const soFar = slip ? [...slips, { kind: slip.kind, isInCarry: slip.isInCarry, rod }] : slips;

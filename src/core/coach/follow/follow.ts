@@ -1,9 +1,10 @@
-import { runningTotals } from '../../number/decimal';
+import { runningTotals, shift } from '../../number/decimal';
 import type { Attempt } from '../../session/attempt';
 import { readBeads } from '../../session/marking';
 import { momentsOf, type Moment } from '../../soroban/trace';
 import { changeOf, type Entry } from '../../tasks/entry';
 import { entriesOf, RIGHT_AT_ONCE } from '../../tasks/solution';
+import type { Task } from '../../tasks/task';
 import { align } from './align';
 import { COST } from './costs';
 import { divisionMethod } from './division-method';
@@ -16,13 +17,25 @@ import { trackOf } from './track';
 export function followTrace({ task, trace, given, isCorrect }: Attempt): Line[] {
   const moments = momentsOf(trace ?? []);
   const entries = entriesOf(task, RIGHT_AT_ONCE).filter(({ amount }) => amount !== '0');
+  const areBeadsAnswer = given === readBeads(task, moments.at(-1)?.value ?? '0').value;
+  return followMoments(task, entries, moments, { isCorrect, areBeadsAnswer });
+}
+
+/** The same for any of a task's ways, and any part of a trace. */
+export function followMoments(
+  task: Task,
+  entries: readonly Entry[],
+  moments: readonly Moment[],
+  { isCorrect, areBeadsAnswer }: { isCorrect: boolean; areBeadsAnswer: boolean },
+): Line[] {
   if (moments.length === 1 || entries.length === 0) return [];
   const clean = cleanLines(entries, moments) ?? cleanLines(entriesOf(task), moments);
   if (clean) return clean;
 
-  const track = trackOf(moments, entries.map(changeOf));
+  // A product that ends in 0 moves no bead on its last rod, though another guess would.
+  const lowest = shift(1, Math.min(...entries.map(({ rod }) => rod)));
+  const track = trackOf(moments, [...entries.map(changeOf), ...task.operands, lowest]);
   const reader = readerOf(track);
-  const areBeadsAnswer = given === readBeads(task, moments.at(-1)?.value ?? '0').value;
 
   if (task.op === 'div') {
     const method = divisionMethod(reader, task.operands, entries, { isCorrect, areBeadsAnswer });
@@ -51,7 +64,7 @@ function cleanLines(entries: readonly Entry[], moments: readonly Moment[]): Line
 }
 
 /** Schools take a product's digits in several orders, and any of them is right. */
-function likeliestOrder(entries: Entry[], moments: readonly Moment[]): Entry[] {
+function likeliestOrder(entries: readonly Entry[], moments: readonly Moment[]): readonly Entry[] {
   const stood = new Set(moments.map(({ value }) => value));
   const seen = (order: Entry[]): number =>
     runningTotals(order.map(changeOf)).filter((total) => stood.has(total)).length;

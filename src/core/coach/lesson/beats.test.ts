@@ -2,9 +2,10 @@ import { div, list, mul } from '@test/attempts';
 
 import { seededRandom } from '../../number/random';
 import { examplesOf } from '../../planners/course/items';
-import { isRightOnBeads } from '../../session/marking';
 import { valueAfter } from '../../soroban/moves';
 import { UNITS } from '../../syllabus/course/units';
+import { quantityOn } from '../../tasks/quantity';
+import { answerOf, roundedFor } from '../../tasks/task';
 import { exampleBeats } from './beats';
 
 const picturesOf = (task, kind) =>
@@ -22,7 +23,7 @@ test.each(UNITS)('the examples of $id have a picture, and move on to their answe
       expect(startValue).toBe(value);
       value = moves.reduce(valueAfter, value);
     }
-    expect(isRightOnBeads(item.task, value)).toBe(true);
+    expect(roundedFor(item.task, quantityOn(item.task, value))).toBe(answerOf(item.task));
   }
 });
 

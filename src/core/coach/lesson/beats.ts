@@ -4,11 +4,20 @@ import type { BeadMove, DigitStep } from '../../soroban/moves';
 import { partsFrom, RIGHT_AT_ONCE, solve, type Part } from '../../tasks/solution';
 import { answerOf, type Task } from '../../tasks/task';
 import { placePicture, questionPicture, stepPicture, type Picture } from './pictures';
+import {
+  notesAfterTotal,
+  notesBefore,
+  notesBeforeTotal,
+  onesPicture,
+  readingPicture,
+  type Note,
+} from './reading-beats';
 
 /** One idea of a lesson: it has one caption and one picture, which stay until the child goes on. */
 export interface Beat {
   /** A question is put and answered; a problem's parts are placed and worked, up to its total. */
-  readonly kind: 'question' | 'answer' | 'place' | 'work' | 'total';
+  readonly kind: 'question' | 'answer' | 'place' | 'work' | 'total' | 'note';
+  readonly note?: Note;
   readonly part?: Part;
   /** Undefined where the whole part is worked at once. */
   readonly step?: DigitStep;
@@ -44,9 +53,15 @@ export function answerBeat(task: Task): Beat {
   return { kind: 'answer', picture: questionPicture(task, false) };
 }
 
-function totalBeat(task: Task): Beat {
+function totalBeat(task: Task, isAsked = true): Beat {
   const value = answerOf(task);
-  return { kind: 'total', picture: { kind: task.op === 'set' ? 'count' : 'total', value } };
+  return {
+    kind: 'total',
+    picture: readingPicture(task, isAsked) ?? {
+      kind: task.op === 'set' ? 'count' : 'total',
+      value,
+    },
+  };
 }
 
 export function exampleBeats(item: Item): ShownBeat[] {
@@ -72,14 +87,23 @@ export function exampleBeats(item: Item): ShownBeat[] {
     const place = { kind: 'place', part, picture, startValue: part.before, moves: [] } as const;
     return [...(picture ? [place] : []), ...part.steps.map(work)];
   });
-  const startValue = parts.at(-1)?.after ?? '0';
-  return task.op === 'set' ? beats : [...beats, { ...totalBeat(task), startValue, moves: [] }];
+  if (task.op === 'set') return beats;
+
+  const told = (startValue: Decimal, ...notes: Partial<Beat>[]): ShownBeat[] =>
+    notes.map((note) => ({ kind: 'note', ...note, startValue, moves: [] }));
+  const total = parts.at(-1)?.after ?? '0';
+  return [
+    ...told('0', ...notesBefore(task, beats[0]?.picture)),
+    ...beats,
+    ...told(total, ...notesBeforeTotal(task), totalBeat(task, false), ...notesAfterTotal(task)),
+  ];
 }
 
 /** Where a guided child stands. With no part left, all is done. */
 export function guidedBeat(task: Task, part?: Part, step?: DigitStep): Beat {
   if (!part) return totalBeat(task);
-  return { kind: 'work', part, step, picture: placePicture(task, part) ?? stepPicture(part, step) };
+  const place = part.purpose.kind === 'dividend' ? onesPicture(task) : placePicture(task, part);
+  return { kind: 'work', part, step, picture: place ?? stepPicture(part, step) };
 }
 
 /** Every picture that a guided child meets on the teacher's way, or with a better first guess. */

@@ -33,6 +33,16 @@ export type Picture =
   | { kind: 'guess'; into: number; by: number; digit: number; rod: number }
   /** `left` × `right` is more than the beads `have`, down to `rod`. */
   | { kind: 'tooBig'; left: number; right: number; have: number; rod: number }
+  /** The divisor's digits count out the `rod` of the quotient's ones. */
+  | { kind: 'ones'; divisor: Decimal; rod: number }
+  | { kind: 'point'; value: Decimal; onesRod: number }
+  | { kind: 'rounding'; value: Decimal; onesRod: number; places: number; isAsked: boolean }
+  /** A 1 goes on or comes off `rod`, in front of a `total`. */
+  | { kind: 'loan'; sign: '+' | '−'; total: Decimal; rod: number }
+  /** The `beads` stand below zero, against a 1 that was borrowed on `rod`. */
+  | { kind: 'complement'; beads: Decimal; rod: number; isAsked: boolean }
+  /** One answer, as an examiner wants it written and as not. */
+  | { kind: 'written'; right: string; wrong: string }
   | { kind: 'total'; value: Decimal };
 
 export type PictureOf<Kind extends Picture['kind']> = Extract<Picture, { kind: Kind }>;
@@ -94,6 +104,9 @@ export function stepPicture(part: Part, step: DigitStep | undefined): Picture | 
       const onesRod = leftPlace + rightPlace;
       return { ...purpose, kind: 'tooBig', have: readRods(before, rod - 1, onesRod), rod: onesRod };
     }
+    case 'borrow':
+    case 'repay':
+      return { kind: 'loan', sign, total: sign === '+' ? before : part.after, rod };
     case 'dividend':
       return countPicture(amount) && { kind: 'beads', value: amount };
     default: {

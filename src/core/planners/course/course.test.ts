@@ -194,6 +194,31 @@ describe('Today', () => {
     for (const { task } of items) expect(skillsOf(task)).toContain('ten+6');
   });
 
+  test.each([
+    [4, []],
+    [3, ['point-in-products', 'point-in-quotients', 'rounding']],
+    [2, ['point-in-products', 'point-in-quotients', 'rounding', 'below-zero']],
+  ])('before grade %i, teaches %j, which no pass can show', (grade, units) => {
+    const passes = gatesPassed(grade + 1);
+    const child = learner({ passes, start: startFromRecords({ ...NO_HISTORY, passes }, []) });
+    const plans = [];
+    for (; !plans.some(({ source }) => source.grade === grade) && child.day < 20; child.day++)
+      plans.push(...child.follow(TODAY).map(({ plan }) => plan));
+    const first = plans.findIndex(({ source }) => source.grade === grade);
+    const taught = plans
+      .slice(0, first)
+      .filter(({ source, dayPart }) => source.step === 'teach' && dayPart === 'new');
+    expect([first >= 0, taught.map(({ source }) => source.unit)]).toEqual([true, units]);
+  });
+
+  test.each([
+    [true, 'rounding'],
+    [false, undefined],
+  ])('goes back over rounding that slips only while there is Pro: %s', (hasPro, unit) => {
+    const skills = ['rounding', 'rounding'].map(slip);
+    expect(learner({ start: startOf(2), skills }, hasPro).plan().source.unit).toBe(unit);
+  });
+
   test('turns to the tables when a unit of sums is put aside', () => {
     const day = learner({ start: startOf('combined-add-6-7') }).follow(TODAY, ({ source }) =>
       source.unit === 'combined-add-6-7' ? 'wrong' : 'right',

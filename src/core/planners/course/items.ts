@@ -2,7 +2,7 @@ import { decimal } from '../../number/decimal';
 import { digitCount } from '../../number/digits';
 import type { Random } from '../../number/random';
 import { FADES, type Item } from '../../session/item';
-import { wholeFrame } from '../../soroban/soroban';
+import { wholeFrame, type Frame } from '../../soroban/soroban';
 import { skillsTaughtBy } from '../../syllabus/course/path';
 import { UNITS, type Unit } from '../../syllabus/course/units';
 import type { Limits } from '../../tasks/course/case';
@@ -12,11 +12,13 @@ import { deal, type Dealt } from '../../tasks/course/deal';
 import { ownSkills, type Exercise } from '../../tasks/course/exercise';
 import { skillsOfPart, type Skill } from '../../tasks/skills';
 import { solve } from '../../tasks/solution';
-import type { Task } from '../../tasks/task';
+import { PLAIN_PLACES, type Task } from '../../tasks/task';
 
 /** Few rods, so that the beads are large. */
 const FEW_RODS = 3;
 const LONG_WORK_RODS = 5;
+const DECIMAL_RODS = 7;
+const YEN_PLACES_WORKED = 2;
 const PROBLEMS_PER_FADE = 4;
 
 interface Order extends Partial<Limits> {
@@ -84,6 +86,14 @@ export function itemOf(
       return put(choicesThenKeypad());
     case 'long-work':
       return put(onBeads(LONG_WORK_RODS));
+    case 'point':
+    case 'rounding':
+    case 'below-zero': {
+      const frame = writtenFrame(exercise, task);
+      if (help === 'watch') return put({ kind: 'beads', frame });
+      // Alone, it is put just as an examination puts it.
+      return { ...put({ kind: 'keypad', frame, decimals: true }), isTaught: help === 'guided' };
+    }
     case 'picture':
       return put(choices(), { kind: 'pictured', shownMs: exercise.shownMs });
     case 'fading': {
@@ -99,6 +109,13 @@ export function itemOf(
         ? put(onBeads(FEW_RODS))
         : put(choicesThenKeypad(), { kind: 'flashed', intervalMs: exercise.intervalMs });
   }
+}
+
+/** The same rods for every problem of a kind, so that they do not tell where the point goes. */
+function writtenFrame({ kind }: Exercise, task: Task): Frame {
+  if (!('places' in task)) return wholeFrame(LONG_WORK_RODS);
+  const places = task.isYen ? YEN_PLACES_WORKED : PLAIN_PLACES + Number(kind === 'rounding');
+  return { rodCount: DECIMAL_RODS, unitRod: places };
 }
 
 /** Those of the exercise's own skills that this task needs. */

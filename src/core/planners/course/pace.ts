@@ -1,8 +1,8 @@
 import { sum } from '../../number/counts';
-import { digitCount } from '../../number/digits';
+import type { Decimal } from '../../number/decimal';
 import type { Item } from '../../session/item';
 import type { Session } from '../../session/session';
-import { answerOf, type Task } from '../../tasks/task';
+import { unroundedOf, type Task } from '../../tasks/task';
 import type { Round } from './record';
 
 // These are rough. They need only be in proportion, since each child's own pace scales them.
@@ -20,11 +20,16 @@ export function usualMs({ task, help }: Pick<Item, 'task' | 'help'>): number {
 }
 
 function stepsOf(task: Task): number {
-  const [left = 0, right = 0] = task.operands.map(digitCount);
+  const [left = 0, right = 0] = task.operands.map(lengthOf);
   if (task.op === 'mul') return left * right === 1 ? 1 : left * right * STEPS_PER_PRODUCT;
-  if (task.op !== 'div') return task.op === 'pair' ? 1 : sum(task.operands.map(digitCount));
-  const quotient = digitCount(answerOf(task));
+  if (task.op !== 'div') return task.op === 'pair' ? 1 : sum(task.operands.map(lengthOf));
+  const quotient = lengthOf(unroundedOf(task));
   return quotient * right === 1 ? 1 : left + quotient * (right + 1) * STEPS_PER_PRODUCT;
+}
+
+/** In digits, less the zeros that lead a decimal. */
+function lengthOf(value: Decimal): number {
+  return Math.max(1, value.replace(/^[-0.]+|\./g, '').length);
 }
 
 /** How many times the usual time this child has lately taken. */

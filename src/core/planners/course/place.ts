@@ -11,6 +11,11 @@ export function isDone({ id }: Unit, { start, passed }: Place): boolean {
   return passed.includes(id) || (start?.known.includes(id) ?? false);
 }
 
+/** A unit that was done with Pro is not gone over again once Pro has lapsed. */
+export function isReviewable(unit: Unit, place: Place, hasPro: boolean): boolean {
+  return isDone(unit, place) && (hasPro || !unitNeedsPro(unit));
+}
+
 /** The first gate beyond all that are passed, or the last that is open to the learner. */
 export function gradeInHand({ start, passes }: Place, hasPro: boolean): Grade {
   const next = GRADES.findLastIndex((grade) => isGatePassed(grade, passes)) + 1;

@@ -2,7 +2,7 @@ import type { Plan } from '../../session/plan';
 import { unitTeaching } from '../../syllabus/course/path';
 import { unitOf } from '../../syllabus/course/units';
 import { planNeediest, taughtFacts } from './facts';
-import { isDone } from './place';
+import { isReviewable } from './place';
 import type { CourseRecord } from './record';
 import { planStep, unitOfSession, type Planning, type Step } from './unit';
 
@@ -13,7 +13,8 @@ const MOST_MENDED = 3;
 export function planReview(planning: Planning, roomMs: number): Plan | undefined {
   const { earlier, record, random } = planning;
   const reviewed = earlier.flatMap((session) => unitOfSession(session) ?? []);
-  const isFresh = ({ unit }: Step): boolean => !reviewed.includes(unit);
+  const isFresh = ({ unit }: Step): boolean =>
+    !reviewed.includes(unit) && isReviewable(unit, record, record.hasPro);
 
   const mending = reviewed.length < MOST_MENDED ? toMend(record).find(isFresh) : undefined;
   if (mending) return planStep(mending, planning, roomMs);
@@ -32,6 +33,6 @@ export function planReview(planning: Planning, roomMs: number): Plan | undefined
 function toMend(record: CourseRecord): Step[] {
   return record.slipping
     .flatMap((skill) => unitTeaching(skill) ?? [])
-    .filter((unit) => unit.stage !== 'head' && isDone(unit, record))
+    .filter((unit) => unit.stage !== 'head')
     .map((unit) => ({ unit, step: 'review', mends: record.slipping }));
 }

@@ -7,6 +7,7 @@ import {
   type Stop,
 } from '../../syllabus/course/path';
 import type { Unit } from '../../syllabus/course/units';
+import { isOnlyInExams } from '../../syllabus/course/views';
 import { disciplineOf, GRADES } from '../../syllabus/grades';
 import { isDone } from './place';
 import type { Place, Start } from './record';
@@ -39,6 +40,7 @@ export function startFromRecords(
   skills: SkillRecord,
 ): Start | undefined {
   const isCovered = (unit: Unit): boolean =>
+    !isOnlyInExams(unit) &&
     passes.some(({ grade, mode }) => mode === subjectOf(unit) && grade <= unit.grade);
   const sound = soundUnits(skills);
   const sums = PATH_UNITS.filter(({ exercise }) => exercise.kind === 'moves');

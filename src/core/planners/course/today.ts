@@ -10,7 +10,7 @@ import { needsRest, planWeakest, type Room } from './grade-work';
 import { openHeadUnits, planHead, subjectsInHead } from './head';
 import { spentMs } from './pace';
 import { planPaperWork } from './paper-work';
-import { gradeInHand, isDone, isReached, unitsAhead } from './place';
+import { gradeInHand, isReached, isReviewable, unitsAhead } from './place';
 import type { CourseRecord } from './record';
 import { planReview } from './reviews';
 import { nextStep, planStep, unitOfSession, type Planning, type Step } from './unit';
@@ -132,7 +132,9 @@ function planWhileStuck(planning: Planning, roomMs: number): Plan | undefined {
   const { earlier, record } = planning;
   const worked = earlier.map(unitOfSession);
   const [stalest] = leastBy(
-    PATH_UNITS.filter((unit) => isDone(unit, record) && !worked.includes(unit)).reverse(),
+    PATH_UNITS.filter(
+      (unit) => isReviewable(unit, record, record.hasPro) && !worked.includes(unit),
+    ).reverse(),
     ({ id }) => record.rounds.findLastIndex(({ unit }) => unit === id),
   );
   if (stalest) return planStep({ unit: stalest, step: 'review' }, planning, roomMs);

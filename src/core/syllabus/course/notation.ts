@@ -3,7 +3,7 @@ import { decimal } from '../../number/decimal';
 import type { Technique } from '../../soroban/moves';
 import type { Exercise, LongWork, Moves } from '../../tasks/course/exercise';
 import type { Pattern } from '../../tasks/course/pattern';
-import type { Task } from '../../tasks/task';
+import { PLAIN_PLACES, type Task } from '../../tasks/task';
 
 // The short words that the table of units is written in.
 
@@ -20,6 +20,16 @@ const ofTwo =
 export const pair = ofTwo('pair');
 export const times = ofTwo('mul');
 export const over = ofTwo('div');
+
+const rounded =
+  (rules: { places: number; isYen?: boolean }) =>
+  (left: number, sign: '×' | '÷', right: number): Task => ({
+    op: sign === '×' ? 'mul' : 'div',
+    operands: [decimal(left), decimal(right)],
+    ...rules,
+  });
+export const plain = rounded({ places: PLAIN_PLACES });
+export const yen = rounded({ places: 0, isYen: true });
 
 export const ADDED = range(1, 9);
 export const TAKEN = ADDED.map((digit) => -digit);

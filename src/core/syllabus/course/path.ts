@@ -22,6 +22,7 @@ export const PATH: readonly Stop[] = GRADES.flatMap((grade): Stop[] => [
 
 /** The graded subject that a unit on the path leads to. */
 export function subjectOf({ exercise }: Unit): 'mitori' | 'mul' | 'div' {
+  if (exercise.kind === 'rounding') return 'div';
   return 'op' in exercise ? exercise.op : 'mitori';
 }
 

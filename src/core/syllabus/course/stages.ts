@@ -14,6 +14,8 @@ export const STAGES = {
   dividing: 8,
   longer: 7,
   longDivision: 6,
+  decimals: 3,
+  belowZero: 2,
   head: 10,
 } as const satisfies Record<string, Grade>;
 export type Stage = keyof typeof STAGES;

@@ -1,15 +1,19 @@
+import { playMoves } from '@test/attempts';
+
 import { examplesOf, problemsOf } from '../../planners/course/items';
 import { seededRandom } from '../../number/random';
-import { frameOf, itemSchema } from '../../session/item';
+import { frameOf, isWrittenOut, itemSchema } from '../../session/item';
 import { casesOf } from '../../tasks/course/cases';
 import { deal } from '../../tasks/course/deal';
 import { ownSkills } from '../../tasks/course/exercise';
-import { skillsOfPart } from '../../tasks/skills';
+import { quantityOn } from '../../tasks/quantity';
+import { skillsOf, skillsOfPart } from '../../tasks/skills';
 import { solve } from '../../tasks/solution';
-import { answerOf, writeTask } from '../../tasks/task';
+import { answerOf, roundedFor, writeTask } from '../../tasks/task';
 import { gateSubjects, isGatePassed } from './gates';
 import { PATH, PATH_UNITS, skillsTaughtBy, unitTeaching } from './path';
 import { UNIT_IDS, unitOf, UNITS } from './units';
+import { isOnlyInExams } from './views';
 
 /** A unit as a child goes through it: watch, guided, and ten alone in two halves. */
 function goThrough(unit, seed) {
@@ -40,6 +44,8 @@ test.each([
   ['dividing', 4],
   ['longer', 2],
   ['longDivision', 2],
+  ['decimals', 3],
+  ['belowZero', 1],
   ['head', 4],
 ])('the stage %s has %i units', (stage, count) => {
   expect(UNITS.filter((unit) => unit.stage === stage)).toHaveLength(count);
@@ -96,6 +102,22 @@ test.each([
 ])('the cases of %s', (id, cases) => {
   expect(casesOf(unitOf(id).exercise).map((one) => one.id)).toEqual(cases);
 });
+
+test.each(UNITS.filter(isOnlyInExams))(
+  '$id needs its own skill and no later one, and fits its rods',
+  (unit) => {
+    const taught = skillsTaughtBy(UNITS.slice(0, unit.number));
+    for (const item of [1, 2, 3, 4, 5].flatMap((seed) => goThrough(unit, seed))) {
+      const { task, help } = item;
+      expect(skillsOf(task).filter((skill) => !taught.has(skill))).toEqual([]);
+      expect(skillsOf(task)).toEqual(expect.arrayContaining(ownSkills(unit.exercise)));
+      expect(roundedFor(task, quantityOn(task, playMoves(solve(task), frameOf(item))))).toBe(
+        answerOf(task),
+      );
+      expect(isWrittenOut(item)).toBe(help !== 'watch');
+    }
+  },
+);
 
 test('the first divisions leave no remainder between digits, and the next all do', () => {
   const carries = ({

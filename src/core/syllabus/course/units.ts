@@ -9,6 +9,7 @@ import {
   numbers,
   over,
   pair,
+  plain,
   products,
   quotients,
   read,
@@ -17,6 +18,7 @@ import {
   table,
   TAKEN,
   times,
+  yen,
   type Ground,
 } from './notation';
 import { STAGES, type Stage } from './stages';
@@ -552,6 +554,77 @@ const ROWS = [
     exercise: quotients(['##'], ['quotient:corrected'], { by: [21, 99] }),
     examples: [over(864, 27)],
     restsOn: 'two-digit-divisor',
+  },
+
+  {
+    id: 'point-in-products',
+    stage: 'decimals',
+    figure: '×0.4',
+    exercise: {
+      kind: 'point',
+      op: 'mul',
+      shapes: [
+        ['#.#', '#'],
+        ['##', '0.#'],
+        ['#.#', '0.#'],
+        ['0.##', '0.#'],
+        ['##', '0.0#'],
+        ['#.#', '0.0#'],
+        ['#.#', '#.#'],
+        ['##0', '0.00#'],
+      ],
+    },
+    examples: [plain(4.3, '×', 0.6), plain(72, '×', 0.04)],
+    restsOn: 'starting-rod',
+  },
+  {
+    id: 'point-in-quotients',
+    stage: 'decimals',
+    figure: '÷0.4',
+    exercise: {
+      kind: 'point',
+      op: 'div',
+      shapes: [
+        ['#.#', '#'],
+        ['##', '0.#'],
+        ['#.#', '0.#'],
+        ['0.##', '0.#'],
+        ['##', '0.0#'],
+        ['#.#', '0.0#'],
+        ['0.#', '#.#'],
+        ['##', '0.00#'],
+      ],
+    },
+    examples: [plain(1.26, '÷', 0.3), plain(0.084, '÷', 0.004)],
+    restsOn: 'point-in-products',
+  },
+  {
+    id: 'rounding',
+    stage: 'decimals',
+    figure: '≈',
+    exercise: {
+      kind: 'rounding',
+      mul: [
+        ['¥###', '0.#'],
+        ['0.###', '0.#'],
+        ['¥H#', '0.0#'],
+      ],
+      div: [
+        ['¥L#', '0.H'],
+        ['0.##', '#'],
+      ],
+    },
+    examples: [yen(2045, '×', 0.7), plain(0.37, '÷', 3)],
+    restsOn: 'point-in-quotients',
+  },
+
+  {
+    id: 'below-zero',
+    stage: 'belowZero',
+    figure: '−16',
+    exercise: { kind: 'below-zero' },
+    examples: [sum(37, -63, 10), sum(21, -45, 67)],
+    restsOn: 'three-digits',
   },
 
   {

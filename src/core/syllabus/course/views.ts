@@ -33,3 +33,8 @@ export function unitsOfDrill(technique: Technique): Unit[] {
 export function unitNeedsPro(unit: Unit): boolean {
   return gradeNeedsPro(unit.grade) && !LESSONS.flatMap(unitsOfLesson).includes(unit);
 }
+
+/** Graded sessions stay whole and above zero, so passing one says nothing of these units. */
+export function isOnlyInExams({ stage }: Unit): boolean {
+  return stage === 'decimals' || stage === 'belowZero';
+}

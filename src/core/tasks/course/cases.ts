@@ -6,6 +6,7 @@ import { factsOfTables, factTask } from './facts';
 import { longWorkCases } from './long-work';
 import { drawPattern, type Pattern } from './pattern';
 import { headCases, moveCases } from './sums';
+import { belowZeroCases, pointCases, roundingCases } from './written-work';
 
 // Finding a move's cases means trying it on every reading, so it is done once.
 const found = new WeakMap<Exercise, readonly Case[]>();
@@ -22,6 +23,12 @@ function findCases(exercise: Exercise): Case[] {
       return moveCases(exercise);
     case 'long-work':
       return longWorkCases(exercise);
+    case 'point':
+      return pointCases(exercise.op, exercise.shapes);
+    case 'rounding':
+      return roundingCases(exercise);
+    case 'below-zero':
+      return belowZeroCases();
     case 'numbers':
       return exercise.patterns.flatMap((pattern) =>
         pattern === '0'

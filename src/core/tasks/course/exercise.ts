@@ -35,10 +35,17 @@ export interface LongWork {
   readonly carries?: boolean;
 }
 
+/** The two numbers of a product or a quotient. Money is written with ¥ before the first. */
+export type Shape = readonly [left: Pattern, right: Pattern];
+
 /** What a unit practises, as a row of data. */
 export type Exercise =
   | Moves
   | LongWork
+  // The beads are the working of these three, and the answer is typed.
+  | { readonly kind: 'point'; readonly op: 'mul' | 'div'; readonly shapes: readonly Shape[] }
+  | { readonly kind: 'rounding'; readonly mul: readonly Shape[]; readonly div: readonly Shape[] }
+  | { readonly kind: 'below-zero' }
   // To set and to read. Setting 0 is clearing.
   | { readonly kind: 'numbers'; readonly patterns: readonly Pattern[] }
   | { readonly kind: 'pairs'; readonly whole: number }
@@ -60,6 +67,10 @@ export function ownSkills(exercise: Exercise): readonly Skill[] {
         : ['tables-backwards'];
     case 'pairs':
       return [`pair:${exercise.whole}`];
+    case 'point':
+      return [`point:${exercise.op}`];
+    case 'rounding':
+    case 'below-zero':
     case 'numbers':
     case 'picture':
     case 'fading':

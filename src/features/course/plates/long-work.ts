@@ -17,7 +17,7 @@ function stub(x: number, y: number, isCounted: boolean): string {
 }
 
 /** A whole digit moves the start one rod left, and a zero just after the point one rod right. */
-function rodsMovedBy(factor: Decimal): { character: string; rods: number }[] {
+export function rodsMovedBy(factor: Decimal): { character: string; rods: number }[] {
   const whole = factor.startsWith('0') ? 0 : factor.replace(/\..*/, '').length;
   const zeros = /^0\.0+/.exec(factor)?.[0].length ?? 0;
   return [...factor].map((character, index) => ({

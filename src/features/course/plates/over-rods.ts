@@ -1,11 +1,15 @@
 import type { RodRuler } from '@/abacus';
 import type { Picture } from '@/core/coach/lesson/pictures';
 import { range } from '@/core/number/counts';
-import { at, each } from '@/ui/art/svg';
+import { decimal } from '@/core/number/decimal';
+import { digitAt, writeNumber } from '@/core/number/digits';
+import { at, dot, each } from '@/ui/art/svg';
 import type { Palette } from '@/ui/theme/tokens';
 
+import { complementColumns } from './below-zero';
 import { productDigits } from './long-work';
 import { flag, hop, label, plate, tile, type Piece, type Plate, type Tint } from './plate';
+import { diamond } from './point';
 
 /** A picture's point, made again over the very rods that it is about. */
 export function plateOverRods(
@@ -30,17 +34,20 @@ export function plateOverRods(
       ),
     );
   };
+  const countOf = (rod: number): string => writeNumber(decimal(rod + 1));
+  const pointAfter = (rod: number): string =>
+    dot(middleOf(rod) + pitch / 2, height * 0.68, height * 0.2, palette.vermilion);
 
   switch (picture.kind) {
     case 'start':
       return plate(
         width,
         height,
-        ...range(0, picture.rod - 1).map((rod) =>
-          label(rod + 1, middleOf(rod), height / 2 - 1, height * 0.62, 'accent'),
+        ...(picture.rod < 0 ? range(picture.rod + 1, 0) : range(0, picture.rod - 1)).map((rod) =>
+          label(countOf(rod), middleOf(rod), height / 2 - 1, height * 0.62, 'accent'),
         ),
         label(
-          picture.rod + 1,
+          countOf(picture.rod),
           middleOf(picture.rod) + height * 0.4,
           height / 2 - 1,
           height * 0.7,
@@ -67,6 +74,30 @@ export function plateOverRods(
       );
     case 'guess':
       return plate(width, height, over(picture.rod, picture.digit, 'accent'));
+    case 'ones':
+      return plate(
+        width,
+        height,
+        hops(0, picture.rod),
+        diamond(middleOf(picture.rod), height / 2, height * 0.4, palette),
+      );
+    case 'point':
+      return plate(width, height, pointAfter(picture.onesRod));
+    case 'rounding': {
+      const { value, onesRod, places } = picture;
+      const next = over(onesRod - places - 1, digitAt(value, -places - 1), 'vermilion');
+      return plate(width, height, next, pointAfter(onesRod));
+    }
+    case 'loan':
+      return plate(width, height, over(picture.rod, 1, 'vermilion'));
+    case 'complement':
+      return plate(
+        width,
+        height,
+        ...complementColumns(picture).map(({ rod, digit, whole }) =>
+          over(rod, picture.isAsked ? '?' : whole - digit, 'vermilion'),
+        ),
+      );
     default:
       return undefined;
   }

@@ -1,6 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 
+import { isWrittenOut } from '@/core/session/item';
 import { frameOf, type Item } from '@/core/session/item';
 import { subjectsOf } from '@/core/session/subjects';
 import { useTranslation } from '@/i18n';
@@ -9,7 +10,6 @@ import { IconButton } from '@/ui/controls/button';
 import { Header } from '@/ui/layout/header';
 import { useLayout } from '@/ui/layout/use-layout';
 
-import { isWrittenOut } from '../bench/use-key-fold';
 import { Counter } from '../session/counter';
 import { TimeLeft } from '../session/time-left';
 import type { RunningSession } from '../session/use-session';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { workingKeyOf } from '@/core/tasks/working';
-import { OwnTotals, PlayerControls, ProblemLine } from '@/features/coach';
+import { OwnTotals, PlayerControls, PointNote, ProblemLine } from '@/features/coach';
 import { FlashReview } from '@/features/flash';
 import { useTranslation } from '@/i18n';
 import { Working } from '@/ui/figures/working';
@@ -34,11 +34,12 @@ export function ReviewPanel({ review }: { review: Review }): ReactElement {
 
 /** The child's own steps where they were seen, and otherwise the problem worked on paper. */
 function Steps({ review }: { review: Review }): ReactElement {
-  const { attempt, rows, line, entry } = review;
+  const { attempt, rows, line, entry, view } = review;
   const { task } = attempt;
   return (
     <Card style={[styles.card, { padding: useGridGap() }]}>
       {task.op !== 'list' && <ProblemLine isSmall task={task} entry={entry} />}
+      {view === 'showMe' && <PointNote task={task} />}
       {rows.length > 0 ? (
         <OwnTotals rows={rows} line={line} />
       ) : (

@@ -9,7 +9,7 @@ import { sheetOf, type SheetRow } from '@/core/coach/sheet';
 import type { SlipKind } from '@/core/coach/slips';
 import { writeNumber } from '@/core/number/digits';
 import type { Attempt } from '@/core/session/attempt';
-import type { Item } from '@/core/session/item';
+import { isWrittenOut, type Item } from '@/core/session/item';
 import { quotientRod, wrongDigits } from '@/core/session/marking';
 import type { Entry } from '@/core/tasks/entry';
 import {
@@ -125,12 +125,15 @@ export function useReview(
     lead: t('coach.replay'),
     detail: t('coach.beadsSaid', { total: writeNumber(replay.value) }),
   };
+  const isOnBeads = item.input.kind === 'beads';
+  const hasMoves = attempt.beads !== null && attempt.beads !== '0';
   const beads = {
     locked: !guide,
     controller: abacus,
     markedRod: quotientRod(task),
     cues: guide?.store ?? player?.cues,
-    wrongDigits: view === 'myBeads' ? wrongDigits(task, attempt.beads ?? '0') : undefined,
+    wrongDigits:
+      view === 'myBeads' && isOnBeads ? wrongDigits(task, attempt.beads ?? '0') : undefined,
   };
   return {
     item,
@@ -145,11 +148,11 @@ export function useReview(
       view === 'myMoves' ? replayWords : (demonstration?.caption ?? remarkOn(t, task, finding)),
     hasSpeech: item.prompt.kind !== 'flashed' || view !== 'myBeads' || !(isShort || isLandscape),
     panelHeight,
-    hasMoves: attempt.beads !== null && attempt.beads !== '0',
+    hasMoves,
     canTryAgain: redone.length > 0,
     player,
     guide,
-    beads: view !== 'myBeads' || item.input.kind === 'beads' ? beads : undefined,
+    beads: view !== 'myBeads' || isOnBeads || (isWrittenOut(item) && hasMoves) ? beads : undefined,
     open(next) {
       if (next === view) demonstration?.player.play();
       setShown(() => ({ view: next, index }));
