@@ -4,12 +4,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
 import type { Wish } from '@/core/planners/wish';
-import { unitOfSession } from '@/core/planners/course/unit';
+import { endsInPass } from '@/core/planners/course/unit-outcome';
 import type { UnitId } from '@/core/syllabus/course/units';
 import { PathEnding } from '@/features/path';
 import { ChainRunner, type ResultProps } from '@/features/practice';
 import { useTranslation } from '@/i18n';
-import { useCoursePlace } from '@/records';
 import { UnitStamp } from '@/ui/art/seals';
 import { Button } from '@/ui/controls/button';
 import { ACTION } from '@/ui/layout/workbench';
@@ -22,17 +21,9 @@ export function UnitScreen({ unit }: { unit: UnitId }): ReactElement {
   return <ChainRunner wish={wish} renderResult={(result) => <UnitEnd {...result} unit={unit} />} />;
 }
 
-function UnitEnd({
-  chain,
-  last,
-  isDone,
-  unit,
-}: ResultProps & { unit: UnitId }): ReactElement | null {
+function UnitEnd({ chain, isDone, unit }: ResultProps & { unit: UnitId }): ReactElement {
   const { t } = useTranslation();
-  const place = useCoursePlace(chain.learnerId);
-  if (!place) return null;
-  // A unit that went badly ends with the one that it rests on.
-  const isPassed = isDone && place.finished.includes(unit) && unitOfSession(last)?.id === unit;
+  const isPassed = endsInPass(unit, chain.sessions);
   const otherwise = isDone ? 'putAside' : 'stopped';
   return (
     <PathEnding
