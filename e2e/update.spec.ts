@@ -93,9 +93,9 @@ test('bests, ticks, settings and Pro are as they were', async ({ page }) => {
   await expect(shown(page, 'step-6')).toBeDisabled();
 
   await page.goto('/flash-plus');
+  await expect(shown(page, 'dan-2')).toContainText('8/10');
   // Both tries at the free setting were abandoned.
   await expect(shown(page, 'best')).toHaveCount(0);
-  await expect(shown(page, 'dan-2')).toContainText('8/10');
 });
 
 test('old mistakes are reviewed on their beads, and retried', async ({ page }) => {

@@ -8,6 +8,11 @@ import { answerAll, follow, goHome, type } from './steps';
 export const LONG_NAME = 'W'.repeat(23);
 const LEARNERS = 8;
 
+const missed = (count: number) =>
+  Array(count)
+    .fill([type('answer-input', '9999'), 'check next'])
+    .flat();
+
 const MAKERS = {
   /** A new install. */
   async empty() {},
@@ -17,7 +22,7 @@ const MAKERS = {
     await follow(page, ['settings starting-point', passGate, 'start-gate-7']);
     await page.getByTestId('start-gate-7').and(page.locator('[aria-checked=true]')).waitFor();
   },
-  /** Pro, many learners with long names, a session with mistakes and a passed examination. */
+  /** Pro, many learners with long names, enough mistakes for a verdict, and a passed examination. */
   async full(page: Page) {
     await page.goto('/');
     const name = (number: number) => [type('learner-name', LONG_NAME + number), 'save'];
@@ -28,6 +33,13 @@ const MAKERS = {
         'add-learner',
         ...name(index + 2),
       ]).flat(),
+      ...[
+        goHome,
+        'grade-10 tile-abacus how style-own-soroban start',
+        ...missed(10),
+        'again',
+        ...missed(5),
+      ],
       ...[goHome, 'grade-10 tile-mental start-exam start-paper', answerAll(20)],
       ...[goHome, 'grade-1 tile-mental start', answerAll(10)],
     ]);

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { printAsync } from 'expo-print';
 
 // Compiled here, since on a cold cache that takes most of a test's time limit.
-import '@/features/progress/chart';
+import '@/features/progress/charts/chart';
 
 import { openApp, restartApp, tap, wait } from '../app';
 import { playSession, readProblem, startSession } from '../play';
@@ -94,7 +94,7 @@ test('at midnight the open screen starts a new day, and the chart keeps the old 
   expect(screen.getByTestId('chart')).toHaveAccessibleName('Day by day. 4 Mar: 2 problems, 50%');
   const labels = screen.getByTestId('chart').findAllByType('RNSVGTSpan');
   expect(labels.map(({ props }) => props.content)).toEqual(
-    expect.arrayContaining(['5 Mar', '100%']),
+    expect.arrayContaining(['5 Mar', '2', '50%']),
   );
 
   jest.setSystemTime(Date.now() + 7 * 24 * HOUR_MS);
