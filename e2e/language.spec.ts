@@ -7,7 +7,7 @@ test('the language follows the switch in Settings, and stays after a restart', a
   await page.goto('/settings');
   await shown(page, 'language-ja').tap();
   await shown(page, 'pro-status').tap();
-  await expect(shown(page, 'gate-words')).toHaveText(/^[一二三四五六七八九十百]+$/);
+  await expect(shown(page, 'gate-words')).toHaveText(/^[壱弐参伍拾百千]+$/);
   // A setting is written behind its change, and a read waits for the writes before it.
   await follow(page, [goHome, 'tile-progress']);
   await shown(page, 'today-problems').waitFor();

@@ -16,7 +16,7 @@ const characters = [
   range(0xa0, 0xff),
   range(0x3041, 0x30ff),
   range(0xff10, 0xff19),
-  '−–—’…→€￥一二三四五六七八九十百',
+  '−–—’…→€￥一二三四五六七八九十百千壱弐参伍拾',
   JSON.stringify([en, ja]),
 ].join('');
 

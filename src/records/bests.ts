@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { FlashWish } from '@/core/planners/flash';
 import { canPassGrade } from '@/core/planners/graded';
 import { sourceSchema, type Source } from '@/core/session/source';
-import type { Grade, Mode } from '@/core/syllabus/grades';
+import { PROBLEMS_PER_SESSION, type Grade, type Mode } from '@/core/syllabus/grades';
 
 import type { Records } from './database';
 import { canBeBest } from './schema';
@@ -14,20 +14,21 @@ interface Best<Of extends Source = Source> {
   readonly correct: number;
 }
 
-/** The best finished first try at each source. Its cost does not grow with the years. */
+/** The best first try at a whole ten, for each source. Its cost does not grow with the years. */
 async function bestsOf(records: Records, learnerId: string, kind: Source['kind']): Promise<Best[]> {
   const own = sql`from sessions where learnerId = ${learnerId} and kind = ${kind} and ${canBeBest}`;
   // Hops through the index from source to source, where `group by` would read all of it.
   const after = (source: SQL): SQL => sql`(select min(source) ${own} and source > ${source})`;
   const rows = await records.read((db) =>
-    db.values<[string, number]>(sql`
+    db.values<[string, number | null]>(sql`
       with recursive tried(name) as (
         select ${after(sql`''`)} union all select ${after(sql`name`)} from tried where name is not null)
-      select name, (select max(correct) ${own} and source = name) from tried where name is not null`),
+      select name, (select max(correct) ${own} and source = name and total = ${PROBLEMS_PER_SESSION})
+      from tried where name is not null`),
   );
   return rows.flatMap(([text, correct]) => {
     const source = readJson(sourceSchema, text);
-    return source ? { source, correct } : [];
+    return source && correct !== null ? { source, correct } : [];
   });
 }
 

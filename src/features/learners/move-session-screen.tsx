@@ -31,7 +31,8 @@ export function MoveSessionScreen({ chainId, learnerId }: MoveSessionProps): Rea
   const [from, to] = [chain?.learnerId, learnerId].map(
     (id) => learners.find(({ learner }) => learner.id === id)?.name,
   );
-  if (!chain || !to || from === to) return isPending || isMoving ? null : <LostScreen />;
+  if (!chain || !to || chain.learnerId === learnerId)
+    return isPending || isMoving ? null : <LostScreen />;
 
   function move(): void {
     setMoving(true);

@@ -3,7 +3,7 @@ import { seededRandom } from '@/core/number/random';
 import { handIn } from '@/core/session/answering';
 import { touch } from '@/core/session/timing';
 import { i18n } from '@/i18n';
-import { chainSummaries, flashBests } from '@/records';
+import { chainSummaries, flashBests, gradeBests } from '@/records';
 import { examRecord } from '@/records/exam-record';
 import { answered, examWish, gradedWish, launchRecords } from '@test/sample-records';
 import { disk } from '@test/stand-ins/sqlite';
@@ -175,4 +175,12 @@ test('every flash setting keeps its best, and an abandoned try is none', async (
   expect(await flashBests(records, learnerId)).toEqual(
     [2, 3, 4, 5, 6, 7, 8].map((terms) => ({ source: setting(terms), correct: terms })),
   );
+});
+
+test('a grade’s best is out of ten, so the few problems that Today sets are none', async () => {
+  const { plan } = open.begin('unsaved').session;
+  await open.finishSession('short', { plan: { ...plan, items: plan.items.slice(0, 4) } });
+  expect(await gradeBests(records, learnerId, 10)).toEqual({});
+  await practise(gradedWish(), 'ooxxxxxxxx');
+  expect(await gradeBests(records, learnerId, 10)).toEqual({ mitori: 2 });
 });

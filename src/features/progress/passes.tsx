@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hasPassed } from '@/core/syllabus/course/gates';
 import { DISCIPLINES, GRADES, MODES_OF, signOfMode } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
 import { dateName } from '@/i18n/dates';
 import { sourceName } from '@/i18n/source-names';
-import { hasPass, usePasses, type GradePass } from '@/records';
+import { usePasses, type GradePass } from '@/records';
 import { Button } from '@/ui/controls/button';
 import { Mark } from '@/ui/art/mark';
 import { Text } from '@/ui/theme/text';
@@ -73,7 +74,7 @@ function PassMap({ passes }: { passes: readonly GradePass[] }): ReactElement {
               {GRADES.map((grade) => (
                 <Mark
                   key={grade}
-                  kind={hasPass(passes, grade, mode) ? 'right' : 'waiting'}
+                  kind={hasPassed({ grade, mode }, passes) ? 'right' : 'waiting'}
                   size={CELL_SIZE}
                 />
               ))}
