@@ -83,11 +83,12 @@ export function PractiseButton({ testID, wish, name, isQuiet }: PractiseButtonPr
   const { t } = useTranslation();
   const learnerId = useLearner().id;
   const changeSettings = useChangeSettings();
+  const word = t(wish.kind === 'exam' ? 'progress.ready.sit' : 'progress.week.practise');
   return (
     <Tappable
       testID={testID}
       tone={isQuiet ? 'sunken' : 'primary'}
-      label={t('coach.drills.suggest', { technique: name })}
+      label={`${word}: ${name}`}
       onPress={() => {
         changeSettings({ learnerId });
         router.navigate(sessionHref(wish));
@@ -95,7 +96,7 @@ export function PractiseButton({ testID, wish, name, isQuiet }: PractiseButtonPr
       style={styles.button}
     >
       <Text variant="label" color={isQuiet ? 'accent' : 'onPrimary'}>
-        {t(wish.kind === 'exam' ? 'progress.ready.sit' : 'progress.week.practise')}
+        {word}
       </Text>
     </Tappable>
   );

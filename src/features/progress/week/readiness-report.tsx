@@ -72,7 +72,7 @@ export function ReadinessReport({ readiness }: { readiness: Readiness }): ReactE
             isQuiet
             testID="prepare"
             wish={mode ? { kind: 'subject', syllabus, grade, mode } : { kind: 'exam', ...exam }}
-            name={mode ? paperSubjectName(t, mode) : t('common.exam')}
+            name={mode ? paperSubjectName(t, mode) : examName(t, exam)}
           />
         )}
       </View>
