@@ -82,7 +82,7 @@ export class ModelSession {
 
   /** Time passes with the session on the screen. */
   spend(ms: number) {
-    const idleLeftMs = this.sitting ? Infinity : Math.max(0, IDLE_LIMIT - this.idleMs);
+    const idleLeftMs = Math.max(0, IDLE_LIMIT - this.idleMs);
     this.activeMs += Math.min(ms, this.rules.limitMs ? this.leftMs : idleLeftMs);
     this.idleMs += ms;
     this.hallMs += ms;

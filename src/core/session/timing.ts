@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '../number/days';
 import { handIn } from './answering';
 import { endPaper } from './on-paper';
 import { isTimed } from './plan';
 import { withWork, workOf, type Session } from './session';
 import { advance, awayMs, start, type Instant } from './stopwatch';
 
-const MINUTE_MS = 60_000;
 const IDLE_LIMIT_MS = 3 * MINUTE_MS;
 const BREAK_LIMIT_MS = 5 * MINUTE_MS;
 
@@ -15,11 +15,10 @@ function limitOf({ plan, pensDown }: Session): number {
 
 /** Counts the time up to `now`, for the session and for the item that is being worked. */
 export function tick(session: Session, now: Instant): Session {
-  const { policy } = session.plan;
-  const stopwatch = advance(session.stopwatch, now, {
-    idleMs: isTimed(policy) && !session.pensDown ? Infinity : IDLE_LIMIT_MS,
-    paperMs: limitOf(session),
-  });
+  const paperMs = limitOf(session);
+  // A flash paper has no limit of its own, and can stand behind "Stop now?" for hours.
+  const idleMs = paperMs === Infinity ? IDLE_LIMIT_MS : Infinity;
+  const stopwatch = advance(session.stopwatch, now, { idleMs, paperMs });
   const isWorking = !session.attempts[session.index] || session.index in session.works;
   if (!isWorking || session.ending) return { ...session, stopwatch };
   const spentMs = workOf(session).spentMs + stopwatch.activeMs - session.stopwatch.activeMs;

@@ -180,6 +180,14 @@ describe('practice time', () => {
     expect(session.current().stopwatch.activeMs).toBe(2000 + countedMs);
   });
 
+  test('of a flash paper that is left behind "Stop now?" is at most three minutes', async () => {
+    const paper = start(examWish('flash'));
+    paper.send('ASK_TO_QUIT');
+    await wait(120 * MINUTE);
+    paper.send('STAY');
+    expect(paper.current().stopwatch.activeMs).toBe(3 * MINUTE);
+  });
+
   test('begins when a session that was opened unseen comes to the front', async () => {
     const session = run(restore(planOf(examWish())), false);
     await wait(60 * MINUTE);
