@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import { onForegroundChange } from './foreground';
 import { findVoice } from './speech';
-import type { Ending, Voice } from './voice';
+import type { LineEnding, Voice } from './voice';
 
 export interface Delivery {
   /** Such as "en". */
@@ -48,7 +48,10 @@ function limitMs(text: string, rate: number): number {
  * Says one line, and always settles. A line is `stopped` by the next line, by its signal or by
  * leaving the foreground. It has `failed` if there is no voice, or the voice errs or hangs.
  */
-export async function say(text: string, { language, rate = 1, signal }: Delivery): Promise<Ending> {
+export async function say(
+  text: string,
+  { language, rate = 1, signal }: Delivery,
+): Promise<LineEnding> {
   if (signal?.aborted || AppState.currentState === 'background') return 'stopped';
   stopLastLine?.();
 
@@ -59,7 +62,7 @@ export async function say(text: string, { language, rate = 1, signal }: Delivery
     const isOver = (): boolean => stopLastLine !== stop;
     const stopListening = onForegroundChange((inForeground) => inForeground || stop());
 
-    function end(ending: Ending): void {
+    function end(ending: LineEnding): void {
       if (isOver()) return;
       stopLastLine = undefined;
       clearTimeout(watchdog);

@@ -1,7 +1,7 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
-import { speakersOf, type Ending, type Voice } from './voice';
+import { speakersOf, type LineEnding, type Voice } from './voice';
 
 /** iOS lists its joke and robot voices among the rest. */
 const NOVELTY_ON_IOS = /^com\.apple\.(speech\.synthesis|eloquence)\./;
@@ -9,7 +9,11 @@ const NOVELTY_ON_IOS = /^com\.apple\.(speech\.synthesis|eloquence)\./;
 /** Android also lists remote voices, and only the name tells: Google's first, then Samsung's. */
 const LOCAL_ON_ANDROID = /-(local|SMT[a-z]\d+)$/i;
 
-function utter(text: string, voice: Speech.Voice, options: Speech.SpeechOptions): Promise<Ending> {
+function utter(
+  text: string,
+  voice: Speech.Voice,
+  options: Speech.SpeechOptions,
+): Promise<LineEnding> {
   return new Promise((resolve) =>
     Speech.speak(text, {
       ...options,

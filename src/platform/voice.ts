@@ -1,12 +1,12 @@
 import { deviceLanguages } from './languages';
 
 /** How a line ended. */
-export type Ending = 'said' | 'stopped' | 'failed';
+export type LineEnding = 'said' | 'stopped' | 'failed';
 
 /** A voice that is known to speak without the network. Only the narrator uses one. */
 export interface Voice {
   /** May never settle: every speech engine has ways to fail without a word. */
-  speak(text: string, rate: number): Promise<Ending>;
+  speak(text: string, rate: number): Promise<LineEnding>;
   stop(): void;
 }
 

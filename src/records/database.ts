@@ -8,7 +8,7 @@ import migrations from './migrations/migrations';
 import { inOneTrip } from './one-trip';
 import { KEEP_JOURNAL, spendReserve } from './reserve';
 import { storageStatus } from './storage-status';
-import { isOutOfRoom, troubleOf } from './trouble';
+import { isOutOfRoom, failureOf } from './failure';
 
 type Change = (tx: Transaction) => Promise<unknown>;
 
@@ -51,7 +51,7 @@ export async function openRecords(onDamage: () => void): Promise<Records> {
   const db = await openCurrentFile();
   const queue = new PQueue({ concurrency: 1 });
   queue.on('error', (error) => {
-    if (troubleOf(error) !== 'damaged') return;
+    if (failureOf(error) !== 'damaged') return;
     // Writing on could only spread the damage.
     queue.pause();
     onDamage();

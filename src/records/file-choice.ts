@@ -3,7 +3,7 @@ import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { connect, withFile } from './connection';
 import { CHOICE_FILE, firstUnusedNumber, recordsFile } from './file-names';
 import { storedFileNames } from './stored-files';
-import { troubleOf } from './trouble';
+import { failureOf } from './failure';
 
 function choose(number: number): Promise<void> {
   return withFile(CHOICE_FILE, (choice) => choice.execAsync(`pragma user_version = ${number}`));
@@ -26,7 +26,7 @@ async function chosenNumber(): Promise<number | undefined> {
     const [number] = later;
     return (await storedFileNames()).includes(recordsFile(number)) ? number : undefined;
   } catch (error) {
-    if (troubleOf(error) === 'damaged') return undefined;
+    if (failureOf(error) === 'damaged') return undefined;
     throw error;
   }
 }

@@ -38,6 +38,6 @@ export * from './record-hooks';
 export { salvageRecords, type Salvage } from './salvage';
 export { closeChain, createSessionSaver, type SaveSession } from './session-log';
 export { storageStatus } from './storage-status';
-export { troubleOf, type Trouble } from './trouble';
+export { failureOf, type StorageFailure } from './failure';
 export { useReserve } from './use-reserve';
 export { latestMistake, timedWeeks, weeklyWork, type WeekOfWork, type Weeks } from './weekly-work';

@@ -11,7 +11,7 @@ import { lastValueOf } from '@/core/soroban/trace';
 import { loadChain } from './chains';
 import { migrate } from './migrate';
 import migrations from './migrations/migrations';
-import { troubleOf } from './trouble';
+import { failureOf } from './failure';
 
 // Holds the coach back.
 jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
@@ -248,7 +248,7 @@ test('a kill at any statement leaves the old file, and a later launch converts i
 test('with no room to grow the old file stays, and is converted once there is room', async () => {
   await install();
   disk.allowGrowth(false);
-  expect(await launchRecords().catch(troubleOf)).toBe('unavailable');
+  expect(await launchRecords().catch(failureOf)).toBe('unavailable');
   expect(disk.read().equals(disk.read('before'))).toBe(true);
 
   disk.allowGrowth(true);

@@ -8,7 +8,7 @@ import { setRecordsAside } from './file-choice';
 import { migrate } from './migrate';
 import migrations from './migrations/migrations';
 import { passesOf } from './passes';
-import { troubleOf } from './trouble';
+import { failureOf } from './failure';
 
 // Holds the coach back.
 jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
@@ -42,7 +42,7 @@ function rebuildingSessions(): string[] {
 }
 
 const attemptCount = () => disk.query('select id from attempts').length;
-const troubleAtLaunch = () => launchRecords().then(() => 'none', troubleOf);
+const failureAtLaunch = () => launchRecords().then(() => 'none', failureOf);
 const settle = () => new Promise(setImmediate);
 
 beforeEach(() => disk.wipe());
@@ -99,11 +99,11 @@ describe('with a session on record', () => {
     ['newer', () => migrate(sqlite, withNext(['CREATE TABLE later (id)']))],
     ['damaged', () => disk.write(disk.read().fill('junk', 0, 100))],
     ['damaged', () => disk.write(disk.read().subarray(0, 6000))],
-  ])('a %s file is refused and kept, also after starting afresh', async (trouble, spoil) => {
+  ])('a %s file is refused and kept, also after starting afresh', async (failure, spoil) => {
     await spoil();
     disk.log = [];
-    expect(await troubleAtLaunch()).toBe(trouble);
-    expect(await troubleAtLaunch()).toBe(trouble);
+    expect(await failureAtLaunch()).toBe(failure);
+    expect(await failureAtLaunch()).toBe(failure);
 
     await setRecordsAside();
     const { records, finishSession } = await launchRecords();

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { connect, type Database, type Transaction } from './connection';
-import { DamagedDatabaseError, NewerDatabaseError } from './trouble';
+import { DamagedDatabaseError, NewerDatabaseError } from './failure';
 
 /** As drizzle-kit writes them. */
 interface Migrations {

@@ -12,7 +12,7 @@ export function StoreLinks(): ReactElement | null {
   const { t } = useTranslation();
   const { links } = useShop().service;
   const { pro } = useShopState();
-  const [trouble, setTrouble] = useState<string>();
+  const [complaint, setComplaint] = useState<string>();
   if (!links) return null;
 
   const link = (
@@ -27,8 +27,8 @@ export function StoreLinks(): ReactElement | null {
       icon={ExternalLink}
       label={t(`pro.links.${name}`)}
       onPress={() => {
-        setTrouble(undefined);
-        open().catch(() => setTrouble(ifRefused));
+        setComplaint(undefined);
+        open().catch(() => setComplaint(ifRefused));
       }}
     />
   );
@@ -41,9 +41,9 @@ export function StoreLinks(): ReactElement | null {
       {link('manage', () => links.manage(pro.productId), t('pro.links.noStore'))}
       {page('terms', links.termsUrl)}
       {page('privacy', links.privacyUrl)}
-      {trouble !== undefined && (
+      {complaint !== undefined && (
         <Text role="alert" color="vermilion" centered selectable>
-          {trouble}
+          {complaint}
         </Text>
       )}
     </View>

@@ -5,7 +5,7 @@ import type { Language } from '@/i18n';
 import { onForegroundChange } from '@/platform/foreground';
 import { say, useHasVoice } from '@/platform/narrator';
 
-export interface Reading {
+export interface ReadingProgress {
   readonly status: 'reading' | 'finished' | 'stopped' | 'noVoice';
   /** How many lines have been begun. */
   readonly position: number;
@@ -24,7 +24,7 @@ const LEAD_IN_MS = 500;
 export function useReading(
   lines: readonly string[],
   { language, pace, isPaused }: ReadingOptions,
-): Reading {
+): ReadingProgress {
   const hasVoice = useHasVoice(language);
   const [position, setPosition] = useState(0);
   const [heard, setHeard] = useState(0);

@@ -4,7 +4,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/i18n';
-import { salvageRecords, setRecordsAside, type Salvage, type Trouble } from '@/records';
+import { salvageRecords, setRecordsAside, type Salvage, type StorageFailure } from '@/records';
 import { Button } from '@/ui/controls/button';
 import { ConfirmByWord } from '@/ui/controls/confirm-by-word';
 import { Badge } from '@/ui/layout/badge';
@@ -22,7 +22,7 @@ type Step =
 const reload = (): void => void reloadAppAsync();
 
 /** Why the app cannot start, and the parent's choices. */
-export function BlockedScreen({ cause }: { cause: Trouble | 'elsewhere' }): ReactElement {
+export function BlockedScreen({ cause }: { cause: StorageFailure | 'elsewhere' }): ReactElement {
   const { t } = useTranslation();
   const [step, setStep] = useState<Step>({ name: 'choosing' });
   const fail = (): void => setStep({ name: 'failed' });

@@ -5,7 +5,13 @@ import { createStore, useStore } from 'zustand';
 
 import { claimStorage } from '@/platform/claim-storage';
 import { startShop, type Shop } from '@/purchases';
-import { startRecords, storageStatus, troubleOf, type OpenRecords, type Trouble } from '@/records';
+import {
+  startRecords,
+  storageStatus,
+  failureOf,
+  type OpenRecords,
+  type StorageFailure,
+} from '@/records';
 import { fonts } from '@/ui/theme/tokens';
 
 import { applyLanguage } from './language';
@@ -14,7 +20,7 @@ import { loadRest } from './later/later-screen';
 export type Startup =
   | { readonly stage: 'opening' }
   | { readonly stage: 'migrating'; readonly fraction: number }
-  | { readonly stage: 'blocked'; readonly cause: Trouble | 'elsewhere' }
+  | { readonly stage: 'blocked'; readonly cause: StorageFailure | 'elsewhere' }
   | { readonly stage: 'ready'; readonly open: OpenRecords; readonly shop: Shop };
 
 const OPENING: Startup = { stage: 'opening' };
@@ -24,7 +30,7 @@ const startup = createStore<Startup>(() => OPENING);
 const hasWords = createStore(() => false);
 
 const report = (next: Startup): void => startup.setState(next, true);
-const block = (cause: Trouble | 'elsewhere'): void => report({ stage: 'blocked', cause });
+const block = (cause: StorageFailure | 'elsewhere'): void => report({ stage: 'blocked', cause });
 
 storageStatus.subscribe(({ migrated }) => {
   if (migrated !== undefined) report({ stage: 'migrating', fraction: migrated });
@@ -56,6 +62,6 @@ export async function launch(): Promise<void> {
     if (now.stage !== 'blocked' || now.cause !== 'damaged') report({ stage: 'ready', open, shop });
   } catch (error) {
     await typeface;
-    block(troubleOf(error));
+    block(failureOf(error));
   }
 }

@@ -10,7 +10,7 @@ import { chainSummaries } from '../history';
 import { migrate } from '../migrate';
 import migrations from '../migrations/migrations';
 import { passesOf } from '../passes';
-import { troubleOf } from '../trouble';
+import { failureOf } from '../failure';
 import { salvageRecords } from '.';
 import { firstMigrations } from './version';
 
@@ -79,8 +79,8 @@ test.each([RELEASED, LATEST])(
     let pagesWithRows = 0;
     for (let page = 1; page <= file.length / PAGE; page++) {
       await install(zeroed(file, page));
-      const trouble = await launchAndWrite().then(() => 'not met', troubleOf);
-      expect({ page, trouble }).not.toEqual({ page, trouble: 'unavailable' });
+      const failure = await launchAndWrite().then(() => 'not met', failureOf);
+      expect({ page, failure }).not.toEqual({ page, failure: 'unavailable' });
 
       await install(zeroed(file, page));
       const { isWhole } = await salvage();
@@ -113,15 +113,15 @@ function isOwnerless(row: string) {
 test('no changed byte of the header loses an answer, or leaves no way on', async () => {
   const { file } = await soundFile(RELEASED, 'select 1');
   const answers = answersIn(RECORDS_FILE);
-  const troubles = new Set();
+  const failures = new Set();
   for (let at = 0; at < 112; at++) {
     await install(Buffer.from(file).fill(file[at] === 0 ? 0xff : 0, at, at + 1));
-    const trouble = await launchAndWrite().then(() => 'none', troubleOf);
-    troubles.add(trouble);
-    if (trouble === 'damaged') await salvage();
+    const failure = await launchAndWrite().then(() => 'none', failureOf);
+    failures.add(failure);
+    if (failure === 'damaged') await salvage();
     expect({ at, answers: answersIn(await currentFile()) }).toEqual({ at, answers });
   }
-  expect(troubles).toEqual(new Set(['none', 'damaged']));
+  expect(failures).toEqual(new Set(['none', 'damaged']));
 });
 
 test.each(['learners', 'settings', 'chains', 'grade_passes'])(

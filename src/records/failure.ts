@@ -1,5 +1,5 @@
 /** Why the records cannot be used. */
-export type Trouble = 'damaged' | 'newer' | 'unavailable';
+export type StorageFailure = 'damaged' | 'newer' | 'unavailable';
 
 export class NewerDatabaseError extends Error {}
 export class DamagedDatabaseError extends Error {}
@@ -14,7 +14,7 @@ function firstMessage(error: unknown): string {
   return error instanceof Error && error.cause ? firstMessage(error.cause) : String(error);
 }
 
-export function troubleOf(error: unknown): Trouble {
+export function failureOf(error: unknown): StorageFailure {
   if (error instanceof NewerDatabaseError) return 'newer';
   const isDamaged =
     error instanceof DamagedDatabaseError ||
