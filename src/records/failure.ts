@@ -22,6 +22,11 @@ export function failureOf(error: unknown): StorageFailure {
   return isDamaged ? 'damaged' : 'unavailable';
 }
 
+/** A write was for a learner or a session that has since been deleted. */
+export function isOrphaned(error: unknown): boolean {
+  return firstMessage(error).includes('FOREIGN KEY constraint failed');
+}
+
 export function isOutOfRoom(error: unknown): boolean {
   return NO_ROOM.test(firstMessage(error));
 }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Transaction } from './connection';
 import type { Records } from './database';
+import { isOrphaned } from './failure';
 import type { Topic } from './topics';
 
 const RETRY_MS = 3000;
@@ -32,7 +33,10 @@ export function createOutbox(records: Records): Outbox {
     const outdated: Topic[] = [];
     try {
       for (let next = waiting[0]; next; next = waiting[0]) {
-        await records.write(next.change);
+        await records.write(next.change).catch((error: unknown) => {
+          // No later try could store it, and everything behind it would wait for ever.
+          if (!isOrphaned(error)) throw error;
+        });
         waiting.shift();
         outdated.push(...next.outdates);
       }

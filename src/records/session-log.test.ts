@@ -8,6 +8,8 @@ import { touch } from '@/core/session/timing';
 import { loadChain } from './chains';
 import { dailyStats } from './daily-stats';
 import { chainSummaries } from './history';
+import { deleteLearner } from './household';
+import { deleteRecords } from './ownership';
 import { loadCertificate, passesOf } from './passes';
 
 const at = (day: number, hour: number, minute = 0) => new Date(2026, 2, day, hour, minute);
@@ -138,6 +140,22 @@ test('a kill at any statement stores an answer with its score, time and pass, or
     outcomes.add(Object.values(row).join());
   }
   expect([...outcomes]).toEqual(['9,36000,0,9,0', '10,40000,1,10,1']);
+});
+
+test.each([
+  ['a reset', (tx, id) => deleteRecords(tx, [id])],
+  ['its learner', deleteLearner],
+])('a session that outlives %s holds up no later write', async (_, remove) => {
+  const { records, outbox, begin, finishSession, addLearner, learnerId } = await launchRecords();
+  const sibling = await addLearner('Mio');
+  const run = begin('a', { learnerId: sibling });
+  await run.answer(true);
+  await outbox.post((tx) => remove(tx, sibling));
+  await run.answer(true);
+  await finishSession('b');
+  expect(outbox.state.getState().unsavedCount).toBe(0);
+  expect(await passesOf(records, learnerId)).toHaveLength(1);
+  expect(await loadChain(records, 'a')).toBeUndefined();
 });
 
 describe('a full disk', () => {

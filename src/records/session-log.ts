@@ -76,7 +76,7 @@ export function createSessionSaver(outbox: Outbox, chain: Chain, first: ChainSes
     return outbox.post(async (tx) => {
       if (isNew) await begin(tx, chain, first, when);
       await tx.update(sessions).set(row).where(eq(sessions.id, id));
-      for (const attempt of marked) await saveAttempt(tx, chain.learnerId, id, attempt, when);
+      for (const attempt of marked) await saveAttempt(tx, chain.learnerId, first, attempt, when);
       if (award && hasJustEnded) await saveAward(tx, chain, award, when);
     }, outdates);
   };
@@ -151,7 +151,7 @@ async function leaveOtherChains(tx: Transaction, ownId: string): Promise<void> {
 function saveAttempt(
   tx: Transaction,
   learnerId: string,
-  sessionId: string,
+  { id: sessionId, plan }: ChainSession,
   { task, given, trace, order, ...attempt }: Attempt,
   { time, localDate }: When,
 ): Promise<unknown> {
@@ -165,7 +165,7 @@ function saveAttempt(
     answeredAt: time,
     localDate,
   };
-  const isRetry = sql`(select ${sessions.isRetry} from ${sessions} where ${sessions.id} = ${sessionId})`;
+  const isRetry = plan.retryOf !== undefined;
   return tx
     .insert(attempts)
     .values({ ...answer, id: newId(), sessionId, learnerId, order, isRetry })
