@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { itemOf } from '@/core/session/session';
 import { useTranslation } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { FittedKeypad } from '@/ui/controls/fitted-keypad';
 import { NumberField } from '@/ui/controls/number-field';
-import { useNumberEntry } from '@/ui/controls/use-number-entry';
 import { ACTION, Workbench } from '@/ui/layout/workbench';
 import { Text } from '@/ui/theme/text';
 
 import type { RunningSession } from '../session/use-session';
+import { useTypedAnswer } from '../session/use-typed-answer';
 import { FinishButton } from './finish-button';
 import { TypedAnswers } from './typed-answers';
 
@@ -17,10 +16,7 @@ import { TypedAnswers } from './typed-answers';
 export function AnswerSheet(running: RunningSession): ReactElement {
   const { t } = useTranslation();
   const { actor, view } = running;
-  const { input } = itemOf(view);
-  const entry = useNumberEntry(view.typed, (change) => actor.send({ type: 'TYPE', change }), {
-    decimals: input.kind === 'keypad' && input.decimals,
-  });
+  const entry = useTypedAnswer(running);
 
   function goOn(): void {
     if (entry.text.trim() === '' || entry.read()) actor.send({ type: 'SKIP' });

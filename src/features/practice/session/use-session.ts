@@ -2,7 +2,8 @@ import { shallowEqual, useActorRef, useSelector } from '@xstate/react';
 import { useEffect, useState } from 'react';
 
 import { seededRandom } from '@/core/number/random';
-import type { Session } from '@/core/session/session';
+import { workOf, type Session } from '@/core/session/session';
+import type { Trace } from '@/core/soroban/trace';
 import { now } from '@/platform/clock';
 import { isInForeground, onForegroundChange } from '@/platform/foreground';
 import { newSeed } from '@/platform/ids';
@@ -15,6 +16,11 @@ import { viewOf, type SessionView } from './session-view';
 export interface RunningSession {
   readonly actor: SessionActor;
   readonly view: SessionView;
+}
+
+/** The moves so far on the item that is shown. The view leaves them out. */
+export function traceOf({ actor, view }: RunningSession): Trace {
+  return workOf({ ...actor.getSnapshot().context.session, index: view.index }).trace;
 }
 
 /** The screen stands still while an answer is written, so its mark cannot show before it is safe. */
