@@ -49,6 +49,7 @@ function run(session, isInForeground = true) {
     enter,
     type: (text) => actor.send({ type: 'TYPE', change: () => text }),
     goTo: (index) => actor.send({ type: 'GO_TO', index }),
+    hasQuit: () => actor.getSnapshot().context.hasQuit === true,
     view: () => viewOf(actor.getSnapshot()),
     /** A second for each. */
     async play(offsets) {
@@ -141,6 +142,14 @@ test('stopping keeps the answers and does not pass', async () => {
   await wait(0);
   const stored = session.store.session;
   expect([stored.ending, scoreOf(stored).correct, isPassed(stored)]).toEqual(['quit', 8, false]);
+  expect(session.hasQuit()).toBe(true);
+});
+
+test('a paper whose time runs out behind "Stop now?" was not stopped', async () => {
+  const paper = start(examWish());
+  paper.send('ASK_TO_QUIT');
+  await wait(8 * MINUTE);
+  expect([paper.view().phase, paper.hasQuit()]).toEqual(['result', false]);
 });
 
 test('after a kill the same item stands with its work, or its review', async () => {

@@ -38,6 +38,8 @@ interface Input {
 interface Context extends Omit<Input, 'isInForeground'> {
   /** The question that stands over the session. */
   readonly asking?: 'quit' | 'handIn' | 'finishEarly' | 'strip';
+  /** The child has answered it with Stop. */
+  readonly hasQuit?: boolean;
 }
 
 export type SessionEvent =
@@ -136,7 +138,7 @@ export const sessionMachine = setup({
         FOREGROUND: { actions: [byItself((session, { now }) => comeBack(session, now())), 'save'] },
         ASK_TO_QUIT: { actions: [byHand(unchanged), assign({ asking: 'quit' })] },
         STAY: { actions: [byHand(unchanged), assign({ asking: undefined })] },
-        QUIT: { target: 'ending', actions: byHand(quit) },
+        QUIT: { target: 'ending', actions: [byHand(quit), assign({ hasQuit: true })] },
       },
       states: {
         posing: {

@@ -32,7 +32,7 @@ export function SessionRunner({ session, save, onEnd }: SessionRunnerProps): Rea
 
   const reportEnd = useEffectEvent(() => {
     const { context } = actor.getSnapshot();
-    onEnd(context.session, context.asking === 'quit');
+    onEnd(context.session, context.hasQuit === true);
   });
   useEffect(() => {
     if (phase === 'result') reportEnd();
