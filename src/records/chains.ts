@@ -1,5 +1,6 @@
 import { and, desc, eq, gte, ne, type SQL } from 'drizzle-orm';
 
+import { daysBefore } from '@/core/number/days';
 import { wishSchema, type Wish } from '@/core/planners/wish';
 import { attemptSchema, type Attempt } from '@/core/session/attempt';
 import { planSchema } from '@/core/session/plan';
@@ -99,7 +100,7 @@ export function unfinishedChain(
   localDate: string,
 ): Promise<StoredChain | undefined> {
   // No zone is two days from UTC, so this bounds the search and excludes nothing.
-  const earliest = new Date(Date.parse(localDate) - 2 * 24 * 60 * 60_000).toISOString();
+  const earliest = daysBefore(localDate, 2);
   return findChain(
     records,
     and(

@@ -3,10 +3,11 @@ import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { hasPassed } from '@/core/syllabus/course/gates';
 import { MODES_OF, type Discipline } from '@/core/syllabus/grades';
 import { useTranslation } from '@/i18n';
 import { useChosenGrade } from '@/purchases';
-import { gradeBests, hasPass, useLearner, usePasses, useRecordsQuery } from '@/records';
+import { gradeBests, useLearner, usePasses, useRecordsQuery } from '@/records';
 import { Companion } from '@/ui/art/companion';
 import { Landscape } from '@/ui/art/landscape';
 import { Button } from '@/ui/controls/button';
@@ -52,7 +53,7 @@ export function SelectScreen({ discipline }: { discipline: Discipline }): ReactE
           grade={grade}
           mode={option}
           isChosen={option === mode}
-          isPassed={hasPass(passes, grade, option)}
+          isPassed={hasPassed({ grade, mode: option }, passes)}
           best={bests?.[option]}
           onPress={() => setMode(option)}
         />
