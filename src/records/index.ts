@@ -24,7 +24,7 @@ export {
 } from './history';
 export { newLearner, PICTURES, preferencesOf, type Learner, type Settings } from './household';
 export * from './household-hooks';
-export { hasPass, loadCertificate, type Certificate, type GradePass } from './passes';
+export { loadCertificate, type Certificate, type GradePass } from './passes';
 export {
   dropPrintedPaper,
   loadPrintedPaper,

@@ -1,7 +1,5 @@
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 
-import type { Grade, Mode } from '@/core/syllabus/grades';
-
 import type { Records } from './database';
 import { certificates, chains, gradePasses } from './schema';
 
@@ -17,10 +15,6 @@ export function passesOf(records: Records, learnerId: string): Promise<GradePass
       .where(eq(gradePasses.learnerId, learnerId))
       .orderBy(desc(gradePasses.firstPassedAt)),
   );
-}
-
-export function hasPass(passes: readonly GradePass[], grade: Grade, mode: Mode): boolean {
-  return passes.some((pass) => pass.grade === grade && pass.mode === mode);
 }
 
 /** Null unless that sitting earned one. */
