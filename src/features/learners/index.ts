@@ -1,7 +1,6 @@
 export { AnimalDialog } from './animal-dialog';
 export { useNamedLearners } from './identity';
 export { LearnerChoices } from './learner-choices';
-export { LearnerSwitcher } from './learner-switcher';
 export { LearnersScreen } from './learners-screen';
 export { MoveSessionScreen } from './move-session-screen';
 export { ResetScreen } from './reset-screen';
