@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { openApp, tap, wait } from '@test/app';
+import { openApp, setForeground, tap, wait } from '@test/app';
 import { passGate } from '@test/pro';
 import { announced } from '@test/screen-reader';
 import { printSheet } from '@test/stand-ins/printer';
+import { speechEngine } from '@test/stand-ins/speech';
 
 const FAILURE = 'Printing did not start. Try again.';
 
@@ -29,4 +30,31 @@ test('the print sheet gets the chosen paper, and only a real failure is called o
   printSheet.ending = 'closed';
   await tap('print');
   expect([printSheet.jobs.length, screen.queryByText(FAILURE)]).toEqual([2, null]);
+});
+
+test('a printed paper has its start and its end called, and a call that is interrupted starts no clock', async () => {
+  printSheet.reset();
+  speechEngine.reset();
+  speechEngine.install('en-US');
+  await openApp('/exam?grade=10&discipline=mental');
+  await tap('on-paper');
+  await tap('print-paper');
+  await passGate();
+  await tap('print');
+  await tap('start-paper');
+  await setForeground(false);
+  await wait(10_000);
+  await setForeground(true);
+
+  await tap('start-paper');
+  await wait(3000);
+  expect(screen.getByTestId('time-left')).toHaveTextContent('3:00');
+  await wait(180_000);
+  await wait(3000);
+  expect(speechEngine.heard.map(({ text }) => text)).toEqual([
+    'Get ready…',
+    'Begin!',
+    'Stop! Pencils down.',
+  ]);
+  expect(announced()).toContain('Time is up! Type what you wrote.');
 });

@@ -70,7 +70,8 @@ export const exam = {
     unanswered: 'Never reached, or left blank: {{problems}}',
   },
   projected: {
-    title: 'Your marks at this pace and accuracy',
+    title: 'At this pace and accuracy',
+    pass: 'The pass mark is {{score}}',
     share: 'This subject’s share of a pass is {{score}}',
     pace: 'You took {{own}} s a problem. The paper allows {{allowed}} s.',
   },

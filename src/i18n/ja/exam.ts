@@ -72,7 +72,8 @@ export const exam: Catalogue['exam'] = {
     unanswered: 'まにあわなかった・とばした：{{problems}}もん',
   },
   projected: {
-    title: 'この はやさと ただしさで とれる てん',
+    title: 'この はやさと ただしさなら',
+    pass: '{{score}}てんで ごうかく',
     share: 'この しゅもくの めやすは {{score}}てん',
     pace: '1もん {{own}}びょう でした。けんていでは {{allowed}}びょう つかえるよ。',
   },

@@ -51,7 +51,7 @@ export function ProblemView({ task, isCramped, ...listProps }: ProblemViewProps)
 }
 
 /** A line that would be smaller than this is broken after its sign, if that makes it larger. */
-const BREAKS_BELOW = 24;
+const BREAKS_BELOW = 28;
 
 function Line({ task, box, maxSize }: { task: Task; box: Size; maxSize: number }): ReactElement {
   const line = writeTask(task);

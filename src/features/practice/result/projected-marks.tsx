@@ -9,8 +9,6 @@ import { RowWords } from '@/ui/layout/row';
 import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
 
-const seconds = (ms: number): number => Math.ceil(ms / 1000);
-
 /** After the practice of one subject: what the same work would earn on its paper. */
 export function ProjectedMarks({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation();
@@ -22,14 +20,17 @@ export function ProjectedMarks({ session }: { session: Session }): ReactElement 
       <View style={styles.row}>
         <RowWords
           label={t('exam.projected.title')}
-          detail={t(isShare ? 'exam.projected.share' : 'exam.passAt', { score: passScore })}
+          detail={t(isShare ? 'exam.projected.share' : 'exam.projected.pass', { score: passScore })}
         />
         <Text testID="projected-marks" variant="title" color={points >= passScore ? 'pine' : 'ink'}>
           {`${points} / ${fullMarks}`}
         </Text>
       </View>
       <Text variant="caption" color="inkSoft">
-        {t('exam.projected.pace', { own: seconds(msEach), allowed: seconds(examMsEach) })}
+        {t('exam.projected.pace', {
+          own: Math.ceil(msEach / 1000),
+          allowed: Math.floor(examMsEach / 1000),
+        })}
       </Text>
     </Card>
   );
