@@ -52,7 +52,7 @@ test('a worksheet is a page of problems, a blank back, and a page of right answe
       const key = await sheet.locator('.key td:last-child').allTextContents();
 
       expect(problems).toHaveLength(count);
-      expect(key.map((answer) => answer.replace('¥', ''))).toEqual(
+      expect(key.map((answer) => answer.replace('¥', '').replace('−', '-'))).toEqual(
         problems.map((lines) => solve(lines).toLocaleString('en-US')),
       );
       await expect(sheet.locator('.lists i, .paper td:last-child')).toHaveText(

@@ -193,9 +193,10 @@ describe('projected marks', () => {
 });
 
 describe('Today', () => {
-  function rehearsed(passedGrade, hasPro) {
-    const passes = MODES_OF.abacus.map((mode) => ({ grade: passedGrade, mode }));
-    const history = { ...NO_HISTORY, start: startOf(passedGrade), passes };
+  /** The learner started at the first of the grades, and has passed them all. */
+  function rehearsed(grades, hasPro) {
+    const passes = grades.flatMap((grade) => MODES_OF.abacus.map((mode) => ({ grade, mode })));
+    const history = { ...NO_HISTORY, start: startOf(grades[0]), passes };
     return range(1, 6).flatMap((day) => {
       const course = { ...takeStock(history, `2026-03-0${day}`, hasPro, 'nissho'), due: [] };
       const { source } = planOf({ kind: 'extra' }, day, { course });
@@ -204,10 +205,22 @@ describe('Today', () => {
   }
 
   test('rehearses the learner’s own paper every other day, one subject after another', () => {
-    expect(rehearsed(6, true).sort()).toEqual(['nissho 6 div', 'nissho 6 mitori', 'nissho 6 mul']);
+    expect(rehearsed([6], true).sort()).toEqual([
+      'nissho 6 div',
+      'nissho 6 mitori',
+      'nissho 6 mul',
+    ]);
+  });
+
+  test('rehearses no decimals before their units are taught', () => {
+    expect(rehearsed([4, 3], true).sort()).toEqual([
+      'nissho 4 div',
+      'nissho 4 mitori',
+      'nissho 4 mul',
+    ]);
   });
 
   test('rehearses none before grade 6, or once Pro has lapsed', () => {
-    expect([...rehearsed(7, true), ...rehearsed(6, false)]).toEqual([]);
+    expect([...rehearsed([7], true), ...rehearsed([6], false)]).toEqual([]);
   });
 });
