@@ -73,13 +73,10 @@ async function damageRecords(page: Page) {
 const MENTAL = session(10, 'mental_mitori');
 const PAPER = 'grade-10 tile-mental start-exam start-paper';
 const ON_PAPER = 'grade-10 tile-abacus start-exam on-paper';
-const SIT_PRINTED = [
-  ON_PAPER,
-  'print-paper',
-  passGate,
-  'print waiting-paper start-paper',
-  runUntil('finish'),
-];
+/** The browser's history goes back a moment after the screen has. */
+const untilCover = (page: Page) => page.waitForURL(/\/exam/).then(() => page.waitForTimeout(300));
+const PRINTED = [ON_PAPER, 'print-paper', passGate, 'print', untilCover];
+const SIT_PRINTED = [...PRINTED, 'start-paper', runUntil('finish')];
 const passHalfAnHour = (page: Page) => page.clock.fastForward('30:00');
 const untilChosen = (page: Page) =>
   shown(page, 'syllabus-nissho').and(page.locator('[aria-checked=true]')).waitFor();
@@ -211,7 +208,7 @@ export const TOURS: Record<string, Tour> = {
       'projected marks': { steps: ['grade-10 tile-mental start-exam practise-mental_mitori', answerAll(10)], sign: 'projection', isVariant },
       'cover': { steps: [ON_PAPER], sign: 'print-paper', isVariant },
       'printing': { steps: [ON_PAPER, 'print-paper', passGate], sign: 'print' },
-      'waiting': { steps: [ON_PAPER, 'print-paper', passGate, 'print'], sign: 'waiting-paper', isVariant },
+      'waiting': { steps: PRINTED, sign: 'waiting-paper', isVariant },
       'clock': { steps: SIT_PRINTED, sign: 'time-left', isVariant },
       'answers': { steps: [...SIT_PRINTED, passHalfAnHour], sign: 'pens-down' },
     },

@@ -11,6 +11,9 @@ import { Tappable } from '../controls/tappable';
 import { Text } from '../theme/text';
 import { usePalette } from '../theme/theme';
 import { space, TOUCH_SIZE } from '../theme/tokens';
+import { widthInFigures } from './fit-figures';
+
+const WIDTH_A_FIGURE = 11;
 
 /** A problem with its mark and answer. A wrong one opens its review. */
 export function MarkedLine({
@@ -29,9 +32,10 @@ export function MarkedLine({
   const isCorrect = attempt?.isCorrect;
   const given = attempt?.given ? writeAmount(item.task, attempt.given) : t('practice.noAnswer');
   const correct = writeAmount(item.task, answerOf(item.task));
-  const label = isCorrect
+  const told = isCorrect
     ? t('exam.line', { problem, given, mark: t('common.right') })
     : t('common.missedLine', { problem, given, correct });
+  const label = number === undefined ? told : `${number}. ${told}`;
   const style = [styles.line, { borderColor: palette.hairline }];
   const content = (
     <>
@@ -41,14 +45,20 @@ export function MarkedLine({
         </Text>
       )}
       <Mark kind={isCorrect ? 'right' : 'wrong'} />
-      <Text style={styles.words}>{problem}</Text>
-      <View style={styles.answers}>
-        <Text variant={attempt?.given ? 'label' : 'caption'}>{given}</Text>
-        {!isCorrect && (
-          <Text variant="label" color="vermilion">
-            {correct}
-          </Text>
-        )}
+      <View style={styles.work}>
+        <Text
+          style={[styles.words, { width: WIDTH_A_FIGURE * widthInFigures(problem.split(' ')) }]}
+        >
+          {problem}
+        </Text>
+        <View style={styles.answers}>
+          <Text variant={attempt?.given ? 'label' : 'caption'}>{given}</Text>
+          {!isCorrect && (
+            <Text variant="label" color="vermilion">
+              {correct}
+            </Text>
+          )}
+        </View>
       </View>
     </>
   );
@@ -76,6 +86,14 @@ const styles = StyleSheet.create({
     borderRadius: 0,
   },
   number: { minWidth: 20, marginRight: -space.xs },
-  words: { flex: 1 },
-  answers: { alignItems: 'flex-end' },
+  // An answer goes under its problem where their numbers are too long to stand side by side.
+  work: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  words: { flexGrow: 1 },
+  answers: { marginLeft: 'auto', alignItems: 'flex-end' },
 });
