@@ -21,8 +21,6 @@ export interface TermListProps {
   activeTerm?: number;
   /** Draws under a line of this size, for a box that moves without a render. */
   behindTerm?: (index: number, size: Size) => ReactElement;
-  /** The coach's copy of a problem, which is no longer there to be answered. */
-  isQuoted?: boolean;
   onTermPress?: (index: number) => void;
 }
 
@@ -115,14 +113,13 @@ function Term({
   size,
   width,
   isActive,
-  isQuoted,
   behindTerm,
   onTermPress,
 }: TermProps): ReactElement {
   const palette = usePalette();
   const style = [styles.term, { paddingHorizontal: size * 0.3 }, isActive && termBox(palette)];
   const figure = (
-    <Text testID={isQuoted ? undefined : 'term'} variant="figure" size={size}>
+    <Text testID="term" variant="figure" size={size}>
       {writeNumber(term)}
     </Text>
   );
