@@ -45,6 +45,24 @@ test.each([
   expect(skillsWith('slips', onBeads(task, totals))).toEqual(skills);
 });
 
+test('a slip that may be the five-bead or the fact leaves the fact in doubt', () => {
+  const attempt = onBeads(mul(355, 5), [1500, 1750, 1770, 1771, 1770]);
+  expect(skillsWith('doubts', attempt)).toEqual(['fact:5x5']);
+});
+
+test('skills are not solid together while one of them fails half the time', () => {
+  const row = { doubts: 0, activeMs: 0 };
+  const standingWith = (slips) =>
+    masteryOf(
+      [
+        { ...row, skill: 'product:later', tries: 40, slips: 0 },
+        { ...row, skill: 'product:first', tries: 4, slips },
+      ],
+      ['product:first', 'product:later'],
+    ).standing;
+  expect([1, 2].map(standingWith)).toEqual(['solid', 'unsure']);
+});
+
 test('a total set from memory is right, earns nothing, and has not been shown', () => {
   const item = itemFor(list(3, 8, 9), { skills: ['ten+8'] });
   expect(evidenceOf(item, onBeads(item.task, [20]))).toEqual([]);

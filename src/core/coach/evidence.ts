@@ -103,7 +103,8 @@ function evidenceInLine(line: Line, lines: readonly Line[]): Sighting[] {
     const doubts = parts.flatMap(skillsOfPart).map(doubted);
     const slips = part ? slipsIn(line, part) : [];
     const isPinned = line.certain.length > 0 || line.slips.some(({ rod }) => rod !== undefined);
-    return slips.length > 0 && isPinned ? slips : [...slips, ...doubts];
+    if (!part || slips.length === 0 || !isPinned) return [...slips, ...doubts];
+    return [...slips, ...rivalSkills(line, part).map(doubted)];
   }
   if (!part) return [];
 
@@ -120,6 +121,14 @@ function evidenceInLine(line: Line, lines: readonly Line[]): Sighting[] {
   }
   if (line.verdict === 'shifted') return [right(amountSkill(part), activeMs)];
   return line.verdict === 'right' ? [...thoughts, ...moves] : [];
+}
+
+/** 20 for 5 × 5 may be the five-bead or the fact, so the fact must not go free. */
+function rivalSkills({ certain, possible }: Line, part: Part): Skill[] {
+  const rivals = certain.length > 0 ? [] : possible;
+  return rivals
+    .filter((kind) => kind === 'table' || kind === 'wrongRod')
+    .flatMap((kind) => skillOfThought({ kind }, part) ?? []);
 }
 
 function slipsIn({ slips, certain }: Line, part: Part): Sighting[] {

@@ -1,11 +1,10 @@
 import { TECHNIQUES, type Technique } from '../soroban/moves';
 import { skillsOfTechnique } from '../tasks/skills';
-import { masteryOf, type Evidence, type Mastery } from './mastery';
+import { masteryOf, WEAK_SHARE, type Evidence, type Mastery } from './mastery';
 import type { SlipKind } from './slips';
 
 /** A part of a technique is looked at so often that it takes more to flag it. */
 const SLIPS_IN_PART = 3;
-const SHARE_IN_PART = 0.3;
 
 /** Each of the kinds once, commonest first. */
 export function habitsOf(kinds: readonly SlipKind[]): SlipKind[] {
@@ -23,7 +22,7 @@ export function techniqueMastery(record: readonly Evidence[], technique: Techniq
   ];
   const hasWeakPart = parts.some((part) => {
     const { standing, slips, recentSlipShare } = masteryOf(own, part);
-    return standing === 'needsWork' && slips >= SLIPS_IN_PART && recentSlipShare >= SHARE_IN_PART;
+    return standing === 'needsWork' && slips >= SLIPS_IN_PART && recentSlipShare >= WEAK_SHARE;
   });
   const whole = masteryOf(own, skills);
   return hasWeakPart ? { ...whole, standing: 'needsWork' } : whole;

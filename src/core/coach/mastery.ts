@@ -41,6 +41,8 @@ const ENOUGH_TRIES = 12;
 const PATTERN_SLIPS = 1.5;
 const NEEDS_WORK_SHARE = 0.15;
 const SOLID_SHARE = 0.08;
+/** One skill among several is weak if it slips this often. */
+export const WEAK_SHARE = 0.3;
 const SLOW_TRY_MS = 6000;
 
 const COUNTS = ['tries', 'slips', 'doubts'] as const;
@@ -75,9 +77,18 @@ export function masteryOf(record: readonly Evidence[], skills: readonly Skill[])
     if (weighed.slips >= PATTERN_SLIPS && recentSlipShare >= NEEDS_WORK_SHARE) return 'needsWork';
     if (tries + doubts < ENOUGH_TRIES) return 'tooLittle';
     if (weighed.slips + weighed.doubts > SOLID_SHARE * weighed.tries) return 'unsure';
+    if (skills.length > 1 && hasWeakMember(record, skills)) return 'unsure';
     return isOneStep && (msPerTry ?? 0) > SLOW_TRY_MS ? 'slow' : 'solid';
   };
   return { standing: standing(), tries, slips, doubts, recentSlipShare, streak, msPerTry };
+}
+
+/** Much right work at its neighbours must not hide a skill that seldom comes up. */
+function hasWeakMember(record: readonly Evidence[], skills: readonly Skill[]): boolean {
+  const slipped = new Set(record.filter(({ slips }) => slips > 0).map(({ skill }) => skill));
+  return skills.some(
+    (skill) => slipped.has(skill) && masteryOf(record, [skill]).recentSlipShare >= WEAK_SHARE,
+  );
 }
 
 /** Every single skill that needs work, the one that slipped last coming first. */
