@@ -41,6 +41,27 @@ const marks = (attempt) =>
   diagnose(attempt).lines.map(({ after, verdict }) => `${after} ${verdict}`);
 
 test.each([
+  ['from the left', mul(757, 2), [1000, 1500, 1510, 1560, 1564]],
+  ['from the right', mul(227, 6), [2, 12, 62, 162]],
+  ['with a bead brushed', mul(86, 5), [400, 420, 320, 420, 425]],
+  ['short of one term', list(78, 26, 70, 35, 30), [100, 150, 160, 161]],
+])('an answer put down %s is given no kind as fact', (_, task, totals) => {
+  const facts = diagnose(onBeads(task, totals)).findings.map(({ fact }) => fact?.is);
+  expect(facts).toHaveLength(1);
+  expect(facts).not.toContain('slip');
+});
+
+test('a product went on twice only if it stood there once', () => {
+  expect(said(onBeads(mul(8, 8), [64, 128]))).toEqual(['0 twice']);
+  expect(said(onBeads(mul(8, 8), [128]))).not.toContain('0 twice');
+});
+
+test('slips that cancel are not taken for a fumbled step in the head', () => {
+  const totals = [839, 339, 1339, 1335, 1336, 1335, 1345, 1335, 1338, 1333, 1323];
+  expect(said(onBeads(list(839, 501, -17), totals))).toEqual(['1 five', '2 five']);
+});
+
+test.each([
   ['a missed carry', list(16, 2, 4, 21), [16, 18, 12, 33], '2 carryMissed'],
   ['a missed borrow', list(42, -7, 21), [42, 45, 66], '1 carryMissed'],
   ['both carries of a term', list(28, 41, 65, 7), [28, 69, 24, 21, 31], '2 carryMissed'],

@@ -95,6 +95,7 @@ function search<State extends Progress>(
   const start = { ...newNode(0, method.start), cost: 0 };
   const end = newNode(track.last);
   const known = new Map<string, Node<State>>();
+  const scouted = new Set<string>();
   const open = [start];
   const nodes: Node<State>[] = [];
   const countAt = track.moments.map(() => 0);
@@ -103,10 +104,14 @@ function search<State extends Progress>(
   const limitAt = (moment: number): number => (least[moment] ?? 0) + BEAM;
   const pauseCosts = pauseCostsOf(track);
 
-  function follow(source: Node<State>, { reading: read, next }: Lead<State>): void {
-    const { from, to, accounts } = read;
+  function costsOf({ from, to, accounts }: Reading, habits: readonly SlipKind[]): number[] {
     const pause = to > from ? (pauseCosts[to] ?? 0) : 0;
-    const costs = accounts.map((account) => pause + costWith(source.habits, account));
+    return accounts.map((account) => pause + costWith(habits, account));
+  }
+
+  function follow(source: Node<State>, { reading: read, next }: Lead<State>): void {
+    const { to, accounts } = read;
+    const costs = costsOf(read, source.habits);
     const own = Math.min(...costs);
     const cost = source.cost + own;
     if (next ? cost > limitAt(to) : to < track.last) return;
@@ -123,9 +128,24 @@ function search<State extends Progress>(
     target.cost = cost;
     target.via = edge;
     target.habits = source.habits.concat(kindsOf(accounts[costs.indexOf(own)]?.slips ?? []));
-    for (let moment = to; cost < (least[moment] ?? -Infinity); moment--) least[moment] = cost;
+    // A detour gets no work done, so it sets no bar for the ways that it leaps over.
+    if (next !== source.state) scout(next, to, cost);
   }
 
+  /** Runs a new best way on through right work, so that no slip is weighed far beyond its budget. */
+  function scout(state: State | undefined, at: number, cost: number): void {
+    if (cost > (least[at] ?? 0)) return;
+    for (let moment = at; cost < (least[moment] ?? -Infinity); moment--) least[moment] = cost;
+    const key = `${at} ${state?.key} ${cost}`;
+    if (!state || scouted.has(key)) return;
+    scouted.add(key);
+    for (const { reading: read, next } of method.leadsFrom(state, { at, budget: () => 0 })) {
+      if (next && read.verdict === 'right')
+        scout(next, read.to, cost + Math.min(...costsOf(read, [])));
+    }
+  }
+
+  scout(method.start, 0, 0);
   while (open.length > 0) {
     const node = open.reduce((cheapest, other) => (other.cost < cheapest.cost ? other : cheapest));
     open.splice(open.indexOf(node), 1);

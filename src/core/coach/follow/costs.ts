@@ -1,17 +1,19 @@
 /** How surprising each thing is, in the units of `Account.cost`: 2.3 more is ten times rarer. */
 export const COST = {
   // Harmless
-  extraStroke: 1.6,
-  extraVisit: 2.2,
+  extraStroke: 2.8,
+  extraVisit: 4,
+  /** A move that is taken straight back. */
+  flick: 1.6,
   /** A stroke that is made in pieces. */
   beadByBead: 1.2,
   /** Beyond this much on one rod, further waste counts half. */
-  fumble: 3.5,
+  fumble: 7,
   /** A digit and its carry made as one move. */
   shortcut: 2.5,
   /** Moves that end where they began. */
   detour: 3.5,
-  inHead: 3,
+  inHead: 3.5,
   eachMoreInHead: 0.4,
   /** A total that was worked in the head, and yet stood on the beads in passing. */
   coincidence: 2,

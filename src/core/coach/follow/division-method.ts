@@ -73,6 +73,7 @@ export function divisionMethod(
   const { track } = reader;
   const lowestPlace = Math.min(0, properEntries.at(-1)?.places?.[0] ?? 0);
   const leastShare = track.countOf(divisor, lowestPlace);
+  const offset = quotientOffset(divisor);
   const waysFor = remembered(
     (place: number, stage: number) => `${place} ${stage}`,
     (place, stage): QuotientDigit => {
@@ -102,7 +103,7 @@ export function divisionMethod(
       const { change, visits } = track.stretch(at, to);
       if (visits > MOST_VISITS_FOR_DIGIT) break;
       const text = `${change}`;
-      const place = track.lowestRod + text.length - 1 - quotientOffset(divisor);
+      const place = track.lowestRod + text.length - 1 - offset;
       if (/^[1-9]0*$/.test(text)) found.push({ to, value: Number(text[0]), place });
     }
     return found;

@@ -11,7 +11,8 @@ const NEGLIGIBLE = 6;
 /** A count's digits from the right, each with its sign. */
 export function signedDigits(count: bigint): number[] {
   const sign = count < 0n ? -1 : 1;
-  return [...`${count}`.replace('-', '')].reverse().map((digit) => sign * Number(digit));
+  const figures = `${count < 0n ? -count : count}`.split('');
+  return figures.reverse().map((figure) => sign * Number(figure) || 0);
 }
 
 /** How roundabout the moves were, as a way of adding just what they added. */

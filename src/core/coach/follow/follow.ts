@@ -39,12 +39,12 @@ export function followMoments(
 
   if (task.op === 'div') {
     const method = divisionMethod(reader, task.operands, entries, { isCorrect, areBeadsAnswer });
-    return linesOf(align(track, method), moments);
+    return linesOf(align(track, method), track);
   }
   const proper = align(track, sumMethod(reader, entries, areBeadsAnswer));
   const order = likeliestOrder(entries, moments);
   const other = order === entries ? proper : align(track, sumMethod(reader, order, areBeadsAnswer));
-  return linesOf(other.cost + COST.otherOrder < proper.cost ? other : proper, moments);
+  return linesOf(other.cost + COST.otherOrder < proper.cost ? other : proper, track);
 }
 
 /** Most work shows every one of the teacher's totals in turn, and needs no search. */

@@ -5,7 +5,9 @@ import type { Moment } from '../../soroban/trace';
 import { changeOf, type Entry } from '../../tasks/entry';
 import { kindsOf, type Slip, type SlipKind } from '../slips';
 import type { Alignment } from './align';
+import { mayBePutDown } from './put-down';
 import type { Reading, Verdict } from './readings';
+import type { Track } from './track';
 
 /** One step of the child's work, marked from the total that they had. */
 export interface Line {
@@ -41,7 +43,10 @@ export function lineOf(entries: readonly Entry[], moments: readonly Moment[]): L
 }
 
 /** The best reading of a trace, less whatever another reading throws into doubt. */
-export function linesOf({ best, chances }: Alignment, moments: readonly Moment[]): Line[] {
+export function linesOf({ best, chances }: Alignment, track: Track): Line[] {
+  const { moments } = track;
+  // Where setting the answer would make the same moves, no step is known to have been tried.
+  const isBare = best.flatMap(({ entries }) => entries).length > 1 && mayBePutDown(track);
   const wrongs = chances.filter(
     ({ reading, chance }) => reading.verdict === 'wrong' && chance > 1e-4,
   );
@@ -68,8 +73,9 @@ export function linesOf({ best, chances }: Alignment, moments: readonly Moment[]
     const rivals = blaming(read);
     const certain = kindsOf(slips).filter(
       (kind) =>
+        !isBare &&
         sum(rivals.map(({ reading, chance }) => chance * shareOf(kind, reading))) >=
-        SURE_OF_KIND * chanceOf(rivals),
+          SURE_OF_KIND * chanceOf(rivals),
     );
     const possible = kindsOf(accounts.flatMap((account) => account.slips));
     // Where the work stopped short, the first step that is missing takes the blame.

@@ -5,7 +5,7 @@ import { COST } from './costs';
 import { fingerAccounts, signedDigits, wasteIn } from './finger-slips';
 import { wrongNumbers, type WrongNumber } from './number-slips';
 import { remembered } from './remembered';
-import { allWasteOn } from './rod-ways';
+import { allWasteOn, leastFingerCost } from './rod-ways';
 import type { Stretch, Track } from './track';
 
 export type Verdict =
@@ -114,10 +114,15 @@ export function readerOf(track: Track): Reader {
       .reached(from, count / 2n)
       .filter((once) => once < to)
       .map((once) => wasteIn(track.stretch(from, once)) + wasteIn(track.stretch(once, to)));
-    return { slips: [slip], cost: cost + Math.min(COST.rarerForm + wasteIn(stretch), ...wastes) };
+    // A number went on twice only if it stood there once.
+    return {
+      slips: [wastes.length > 0 ? slip : {}],
+      cost: cost + Math.min(COST.rarerForm + wasteIn(stretch), ...wastes),
+    };
   }
 
   const wrong: Reader['wrong'] = (entries, { at, budget }) => {
+    if (budget(track.last) < hiddenCost(entries) + COST.carryMissed) return [];
     const count = countOf(entries);
     const digits = signedDigits(count);
     const only = entries.length === 1 ? entries[0] : undefined;
@@ -125,8 +130,10 @@ export function readerOf(track: Track): Reader {
     const hiddenSlip = only ? 0 : COST.slipInHead;
     const lastTwice = (only && track.reached(at, 2n * count)[0]) ?? at;
     const readings = only ? [skipping(entries, at)] : [];
+    // Once the first entry's own total has stood, the steps are read one by one.
+    const firstShown = only ? undefined : track.reached(at, countOf(entries.slice(0, 1)))[0];
 
-    for (let to = at + 1; to <= track.last; to++) {
+    for (let to = at + 1; to < (firstShown ?? track.last + 1); to++) {
       const stretch = track.stretch(at, to);
       const isNear =
         stretch.visits <= mostVisits && stretch.strokes <= mostVisits * STROKES_PER_VISIT;
@@ -138,12 +145,12 @@ export function readerOf(track: Track): Reader {
       if (isNear) {
         // Some other number altogether may have gone on.
         const unknown = COST.unknown + stretch.visits * COST.eachUnknownVisit;
-        accounts.push(
-          ...fingerAccounts(stretch, digits, track.lowestRod, Math.min(most, 2 * unknown)),
-        );
+        const limit = Math.min(most, 2 * unknown);
+        if (leastFingerCost(stretch, digits) <= limit)
+          accounts.push(...fingerAccounts(stretch, digits, track.lowestRod, limit));
         if (unknown <= most) accounts.push({ slips: [{}], cost: unknown + wasteIn(stretch) });
       }
-      if (accounts.length > 0)
+      if (accounts.some(({ cost }) => cost <= most))
         readings.push(
           dearer(
             { from: at, to, entries, verdict: 'wrong', accounts },

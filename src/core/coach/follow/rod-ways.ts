@@ -1,7 +1,7 @@
 import { isFiveDown, onesUp } from '../../soroban/rods';
 import type { SlipKind } from '../slips';
 import { COST } from './costs';
-import type { RodWork } from './track';
+import type { RodWork, Stretch } from './track';
 
 /** What one rod was asked to take, and what became of it. `digit` and `carry` share a sign. */
 export interface RodCase {
@@ -20,6 +20,8 @@ export interface RodWay {
   readonly slip?: { readonly kind?: SlipKind; readonly isInCarry: boolean };
 }
 
+const MOST_CARRIES = 2;
+
 const onRod = (value: number): number => (value + 20) % 10;
 const overflow = (value: number): number => Math.abs(Math.floor(value / 10));
 const showed = ({ shown }: RodWork, digit: number): boolean => (shown & (1 << digit)) !== 0;
@@ -36,6 +38,23 @@ export function waysOnRod(rodCase: RodCase): RodWay[] {
     return [slipped(from, digit + carry, to, digit === 0, wasteOn(work, from, to), 0)];
   // From the left the digit comes first, and from the right the carry does.
   return [...slipsInTurn(rodCase, false), ...slipsInTurn(rodCase, true)];
+}
+
+/** About the least that slips of the fingers could cost here. It spares weighing most stretches. */
+export function leastFingerCost({ start, end, rods }: Stretch, digits: readonly number[]): number {
+  const sign = Math.sign(digits.at(-1) ?? 0);
+  let [slips, waste] = [0, 0];
+  rods.forEach((work, at) => {
+    const { visits } = work.lasting ?? work;
+    const digit = digits[at] ?? 0;
+    const over = onRod(sign * ((end[at] ?? 0) - (start[at] ?? 0) - digit));
+    if (over > MOST_CARRIES)
+      slips +=
+        (over % 5 > MOST_CARRIES ? COST.complement + COST.eachBeadOff : COST.fiveLeftBehind) -
+        COST.habit;
+    else if (visits > over + Number(digit !== 0)) waste += COST.extraVisit;
+  });
+  return Math.max(COST.carryMissed, slips + COST.habit) + waste;
 }
 
 /** The waste on a rod that ended on the right digit. */
@@ -133,5 +152,7 @@ export function allWasteOn(work: RodWork, from: number, stops: readonly number[]
 /** A hand that has fumbled once on a rod is likely to go on fumbling there. */
 function wasteOn(work: RodWork, from: number, ...stops: number[]): number {
   const waste = allWasteOn(work, from, stops);
-  return Math.min(waste, (waste + COST.fumble) / 2);
+  const fumbled = Math.min(waste, (waste + COST.fumble) / 2);
+  if (!work.lasting) return fumbled;
+  return Math.min(fumbled, work.flicks * COST.flick + wasteOn(work.lasting, from, ...stops));
 }

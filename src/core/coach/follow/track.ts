@@ -15,6 +15,9 @@ export interface RodWork {
   readonly shown: number;
   /** The sign of the last move of the one-beads. */
   readonly onesWay: number;
+  /** Moves that were taken straight back, and the work without them. */
+  readonly flicks: number;
+  readonly lasting: RodWork | undefined;
 }
 
 /** The moves between two moments. Its rods are counted from the track's lowest. */
@@ -27,7 +30,9 @@ export interface Stretch {
   readonly rods: readonly RodWork[];
   readonly visits: number;
   readonly strokes: number;
-  readonly lastRod?: number;
+  readonly lastRod: number;
+  /** The rod of the last move that was not taken back. */
+  readonly lastingRod: number;
 }
 
 /** The search does thousands of exact sums, so it counts every number in beads of one rod. */
@@ -72,10 +77,14 @@ export function trackOf(moments: readonly Moment[], numbers: readonly Decimal[])
 
   const known = moments.map((): Stretch[] => []);
   function stretch(from: number, to: number): Stretch {
-    return ((known[from] ?? [])[to - from] ??=
-      to === from
-        ? standstill(from, digits[from] ?? [])
-        : extend(stretch(from, to - 1), digits[to] ?? [], totalAt(to) - totalAt(from)));
+    return ((known[from] ?? [])[to - from] ??= measure(from, to));
+  }
+
+  function measure(from: number, to: number): Stretch {
+    if (to === from) return standstill(from, digits[from] ?? []);
+    const whole = extend(stretch(from, to - 1), digits[to] ?? [], totalAt(to) - totalAt(from));
+    const isTakenBack = to - 2 >= from && totalAt(to) === totalAt(to - 2);
+    return isTakenBack ? withFlick(whole, stretch(from, to - 2)) : whole;
   }
 
   return {
@@ -99,31 +108,72 @@ function standstill(at: number, digits: Rods): Stretch {
     moves: 0,
     shown: 1 << digit,
     onesWay: 0,
+    flicks: 0,
+    lasting: undefined,
   }));
-  return { from: at, to: at, change: 0n, start: digits, end: digits, rods, visits: 0, strokes: 0 };
+  return {
+    from: at,
+    to: at,
+    change: 0n,
+    start: digits,
+    end: digits,
+    rods,
+    visits: 0,
+    strokes: 0,
+    lastRod: -1,
+    lastingRod: -1,
+  };
 }
 
 function extend(stretch: Stretch, end: Rods, change: bigint): Stretch {
-  let { visits, strokes, lastRod } = stretch;
+  let { visits, strokes, lastRod, lastingRod } = stretch;
   const rods = stretch.rods.map((work, rod) => {
     const was = stretch.end[rod] ?? 0;
     const now = end[rod] ?? 0;
     if (was === now) return work;
-    const onesWay = Math.sign(onesUp(now) - onesUp(was)) || work.onesWay;
-    const newStrokes =
-      Number(isFiveDown(was) !== isFiveDown(now)) + Number(onesWay !== work.onesWay);
-    const newVisits = Number(rod !== lastRod);
-    visits += newVisits;
-    strokes += newStrokes;
-    lastRod = rod;
-    return {
-      visits: work.visits + newVisits,
-      strokes: work.strokes + newStrokes,
-      moves: work.moves + 1,
-      shown: work.shown | (1 << now),
-      onesWay,
-    };
+    const isLastingVisit = rod !== lastingRod;
+    const isVisit = rod !== lastRod;
+    const lasting =
+      work.lasting || isVisit !== isLastingVisit
+        ? withMove(work.lasting ?? work, was, now, isLastingVisit)
+        : undefined;
+    const next = withMove(work, was, now, isVisit, lasting);
+    visits += next.visits - work.visits;
+    strokes += next.strokes - work.strokes;
+    lastRod = lastingRod = rod;
+    return next;
   });
   const { from, to, start } = stretch;
-  return { from, to: to + 1, change, start, end, rods, visits, strokes, lastRod };
+  return { from, to: to + 1, change, start, end, rods, visits, strokes, lastRod, lastingRod };
+}
+
+function withMove(
+  work: RodWork,
+  was: number,
+  now: number,
+  isVisit: boolean,
+  lasting?: RodWork,
+): RodWork {
+  const onesWay = Math.sign(onesUp(now) - onesUp(was)) || work.onesWay;
+  const strokes = Number(isFiveDown(was) !== isFiveDown(now)) + Number(onesWay !== work.onesWay);
+  return {
+    visits: work.visits + Number(isVisit),
+    strokes: work.strokes + strokes,
+    moves: work.moves + 1,
+    shown: work.shown | (1 << now),
+    onesWay,
+    flicks: work.flicks,
+    lasting,
+  };
+}
+
+/** The last two moves of `whole` undid each other, so what lasts of it is as it was `before` them. */
+function withFlick(whole: Stretch, before: Stretch): Stretch {
+  const rods = whole.rods.map((work, rod) => {
+    const earlier = before.rods[rod];
+    return earlier && rod === whole.lastRod
+      ? { ...work, flicks: earlier.flicks + 1, lasting: earlier.lasting ?? earlier }
+      : work;
+  });
+  return { ...whole, rods, lastingRod: before.lastingRod };
 }
