@@ -88,10 +88,14 @@ function lineTable(tasks: readonly Task[]): Markup {
   return markup`<table class="paper">${tasks.map(row)}</table>`;
 }
 
-function keyTable({ subject, tasks }: Sheet): Markup {
+const KEY_ROWS_A_PAGE = 30;
+
+function keyTables({ subject, tasks }: Sheet): Markup[] {
   const row = (task: Task, index: number): Markup =>
     markup`<tr><th>${index + 1}</th><td>${writeAmount(task, answerOf(task))}</td></tr>`;
-  return markup`<table class="key"><caption>${subject}</caption>${tasks.map(row)}</table>`;
+  return inColumns(tasks.map(row), KEY_ROWS_A_PAGE).map(
+    (rows) => markup`<table class="key"><caption>${subject}</caption>${rows}</table>`,
+  );
 }
 
 /** A page for each subject, and all their answers on a sheet of its own. */
@@ -113,7 +117,10 @@ export function bookletOf(
       markup`<div class="terms">${terms.join(' · ')}<br>${rule} ${t('print.rules.commas')}</div><div class="blanks">${blanks}</div>${isLists ? listGrid(tasks) : lineTable(tasks)}`,
     );
   });
-  const answers = page(t('print.answers'), markup`<div class="keys">${sheets.map(keyTable)}</div>`);
+  const answers = page(
+    t('print.answers'),
+    markup`<div class="keys">${sheets.flatMap(keyTables)}</div>`,
+  );
   const name = [title, ...sheets.map(({ subject }) => subject)].join(' · ');
   return printoutOf(paper, name, STYLE, [questions, [answers]]);
 }
