@@ -15,6 +15,7 @@ export { dailyStats, idleDay, type DailyStat } from './daily-stats';
 export type { Records } from './database';
 export { readEntitlement, writeEntitlement, type EntitlementRow } from './entitlement-cache';
 export { knownHabits, skillRecord, slipExample } from './evidence';
+export { examRecord } from './exam-record';
 export { setRecordsAside } from './file-choice';
 export {
   chainSummaries,

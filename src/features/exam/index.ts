@@ -1,1 +1,2 @@
 export { ExamScreen } from './exam-screen';
+export { useReadiness } from './use-readiness';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { stonesOf } from '@/core/planners/course/stones';
-import { FactMap } from '@/features/tables';
+import { FactMap, useFactMap } from '@/features/tables';
 import { useTranslation } from '@/i18n';
 import { sourceName } from '@/i18n/source-names';
 import { useIsPro } from '@/purchases';
-import { useCoursePlace, useFactMap, useLearner } from '@/records';
+import { useCoursePlace, useLearner } from '@/records';
 import { EmblemDisc } from '@/ui/art/emblem';
 import { ProgressBar } from '@/ui/figures/progress-bar';
 import { RowWords } from '@/ui/layout/row';

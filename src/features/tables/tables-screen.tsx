@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TABLES } from '@/core/tasks/course/facts';
 import { useTranslation } from '@/i18n';
-import { useFactMap, useLearner } from '@/records';
+import { useLearner } from '@/records';
 import { Button } from '@/ui/controls/button';
 import { Choices } from '@/ui/controls/choices';
 import { Card } from '@/ui/layout/card';
@@ -16,6 +16,7 @@ import { COLUMN_WIDTH, space } from '@/ui/theme/tokens';
 
 import { FactMap } from './fact-map';
 import { TableChant } from './table-chant';
+import { useFactMap } from './use-fact-map';
 
 const FIRST_TABLE = 2;
 

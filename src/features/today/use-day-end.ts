@@ -1,8 +1,8 @@
 import type { Wish, WishFor } from '@/core/planners/wish';
 import { gradeNeedsPro } from '@/core/syllabus/grades';
+import { useReadiness } from '@/features/exam';
 import type { ResultProps } from '@/features/practice';
 import { useIsPro } from '@/purchases';
-import { useReadiness } from '@/records';
 
 interface DayEnding {
   /** A day that a long break has `stopped` is taken up again by going on. */

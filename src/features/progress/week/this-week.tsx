@@ -6,10 +6,11 @@ import { WEEK_DAYS } from '@/core/number/days';
 import { needsPro } from '@/core/planners/locks';
 import { wishToRepeat } from '@/core/planners/wish';
 import type { Line } from '@/core/session/score';
+import { useReadiness } from '@/features/exam';
 import { useTranslation, type TFunction } from '@/i18n';
 import { useToday } from '@/platform/local-day';
 import { useIsPro } from '@/purchases';
-import { useLearner, useReadiness, useRecordsQuery, type DailyStat } from '@/records';
+import { useLearner, useRecordsQuery, type DailyStat } from '@/records';
 import { EmblemDisc } from '@/ui/art/emblem';
 import { UnitStamp } from '@/ui/art/seals';
 
