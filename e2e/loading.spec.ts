@@ -19,6 +19,13 @@ test('Home shows without the other screens, which are fetched until they come', 
   await expect(shown(page, 'readout')).toBeVisible();
 });
 
+test('no script needs a second try where nothing fails', async ({ page }) => {
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(60_000);
+  await page.goto('/free-play');
+  await expect(shown(page, 'readout')).toBeVisible();
+});
+
 test.describe('in Japanese', () => {
   test.use({ locale: 'ja-JP' });
 
