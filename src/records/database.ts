@@ -8,11 +8,11 @@ import migrations from './migrations/migrations';
 import { inOneTrip } from './one-trip';
 import { KEEP_JOURNAL, spendReserve } from './reserve';
 import { storageStatus } from './storage-status';
-import { isOutOfRoom, failureOf } from './failure';
+import { DamagedDatabaseError, isOutOfRoom, failureOf } from './failure';
 
 type Change = (tx: Transaction) => Promise<unknown>;
 
-/** The open database. One thing runs on it at a time, as overlapping transactions would fail. */
+/** The open database. All start in turn. Reads may overlap, and a write runs alone. */
 export interface Records {
   read<T>(query: (db: Database) => Promise<T>): Promise<T>;
   /** All or nothing. On a full disk, `change` runs a second time. */
@@ -50,18 +50,29 @@ async function writeOrSpendReserve(db: Database, change: Change): Promise<void> 
 export async function openRecords(onDamage: () => void): Promise<Records> {
   const db = await openCurrentFile();
   const queue = new PQueue({ concurrency: 1 });
-  queue.on('error', (error) => {
-    if (failureOf(error) !== 'damaged') return;
+  const reads = new PQueue();
+  function stopIfDamaged(error: unknown): void {
+    if (failureOf(error) !== 'damaged' || queue.isPaused) return;
     // Writing on could only spread the damage.
     queue.pause();
     onDamage();
-  });
+  }
+  queue.on('error', stopIfDamaged);
+  reads.on('error', stopIfDamaged);
   let writeCount = 0;
   return {
-    read: (query) => queue.add(() => query(db)),
+    async read(query) {
+      // Wrapped, so that the queue does not wait for it.
+      const { result } = await queue.add(() => ({ result: reads.add(() => query(db)) }));
+      return result;
+    },
     write(change) {
       writeCount++;
-      return queue.add(() => writeOrSpendReserve(db, change));
+      return queue.add(async () => {
+        await reads.onIdle();
+        if (queue.isPaused) throw new DamagedDatabaseError();
+        await writeOrSpendReserve(db, change);
+      });
     },
     writeCount: () => writeCount,
   };
