@@ -11,15 +11,16 @@ import { useLearner, useOpenRecords, type Records } from '@/records';
 import { readingAtHand } from '../chain/read-ahead';
 import { SessionRunner } from './session-runner';
 
-type Sample = 'problem' | 'mistake' | 'today';
+type Sample = 'problem' | 'mistake' | 'today' | 'guided';
 
-const GRADED = { kind: 'graded', grade: 10, mode: 'mitori', style: 'plain' } as const;
+const GRADED = { kind: 'graded', grade: 10, mode: 'mitori' } as const;
 const ignore = async (): Promise<void> => undefined;
 
 function sessionOf(sample: Sample, records: Records, learnerId: string): Session | undefined {
   const history = sample === 'today' ? readingAtHand(records, learnerId)?.history : undefined;
   const course = history?.start && takeStock(history, localDateOf(Date.now()), false);
-  const plan = planNext(course ? { kind: 'today' } : GRADED, [], { course }, seededRandom(0));
+  const graded = { ...GRADED, style: sample === 'guided' ? sample : 'plain' } as const;
+  const plan = planNext(course ? { kind: 'today' } : graded, [], { course }, seededRandom(0));
   if (!plan) return undefined;
   return sample === 'mistake' ? answer(moveBeads(restore(plan), { value: '1' })) : restore(plan);
 }

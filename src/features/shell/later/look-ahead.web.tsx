@@ -12,6 +12,7 @@ const SCENES = [
   <SelectScreen key="select" discipline="abacus" />,
   <SampleSession key="mistake" of="mistake" />,
   <SampleSession key="today" of="today" />,
+  <SampleSession key="guided" of="guided" />,
 ];
 
 /** Where no bead is moving and no clock is running. */
