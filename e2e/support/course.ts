@@ -15,11 +15,11 @@ export function inHand(page: Page): Promise<string> {
     .getAttribute('data-testid');
 }
 
-/** Taps whichever bead the hand is on, until it points at Check. */
+/** Taps whichever bead the hand is on, until it points at Check or the keys come. */
 export async function followHand(page: Page) {
-  const pointed = shown(page, /^cue-|^pointing-hand$/).first();
+  const pointed = shown(page, /^cue-|^pointing-hand$|^key-point$/).first();
   for (;;) {
-    const [, rod, bead] = (await pointed.getAttribute('data-testid')).split('-');
+    const [, rod, bead] = /^cue-(-?\d+)-(.+)/.exec(await pointed.getAttribute('data-testid')) ?? [];
     if (!bead) return;
     await tapBead(page, Number(rod), bead);
     await shown(page, `cue-${rod}-${bead}`)

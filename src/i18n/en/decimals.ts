@@ -28,15 +28,15 @@ export const decimals = {
   complement: 'Make 9s, and 10 last.',
   reads: '{{beads}} reads {{quantity}}.',
   typeIt: 'Type the answer.',
-  typeMissing: 'Type minus what is missing.',
+  typeMissing: 'Type the minus first.',
   onePast: 'Work one digit past that.',
   notes: {
-    countRule: { lead: 'Count whole digits.', detail: 'Zeros just after “0.” count backwards.' },
+    countRule: { lead: 'Count whole digits.', detail: 'Zeros after “0.” count −1.' },
     onesRule: { lead: 'Count only the divisor’s digits.', detail: 'Then add 1.' },
     halfUp: { lead: 'Next digit 5 or more?', detail: 'Round up. Otherwise down.' },
     stillOwing: { lead: 'The 1 never came back.', detail: 'We are below zero.' },
     noZeros: { lead: 'It comes out exactly.', detail: 'On paper, add no zeros.' },
-    commas: { lead: 'On paper, write the commas too.', detail: 'Examiners look for them.' },
+    commas: { lead: 'Write the commas too.', detail: 'A real paper needs them.' },
   },
   seen: {
     work: 'Your work came to {{quantity}}.',
