@@ -63,7 +63,6 @@ function tokensOf(task: Task, isAnswered: boolean): Token[] {
     case 'mul':
     case 'div':
       return [
-        ...(task.isYen ? [{ text: '¥' }] : []),
         ...digitTokens(
           task.operands[0],
           writeAmount(task, task.operands[0]),
