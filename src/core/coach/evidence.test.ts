@@ -154,6 +154,11 @@ test.each([
   expect(masteryOf(rowsOf(marks), ['ten+8']).standing).toBe(standing);
 });
 
+test('a standing counts only the last sixty tries', () => {
+  const record = rowsOf(`${'o'.repeat(59)}xxx`);
+  expect(masteryOf(record, ['ten+8'])).toMatchObject({ tries: 60, slips: 1 });
+});
+
 test('one digit that keeps slipping is not hidden by the others', () => {
   const record = range(1, 3).flatMap(() => [...rowsOf('x'), ...rowsOf('o'.repeat(15), 'ten+9')]);
   expect([slippingSkills(record), weakTechnique(record)]).toEqual([['ten+8'], 'ten']);

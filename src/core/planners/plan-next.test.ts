@@ -132,6 +132,8 @@ test.each([
   [flash(1, 3, 900), true],
   [{ kind: 'dan', dan: 1 }, true],
   [{ kind: 'drill', technique: 'across100' }, false],
+  [{ kind: 'unit', unit: 'five-add-4' }, false],
+  [{ kind: 'unit', unit: 'rounding' }, true],
 ])('%j needs Pro: %s', (source, expected) => {
   expect(needsPro(source)).toBe(expected);
 });

@@ -19,12 +19,21 @@ test.each([
   [[[19, 40]], 'nearly', [9, 14, 14], { mode: 'mitori', need: 'speed' }],
   // Exactly the pass mark is a toss of a coin.
   [[undefined, [14, 15]], 'nearly', [14, 10, 14], { mode: 'mul', need: 'accuracy' }],
+  // Eight is four fifths of the pass mark.
+  [[[11, 15]], 'nearly', [8, 14, 14], { mode: 'mitori', need: 'accuracy' }],
+  [[[10, 15]], 'notYet', [7, 14, 14], { mode: 'mitori', need: 'accuracy' }],
   [[undefined, undefined, [8, 30]], 'notYet', [14, 14, 5], { mode: 'div', need: 'accuracy' }],
   [Array(3).fill([20, 10]), 'ready', [15, 15, 15], undefined],
 ])('where every subject must pass, %j is %s', (forms, verdict, points, focus) => {
   const readiness = readinessFor(examOf('zenshuren', 8), worked(graded(8), ...forms));
   expect(readiness).toMatchObject({ verdict, focus });
   expect(readiness.scores.map((score) => score.points)).toEqual(points);
+});
+
+test('poor work is forgotten once forty answers have come since', () => {
+  const [good, poor] = [worked(graded(8)), worked(graded(8), [2, 90])];
+  const verdictAfter = (...work) => readinessFor(examOf('zenshuren', 8), work.flat()).verdict;
+  expect([verdictAfter(good, poor), verdictAfter(good, good, poor)]).toEqual(['notYet', 'ready']);
 });
 
 test('where only the total counts, two strong subjects carry a weak one', () => {

@@ -184,3 +184,20 @@ test('a grade’s best is out of ten, so the few problems that Today sets are no
   await practise(gradedWish(), 'ooxxxxxxxx');
   expect(await gradeBests(records, learnerId, 10)).toEqual({ mitori: 2 });
 });
+
+test('guided work sets no best', async () => {
+  await practise(gradedWish('mul'), 'ooxxxxxxxx');
+  await practise(gradedWish('mul', 'guided'), 'oooooooooo');
+  expect(await gradeBests(records, learnerId, 10)).toEqual({ mul: 2 });
+});
+
+test('a retry counts among a day’s problems, but not among its first tries', async () => {
+  await practise(gradedWish(), 'ooooooxxxx', { id: 'first' });
+  await practise({ kind: 'retry', sessionId: 'first' }, 'ooox');
+  expect((await loadOverview(records, learnerId, TODAY)).days.at(-1)).toMatchObject({
+    problems: 14,
+    correct: 9,
+    firstTries: 10,
+    firstTryCorrect: 6,
+  });
+});

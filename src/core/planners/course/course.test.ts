@@ -19,6 +19,7 @@ import { placedStart } from './placement';
 import { startFromRecords } from './start';
 import { keyOf, stonesOf } from './stones';
 import { takeStock } from './take-stock';
+import { nextStep } from './unit';
 
 const TODAY = { kind: 'today' };
 const PLUS_4 = { kind: 'unit', unit: 'five-add-4' };
@@ -132,6 +133,58 @@ describe('a unit', () => {
     child.history.skills = [];
     child.day = 2;
     expect(child.begin()).toMatchObject({ unit: 'five-add-4', verdict: 'passed' });
+  });
+
+  test.each([
+    [3, 'learnt'],
+    [4, 'passed'],
+  ])('with %i misses in its last thirty answers is %s by a clean review', (misses, verdict) => {
+    const child = learner();
+    child.follow(PLUS_4);
+    const { rounds } = child.history;
+    const struggle = { ...rounds.at(-1), verdict: 'missed', asked: 16, credited: 16 - misses };
+    child.history = { ...child.history, rounds: [struggle, ...rounds] };
+    child.day = 2;
+    expect(child.begin()).toMatchObject({ step: 'review', credited: 4, verdict });
+  });
+
+  test.each([
+    [3, 'alone'],
+    [4, 'teach'],
+  ])('that was left halfway goes on after %i days with the step %s', (days, step) => {
+    const child = learner({ start: startOf('five-add-4') });
+    child.begin();
+    child.day += days;
+    expect(child.plan().source).toEqual({ ...PLUS_4, step });
+  });
+
+  test('that keeps being missed is put aside for the next day too', () => {
+    const child = learner();
+    const stepOn = (day) => {
+      child.day = day;
+      return nextStep(unitOf('five-add-4'), child.record())?.step;
+    };
+    child.follow(PLUS_4, () => 'wrong');
+    expect([1, 2].map(stepOn)).toEqual([undefined, 'teach']);
+    child.follow(PLUS_4, () => 'wrong');
+    expect([3, 4].map(stepOn)).toEqual([undefined, 'teach']);
+  });
+
+  test('waits no more than three days for a review until it is learnt', () => {
+    const review = { unit: 'five-add-4', step: 'review', verdict: 'passed' };
+    const rounds = [1, 2, 5].map((day) => ({ ...review, localDate: dateOf(day) }));
+    const history = { ...NO_HISTORY, passed: ['five-add-4'], rounds };
+    expect([7, 8].map((day) => takeStock(history, dateOf(day), true).due)).toEqual([
+      [],
+      ['five-add-4'],
+    ]);
+  });
+
+  test('is still reviewed after the date has been set back between two of its rounds', () => {
+    const child = learner();
+    for (child.day of [9, 1]) child.follow(PLUS_4);
+    child.day = 30;
+    expect(child.record().due).toEqual(['five-add-4']);
   });
 
   test('comes up for review at longer and longer intervals', () => {

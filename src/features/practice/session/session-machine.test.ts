@@ -197,6 +197,12 @@ describe('practice time', () => {
     expect(paper.current().stopwatch.activeMs).toBe(3 * MINUTE);
   });
 
+  test('of a paper is not lengthened by setting the clock back while away', async () => {
+    const paper = start(examWish());
+    await paper.goAway(-60 * MINUTE);
+    expect(timeLeftMs(paper.current())).toBe(7 * MINUTE);
+  });
+
   test('begins when a session that was opened unseen comes to the front', async () => {
     const session = run(restore(planOf(examWish())), false);
     await wait(60 * MINUTE);
