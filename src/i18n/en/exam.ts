@@ -1,7 +1,9 @@
+import type { Syllabus } from '@/core/syllabus/examinations';
+
 export const exam = {
   title: 'Grade {{grade}} · Mock exam',
   name: '{{body}} grade {{grade}}',
-  syllabus: { zenshuren: 'Zenshuren', nissho: 'Nissho' },
+  syllabus: { zenshuren: 'Zenshuren', nissho: 'Nissho' } satisfies Record<Syllabus, string>,
   subject: {
     mitori: 'Lists',
     mul: 'Multiply',

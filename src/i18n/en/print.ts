@@ -1,3 +1,5 @@
+import type { Syllabus } from '@/core/syllabus/examinations';
+
 export const print = {
   worksheets: 'Worksheets',
   grade: 'Grade',
@@ -15,7 +17,7 @@ export const print = {
   score: 'Score',
   answers: 'Answers',
   body: 'Modelled on',
-  bodies: { zenshuren: 'Zenshuren', nissho: 'Nissho' },
+  bodies: { zenshuren: 'Zenshuren', nissho: 'Nissho' } satisfies Record<Syllabus, string>,
   modelledOn: 'Modelled on the {{body}} papers, for practice. It is not official.',
   share: '{{problems}} problems, in about {{minutes}} minutes of the paper’s time',
   wholePaper: 'Whole paper: {{terms}}',

@@ -1,7 +1,7 @@
 import { GENERATED, span, storedPage, table } from '@test/generated-page';
 
 import { GRADES, MODES_OF } from '../grades';
-import { findSubject, papersOf } from '.';
+import { findSubject, papersOf, SYLLABUSES } from '.';
 import { fullMarks } from './paper';
 
 function sizeOf({ op, count, row, hasDecimals }) {
@@ -35,6 +35,29 @@ function papersTable(syllabus, discipline) {
   return table(['Grade', 'Lists', '×', '÷', 'Points an answer', 'Time', 'Pass'], rows);
 }
 
+const BODIES = {
+  zenshuren: {
+    title: 'Zenshuren (全珠連)',
+    rule: 'Each subject is a paper with its own clock, and every one must be passed.',
+  },
+  nissho: {
+    title: 'Nissho (日商 and 日珠連)',
+    rule: 'One paper holds every subject, and only the total counts.',
+  },
+};
+
+const sectionOn = ([syllabus, { title, rule }]) => `## ${title}
+
+${rule}
+
+### Abacus
+
+${papersTable(syllabus, 'abacus')}
+
+### Mental
+
+${papersTable(syllabus, 'mental')}`;
+
 const [flash] = papersOf({ syllabus: 'zenshuren', grade: 10, discipline: 'flash' });
 
 const PAGE = `# Mock examinations
@@ -45,29 +68,7 @@ The papers are modelled on two Japanese families and are not official. Their fig
 
 In the tables the bold number counts the problems, and sizes are lengths in digits: \`3·2\` is a three-digit by a two-digit factor, or a three-digit quotient and a two-digit divisor. "Minus" is how many terms are subtracted in a list that subtracts.
 
-## Zenshuren (全珠連)
-
-Each subject is a paper with its own clock, and every one must be passed.
-
-### Abacus
-
-${papersTable('zenshuren', 'abacus')}
-
-### Mental
-
-${papersTable('zenshuren', 'mental')}
-
-## Nissho (日商 and 日珠連)
-
-One paper holds every subject, and only the total counts.
-
-### Abacus
-
-${papersTable('nissho', 'abacus')}
-
-### Mental
-
-${papersTable('nissho', 'mental')}
+${Object.entries(BODIES).map(sectionOn).join('\n\n')}
 
 ## Flash
 
@@ -99,9 +100,17 @@ A projection takes the problems that there is time for at the child's pace, time
 
 ## Adding a body
 
-Write its \`PaperTable\` beside \`nissho.ts\` in \`src/core/syllabus/examinations\`, list it in \`index.ts\`, and name it in the \`exam\` and \`print\` catalogues.
+1. Write its \`PaperTable\` beside \`nissho.ts\` in \`src/core/syllabus/examinations\`, with \`ZENSHUREN.flash\` as its flash paper, and list it in \`index.ts\`. Records are stored under that name, so it never changes.
+2. Name it in both languages: in kana under \`exam.syllabus\`, and as it is printed under \`print.bodies\`. Run \`npm run fonts\`.
+3. Give it a heading in \`tables.test.ts\`, and run \`npm run docs:grades\`.
+
+The cover, worksheets, certificates, readiness and Today take it from there, and \`exam.test.ts\` checks its answers.
 `;
 
 test('docs/examinations.md shows the papers as they are', () => {
   expect(storedPage('examinations.md', PAGE)).toBe(PAGE);
+});
+
+test('the page has a section on every examining body', () => {
+  expect(Object.keys(BODIES)).toEqual(SYLLABUSES);
 });
