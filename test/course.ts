@@ -1,23 +1,13 @@
 import { plus } from '@/core/number/decimal';
-import { BEGINNER, startAt } from '@/core/planners/course/start';
+import { startAt } from '@/core/planners/course/start';
 import { answer } from '@/core/session/answering';
 import { itemOf, restore, withWork } from '@/core/session/session';
 import { unitOf } from '@/core/syllabus/course/units';
 import { solve } from '@/core/tasks/solution';
 import { answerOf } from '@/core/tasks/task';
 
+import { NO_HISTORY } from '../bench/support/course/school';
 import { traceThrough } from './attempts';
-
-export const NO_HISTORY = {
-  start: BEGINNER,
-  finished: [],
-  passed: [],
-  learnt: [],
-  passes: [],
-  rounds: [],
-  work: [],
-  skills: [],
-};
 
 /** The start that a parent gets by choosing a unit's id, or a grade. */
 export const startOf = (at: string | number) =>

@@ -1,7 +1,8 @@
-import { NO_HISTORY, startOf } from '@test/course';
+import { startOf } from '@test/course';
 import { answered, playedOut } from '@test/sample-records';
 import { solveExactly } from '@test/solve';
 
+import { NO_HISTORY } from '../../../bench/support/course/school';
 import { range } from '../number/counts';
 import { divide, isNegative, runningTotals } from '../number/decimal';
 import { seededRandom } from '../number/random';

@@ -1,6 +1,6 @@
-import { NO_HISTORY, playPlan, startOf } from '@test/course';
+import { playPlan, startOf } from '@test/course';
 
-import { dateOf, withSession } from '../../../../bench/support/course/school';
+import { dateOf, NO_HISTORY, withSession } from '../../../../bench/support/course/school';
 import { seededRandom } from '../../number/random';
 import { planSchema } from '../../session/plan';
 import { restore } from '../../session/session';
