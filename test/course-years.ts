@@ -9,7 +9,7 @@ import { evidenceOf } from '../src/core/coach/evidence';
 import { MINUTE_MS } from '../src/core/number/days';
 import { spentMs } from '../src/core/planners/course/pace';
 import { needsPro } from '../src/core/planners/locks';
-import { isPassed, linesOf } from '../src/core/session/score';
+import { isPassed, problemsIn } from '../src/core/session/score';
 import { isGatePassed } from '../src/core/syllabus/course/gates';
 import { PATH_UNITS } from '../src/core/syllabus/course/path';
 
@@ -96,9 +96,11 @@ for (const [name, traits] of Object.entries<Traits>(PUPILS)) {
     if (traits.habit) {
       test('a habit is worked on by the day after it is seen twice, and until it is gone', () => {
         const { fromDay } = traits.habit;
-        const fortnight = days.slice(fromDay - 1, fromDay + 13).map((day) => day.flatMap(linesOf));
-        const lostCarries = fortnight.flatMap((lines, at) =>
-          lines
+        const fortnight = days
+          .slice(fromDay - 1, fromDay + 13)
+          .map((day) => day.flatMap(problemsIn));
+        const lostCarries = fortnight.flatMap((problems, at) =>
+          problems
             .flatMap(({ item, attempt }) => evidenceOf(item, attempt))
             .filter(({ skill, slipKind }) => slipKind === 'carryMissed' && /^ten\+[89]/.test(skill))
             .map(({ skill }) => ({ skill, at })),
@@ -106,7 +108,9 @@ for (const [name, traits] of Object.entries<Traits>(PUPILS)) {
         const { at } = lostCarries.find(
           (slip) => lostCarries.find(({ skill }) => skill === slip.skill) !== slip,
         );
-        assert.ok(fortnight[at + 1].some((line) => line.item.help === 'guided' && hasHabit(line)));
+        assert.ok(
+          fortnight[at + 1].some((problem) => problem.item.help === 'guided' && hasHabit(problem)),
+        );
         assert.ok(school.pupil.lastHabitDay < fromDay + 30);
       });
     }

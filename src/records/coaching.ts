@@ -37,11 +37,11 @@ export function startCoach(
       hasDrawn = false;
       return;
     }
-    const { row, line } = next;
+    const { row, problem } = next;
     const coach = await loadCoach();
     let sightings: Sighting[];
     try {
-      sightings = line?.attempt ? coach.evidenceOf(line.item, line.attempt) : [];
+      sightings = problem?.attempt ? coach.evidenceOf(problem.item, problem.attempt) : [];
     } catch {
       failedIds.push(row.id);
       return wakeIn(BETWEEN_ATTEMPTS_MS);

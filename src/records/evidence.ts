@@ -4,7 +4,7 @@ import { habitsOf } from '@/core/coach/habits';
 import { ROWS_PER_SKILL, type SkillRecord } from '@/core/coach/mastery';
 import { SLIP_KINDS, type SlipKind } from '@/core/coach/slips';
 import { planSchema } from '@/core/session/plan';
-import type { Line } from '@/core/session/score';
+import type { Problem } from '@/core/session/score';
 import type { Skill } from '@/core/tasks/skills';
 
 import { attemptOfRow } from './chains';
@@ -96,7 +96,7 @@ export async function slipExample(
   records: Records,
   learnerId: string,
   skills: readonly Skill[],
-): Promise<Line | undefined> {
+): Promise<Problem | undefined> {
   const record = await skillRecord(records, learnerId, skills);
   for (const { skill, answeredAt } of record.filter(({ slips }) => slips > 0)) {
     const ids = sql`(select attemptId from evidence where learnerId = ${learnerId} and skill = ${skill} and answeredAt = ${answeredAt} and slips > 0)`;
@@ -104,16 +104,16 @@ export async function slipExample(
       records,
       and(inArray(attempts.id, ids), eq(attempts.isCorrect, false)),
     );
-    if (found?.line) return found.line;
+    if (found?.problem) return found.problem;
   }
   return undefined;
 }
 
-/** Its `line` is undefined if the row, or its plan, cannot be read. */
+/** Its `problem` is undefined if the row, or its plan, cannot be read. */
 export async function latestAttempt(
   records: Records,
   where: SQL | undefined,
-): Promise<{ row: typeof attempts.$inferSelect; line: Line | undefined } | undefined> {
+): Promise<{ row: typeof attempts.$inferSelect; problem: Problem | undefined } | undefined> {
   const found = await records.read((db) =>
     db
       .select({ row: attempts, plan: plans.plan })
@@ -128,5 +128,5 @@ export async function latestAttempt(
   const { row, plan } = found;
   const attempt = attemptOfRow(row);
   const item = readJson(planSchema, plan)?.items[row.order];
-  return { row, line: item && attempt && { item, attempt } };
+  return { row, problem: item && attempt && { item, attempt } };
 }

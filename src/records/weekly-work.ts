@@ -1,7 +1,7 @@
 import { and, between, count, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { daysBefore, WEEK_DAYS } from '@/core/number/days';
-import type { Line } from '@/core/session/score';
+import type { Problem } from '@/core/session/score';
 import { sourceSchema, type Source } from '@/core/session/source';
 
 import type { Records } from './database';
@@ -92,8 +92,8 @@ export async function latestMistake(
   records: Records,
   weeks: Weeks,
   sources: readonly Source[],
-): Promise<Line | undefined> {
+): Promise<Problem | undefined> {
   const ids = sql`(select ${sessions.id} from ${sessions} where ${isWithin(weeks, sources)})`;
   const isWrong = and(inArray(attempts.sessionId, ids), eq(attempts.isCorrect, false), isAnswered);
-  return (await latestAttempt(records, isWrong))?.line;
+  return (await latestAttempt(records, isWrong))?.problem;
 }

@@ -5,7 +5,7 @@ import type { Session } from './session';
 import { pointsOf } from './subjects';
 
 /** A problem as it was put, and its attempt if it has one. */
-export interface Line {
+export interface Problem {
   readonly item: Item;
   readonly attempt: Attempt | undefined;
 }
@@ -16,7 +16,7 @@ export interface Score {
   readonly total: number;
 }
 
-export function linesOf({ plan, attempts }: Session): Line[] {
+export function problemsIn({ plan, attempts }: Session): Problem[] {
   return plan.items
     .map((item, index) => {
       const attempt = attempts[index];
@@ -52,7 +52,7 @@ export function isPassed(session: Session): boolean {
  */
 export function mistakesOf(session: Session): Item[] {
   const blanksCount = isComplete(session) || session.plan.retryOf !== undefined;
-  return linesOf(session)
+  return problemsIn(session)
     .filter(({ attempt }) => (attempt ? !attempt.isCorrect : blanksCount))
     .map(({ item }) => item);
 }

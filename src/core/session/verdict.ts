@@ -2,7 +2,7 @@ import { isComplete, isPassed, scoreOf } from './score';
 import type { Session } from './session';
 import { pointsOf } from './subjects';
 
-export type Verdict =
+export type SessionVerdict =
   'perfect' | 'passed' | 'good' | 'nearly' | 'some' | 'none' | 'away' | 'stopped';
 
 /** Where there is no pass mark, this share right is good work. */
@@ -11,7 +11,7 @@ const GOOD_SHARE = 0.7;
 const NEAR_SHARE = 0.1;
 
 /** What can truly be said of a session that is over. Praise is only for what the score shows. */
-export function verdictOf(session: Session): Verdict {
+export function verdictOf(session: Session): SessionVerdict {
   if (!isComplete(session)) return session.ending === 'longBreak' ? 'away' : 'stopped';
   const { correct, total } = scoreOf(session);
   const { passScore } = session.plan.policy;

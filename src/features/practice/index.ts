@@ -1,6 +1,6 @@
 export { ChainRunner, type CoverProps, type ResultProps } from './chain/chain-runner';
 export { Lock } from './chain/lock';
-export { readingAtHand, ReadAhead } from './chain/read-ahead';
+export { snapshotAtHand, ReadAhead } from './chain/read-ahead';
 export { useCall } from './paper/use-call';
 export { PracticeScreen } from './practice-screen';
 export { MarkedSession } from './result/marked-session';

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Line } from '@/core/session/score';
+import type { Problem } from '@/core/session/score';
 import { TechniqueReport } from '@/features/drills';
 import { LearnerChoices } from '@/features/learners';
 import { WithReview } from '@/features/practice';
@@ -59,7 +59,7 @@ export function ProgressScreen(): ReactElement {
   );
 }
 
-function Report({ onReview }: { onReview: (line: Line) => void }): ReactElement {
+function Report({ onReview }: { onReview: (problem: Problem) => void }): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const { id } = useLearner();

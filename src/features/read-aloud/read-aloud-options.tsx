@@ -10,11 +10,11 @@ import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
 
 import { NoVoiceNote } from './no-voice-note';
-import { useReadingChoices } from './use-reading-choices';
+import { useReadAloudChoices } from './use-read-aloud-choices';
 
 export function ReadAloudOptions(): ReactElement {
   const { t } = useTranslation();
-  const { language, pace } = useReadingChoices();
+  const { language, pace } = useReadAloudChoices();
   const changeSettings = useChangeSettings();
   const hasVoice = useHasVoice(language);
   return (

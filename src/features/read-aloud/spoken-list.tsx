@@ -14,8 +14,8 @@ import { useLayout } from '@/ui/layout/use-layout';
 
 import { NoVoiceNote } from './no-voice-note';
 import { scriptOf } from './script';
-import { useReading } from './use-reading';
-import { useReadingChoices } from './use-reading-choices';
+import { useReadAloud } from './use-read-aloud';
+import { useReadAloudChoices } from './use-read-aloud-choices';
 
 interface SpokenListProps {
   terms: readonly Decimal[];
@@ -37,8 +37,12 @@ function Hearing({
   const { t } = useTranslation();
   const palette = usePalette();
   const { isShort } = useLayout();
-  const { language, pace } = useReadingChoices();
-  const { status, position } = useReading(scriptOf(terms, language), { language, pace, isPaused });
+  const { language, pace } = useReadAloudChoices();
+  const { status, position } = useReadAloud(scriptOf(terms, language), {
+    language,
+    pace,
+    isPaused,
+  });
   const [isWritten, setWritten] = useState(false);
 
   if (status === 'noVoice' || isWritten) {

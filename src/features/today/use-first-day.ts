@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { BEGINNER, startFromRecords } from '@/core/planners/course/start';
-import { readingAtHand } from '@/features/practice';
+import { snapshotAtHand } from '@/features/practice';
 import { coursePlace, skillRecord, useLearner, useOpenRecords, useSetStart } from '@/records';
 
 interface FirstDay {
@@ -17,7 +17,7 @@ export function useFirstDay(): FirstDay {
   const { showBoundary } = useErrorBoundary();
   const setStart = useSetStart(id);
   const [state, setState] = useState<FirstDay['state']>(() =>
-    readingAtHand(records, id)?.history?.start ? 'placed' : 'reading',
+    snapshotAtHand(records, id)?.history?.start ? 'placed' : 'reading',
   );
 
   const findStart = useEffectEvent(async (): Promise<FirstDay['state']> => {

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Line } from '@/core/session/score';
+import type { Problem } from '@/core/session/score';
 import { answerOf, writeAmount, writeTask } from '@/core/tasks/task';
 import { useTranslation } from '@/i18n';
 
@@ -17,11 +17,11 @@ const WIDTH_A_FIGURE = 11;
 
 /** A problem with its mark and answer. A wrong one opens its review. */
 export function MarkedLine({
-  line: { item, attempt },
+  problem: { item, attempt },
   number,
   onReview,
 }: {
-  line: Line;
+  problem: Problem;
   /** As it stood on its paper. */
   number?: number;
   onReview: () => void;

@@ -1,19 +1,19 @@
 import { sum } from '../../number/counts';
 import { kindsOf, type Account, type SlipKind } from '../slips';
 import { COST } from './costs';
-import { reading, type Reading, type Spot } from './readings';
+import { interpretation, type Interpretation, type Spot } from './interpretations';
 import type { Track } from './track';
 
 /** How far a child has come through a method. */
 export interface Progress {
   readonly key: string;
-  /** Grows with every reading that takes no move. */
+  /** Grows with every interpretation that takes no move. */
   readonly rank: number;
 }
 
-/** A reading, and where it leaves the child. With no `next` the work is over. */
+/** An interpretation, and where it leaves the child. With no `next` the work is over. */
 export interface Lead<State> {
-  readonly reading: Reading;
+  readonly interpretation: Interpretation;
   readonly next?: State;
 }
 
@@ -25,11 +25,11 @@ export interface Method<State extends Progress> {
 }
 
 export interface Alignment {
-  /** The likeliest readings of the whole trace, in order. */
-  readonly best: readonly Reading[];
+  /** The likeliest interpretations of the whole trace, in order. */
+  readonly best: readonly Interpretation[];
   readonly cost: number;
-  /** Every reading that was weighed, with the chance that it is what happened. */
-  readonly chances: readonly { readonly reading: Reading; readonly chance: number }[];
+  /** Every interpretation that was weighed, with the chance that it is what happened. */
+  readonly chances: readonly { readonly interpretation: Interpretation; readonly chance: number }[];
 }
 
 interface Node<State> {
@@ -49,7 +49,7 @@ interface Node<State> {
 interface Edge<State> {
   readonly source: Node<State>;
   readonly target: Node<State>;
-  readonly reading: Reading;
+  readonly interpretation: Interpretation;
   readonly odds: number;
 }
 
@@ -66,15 +66,15 @@ export function align<State extends Progress>(track: Track, method: Method<State
 
   start.oddsBefore = end.oddsAfter = 1;
   for (const { source, target, odds } of edges) target.oddsBefore += source.oddsBefore * odds;
-  const chances = edges.reverse().map(({ source, target, reading: read, odds }) => {
+  const chances = edges.reverse().map(({ source, target, interpretation: idea, odds }) => {
     source.oddsAfter += odds * target.oddsAfter;
     return {
-      reading: read,
+      interpretation: idea,
       chance: (source.oddsBefore * odds * target.oddsAfter) / end.oddsBefore,
     };
   });
-  const best: Reading[] = [];
-  for (let edge = end.via; edge; edge = edge.source.via) best.unshift(edge.reading);
+  const best: Interpretation[] = [];
+  for (let edge = end.via; edge; edge = edge.source.via) best.unshift(edge.interpretation);
   return { best: best.filter(({ entries }) => entries.length > 0), cost: end.cost, chances };
 }
 
@@ -104,14 +104,14 @@ function search<State extends Progress>(
   const limitAt = (moment: number): number => (least[moment] ?? 0) + BEAM;
   const pauseCosts = pauseCostsOf(track);
 
-  function costsOf({ from, to, accounts }: Reading, habits: readonly SlipKind[]): number[] {
+  function costsOf({ from, to, accounts }: Interpretation, habits: readonly SlipKind[]): number[] {
     const pause = to > from ? (pauseCosts[to] ?? 0) : 0;
     return accounts.map((account) => pause + costWith(habits, account));
   }
 
-  function follow(source: Node<State>, { reading: read, next }: Lead<State>): void {
-    const { to, accounts } = read;
-    const costs = costsOf(read, source.habits);
+  function follow(source: Node<State>, { interpretation: idea, next }: Lead<State>): void {
+    const { to, accounts } = idea;
+    const costs = costsOf(idea, source.habits);
     const own = Math.min(...costs);
     const cost = source.cost + own;
     if (next ? cost > limitAt(to) : to < track.last) return;
@@ -122,7 +122,12 @@ function search<State extends Progress>(
       known.set(`${to} ${next?.key}`, target);
       open.push(target);
     }
-    const edge = { source, target, reading: read, odds: sum(costs.map((each) => Math.exp(-each))) };
+    const edge = {
+      source,
+      target,
+      interpretation: idea,
+      odds: sum(costs.map((each) => Math.exp(-each))),
+    };
     source.edges.push(edge);
     if (cost >= target.cost) return;
     target.cost = cost;
@@ -139,9 +144,9 @@ function search<State extends Progress>(
     const key = `${at} ${state?.key} ${cost}`;
     if (!state || scouted.has(key)) return;
     scouted.add(key);
-    for (const { reading: read, next } of method.leadsFrom(state, { at, budget: () => 0 })) {
-      if (next && read.verdict === 'right')
-        scout(next, read.to, cost + Math.min(...costsOf(read, [])));
+    for (const { interpretation: idea, next } of method.leadsFrom(state, { at, budget: () => 0 })) {
+      if (next && idea.verdict === 'right')
+        scout(next, idea.to, cost + Math.min(...costsOf(idea, [])));
     }
   }
 
@@ -157,7 +162,10 @@ function search<State extends Progress>(
 
     const spent = cost - (habits.length > 0 ? COST.habit : 0);
     for (const to of track.reached(at, 0n))
-      follow(node, { reading: reading([at, to], [], 'right', COST.detour), next: state });
+      follow(node, {
+        interpretation: interpretation([at, to], [], 'right', COST.detour),
+        next: state,
+      });
     const spot = { at, budget: (to: number) => limitAt(to) - spent };
     for (const lead of method.leadsFrom(state, spot)) follow(node, lead);
   }

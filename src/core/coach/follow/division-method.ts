@@ -13,13 +13,13 @@ import type { Lead, Method, Progress } from './align';
 import { COST } from './costs';
 import {
   dearer,
-  reading,
+  interpretation,
   skipping,
   withNoRightMove,
-  type Reader,
-  type Reading,
+  type Interpreter,
+  type Interpretation,
   type Spot,
-} from './readings';
+} from './interpretations';
 import { remembered } from './remembered';
 
 /** The quotient digit in hand. */
@@ -65,12 +65,12 @@ function stateOf({ stage, placed, lastPlace, digit }: Standpoint): State {
 
 /** Division, whose steps depend on the child's own remainders and guesses. */
 export function divisionMethod(
-  reader: Reader,
+  interpreter: Interpreter,
   [dividend, divisor]: readonly [Decimal, Decimal],
   properEntries: readonly Entry[],
   { isCorrect, areBeadsAnswer }: { isCorrect: boolean; areBeadsAnswer: boolean },
 ): Method<State> {
-  const { track } = reader;
+  const { track } = interpreter;
   const lowestPlace = Math.min(0, properEntries.at(-1)?.places?.[0] ?? 0);
   const leastShare = track.countOf(divisor, lowestPlace);
   const offset = quotientOffset(divisor);
@@ -87,13 +87,13 @@ export function divisionMethod(
       };
     },
   );
-  const lead = (read: Reading, next: Standpoint): Lead<State> => ({
-    reading: read,
+  const lead = (idea: Interpretation, next: Standpoint): Lead<State> => ({
+    interpretation: idea,
     next: stateOf(next),
   });
-  const anyhow = (entries: Entry[], spot: Spot): Reading[] => [
-    ...reader.right(entries, spot),
-    ...reader.wrong(entries, spot),
+  const anyhow = (entries: Entry[], spot: Spot): Interpretation[] => [
+    ...interpreter.right(entries, spot),
+    ...interpreter.wrong(entries, spot),
   ];
 
   /** Each single digit that the next few moves add to one rod. */
@@ -115,10 +115,10 @@ export function divisionMethod(
     const share = remainder / leastShare;
     const place = lowestPlace + digitCount(`${share}` as Decimal) - 1;
     const hasRightDigit = share > 0n && place < state.lastPlace;
-    const begin = (read: Reading, digit: Omit<Digit, 'taken'>): Lead<State> =>
-      lead(read, {
+    const begin = (idea: Interpretation, digit: Omit<Digit, 'taken'>): Lead<State> =>
+      lead(idea, {
         ...state,
-        placed: state.placed + track.totalAt(read.to) - track.totalAt(at),
+        placed: state.placed + track.totalAt(idea.to) - track.totalAt(at),
         digit: { ...digit, taken: 0 },
       });
     const leads: Lead<State>[] = [];
@@ -131,7 +131,7 @@ export function divisionMethod(
         const entry = ways.estimate('0', () => value);
         const cost = hasRightDigit ? COST.wildGuess + COST.uncorrected : COST.noRightDigit;
         leads.push(
-          begin(reading([at, to], [entry], 'unjudged', cost), {
+          begin(interpretation([at, to], [entry], 'unjudged', cost), {
             ways,
             place: own,
             value,
@@ -140,35 +140,39 @@ export function divisionMethod(
         );
       }
     }
-    if (!hasRightDigit) return [...leads, { reading: reading([at, at], [], 'unjudged', 0) }];
+    if (!hasRightDigit)
+      return [...leads, { interpretation: interpretation([at, at], [], 'unjudged', 0) }];
 
     const ways = waysFor(place, state.stage);
     const entry = ways.estimate(track.decimalOf(remainder), RIGHT_AT_ONCE);
     const right = Number(entry.amount);
     const digit = { ways, place, right };
-    leads.push(...anyhow([entry], spot).map((read) => begin(read, { ...digit, value: right })), {
-      reading: skipping([entry], at),
+    leads.push(...anyhow([entry], spot).map((idea) => begin(idea, { ...digit, value: right })), {
+      interpretation: skipping([entry], at),
     });
     for (const { to, value, place: own } of digitsSet(at)) {
       const rodsOff = own - place;
       if (value === right || Math.abs(rodsOff) > MOST_RODS_OFF) continue;
       const guess = [{ ...entry, amount: `${value}` as const }];
       const cost = guessCost(entry, value);
-      const read =
+      const idea =
         rodsOff === 0
-          ? reading([at, to], guess, 'unjudged', cost)
-          : reading([at, to], guess, 'wrong', cost + COST.wrongRod, { kind: 'wrongRod', rodsOff });
-      leads.push(begin(read, { ...digit, value }));
+          ? interpretation([at, to], guess, 'unjudged', cost)
+          : interpretation([at, to], guess, 'wrong', cost + COST.wrongRod, {
+              kind: 'wrongRod',
+              rodsOff,
+            });
+      leads.push(begin(idea, { ...digit, value }));
     }
 
     // The right digit and the right remainder are right, however they were come by.
     const whole = [entry, ...ways.divisorPlaces.map((each) => ways.product(right, each))];
-    const placed = state.placed + reader.countOf([entry]);
-    for (const to of track.reached(at, reader.countOf(whole))) {
+    const placed = state.placed + interpreter.countOf([entry]);
+    for (const to of track.reached(at, interpreter.countOf(whole))) {
       const { strokes } = track.stretch(at, to);
       const cost = Math.min(COST.mostForOwnWay, COST.inHead + strokes * COST.eachOwnStroke);
       leads.push(
-        lead(reading([at, to], whole, 'right', cost), {
+        lead(interpretation([at, to], whole, 'right', cost), {
           stage: state.stage + 1,
           placed,
           lastPlace: place,
@@ -180,7 +184,8 @@ export function divisionMethod(
 
   function isProper({ stage }: State, at: number): boolean {
     return (
-      track.totalAt(at) === reader.countOf(properEntries.filter((entry) => entry.stage < stage))
+      track.totalAt(at) ===
+      interpreter.countOf(properEntries.filter((entry) => entry.stage < stage))
     );
   }
 
@@ -188,28 +193,34 @@ export function divisionMethod(
     const { at } = spot;
     const { ways, value, right, taken, owed } = digit;
     const remainder = track.totalAt(at) - state.placed;
-    const goOn = (read: Reading, change: Partial<Digit>, placed = state.placed): Lead<State> =>
-      lead(read, { ...state, placed, digit: { ...digit, owed: undefined, ...change } });
-    const fits = (entries: Entry[]): boolean => remainder + reader.countOf(entries) >= 0n;
-    const attempts = (entries: Entry[]): Reading[] =>
+    const goOn = (
+      idea: Interpretation,
+      change: Partial<Digit>,
+      placed = state.placed,
+    ): Lead<State> =>
+      lead(idea, { ...state, placed, digit: { ...digit, owed: undefined, ...change } });
+    const fits = (entries: Entry[]): boolean => remainder + interpreter.countOf(entries) >= 0n;
+    const attempts = (entries: Entry[]): Interpretation[] =>
       fits(entries) ? anyhow(entries, spot) : anyhow(entries, spot).map(withNoRightMove);
-    if (owed) return attempts([owed]).map((read) => goOn(read, {}));
+    if (owed) return attempts([owed]).map((idea) => goOn(idea, {}));
 
-    const one = reader.countOf([ways.raise]);
+    const one = interpreter.countOf([ways.raise]);
     const next = ways.divisorPlaces[taken];
     if (next === undefined) {
       const goesAgain = fits([ways.takeAgain]);
       const done = { stage: state.stage + 1, placed: state.placed, lastPlace: digit.place };
       const closing =
         goesAgain && value < (right ?? 0)
-          ? reading([at, at], [ways.raise], 'wrong', COST.uncorrected, { kind: 'digitTooSmall' })
-          : reading([at, at], [], 'right', 0);
-      const raises = (value < 9 ? reader.right([ways.raise], spot) : []).map((read) =>
+          ? interpretation([at, at], [ways.raise], 'wrong', COST.uncorrected, {
+              kind: 'digitTooSmall',
+            })
+          : interpretation([at, at], [], 'right', 0);
+      const raises = (value < 9 ? interpreter.right([ways.raise], spot) : []).map((idea) =>
         goesAgain
-          ? dearer(read, COST.neededCorrection)
-          : reading(
-              [at, read.to],
-              read.entries,
+          ? dearer(idea, COST.neededCorrection)
+          : interpretation(
+              [at, idea.to],
+              idea.entries,
               'wrong',
               COST.needlessCorrection + COST.uncorrected,
               { kind: 'digitTooBig' },
@@ -217,8 +228,8 @@ export function divisionMethod(
       );
       return [
         lead(closing, done),
-        ...raises.map((read) =>
-          goOn(read, { value: value + 1, owed: ways.takeAgain }, state.placed + one),
+        ...raises.map((idea) =>
+          goOn(idea, { value: value + 1, owed: ways.takeAgain }, state.placed + one),
         ),
       ];
     }
@@ -228,30 +239,32 @@ export function divisionMethod(
     const giveBack = taken > 0 ? ways.giveBack(next) : undefined;
     const isTooBig = value > (right ?? 9);
     const lowering = fits(products) ? COST.needlessCorrection : COST.neededCorrection;
-    const leads = (value > 1 ? reader.right([lower], spot) : []).map((read) =>
-      goOn(dearer(read, lowering), { value: value - 1, owed: giveBack }, state.placed - one),
+    const leads = (value > 1 ? interpreter.right([lower], spot) : []).map((idea) =>
+      goOn(dearer(idea, lowering), { value: value - 1, owed: giveBack }, state.placed - one),
     );
     // A correction may be made by several at once, or be given back first.
     const correction = giveBack ? [lower, giveBack] : [lower];
-    const once = reader.countOf(correction);
+    const once = interpreter.countOf(correction);
     for (let by = giveBack ? 1 : 2; by < value; by++) {
       if (track.reached(at, BigInt(by) * once).length === 0) continue;
       const entries = range(1, by).flatMap(() => correction);
-      for (const read of reader.right(entries, spot))
+      for (const idea of interpreter.right(entries, spot))
         leads.push(
-          goOn(dearer(read, lowering), { value: value - by }, state.placed - BigInt(by) * one),
+          goOn(dearer(idea, lowering), { value: value - by }, state.placed - BigInt(by) * one),
         );
     }
 
     if (isTooBig && !fits(products.slice(0, 1))) {
-      const kept = reading([at, at], [lower], 'wrong', COST.uncorrected, { kind: 'digitTooBig' });
+      const kept = interpretation([at, at], [lower], 'wrong', COST.uncorrected, {
+        kind: 'digitTooBig',
+      });
       return [...leads, goOn(kept, { right: undefined })];
     }
     return [
       ...leads,
-      ...attempts(products.slice(0, 1)).map((read) => goOn(read, { taken: taken + 1 })),
+      ...attempts(products.slice(0, 1)).map((idea) => goOn(idea, { taken: taken + 1 })),
       ...(taken === 0 && products.length > 1 && fits(products) ? anyhow(products, spot) : []).map(
-        (read) => goOn(read, { taken: ways.divisorPlaces.length }),
+        (idea) => goOn(idea, { taken: ways.divisorPlaces.length }),
       ),
     ];
   }
@@ -262,18 +275,22 @@ export function divisionMethod(
       const { at } = spot;
       const { stage, digit } = state;
       if (at === track.last && !areBeadsAnswer)
-        return [{ reading: reading([at, at], [], 'unjudged', 0) }];
+        return [{ interpretation: interpretation([at, at], [], 'unjudged', 0) }];
       if (digit) return takeProducts(state, digit, spot);
 
       const left = properEntries.filter((entry) => entry.stage >= stage);
-      const rest = reader.rest(left, at, isCorrect || !isProper(state, at) ? 'unjudged' : 'wrong');
+      const rest = interpreter.rest(
+        left,
+        at,
+        isCorrect || !isProper(state, at) ? 'unjudged' : 'wrong',
+      );
       if (stage > 0)
         return [
-          ...(left.length > 0 || isCorrect ? [{ reading: rest }] : []),
+          ...(left.length > 0 || isCorrect ? [{ interpretation: rest }] : []),
           ...chooseDigit(state, spot),
         ];
       const set = anyhow([dividendEntry(dividend)], spot).filter(({ to }) => to > at);
-      return [{ reading: rest }, ...set.map((read) => lead(read, { ...state, stage: 1 }))];
+      return [{ interpretation: rest }, ...set.map((idea) => lead(idea, { ...state, stage: 1 }))];
     },
   };
 }

@@ -9,7 +9,7 @@ import { align } from './align';
 import { COST } from './costs';
 import { divisionMethod } from './division-method';
 import { lineOf, linesOf, type Line } from './lines';
-import { readerOf } from './readings';
+import { interpreterOf } from './interpretations';
 import { sumMethod } from './sum-method';
 import { trackOf } from './track';
 
@@ -35,15 +35,19 @@ export function followMoments(
   // A product that ends in 0 moves no bead on its last rod, though another guess would.
   const lowest = shift(1, Math.min(...entries.map(({ rod }) => rod)));
   const track = trackOf(moments, [...entries.map(changeOf), ...task.operands, lowest]);
-  const reader = readerOf(track);
+  const interpreter = interpreterOf(track);
 
   if (task.op === 'div') {
-    const method = divisionMethod(reader, task.operands, entries, { isCorrect, areBeadsAnswer });
+    const method = divisionMethod(interpreter, task.operands, entries, {
+      isCorrect,
+      areBeadsAnswer,
+    });
     return linesOf(align(track, method), track);
   }
-  const proper = align(track, sumMethod(reader, entries, areBeadsAnswer));
+  const proper = align(track, sumMethod(interpreter, entries, areBeadsAnswer));
   const order = likeliestOrder(entries, moments);
-  const other = order === entries ? proper : align(track, sumMethod(reader, order, areBeadsAnswer));
+  const other =
+    order === entries ? proper : align(track, sumMethod(interpreter, order, areBeadsAnswer));
   return linesOf(other.cost + COST.otherOrder < proper.cost ? other : proper, track);
 }
 

@@ -6,7 +6,7 @@ import { changeOf, type Entry } from '../../tasks/entry';
 import { kindsOf, type Slip, type SlipKind } from '../slips';
 import type { Alignment } from './align';
 import { mayBePutDown } from './put-down';
-import type { Reading, Verdict } from './readings';
+import type { Interpretation, LineVerdict } from './interpretations';
 import type { Track } from './track';
 
 /** One step of the child's work, marked from the total that they had. */
@@ -19,7 +19,7 @@ export interface Line {
   readonly after: Decimal;
   /** What the entries make of `before`. */
   readonly expected: Decimal;
-  readonly verdict: Verdict;
+  readonly verdict: LineVerdict;
   /** The likeliest account of a wrong line. Empty if its slip could not be placed. */
   readonly slips: readonly Slip[];
   /** The kinds among them that the moves leave no doubt of. */
@@ -42,45 +42,49 @@ export function lineOf(entries: readonly Entry[], moments: readonly Moment[]): L
   return { entries, moments, before, after, expected, verdict, ...NO_SLIPS };
 }
 
-/** The best reading of a trace, less whatever another reading throws into doubt. */
+/** The best interpretation of a trace, less whatever another interpretation throws into doubt. */
 export function linesOf({ best, chances }: Alignment, track: Track): Line[] {
   const { moments } = track;
   // Where setting the answer would make the same moves, no step is known to have been tried.
   const isBare = best.flatMap(({ entries }) => entries).length > 1 && mayBePutDown(track);
   const wrongs = chances.filter(
-    ({ reading, chance }) => reading.verdict === 'wrong' && chance > 1e-4,
+    ({ interpretation, chance }) => interpretation.verdict === 'wrong' && chance > 1e-4,
   );
-  const blaming = ({ entries }: Reading): Alignment['chances'] =>
-    wrongs.filter(({ reading }) => isPlaced(reading) && isSameStep(reading.entries[0], entries[0]));
+  const blaming = ({ entries }: Interpretation): Alignment['chances'] =>
+    wrongs.filter(
+      ({ interpretation }) =>
+        isPlaced(interpretation) && isSameStep(interpretation.entries[0], entries[0]),
+    );
   const chanceOf = (some: Alignment['chances']): number => sum(some.map(({ chance }) => chance));
-  const isSure = (read: Reading): boolean =>
-    isPlaced(read) && chanceOf(blaming(read)) >= SURE_OF_PLACE;
-  const isInDoubt = (read: Reading): boolean =>
-    read.verdict === 'wrong'
-      ? !isSure(read)
-      : chanceOf(wrongs.filter(({ reading }) => sharesStep(reading, read))) >= SUSPECT;
+  const isSure = (idea: Interpretation): boolean =>
+    isPlaced(idea) && chanceOf(blaming(idea)) >= SURE_OF_PLACE;
+  const isInDoubt = (idea: Interpretation): boolean =>
+    idea.verdict === 'wrong'
+      ? !isSure(idea)
+      : chanceOf(wrongs.filter(({ interpretation }) => sharesStep(interpretation, idea))) >=
+        SUSPECT;
 
-  const joined = (readings: readonly Reading[]): Line =>
+  const joined = (interpretations: readonly Interpretation[]): Line =>
     lineOf(
-      readings.flatMap(({ entries }) => entries),
-      moments.slice(readings[0]?.from, (readings.at(-1)?.to ?? 0) + 1),
+      interpretations.flatMap(({ entries }) => entries),
+      moments.slice(interpretations[0]?.from, (interpretations.at(-1)?.to ?? 0) + 1),
     );
 
-  function marked(read: Reading): Line[] {
-    if (read.verdict !== 'wrong') return [{ ...joined([read]), verdict: read.verdict }];
-    const accounts = [...read.accounts].sort((one, other) => one.cost - other.cost);
+  function marked(idea: Interpretation): Line[] {
+    if (idea.verdict !== 'wrong') return [{ ...joined([idea]), verdict: idea.verdict }];
+    const accounts = [...idea.accounts].sort((one, other) => one.cost - other.cost);
     const slips = accounts[0]?.slips ?? [];
-    const rivals = blaming(read);
+    const rivals = blaming(idea);
     const certain = kindsOf(slips).filter(
       (kind) =>
         !isBare &&
-        sum(rivals.map(({ reading, chance }) => chance * shareOf(kind, reading))) >=
+        sum(rivals.map(({ interpretation, chance }) => chance * shareOf(kind, interpretation))) >=
           SURE_OF_KIND * chanceOf(rivals),
     );
     const possible = kindsOf(accounts.flatMap((account) => account.slips));
     // Where the work stopped short, the first step that is missing takes the blame.
-    return read.entries.map((entry, at) => {
-      const line = joined([{ ...read, entries: [entry] }]);
+    return idea.entries.map((entry, at) => {
+      const line = joined([{ ...idea, entries: [entry] }]);
       return at === 0
         ? { ...line, verdict: 'wrong', slips, certain, possible }
         : { ...line, verdict: 'unjudged' };
@@ -94,7 +98,7 @@ export function linesOf({ best, chances }: Alignment, track: Track): Line[] {
 
   return runsOf(best, isInDoubt)
     .flatMap((run) =>
-      run.some((read) => read.verdict === 'wrong' && !isSure(read))
+      run.some((idea) => idea.verdict === 'wrong' && !isSure(idea))
         ? joined(run)
         : run.flatMap(marked),
     )
@@ -107,7 +111,7 @@ export function linesOf({ best, chances }: Alignment, track: Track): Line[] {
     );
 }
 
-function isPlaced({ entries, from, to }: Reading): boolean {
+function isPlaced({ entries, from, to }: Interpretation): boolean {
   return entries.length === 1 || from === to;
 }
 
@@ -115,13 +119,13 @@ function isSameStep(one: Entry | undefined, other: Entry | undefined): boolean {
   return one?.stage === other?.stage && one?.rod === other?.rod;
 }
 
-function sharesStep(one: Reading, other: Reading): boolean {
+function sharesStep(one: Interpretation, other: Interpretation): boolean {
   return one.entries.some((entry) => other.entries.some((each) => isSameStep(entry, each)));
 }
 
 /** Habits are left out of this: two causes that leave the same beads stay two. */
-function shareOf(kind: SlipKind, { accounts }: Reading): number {
-  const oddsOf = (some: Reading['accounts']): number =>
+function shareOf(kind: SlipKind, { accounts }: Interpretation): number {
+  const oddsOf = (some: Interpretation['accounts']): number =>
     sum(some.map(({ cost }) => Math.exp(-cost)));
   return oddsOf(accounts.filter(({ slips }) => kindsOf(slips).includes(kind))) / oddsOf(accounts);
 }

@@ -3,13 +3,13 @@ import type { Entry } from '../../tasks/entry';
 import type { Method, Progress } from './align';
 import { COST } from './costs';
 import {
-  reading,
+  interpretation,
   skipping,
   withNoRightMove,
-  type Reader,
-  type Reading,
+  type Interpreter,
+  type Interpretation,
   type Spot,
-} from './readings';
+} from './interpretations';
 
 interface SumProgress extends Progress {
   readonly done: number;
@@ -20,35 +20,37 @@ interface SumProgress extends Progress {
  * the child may leave them at any point.
  */
 export function sumMethod(
-  reader: Reader,
+  interpreter: Interpreter,
   entries: readonly Entry[],
   areBeadsAnswer: boolean,
 ): Method<SumProgress> {
-  const { track } = reader;
+  const { track } = interpreter;
   const after = (done: number): SumProgress => ({ key: `${done}`, rank: done, done });
   const rightTotals = range(0, entries.length).map((done) =>
-    reader.countOf(entries.slice(0, done)),
+    interpreter.countOf(entries.slice(0, done)),
   );
   const rightTotal = (done: number): bigint => rightTotals[done] ?? 0n;
 
-  function* readingsOf(done: number, spot: Spot): Generator<Reading> {
+  function* interpretationsOf(done: number, spot: Spot): Generator<Interpretation> {
     const { at } = spot;
     const total = track.totalAt(at);
     for (let upTo = done + 1; upTo <= entries.length; upTo++) {
       const count = rightTotal(upTo) - rightTotal(done);
-      if (count === 0n) yield reading([at, at], entries.slice(done, upTo), 'right', COST.inHead);
+      if (count === 0n)
+        yield interpretation([at, at], entries.slice(done, upTo), 'right', COST.inHead);
       else if (track.reached(at, count).length > 0)
-        yield* reader.right(entries.slice(done, upTo), spot);
+        yield* interpreter.right(entries.slice(done, upTo), spot);
     }
 
     const one = entries.slice(done, done + 1);
-    if (total + reader.countOf(one) < 0n)
-      return yield* reader.wrong(one, spot).map(withNoRightMove);
-    if (total !== rightTotal(done)) yield* reader.mended(one, at, rightTotal(done + 1) - total);
-    yield* reader.wrong(one, spot);
+    if (total + interpreter.countOf(one) < 0n)
+      return yield* interpreter.wrong(one, spot).map(withNoRightMove);
+    if (total !== rightTotal(done))
+      yield* interpreter.mended(one, at, rightTotal(done + 1) - total);
+    yield* interpreter.wrong(one, spot);
     // Two steps in the head hide one total. With more hidden, the work is beyond following.
     const two = entries.slice(done, done + 2);
-    if (two.length === 2 && reader.countOf(two) !== 0n) yield* reader.wrong(two, spot);
+    if (two.length === 2 && interpreter.countOf(two) !== 0n) yield* interpreter.wrong(two, spot);
   }
 
   return {
@@ -58,14 +60,14 @@ export function sumMethod(
       const left = entries.slice(done);
       const count = rightTotal(entries.length) - rightTotal(done);
       if (left.length === 0 || (at === track.last && !areBeadsAnswer)) {
-        yield { reading: reading([at, at], left, 'unjudged', 0) };
+        yield { interpretation: interpretation([at, at], left, 'unjudged', 0) };
       } else if (at === track.last && count !== 0n) {
-        yield { reading: skipping(left, at) };
+        yield { interpretation: skipping(left, at) };
       } else {
         const endsRight = track.totalAt(at) + count === track.totalAt(track.last);
-        yield { reading: reader.rest(left, at, endsRight ? 'right' : 'wrong') };
-        for (const read of readingsOf(done, spot))
-          yield { reading: read, next: after(done + read.entries.length) };
+        yield { interpretation: interpreter.rest(left, at, endsRight ? 'right' : 'wrong') };
+        for (const idea of interpretationsOf(done, spot))
+          yield { interpretation: idea, next: after(done + idea.entries.length) };
       }
     },
   };

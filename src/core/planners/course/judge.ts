@@ -1,9 +1,9 @@
 import { isShown } from '../../coach/evidence';
 import { sum } from '../../number/counts';
-import { isComplete, linesOf, type Line } from '../../session/score';
+import { isComplete, problemsIn, type Problem } from '../../session/score';
 import type { Session } from '../../session/session';
 import { usualMs } from './pace';
-import type { Round, Verdict } from './record';
+import type { Round, RoundVerdict } from './record';
 
 /** A trial is the ten problems alone that a unit ends with, over two or more sessions. */
 export const TRIAL_PROBLEMS = 10;
@@ -14,7 +14,7 @@ const ANSWERS_WEIGHED = 30;
 const LEARNT_SHARE = 0.9;
 
 /** Right, and with the moves that it was set for seen on the beads. */
-export function isCredited({ item, attempt }: Line): boolean {
+export function isCredited({ item, attempt }: Problem): boolean {
   return attempt !== undefined && attempt.isCorrect && isShown(item, attempt);
 }
 
@@ -38,26 +38,28 @@ export function judge(
 ): Round | undefined {
   const { source, items, retryOf } = session.plan;
   if (source.kind !== 'unit' || retryOf) return undefined;
-  const lines = linesOf(session).filter(({ item, attempt }) => attempt && item.help === 'alone');
+  const problems = problemsIn(session).filter(
+    ({ item, attempt }) => attempt && item.help === 'alone',
+  );
   const earlier = rounds.filter(({ unit }) => unit === source.unit);
   const round: Round = {
     unit: source.unit,
     step: source.step,
     verdict: 'open',
-    asked: lines.length,
-    credited: lines.filter(isCredited).length,
+    asked: problems.length,
+    credited: problems.filter(isCredited).length,
     activeMs: Math.round(session.stopwatch.activeMs),
     usualMs: sum(items.filter((_, index) => session.attempts[index]).map(usualMs)),
     localDate,
   };
 
-  const verdict = (): Verdict => {
+  const verdict = (): RoundVerdict => {
     if (round.step !== 'alone' && round.step !== 'review')
       return isComplete(session) ? 'taught' : 'open';
     const isReview = round.step === 'review';
     const { asked, credited } = totalOf(isReview ? [round] : [...trialOf(earlier), round]);
     if (asked - credited > MISSES_ALLOWED) {
-      const wrong = lines.filter(({ attempt }) => !attempt?.isCorrect).length;
+      const wrong = problems.filter(({ attempt }) => !attempt?.isCorrect).length;
       return round.asked - round.credited > 2 * wrong ? 'unseen' : 'missed';
     }
     if (isReview ? !isComplete(session) : asked < TRIAL_PROBLEMS) return 'open';

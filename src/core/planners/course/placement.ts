@@ -2,7 +2,7 @@ import { leastBy, range, sum } from '../../number/counts';
 import { MINUTE_MS } from '../../number/days';
 import type { Random } from '../../number/random';
 import type { Plan } from '../../session/plan';
-import { linesOf } from '../../session/score';
+import { problemsIn } from '../../session/score';
 import type { Session } from '../../session/session';
 import { dependsOn, PATH_UNITS, subjectOf } from '../../syllabus/course/path';
 import { UNITS, type Unit } from '../../syllabus/course/units';
@@ -79,8 +79,8 @@ function rightIfUnknown({ exercise }: Unit): number {
 function chancesAfter(sessions: readonly Session[]): (unit: Unit) => number {
   const answers = sessions.flatMap((session) => {
     const unit = unitOfSession(session);
-    const [line] = linesOf(session);
-    return unit && line?.attempt ? { unit, isRight: isCredited(line) } : [];
+    const [problem] = problemsIn(session);
+    return unit && problem?.attempt ? { unit, isRight: isCredited(problem) } : [];
   });
   guesses ??= firstGuesses();
   const weights = UNITS.map(() => 0);

@@ -7,7 +7,7 @@ import type { UnitId } from '../../syllabus/course/units';
 import type { Syllabus } from '../../syllabus/examinations';
 import type { Skill } from '../../tasks/skills';
 
-export type Verdict =
+export type RoundVerdict =
   /** Nothing is decided yet. */
   | 'open'
   /** The examples and the guided problems were gone through. */
@@ -26,7 +26,7 @@ export type Verdict =
 export interface Round {
   readonly unit: UnitId;
   readonly step: UnitStep;
-  readonly verdict: Verdict;
+  readonly verdict: RoundVerdict;
   /** Problems that were answered alone, and how many of them earned credit. */
   readonly asked: number;
   readonly credited: number;

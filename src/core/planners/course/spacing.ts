@@ -3,11 +3,11 @@ import { fsrs, Rating, type FSRSState } from 'ts-fsrs';
 import { daysBetween } from '../../number/days';
 import { UNITS, type UnitId } from '../../syllabus/course/units';
 import { isDone } from './place';
-import type { Place, Round, Verdict } from './record';
+import type { Place, Round, RoundVerdict } from './record';
 
 const scheduler = fsrs({ maximum_interval: 365 });
 
-const RATINGS: Readonly<Record<Verdict, Rating | undefined>> = {
+const RATINGS: Readonly<Record<RoundVerdict, Rating | undefined>> = {
   open: undefined,
   taught: undefined,
   passed: Rating.Good,

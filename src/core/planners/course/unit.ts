@@ -2,7 +2,7 @@ import { daysBetween } from '../../number/days';
 import type { Random } from '../../number/random';
 import type { Item } from '../../session/item';
 import { PRACTICE, type Plan } from '../../session/plan';
-import { linesOf } from '../../session/score';
+import { problemsIn } from '../../session/score';
 import type { Session } from '../../session/session';
 import type { UnitStep } from '../../session/source';
 import { skillsTaughtBy } from '../../syllabus/course/path';
@@ -155,8 +155,8 @@ function movesForHead(record: CourseRecord): ReadonlySet<Skill> {
 }
 
 function unseenIn(session: Session): Item[] {
-  return linesOf(session)
-    .filter((line) => line.attempt?.isCorrect && !isCredited(line))
+  return problemsIn(session)
+    .filter((problem) => problem.attempt?.isCorrect && !isCredited(problem))
     .map(({ item }) => item);
 }
 

@@ -21,7 +21,7 @@ import {
 } from '@/records';
 
 import { courseOf, saveStampOrStart, settleRounds } from './course-record';
-import { readingAtHand } from './read-ahead';
+import { snapshotAtHand } from './read-ahead';
 
 /** Where a chain stands: in its last session, or over. */
 export type ChainStep =
@@ -79,9 +79,9 @@ function planCourse(
     const isFulfilled = step.kind === 'done' && chain.sessions.length > 0;
     return isFulfilled ? saveStampOrStart(services, chain, localDate).then(() => step) : step;
   }
-  const reading = readingAtHand(services.records, chain.learnerId);
-  return reading
-    ? planFrom(reading.history)
+  const snapshot = snapshotAtHand(services.records, chain.learnerId);
+  return snapshot
+    ? planFrom(snapshot.history)
     : courseHistory(services.records, chain.learnerId).then(planFrom);
 }
 
@@ -155,8 +155,8 @@ export function firstStep(
   }
 
   if (linkedId) return loadChain(services.records, linkedId).then(goOn);
-  const reading = fresh.wish.kind === 'today' && readingAtHand(services.records, fresh.learnerId);
-  return reading
-    ? goOn(reading.halfway)
+  const snapshot = fresh.wish.kind === 'today' && snapshotAtHand(services.records, fresh.learnerId);
+  return snapshot
+    ? goOn(snapshot.halfway)
     : unfinishedChain(services.records, fresh.learnerId, fresh.wish, today).then(goOn);
 }

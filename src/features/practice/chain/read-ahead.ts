@@ -17,33 +17,33 @@ import {
 const AFTER_MS = 100;
 
 /** All that Today is planned from. */
-interface Reading {
+interface Snapshot {
   readonly key: string;
   readonly history: StoredHistory;
   readonly halfway: StoredChain | undefined;
 }
 
-const readings = new WeakMap<Records, Reading>();
+const snapshots = new WeakMap<Records, Snapshot>();
 
 function keyOf(records: Records, learnerId: string): string {
   return [learnerId, localDateOf(Date.now()), records.writeCount()].join();
 }
 
 /** Undefined once anything has been written since, or the day has changed. */
-export function readingAtHand(records: Records, learnerId: string): Reading | undefined {
-  const reading = readings.get(records);
-  return reading?.key === keyOf(records, learnerId) ? reading : undefined;
+export function snapshotAtHand(records: Records, learnerId: string): Snapshot | undefined {
+  const snapshot = snapshots.get(records);
+  return snapshot?.key === keyOf(records, learnerId) ? snapshot : undefined;
 }
 
 export async function readAhead(records: Records, learnerId: string): Promise<void> {
   // The reserve or the coach may write in the meantime, with no word to the outbox.
-  for (let tries = 0; tries < 2 && !readingAtHand(records, learnerId); tries++) {
+  for (let tries = 0; tries < 2 && !snapshotAtHand(records, learnerId); tries++) {
     const key = keyOf(records, learnerId);
     const [history, halfway] = await Promise.all([
       courseHistory(records, learnerId),
       unfinishedChain(records, learnerId, { kind: 'today' }, localDateOf(Date.now())),
     ]);
-    readings.set(records, { key, history, halfway });
+    snapshots.set(records, { key, history, halfway });
   }
 }
 

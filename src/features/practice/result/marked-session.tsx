@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isComplete, linesOf, mistakesOf, type Line } from '@/core/session/score';
+import { isComplete, problemsIn, mistakesOf, type Problem } from '@/core/session/score';
 import { subjectsOf } from '@/core/session/subjects';
 import { useTranslation } from '@/i18n';
 import { paperSubjectName } from '@/i18n/source-names';
@@ -19,7 +19,7 @@ interface MarkedSessionProps {
   title: string;
   detail?: string;
   score?: string;
-  onReview: (line: Line) => void;
+  onReview: (problem: Problem) => void;
 }
 
 /** A session's problems with their marks, and the way to retry its mistakes. */
@@ -31,7 +31,7 @@ export function MarkedSession({
   onReview,
 }: MarkedSessionProps): ReactElement {
   const { t } = useTranslation();
-  const lines = linesOf(session);
+  const problems = problemsIn(session);
   const subjects = subjectsOf(session.plan);
   const isPaper = session.plan.policy.order === 'free';
   return (
@@ -74,15 +74,15 @@ export function MarkedSession({
               {paperSubjectName(t, mode)}
             </Text>
           )}
-          {lines.slice(first, first + count).map(
-            (line, at) =>
+          {problems.slice(first, first + count).map(
+            (problem, at) =>
               // What a child stopped short of is no mistake.
-              (line.attempt || isComplete(session)) && (
+              (problem.attempt || isComplete(session)) && (
                 <MarkedLine
                   key={at}
-                  line={line}
+                  problem={problem}
                   number={isPaper ? at + 1 : undefined}
-                  onReview={() => onReview(line)}
+                  onReview={() => onReview(problem)}
                 />
               ),
           )}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useAbacus } from '@/abacus';
 import { mark } from '@/core/session/marking';
-import type { Line } from '@/core/session/score';
+import type { Problem } from '@/core/session/score';
 import { freshWork } from '@/core/session/work';
 import { useTranslation } from '@/i18n';
 
@@ -15,11 +15,11 @@ import { useReview } from './use-review';
 
 /** The review of a past mistake, or of a blank, on a screen of its own. */
 export function MistakeReview({
-  line: { item, attempt },
+  problem: { item, attempt },
   isExam,
   onBack,
 }: {
-  line: Line;
+  problem: Problem;
   isExam: boolean;
   onBack: () => void;
 }): ReactElement | undefined {

@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Line } from '@/core/session/score';
+import type { Problem } from '@/core/session/score';
 import { Coverable } from '@/ui/layout/coverable';
 import { Header } from '@/ui/layout/header';
 import { Screen } from '@/ui/layout/screen';
@@ -11,12 +11,12 @@ import { MistakeReview } from './mistake-review';
 interface WithReviewProps {
   title: string;
   isExam?: boolean;
-  children: (review: (line: Line) => void) => ReactNode;
+  children: (review: (problem: Problem) => void) => ReactNode;
 }
 
 /** Lets a page of marked answers open the review of any of them. */
 export function WithReview({ title, isExam = false, children }: WithReviewProps): ReactElement {
-  const [reviewed, setReviewed] = useState<Line>();
+  const [reviewed, setReviewed] = useState<Problem>();
   const close = (): void => setReviewed(undefined);
   usePreventRemove(reviewed !== undefined, close);
   return (
@@ -24,7 +24,7 @@ export function WithReview({ title, isExam = false, children }: WithReviewProps)
       <Coverable isCovered={reviewed !== undefined}>{children(setReviewed)}</Coverable>
       {reviewed && (
         <Screen header={<Header title={title} onExit={close} />}>
-          <MistakeReview line={reviewed} isExam={isExam} onBack={close} />
+          <MistakeReview problem={reviewed} isExam={isExam} onBack={close} />
         </Screen>
       )}
     </>

@@ -8,7 +8,7 @@ import { restore, type Session } from '@/core/session/session';
 import { localDateOf } from '@/platform/local-day';
 import { useLearner, useOpenRecords, type Records } from '@/records';
 
-import { readingAtHand } from '../chain/read-ahead';
+import { snapshotAtHand } from '../chain/read-ahead';
 import { SessionRunner } from './session-runner';
 
 type Sample = 'problem' | 'mistake' | 'today' | 'guided';
@@ -17,7 +17,7 @@ const GRADED = { kind: 'graded', grade: 10, mode: 'mitori' } as const;
 const ignore = async (): Promise<void> => undefined;
 
 function sessionOf(sample: Sample, records: Records, learnerId: string): Session | undefined {
-  const history = sample === 'today' ? readingAtHand(records, learnerId)?.history : undefined;
+  const history = sample === 'today' ? snapshotAtHand(records, learnerId)?.history : undefined;
   const course = history?.start && takeStock(history, localDateOf(Date.now()), false);
   const graded = { ...GRADED, style: sample === 'guided' ? sample : 'plain' } as const;
   const plan = planNext(course ? { kind: 'today' } : graded, [], { course }, seededRandom(0));

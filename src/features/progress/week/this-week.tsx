@@ -5,7 +5,7 @@ import { accuracyPercent, sum } from '@/core/number/counts';
 import { WEEK_DAYS } from '@/core/number/days';
 import { needsPro } from '@/core/planners/locks';
 import { wishToRepeat } from '@/core/planners/wish';
-import type { Line } from '@/core/session/score';
+import type { Problem } from '@/core/session/score';
 import { useReadiness } from '@/features/exam';
 import { useTranslation, type TFunction } from '@/i18n';
 import { useToday } from '@/platform/local-day';
@@ -22,7 +22,7 @@ import { loadWeekReport, type WeekReport } from './week-report';
 
 interface ThisWeekProps {
   days: readonly DailyStat[];
-  onReview: (line: Line) => void;
+  onReview: (problem: Problem) => void;
 }
 
 function marksIn(t: TFunction, { source, correct, answered }: Strand): string {

@@ -1,7 +1,7 @@
 import { slippingSkills, type SkillRecord } from '@/core/coach/mastery';
 import { leastBy } from '@/core/number/counts';
 import { drillToSuggest } from '@/core/planners/suggestion';
-import type { Line } from '@/core/session/score';
+import type { Problem } from '@/core/session/score';
 import type { Source } from '@/core/session/source';
 import { unitTeaching } from '@/core/syllabus/course/path';
 import { isFact, skillsOfTechnique, type Skill } from '@/core/tasks/skills';
@@ -22,7 +22,7 @@ interface Weakness {
   readonly source: Source;
   /** There if it was found by the week's marks, and not by the coach. */
   readonly strand?: Strand;
-  readonly example: Line | undefined;
+  readonly example: Problem | undefined;
 }
 
 const shareOf = ({ correct, answered }: Strand): number => correct / answered;

@@ -8,7 +8,7 @@ import { remembered } from './remembered';
 import { allWasteOn, leastFingerCost } from './rod-ways';
 import type { Stretch, Track } from './track';
 
-export type Verdict =
+export type LineVerdict =
   /** Right from the total that the child had. */
   | 'right'
   | 'wrong'
@@ -20,41 +20,41 @@ export type Verdict =
   | 'unjudged';
 
 /** The idea that the moves between two moments were meant for these entries. */
-export interface Reading {
+export interface Interpretation {
   readonly from: number;
   readonly to: number;
   /** More than one if no total between them is known. */
   readonly entries: readonly Entry[];
-  readonly verdict: Verdict;
+  readonly verdict: LineVerdict;
   readonly accounts: readonly Account[];
 }
 
-/** A moment to read on from, and what a reading up to a later one may cost and still matter. */
+/** A moment to go on from, and the most that an interpretation up to a later one may cost. */
 export interface Spot {
   readonly at: number;
   budget(to: number): number;
 }
 
-export interface Reader {
+export interface Interpreter {
   readonly track: Track;
   countOf(entries: readonly Entry[]): bigint;
   /** The entries done right, however long that took. */
-  right(entries: readonly Entry[], spot: Spot): Reading[];
+  right(entries: readonly Entry[], spot: Spot): Interpretation[];
   /** The entries done wrong in the next few moves. */
-  wrong(entries: readonly Entry[], spot: Spot): Reading[];
+  wrong(entries: readonly Entry[], spot: Spot): Interpretation[];
   /** The entries done together with whatever else makes up `change`. */
-  mended(entries: readonly Entry[], at: number, change: bigint): Reading[];
+  mended(entries: readonly Entry[], at: number, change: bigint): Interpretation[];
   /** All the moves that are left, as an answer worked in the head or as work beyond following. */
-  rest(entries: readonly Entry[], at: number, verdict: Verdict): Reading;
+  rest(entries: readonly Entry[], at: number, verdict: LineVerdict): Interpretation;
 }
 
-export function reading(
+export function interpretation(
   [from, to]: readonly [number, number],
   entries: readonly Entry[],
-  verdict: Verdict,
+  verdict: LineVerdict,
   cost: number,
   ...slips: Slip[]
-): Reading {
+): Interpretation {
   return { from, to, entries, verdict, accounts: [{ slips, cost }] };
 }
 
@@ -64,7 +64,7 @@ const STROKES_PER_VISIT = 3;
 const MOST_LOST_MOVES = 60;
 const MOST_STEPS_NOT_SHOWN = 4;
 
-export function readerOf(track: Track): Reader {
+export function interpreterOf(track: Track): Interpreter {
   const countOfEntry = remembered(
     (entry: Entry) => entry,
     ({ amount, rod }) => track.countOf(amount, rod),
@@ -78,7 +78,7 @@ export function readerOf(track: Track): Reader {
       return byCount;
     },
   );
-  const countOf: Reader['countOf'] = (entries) =>
+  const countOf: Interpreter['countOf'] = (entries) =>
     entries.reduce((count, entry) => count + countOfEntry(entry), 0n);
 
   /** Steps in the head seldom pass through the totals that they hide. */
@@ -121,7 +121,7 @@ export function readerOf(track: Track): Reader {
     };
   }
 
-  const wrong: Reader['wrong'] = (entries, { at, budget }) => {
+  const wrong: Interpreter['wrong'] = (entries, { at, budget }) => {
     if (budget(track.last) < hiddenCost(entries) + COST.carryMissed) return [];
     const count = countOf(entries);
     const digits = signedDigits(count);
@@ -129,7 +129,7 @@ export function readerOf(track: Track): Reader {
     const mostVisits = 2 * digits.filter(Boolean).length + SPARE_VISITS;
     const hiddenSlip = only ? 0 : COST.slipInHead;
     const lastTwice = (only && track.reached(at, 2n * count)[0]) ?? at;
-    const readings = only ? [skipping(entries, at)] : [];
+    const interpretations = only ? [skipping(entries, at)] : [];
     // Once the first entry's own total has stood, the steps are read one by one.
     const firstShown = only ? undefined : track.reached(at, countOf(entries.slice(0, 1)))[0];
 
@@ -151,14 +151,14 @@ export function readerOf(track: Track): Reader {
         if (unknown <= most) accounts.push({ slips: [{}], cost: unknown + wasteIn(stretch) });
       }
       if (accounts.some(({ cost }) => cost <= most))
-        readings.push(
+        interpretations.push(
           dearer(
             { from: at, to, entries, verdict: 'wrong', accounts },
             inHeadCost(entries, at, to) + hiddenSlip,
           ),
         );
     }
-    return readings;
+    return interpretations;
   };
 
   return {
@@ -170,20 +170,20 @@ export function readerOf(track: Track): Reader {
         .filter((to) => hiddenCost(entries) <= budget(to))
         .map((to) => {
           const cost = inHeadCost(entries, at, to) + wasteIn(track.stretch(at, to));
-          return reading([at, to], entries, 'right', cost);
+          return interpretation([at, to], entries, 'right', cost);
         }),
     wrong,
     mended: (entries, at, change) =>
       track
         .reached(at, change)
         .map((to) =>
-          reading([at, to], entries, 'mended', COST.mended + wasteIn(track.stretch(at, to))),
+          interpretation([at, to], entries, 'mended', COST.mended + wasteIn(track.stretch(at, to))),
         ),
     rest(entries, at, verdict) {
       const digitCount = sum(entries.map(({ amount }) => amount.length));
       const moveCount = Math.min(MOST_LOST_MOVES, track.last - at);
       const lost = COST.lost + COST.eachLostDigit * digitCount + COST.eachLostMove * moveCount;
-      return reading(
+      return interpretation(
         [at, track.last],
         entries,
         verdict,
@@ -194,7 +194,7 @@ export function readerOf(track: Track): Reader {
 }
 
 /** No move at all for the first of these entries, nor for any after it. */
-export function skipping(entries: readonly Entry[], at: number): Reading {
+export function skipping(entries: readonly Entry[], at: number): Interpretation {
   const more = entries.length > 1 ? COST.rarerForm : 0;
   const accounts: Account[] = [{ slips: [{ kind: 'skipped' }], cost: COST.skipped + more }];
   const [{ amount = '', rod = 0 } = {}] = entries;
@@ -208,16 +208,21 @@ export function skipping(entries: readonly Entry[], at: number): Reading {
   return { from: at, to: at, entries, verdict: 'wrong', accounts };
 }
 
-export function dearer(read: Reading, extra: number): Reading {
-  if (extra === 0) return read;
-  const accounts = read.accounts.map(({ slips, cost }) => ({ slips, cost: cost + extra }));
-  return { ...read, accounts };
+export function dearer(idea: Interpretation, extra: number): Interpretation {
+  if (extra === 0) return idea;
+  const accounts = idea.accounts.map(({ slips, cost }) => ({ slips, cost: cost + extra }));
+  return { ...idea, accounts };
 }
 
 /** There is too little on the beads to take the entries from, so nothing done here is a new slip. */
-export function withNoRightMove({ from, to, entries, accounts }: Reading): Reading {
+export function withNoRightMove({ from, to, entries, accounts }: Interpretation): Interpretation {
   const least = Math.min(...accounts.map(({ cost }) => cost));
-  return reading([from, to], entries, 'unjudged', Math.max(COST.noRightMove, least - COST.habit));
+  return interpretation(
+    [from, to],
+    entries,
+    'unjudged',
+    Math.max(COST.noRightMove, least - COST.habit),
+  );
 }
 
 function hiddenCost({ length }: readonly Entry[]): number {

@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { speechEngine } from '@test/stand-ins/speech';
 
-import { useReading } from './use-reading';
+import { useReadAloud } from './use-read-aloud';
 
 const LINES = ['Starting with four.', 'Plus three.', 'Plus three.', 'Minus one. That is all.'];
 
@@ -14,7 +14,7 @@ test.each([
   speechEngine.reset();
   speechEngine.install('en-US');
   const { result, rerender } = renderHook(
-    (isPaused) => useReading(LINES, { language: 'en', pace: 'fast', isPaused }),
+    (isPaused) => useReadAloud(LINES, { language: 'en', pace: 'fast', isPaused }),
     { initialProps: false },
   );
   async function runUntil(isReached) {

@@ -21,7 +21,7 @@ interface ReadingOptions {
 const LEAD_IN_MS = 500;
 
 /** Reads the lines once. After a pause it goes on from the first that was not heard to its end. */
-export function useReading(
+export function useReadAloud(
   lines: readonly string[],
   { language, pace, isPaused }: ReadingOptions,
 ): ReadingProgress {
