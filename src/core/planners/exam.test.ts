@@ -177,6 +177,12 @@ describe('projected marks', () => {
     expect([points, fullMarks, passScore]).toEqual(expected);
   });
 
+  test('round a subject’s share of the pass mark up', () => {
+    const [paper] = papersOf(nissho(3));
+    const paceOf = (mode) => (mode === 'mul' ? { accuracy: 1, msEach: 1000 } : undefined);
+    expect(project({ ...paper, passScore: 200 }, paceOf).passScore).toBe(67);
+  });
+
   test('follow a whole practice of one subject, and not a retry or half of one', () => {
     const session = playedOut(
       planOf({ kind: 'subject', syllabus: 'nissho', grade: 9, mode: 'mental_mitori' }),
