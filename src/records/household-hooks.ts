@@ -46,8 +46,8 @@ export function useLearner(): Learner {
 }
 
 interface LearnerEditor {
-  /** Adds a learner, or replaces the one with the same id. */
-  save(learner: Learner): void;
+  /** Adds a learner, or replaces the one with the same id. Resolves after the first try to store it. */
+  save(learner: Learner): Promise<void>;
   /** The last learner stays. */
   remove(id: string): void;
 }
@@ -69,7 +69,7 @@ export function useLearnerEditor(): LearnerEditor {
           ? [...learners, learner]
           : learners.map((old) => (old.id === learner.id ? learner : old)),
       );
-      void outbox.post((tx) => saveLearner(tx, learner));
+      return outbox.post((tx) => saveLearner(tx, learner));
     },
     remove(id) {
       if (show(learners.filter((learner) => learner.id !== id)))
@@ -78,7 +78,7 @@ export function useLearnerEditor(): LearnerEditor {
   };
 }
 
-export function useChangeLearner(): (patch: Partial<Learner>) => void {
+export function useChangeLearner(): (patch: Partial<Learner>) => Promise<void> {
   const learner = useLearner();
   const editor = useLearnerEditor();
   return (patch) => editor.save({ ...learner, ...patch });

@@ -1,6 +1,7 @@
 import { useActor } from '@xstate/react';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { fromPromise } from 'xstate';
 
 import { TUTORIAL_STEPS, type TutorialStep } from '@/core/syllabus/tutorial';
 import { useTranslation } from '@/i18n';
@@ -19,8 +20,12 @@ export function StepScreen({ step }: { step: TutorialStep }): ReactElement {
   const isLast = step.index === TUTORIAL_STEPS.length;
   const [state, send] = useActor(
     tutorialMachine.provide({
+      actors: {
+        tick: fromPromise(() =>
+          changeLearner({ lastTutorialStep: Math.max(lastTutorialStep, step.index) }),
+        ),
+      },
       actions: {
-        tick: () => changeLearner({ lastTutorialStep: Math.max(lastTutorialStep, step.index) }),
         moveOn: () =>
           isLast ? router.dismissTo('/tutorial') : router.setParams({ step: step.index + 1 }),
       },

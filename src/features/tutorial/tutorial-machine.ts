@@ -1,4 +1,4 @@
-import { assign, setup } from 'xstate';
+import { assign, fromPromise, setup } from 'xstate';
 
 import type { Decimal } from '@/core/number/decimal';
 import type { TutorialStep } from '@/core/syllabus/tutorial';
@@ -13,10 +13,11 @@ interface Context {
 
 type TutorialEvent = { type: 'WATCH' | 'TRY' } | { type: 'CHECK' | 'MOVE'; value: Decimal };
 
-/** One step of the tutorial. Its screen provides the two actions. */
+/** One step of the tutorial. Its screen provides the tick and the way on. */
 export const tutorialMachine = setup({
   types: {} as { context: Context; events: TutorialEvent; input: TutorialStep },
-  actions: { tick: () => undefined, moveOn: () => undefined },
+  actors: { tick: fromPromise(async () => {}) },
+  actions: { moveOn: () => undefined },
 }).createMachine({
   id: 'tutorial',
   context: ({ input }) => ({ step: input, missedWith: undefined }),
@@ -42,7 +43,9 @@ export const tutorialMachine = setup({
       },
     },
     watching: { on: { TRY: 'trying' } },
-    ringed: { entry: ['tick', assign({ missedWith: undefined })], after: { [RING_MS]: 'done' } },
+    // The next step opens only once the tick is stored.
+    ringed: { entry: assign({ missedWith: undefined }), invoke: { src: 'tick', onDone: 'ticked' } },
+    ticked: { after: { [RING_MS]: 'done' } },
     done: { entry: 'moveOn' },
   },
 });
