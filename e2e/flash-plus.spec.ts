@@ -32,7 +32,7 @@ test('dan 10 flashes 15 terms, and a miss is reviewed and replayed', async ({ pa
   expect(terms.join(' ')).toMatch(/^\d{3}( \d{3}){14}$/);
   await shown(page, 'check').tap();
   await expect(shown(page, 'running-total')).toHaveText(
-    terms.map((_, index) => `${total(terms.slice(0, index + 1))}`),
+    terms.map((_, index) => total(terms.slice(0, index + 1)).toLocaleString('en')),
   );
 
   const [replayed] = await Promise.all([watchFlash(page), shown(page, 'replay').tap()]);

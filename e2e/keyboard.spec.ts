@@ -44,7 +44,8 @@ test('a mental session, its mistakes and its retry take only digits and Enter', 
     await handIn(page, isWrong);
   }
   await expect(shown(page, 'score')).toHaveText('9 / 10');
-  await expect(shown(page, 'retry')).toBeFocused();
+  await expect(shown(page, 'go-on')).toBeFocused();
+  await tabTo(page, 'retry');
   await page.keyboard.press('Enter');
   await expect(shown(page, 'counter')).toHaveText('1/1');
   await expect(shown(page, 'answer-input')).toBeFocused();

@@ -71,7 +71,7 @@ test('a mental answer is right however it is typed', async ({ page }) => {
   await page.keyboard.type('1234567890123');
   await expect(page.getByText('That is more than 12 digits.')).toBeVisible();
   await shown(page, 'check').tap();
-  await expect(shown(page, 'your-answer')).toHaveText('123456789012');
+  await expect(shown(page, 'your-answer')).toHaveText('123,456,789,012');
   await expect(shown(page, 'abacus')).toHaveCount(0);
 });
 

@@ -43,7 +43,7 @@ test('a day from a parent’s starting point survives leaving, and earns a stamp
   for (const handle of ['day-stamp', 'part-head-done', 'ring-10'])
     await expect(shown(page, handle)).toHaveCount(1);
   await tap(page, 'tile-progress');
-  await expect(shown(page, 'recent-session')).toHaveText([/^Today/]);
+  await expect(shown(page, 'recent-session')).toHaveText([/\(Today\)/]);
   await tap(page, 'back', 'today');
   await expect(page).toHaveURL(/kind=extra/);
 });
