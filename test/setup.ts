@@ -3,10 +3,17 @@ import 'react-native-gesture-handler/jestSetup';
 // React Native defines these two globals, and the chart library reads them.
 Object.assign(globalThis, { self: globalThis, navigator: { product: 'ReactNative' } });
 
-// The preset's mock returns zeros, which would make every id collide.
-jest.mock('expo-crypto/build/ExpoCrypto', () => ({
-  getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
-}));
+// The preset's mock returns zeros, which would make every id collide. These bytes are seeded, so
+// that a test file is dealt the same problems at every run.
+jest.mock('expo-crypto/build/ExpoCrypto', () => {
+  const random = jest.requireActual('@/core/number/random').seededRandom(1);
+  return {
+    getRandomValues(array) {
+      array.set(array.map(() => random.int(0, 255)));
+      return array;
+    },
+  };
+});
 
 // By their paths, since these packages do not export their native modules.
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => ({

@@ -54,6 +54,8 @@ const cueHandles = (testID: RegExp) =>
 test('a guided pinch is made with two fingers, whichever arrives first', async () => {
   await openApp('/session?grade=7&mode=mitori&style=guided');
   for (let pinches = 0; pinches < 2;) {
+    // After a right answer the hand comes later.
+    if (cueHandles(/^cue-/).length === 0) await wait(5000);
     const fingers = cueHandles(/^cue-/).map((handle, id) => {
       const [, place, bead] = handle.split('-');
       return fingerOn(Number(place), Number(bead) || bead, id);

@@ -1,5 +1,4 @@
 import { screen } from 'expo-router/testing-library';
-import { printAsync } from 'expo-print';
 
 // Compiled here, since on a cold cache that takes most of a test's time limit.
 import '@/features/progress/charts/chart';
@@ -7,9 +6,8 @@ import '@/features/progress/charts/chart';
 import { openApp, restartApp, tap, wait } from '../app';
 import { playSession, readProblem, startSession } from '../play';
 import { passGate } from '../pro';
+import { printSheet } from '../stand-ins/printer';
 import { disk } from '../stand-ins/sqlite';
-
-jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 
 const HOUR_MS = 60 * 60_000;
 
@@ -109,13 +107,13 @@ test('a worksheet needs the gate, follows its grade’s lock and tells of a fail
   expect(screen.queryByTestId('print')).toBeNull();
   await passGate();
   for (const handle of ['sheet-grade-8', 'sheet-div', 'paper-A4', 'print']) await tap(handle);
-  expect(printAsync).toHaveBeenLastCalledWith({
+  expect(printSheet.jobs.at(-1)).toMatchObject({
     html: expect.stringContaining('Grade 8 · Divide'),
     width: 595,
     height: 842,
   });
 
-  jest.mocked(printAsync).mockRejectedValueOnce(new Error('No print service'));
+  printSheet.ending = 'failed';
   await tap('print');
   expect(screen.getByText('Printing did not start. Try again.')).toBeOnTheScreen();
 

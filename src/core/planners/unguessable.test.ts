@@ -13,7 +13,7 @@ const ANSWERS_WANTED = 300;
 function runsOf(wish): string[][][] {
   const random = seededRandom(1);
   const subjects = new Map();
-  for (const _ of range(1, ANSWERS_WANTED / 10)) {
+  for (let chains = 0; chains < ANSWERS_WANTED / 10; chains++) {
     const earlier = [];
     for (let plan; (plan = planNext(wish, earlier, {}, random));) {
       earlier.push({ ...playedOut({ ...plan, items: [] }), plan });
