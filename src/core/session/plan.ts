@@ -20,6 +20,8 @@ const policySchema = z.object({
   limitMs: z.optional(z.int()),
   /** For each answer. */
   answerLimitMs: z.optional(z.int()),
+  /** The practice time after which the work is taken as it stands. No clock shows it. */
+  activeLimitMs: z.optional(z.int()),
   /** The items are on paper. The clock runs alone, and the answers are typed once it has stopped. */
   isOnPaper: z.optional(z.boolean()),
   /** Skip takes the work as it stands, so that a child can say that they do not know. */

@@ -63,5 +63,7 @@ export function isPaperOver(session: Session): boolean {
 /** Until the paper, or the answer in hand, is due. Infinity without a limit. */
 export function timeLeftMs(session: Session): number {
   const dueAtMs = session.works[session.index]?.dueAtMs ?? limitOf(session);
-  return Math.max(0, dueAtMs - session.stopwatch.paperMs);
+  const { paperMs, activeMs } = session.stopwatch;
+  const { activeLimitMs = Infinity } = session.plan.policy;
+  return Math.max(0, Math.min(dueAtMs - paperMs, activeLimitMs - activeMs));
 }

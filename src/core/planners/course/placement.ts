@@ -17,6 +17,8 @@ import { unitOfSession } from './unit';
 // The check keeps the odds on every place that the child could be at, and asks what halves them.
 
 const LIMIT_MS = 5 * MINUTE_MS;
+/** One problem that is dawdled over must leave time for others. */
+const PROBLEM_LIMIT_MS = 2 * MINUTE_MS;
 /** No clock is shown, so a problem is put only if it could take this many times as long. */
 const TIME_MARGIN = 2.5;
 const MOST_PROBLEMS = 24;
@@ -49,11 +51,13 @@ export function planPlacement(earlier: readonly Session[], random: Random): Plan
   const level = unit.exercise.kind === 'moves' ? 'easy' : 'full';
   const items = problemsOf(unit, { help: 'alone', count: 1, level, after }, random);
   const pace = paceOf([{ activeMs: spentMs(earlier), usualMs: sum(after.map(usualMs)) }]);
-  if (spentMs(earlier) + TIME_MARGIN * pace * sum(items.map(usualMs)) > LIMIT_MS) return undefined;
+  const leftMs = Math.floor(LIMIT_MS - spentMs(earlier));
+  if (TIME_MARGIN * pace * sum(items.map(usualMs)) > leftMs) return undefined;
+  const activeLimitMs = Math.min(leftMs, PROBLEM_LIMIT_MS);
   return {
     source: { kind: 'placement', unit: unit.id },
     items,
-    policy: { marks: 'end', order: 'fixed', allowsBlank: true },
+    policy: { marks: 'end', order: 'fixed', allowsBlank: true, activeLimitMs },
   };
 }
 

@@ -4,6 +4,7 @@ import { createActor } from 'xstate';
 import { seededRandom } from '@/core/number/random';
 import { planNext } from '@/core/planners/plan-next';
 import { planPrinted } from '@/core/planners/printed';
+import { isTimed } from '@/core/session/plan';
 import { isPassed, scoreOf } from '@/core/session/score';
 import { draftOf, itemOf, restore, workOf } from '@/core/session/session';
 import { timeLeftMs } from '@/core/session/timing';
@@ -366,5 +367,37 @@ describe('a paper sat on paper', () => {
       phase: 'answering',
       pensDown: { ending: 'finished', workedMs: 9 * MINUTE },
     });
+  });
+});
+
+describe('a problem of the placement check', () => {
+  const wish = { kind: 'placement' };
+
+  test('is taken as it stands after two minutes, with no clock and no count of time away', async () => {
+    const problem = start(wish);
+    const given = problem.enter();
+    await problem.goAway(4 * MINUTE);
+    await wait(2 * MINUTE - 1);
+    expect([problem.view().phase, isTimed(problem.current().plan.policy)]).toEqual([
+      'answering',
+      false,
+    ]);
+    await wait(1);
+    expect(problem.store.session).toMatchObject({ ending: 'finished', attempts: [{ given }] });
+  });
+
+  test('ends with the check’s five minutes', async () => {
+    const first = restore(planOf(wish));
+    const earlier = Array(20).fill({
+      ...first,
+      stopwatch: { ...first.stopwatch, activeMs: 10_000 },
+    });
+    const last = run(restore(planNext(wish, earlier, {}, seededRandom(1))));
+    await wait(10 * MINUTE);
+    expect(last.store.session).toMatchObject({
+      ending: 'finished',
+      stopwatch: { activeMs: 100_000 },
+    });
+    expect(planNext(wish, [...earlier, last.store.session], {}, seededRandom(1))).toBeUndefined();
   });
 });
