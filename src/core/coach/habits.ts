@@ -1,5 +1,6 @@
+import { range } from '../number/counts';
 import { TECHNIQUES, type Technique } from '../soroban/moves';
-import { skillsOfTechnique } from '../tasks/skills';
+import { moveSkill, skillsOfTechnique, type Skill } from '../tasks/skills';
 import { masteryOf, WEAK_SHARE, type Evidence, type Mastery } from './mastery';
 import type { SlipKind } from './slips';
 
@@ -12,20 +13,47 @@ export function habitsOf(kinds: readonly SlipKind[]): SlipKind[] {
   return [...new Set(kinds)].sort((one, other) => count(other) - count(one));
 }
 
+/** A technique's addition or its subtraction: of one digit, or of all. */
+interface TechniquePart {
+  readonly way: 'add' | 'take';
+  readonly digit?: number;
+}
+
+export interface TechniqueMastery extends Mastery {
+  /** What needs work, where the technique as a whole would not. */
+  readonly weakPart?: TechniquePart & Mastery;
+}
+
+const WAYS = ['add', 'take'] as const;
+const DIGITS = range(1, 9);
+/** The narrowest come first, since they say most. */
+const PARTS: readonly TechniquePart[] = [
+  ...WAYS.flatMap((way) => DIGITS.map((digit) => ({ way, digit }))),
+  ...WAYS.map((way) => ({ way })),
+];
+
+function movesOf(technique: Technique, { way, digit }: TechniquePart): Skill[] {
+  return (digit ? [digit] : DIGITS).map((size) =>
+    moveSkill({ technique, amount: way === 'add' ? size : -size }),
+  );
+}
+
+function isWeak({ standing, slips, recentSlipShare }: Mastery): boolean {
+  return standing === 'needsWork' && slips >= SLIPS_IN_PART && recentSlipShare >= WEAK_SHARE;
+}
+
 /** A technique needs work too if its subtraction alone does, or its addition, or one digit. */
-export function techniqueMastery(record: readonly Evidence[], technique: Technique): Mastery {
-  const skills = skillsOfTechnique(technique);
+export function techniqueMastery(
+  record: readonly Evidence[],
+  technique: Technique,
+): TechniqueMastery {
   const own = record.filter(({ skill }) => skill.startsWith(technique));
-  const parts = [
-    ...['+', '-'].map((sign) => skills.filter((skill) => skill.includes(sign))),
-    ...skills.map((skill) => [skill]),
-  ];
-  const hasWeakPart = parts.some((part) => {
-    const { standing, slips, recentSlipShare } = masteryOf(own, part);
-    return standing === 'needsWork' && slips >= SLIPS_IN_PART && recentSlipShare >= WEAK_SHARE;
-  });
-  const whole = masteryOf(own, skills);
-  return hasWeakPart ? { ...whole, standing: 'needsWork' } : whole;
+  const whole = masteryOf(own, skillsOfTechnique(technique));
+  if (whole.standing === 'needsWork') return whole;
+  const masteryIn = (part: TechniquePart): Mastery => masteryOf(own, movesOf(technique, part));
+  const weak = PARTS.find((part) => isWeak(masteryIn(part)));
+  if (!weak) return whole;
+  return { ...whole, standing: 'needsWork', weakPart: { ...weak, ...masteryIn(weak) } };
 }
 
 /** The earliest technique that needs work, since the later ones rest on it. */

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { techniqueMastery } from '@/core/coach/habits';
-import type { Mastery } from '@/core/coach/mastery';
+import { techniqueMastery, type TechniqueMastery } from '@/core/coach/habits';
 import { TECHNIQUES, type Technique } from '@/core/soroban/moves';
 import { useTranslation } from '@/i18n';
 import { Card } from '@/ui/layout/card';
@@ -10,6 +9,7 @@ import { Section } from '@/ui/layout/section';
 import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/tokens';
 
+import { groundsOf } from './grounds';
 import { badgeOf } from './standing-badge';
 import { useTechniqueRecord } from './use-technique-record';
 
@@ -33,23 +33,18 @@ export function TechniqueReport(): ReactElement | null {
   );
 }
 
-function TechniqueRow(row: Mastery & { technique: Technique }): ReactElement {
+function TechniqueRow(row: TechniqueMastery & { technique: Technique }): ReactElement {
   const { t } = useTranslation();
-  const { technique, standing, tries, slips, doubts, msPerTry } = row;
+  const { technique, standing } = row;
   const isKnown = standing !== 'tooLittle';
   const { text, color } = badgeOf(t, standing);
-  const figures = [
-    tries > 0 && t('coach.drills.right', { right: tries - slips, tries }),
-    msPerTry !== undefined && t('coach.drills.pace', { seconds: (msPerTry / 1000).toFixed(1) }),
-    doubts > 0 && t('coach.drills.doubts', { number: doubts }),
-  ];
   return (
     <View testID={`technique-${technique}`} style={styles.row}>
       <View style={styles.words}>
         <Text>{t(`common.technique.${technique}`)}</Text>
         {isKnown && (
           <Text variant="caption" color="inkSoft">
-            {figures.filter(Boolean).join(' · ')}
+            {groundsOf(t, row)}
           </Text>
         )}
       </View>

@@ -145,6 +145,8 @@ export const coach = {
     suggest: 'Practise: {{technique}}',
     report: 'Bead techniques',
     right: '{{right}} of the last {{tries}} steps right',
+    weakDigit: { add: 'Adding {{digit}}: {{steps}}', take: 'Taking away {{digit}}: {{steps}}' },
+    weakWay: { add: 'Adding: {{steps}}', take: 'Taking away: {{steps}}' },
     pace: '{{seconds}} s a step',
     doubts: 'Mistakes that could not be placed: {{number}}',
     none: 'There is too little work on the beads to tell yet.',

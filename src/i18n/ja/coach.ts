@@ -147,6 +147,8 @@ export const coach: Catalogue['coach'] = {
     suggest: 'とっくん：{{technique}}',
     report: '珠の技',
     right: '最近の{{tries}}手のうち{{right}}手が正解',
+    weakDigit: { add: '{{digit}}をたすとき：{{steps}}', take: '{{digit}}をひくとき：{{steps}}' },
+    weakWay: { add: 'たすとき：{{steps}}', take: 'ひくとき：{{steps}}' },
     pace: '1手 {{seconds}}秒',
     doubts: '場所がわからない間違い：{{number}}回',
     none: 'そろばんの練習がまだ少ないため、判断できません。',
