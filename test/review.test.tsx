@@ -86,3 +86,17 @@ test('a slipped step can be replayed and tried again, and the answer stays as it
     { userAnswer: `${answer + 3000}` },
   ]);
 });
+
+test('the week’s mistake opens replaying, with the right moves one tap away', async () => {
+  await openApp();
+  await startSession(10, 'mul');
+  await playSession({ count: 5, wrong: [4, 5] });
+  await restartApp('/progress');
+  await wait();
+  await tap('to-work-on');
+  const first = readBeads();
+  await wait(1500);
+  expect(readBeads()).not.toBe(first);
+  expect(screen.getByTestId('my-beads')).toBeVisible();
+  expect(screen.getByTestId('show-me')).toBeVisible();
+});

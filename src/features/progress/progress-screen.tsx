@@ -33,7 +33,7 @@ export function ProgressScreen(): ReactElement {
   const { picture } = learners.find(({ id }) => id === viewedId) ?? learners[0];
   return (
     <ViewedLearnerContext value={viewedId}>
-      <WithReview title={t('progress.week.toWorkOn')}>
+      <WithReview opensOnReplay title={t('progress.week.toWorkOn')}>
         {(review) => (
           <ScrollScreen
             maxWidth={2 * COLUMN_WIDTH}

@@ -17,17 +17,20 @@ import { useReview } from './use-review';
 export function MistakeReview({
   problem: { item, attempt },
   isExam,
+  opensOnReplay,
   onBack,
 }: {
   problem: Problem;
   isExam: boolean;
+  opensOnReplay: boolean;
   onBack: () => void;
 }): ReactElement | undefined {
   const { t } = useTranslation();
   const [shown] = useState(
     () => attempt ?? { ...mark(item, freshWork(item)), order: 0, activeMs: 0 },
   );
-  const review = useReview(item, shown, useAbacus(benchFrame(item), shown.beads ?? '0'));
+  const abacus = useAbacus(benchFrame(item), shown.beads ?? '0');
+  const review = useReview(item, shown, abacus, opensOnReplay);
   return (
     review && (
       <Bench

@@ -75,6 +75,7 @@ export function useReview(
   item: Item,
   attempt: Attempt | undefined,
   abacus: AbacusController,
+  opensOnReplay = false,
 ): Review | undefined {
   const { t } = useTranslation();
   const { id } = useLearner();
@@ -82,8 +83,9 @@ export function useReview(
     knownHabits(records, id),
   ).data;
   const [diagnosis] = useStateFor(attempt, () => attempt && diagnoseSafely(attempt, habits));
+  const hasMoves = (attempt?.beads ?? '0') !== '0';
   const [shown, setShown] = useStateFor<Pick<Review, 'view' | 'index'>>(attempt, () => ({
-    view: 'myBeads',
+    view: opensOnReplay && hasMoves && attempt?.trace ? 'myMoves' : 'myBeads',
     index: 0,
   }));
   const { view, index } = shown;
@@ -126,7 +128,6 @@ export function useReview(
     detail: t('coach.beadsSaid', { total: writeNumber(replay.value) }),
   };
   const isOnBeads = item.input.kind === 'beads';
-  const hasMoves = attempt.beads !== null && attempt.beads !== '0';
   const beads = {
     locked: !guide,
     controller: abacus,

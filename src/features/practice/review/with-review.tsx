@@ -11,11 +11,18 @@ import { MistakeReview } from './mistake-review';
 interface WithReviewProps {
   title: string;
   isExam?: boolean;
+  /** The child's moves play at once, where there are any. */
+  opensOnReplay?: boolean;
   children: (review: (problem: Problem) => void) => ReactNode;
 }
 
 /** Lets a page of marked answers open the review of any of them. */
-export function WithReview({ title, isExam = false, children }: WithReviewProps): ReactElement {
+export function WithReview({
+  title,
+  isExam = false,
+  opensOnReplay = false,
+  children,
+}: WithReviewProps): ReactElement {
   const [reviewed, setReviewed] = useState<Problem>();
   const close = (): void => setReviewed(undefined);
   usePreventRemove(reviewed !== undefined, close);
@@ -24,7 +31,12 @@ export function WithReview({ title, isExam = false, children }: WithReviewProps)
       <Coverable isCovered={reviewed !== undefined}>{children(setReviewed)}</Coverable>
       {reviewed && (
         <Screen header={<Header title={title} onExit={close} />}>
-          <MistakeReview problem={reviewed} isExam={isExam} onBack={close} />
+          <MistakeReview
+            problem={reviewed}
+            isExam={isExam}
+            opensOnReplay={opensOnReplay}
+            onBack={close}
+          />
         </Screen>
       )}
     </>
