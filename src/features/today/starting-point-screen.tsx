@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { stopInHand } from '@/core/planners/course/place';
-import { startAt } from '@/core/planners/course/start';
+import { startAt, stopAimedAt } from '@/core/planners/course/start';
 import { keyOf, stonesOf, type Stone } from '@/core/planners/course/stones';
 import { ParentalGate } from '@/features/gate';
 import { useNamedLearners } from '@/features/learners';
@@ -44,9 +44,10 @@ function Stops({ learnerId }: { learnerId: string }): ReactElement[] | null {
   if (!place) return null;
 
   const open = stonesOf(place, isPro).filter(({ isLocked }) => !isLocked);
+  const grades = t('startingPoint.grades');
   const headingOf = (stone: Stone): string =>
-    stone.kind === 'unit' ? t(`course.stages.${stone.unit.stage}`) : t('startingPoint.grades');
-  const headings = new Set([t('startingPoint.grades'), ...open.map(headingOf)]);
+    stone.kind === 'unit' ? t(`course.stages.${stone.unit.stage}`) : grades;
+  const headings = new Set([grades, ...open.map(headingOf)]);
 
   function moveTo(key: string): void {
     const stone = open.find((one) => keyOf(one) === key);
@@ -67,7 +68,7 @@ function Stops({ learnerId }: { learnerId: string }): ReactElement[] | null {
                 : t('common.grade', { grade: stone.grade }),
             testID: `start-${keyOf(stone)}`,
           }))}
-        value={keyOf(stopInHand(place, isPro))}
+        value={keyOf(heading === grades ? stopAimedAt(place, isPro) : stopInHand(place, isPro))}
         onChange={moveTo}
       />
     </Section>

@@ -16,7 +16,7 @@ import { factMap } from './facts';
 import { judge } from './judge';
 import { spentMs } from './pace';
 import { placedStart } from './placement';
-import { startFromRecords } from './start';
+import { startAt, startFromRecords, stopAimedAt } from './start';
 import { keyOf, stonesOf } from './stones';
 import { takeStock } from './take-stock';
 import { nextStep } from './unit';
@@ -247,13 +247,20 @@ describe('Today', () => {
     for (const { task } of items) expect(skillsOf(task)).toContain('ten+6');
   });
 
+  const DECIMALS = ['point-in-products', 'point-in-quotients', 'rounding'];
   test.each([
-    [4, []],
-    [3, ['point-in-products', 'point-in-quotients', 'rounding']],
-    [2, ['point-in-products', 'point-in-quotients', 'rounding', 'below-zero']],
-  ])('before grade %i, teaches %j, which no pass can show', (grade, units) => {
-    const passes = gatesPassed(grade + 1);
-    const child = learner({ passes, start: startFromRecords({ ...NO_HISTORY, passes }, []) });
+    [4, 'passes', []],
+    [3, 'passes', DECIMALS],
+    [2, 'passes', [...DECIMALS, 'below-zero']],
+    [4, 'a parent', []],
+    [3, 'a parent', DECIMALS],
+    [2, 'a parent', [...DECIMALS, 'below-zero']],
+    [1, 'a parent', [...DECIMALS, 'below-zero']],
+  ])('before grade %i, reached through %s, teaches %j', (grade, way, units) => {
+    const passes = way === 'passes' ? gatesPassed(grade + 1) : [];
+    const start =
+      way === 'passes' ? startFromRecords({ ...NO_HISTORY, passes }, []) : startOf(grade);
+    const child = learner({ passes, start });
     const plans = [];
     for (; !plans.some(({ source }) => source.grade === grade) && child.day < 20; child.day++)
       plans.push(...child.follow(TODAY).map(({ plan }) => plan));
@@ -269,7 +276,7 @@ describe('Today', () => {
     [false, undefined],
   ])('goes back over rounding that slips only while there is Pro: %s', (hasPro, unit) => {
     const skills = ['rounding', 'rounding'].map(slip);
-    expect(learner({ start: startOf(2), skills }, hasPro).plan().source.unit).toBe(unit);
+    expect(learner({ start: startOf('below-zero'), skills }, hasPro).plan().source.unit).toBe(unit);
   });
 
   test('turns to the tables when a unit of sums is put aside', () => {
@@ -317,7 +324,8 @@ describe('Today', () => {
 
     test('keeps to grade 7 without Pro, and stays at grade 1 at the end', () => {
       expect(at(5, { passes: gatesPassed(7, 6) }, false).source.grade).toBe(7);
-      expect(at(1, { passes: gatesPassed(1) }).source.grade).toBe(1);
+      const passed = PATH_UNITS.map(({ id }) => id);
+      expect(at(1, { passed, passes: gatesPassed(1) }).source.grade).toBe(1);
     });
 
     test('brings back a fact that slipped in a real problem', () => {
@@ -397,6 +405,16 @@ describe('the starting point', () => {
 
   test.each(['five-add-3', 'table-7', 8])('is where a parent puts it: %s', (at) => {
     expect(hereOf({ start: startOf(at) })).toBe(at === 8 ? 'gate-8' : at);
+  });
+
+  test('stays at the grade that a parent chose, and repeats no decimals that were passed', () => {
+    const [gate, place] = [
+      { kind: 'gate', grade: 2 },
+      { ...NO_HISTORY, finished: ['rounding'] },
+    ];
+    const start = startAt(gate, place);
+    expect(start.known).toContain('rounding');
+    expect(stopAimedAt({ ...place, start }, true)).toEqual(gate);
   });
 
   test.each(['numbers-1-4', 'ten-add-5', 'two-rods-left'])(

@@ -9,22 +9,35 @@ import {
 import type { Unit } from '../../syllabus/course/units';
 import { isOnlyInExams } from '../../syllabus/course/views';
 import { disciplineOf, GRADES } from '../../syllabus/grades';
-import { isDone } from './place';
+import { gradeInHand, isDone, stopInHand } from './place';
 import type { Place, Start } from './record';
 import { soundUnits } from './solid';
 
 export const BEGINNER: Start = { known: [], grade: GRADES[0] };
 
-/** A parent's choice: everything before this stop is taken as known. */
+/**
+ * A parent's choice: everything before this stop is taken as known. A grade says nothing of the
+ * units that only examinations need, so those are still taught.
+ */
 export function startAt(stop: Stop, place: Place): Start {
-  const known = PATH_UNITS.filter(({ number, grade }) =>
-    stop.kind === 'unit' ? number < stop.unit.number : grade >= stop.grade,
+  const known = PATH_UNITS.filter((unit) =>
+    stop.kind === 'unit'
+      ? unit.number < stop.unit.number
+      : unit.grade >= stop.grade && (!isOnlyInExams(unit) || place.finished.includes(unit.id)),
   );
   const inHead = HEAD_UNITS.filter((unit) => isDone(unit, place));
   return {
     ...startKnowing([...known, ...inHead]),
     grade: stop.kind === 'unit' ? stop.unit.grade : stop.grade,
   };
+}
+
+/** The stop in hand, looking past the units that the choice of a grade does not skip. */
+export function stopAimedAt(place: Place, hasPro: boolean): Stop {
+  const stop = stopInHand(place, hasPro);
+  return stop.kind === 'unit' && isOnlyInExams(stop.unit)
+    ? { kind: 'gate', grade: gradeInHand(place, hasPro) }
+    : stop;
 }
 
 /** The first gate is that of the last unit known without a gap. */
