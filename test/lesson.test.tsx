@@ -1,8 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
+import { holdHistory } from '@/platform/held-history';
+
 import { openApp, tap, wait } from './app';
 import { readBeads } from './beads';
 import { speechEngine } from './stand-ins/speech';
+
+jest.mock('@/platform/held-history');
 
 const heard = () => speechEngine.heard.map(({ text }) => text).filter((text) => text.length > 1);
 
@@ -35,4 +39,9 @@ test('with the sound off, nothing is said and the lesson goes on', async () => {
   await wait(4000);
   expect(readBeads()).toBe(10);
   expect(heard()).toEqual([]);
+});
+
+test('the browser’s Back is held at a lesson’s own address', async () => {
+  await openApp('/lesson/div');
+  expect(holdHistory).toHaveBeenLastCalledWith(expect.objectContaining({ path: '/lesson/div' }));
 });

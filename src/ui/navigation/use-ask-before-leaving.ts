@@ -4,12 +4,20 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { holdHistory } from '@/platform/held-history';
 
+/** A screen's own address: `lesson/[op]` with its `op` filled in. */
+function pathOf({ name, params = {} }: { name: string; params?: object }): string {
+  return Object.entries(params).reduce(
+    (path, [key, value]) => path.replace(`[${key}]`, String(value)),
+    `/${name}`,
+  );
+}
+
 /** While `isOn`, every way back calls `ask` and leaves the screen in place. */
 export function useAskBeforeLeaving(isOn: boolean, ask: () => void): void {
   usePreventRemove(isOn, ask);
 
   const isHeld = useIsFocused() && isOn;
-  const path = `/${useRoute().name}`;
+  const path = pathOf(useRoute());
   const onBack = useEffectEvent(ask);
   useEffect(() => {
     if (isHeld)
