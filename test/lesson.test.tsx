@@ -2,9 +2,10 @@ import { screen } from 'expo-router/testing-library';
 
 import { holdHistory } from '@/platform/held-history';
 
-import { openApp, tap, wait } from './app';
+import { openApp, restartApp, tap, wait } from './app';
 import { readBeads } from './beads';
 import { speechEngine } from './stand-ins/speech';
+import { disk } from './stand-ins/sqlite';
 
 jest.mock('@/platform/held-history');
 
@@ -44,4 +45,15 @@ test('with the sound off, nothing is said and the lesson goes on', async () => {
 test('the browser’s Back is held at a lesson’s own address', async () => {
   await openApp('/lesson/div');
   expect(holdHistory).toHaveBeenLastCalledWith(expect.objectContaining({ path: '/lesson/div' }));
+});
+
+test('a unit’s session that a long break ends at launch is judged there and then', async () => {
+  await openApp('/unit?unit=five-add-4');
+  await wait(2000);
+  disk.query(`update sessions set draft = json_set(draft, '$.stopwatch.readAt.wallMs', 0)`);
+  await restartApp();
+  await wait();
+  expect(
+    disk.query('select ending, unit, step from rounds join sessions on sessions.id = sessionId'),
+  ).toEqual([{ ending: 'longBreak', unit: 'five-add-4', step: 'teach' }]);
 });

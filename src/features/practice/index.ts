@@ -1,4 +1,5 @@
 export { ChainRunner, type CoverProps, type ResultProps } from './chain/chain-runner';
+export { settleChain } from './chain/course-record';
 export { Lock } from './chain/lock';
 export { snapshotAtHand, ReadAhead } from './chain/read-ahead';
 export { useCall } from './paper/use-call';

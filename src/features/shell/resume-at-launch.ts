@@ -15,12 +15,15 @@ import {
 } from '@/records';
 import { sessionHref, sessionPath } from '@/ui/navigation/session-links';
 
+import { loadRest } from './later/later-screen';
+
 /** Ends the open session if it was left too long. Gives the way back to it, if it has more to show. */
 async function settleOpenChain(
-  { records, outbox }: OpenRecords,
+  open: OpenRecords,
   path: string,
   isPro: boolean,
 ): Promise<Href | undefined> {
+  const { records, outbox } = open;
   const chain = await openChain(records);
   const last = chain?.sessions.at(-1);
   // A reload is already on the chain's own screen.
@@ -32,7 +35,14 @@ async function settleOpenChain(
     ? isComplete(session) || session.plan.retryOf !== undefined
     : isPro || !needsPro(session.plan.source);
   if (hasMoreToShow) return sessionHref(chain.wish, chain.id);
-  if (session.ending) await outbox.post((tx) => closeChain(tx, chain.id, 'left'));
+  if (!session.ending) return undefined;
+
+  await outbox.post((tx) => closeChain(tx, chain.id, 'left'));
+  if (session.plan.source.kind === 'unit') {
+    const sessions = [...chain.sessions.slice(0, -1), { ...last, ...session }];
+    const { settleChain } = await loadRest();
+    await settleChain(open, { ...chain, sessions }, chain.localDate);
+  }
   return undefined;
 }
 

@@ -3,6 +3,7 @@ import { placedStart } from '@/core/planners/course/placement';
 import type { CourseHistory, CourseRecord, Round } from '@/core/planners/course/record';
 import { takeStock } from '@/core/planners/course/take-stock';
 import {
+  courseHistory,
   preferencesOf,
   saveRound,
   saveStamp,
@@ -33,6 +34,15 @@ export function settleRounds(
     void outbox.post((tx) => saveRound(tx, chain.learnerId, session.id, round), ['passes']);
   }
   return { ...history, rounds };
+}
+
+/** For a chain that goes no further, so that its last answers count towards their unit. */
+export async function settleChain(
+  open: OpenRecords,
+  chain: Chain,
+  localDate: string,
+): Promise<void> {
+  settleRounds(open, chain, await courseHistory(open.records, chain.learnerId), localDate);
 }
 
 export function courseOf(

@@ -20,7 +20,7 @@ import {
   type StoredHistory,
 } from '@/records';
 
-import { courseOf, saveStampOrStart, settleRounds } from './course-record';
+import { courseOf, saveStampOrStart, settleChain, settleRounds } from './course-record';
 import { snapshotAtHand } from './read-ahead';
 
 /** Where a chain stands: in its last session, or over. */
@@ -92,10 +92,7 @@ function cutShort(
   localDate = localDateOf(Date.now()),
 ): PendingStep {
   if (!followsCourse(step.chain.wish)) return step;
-  return courseHistory(services.records, step.chain.learnerId).then((history) => {
-    settleRounds(services, step.chain, history, localDate);
-    return step;
-  });
+  return settleChain(services, step.chain, localDate).then(() => step);
 }
 
 /** What follows once the chain's last session has ended. */

@@ -4,3 +4,4 @@ export { evidenceOf } from '@/core/coach/evidence';
 
 export { LookAhead } from './look-ahead';
 export * as screens from './screens';
+export { settleChain } from '@/features/practice';
