@@ -159,7 +159,7 @@ test('a chart whose script does not load fails alone, and tries again', async ({
   await practise(page, 1);
   await quit(page);
   await expectToday(page, 1);
-  await expect(shown(page, 'no-chart')).toBeVisible();
+  await expect(shown(page, 'chart').getByTestId('no-chart')).toBeVisible();
   await page.unrouteAll();
   await expect(shown(page, 'chart').locator('svg')).toBeVisible();
 });
