@@ -57,3 +57,10 @@ test('a unit’s session that a long break ends at launch is judged there and th
     disk.query('select ending, unit, step from rounds join sessions on sessions.id = sessionId'),
   ).toEqual([{ ending: 'longBreak', unit: 'five-add-4', step: 'teach' }]);
 });
+
+test('the placement check asks for the moves that it gives credit for', async () => {
+  await openApp();
+  for (const handle of ['today', 'placement']) await tap(handle);
+  while (!screen.queryByTestId('item-list-alone')) await tap('skip');
+  expect(screen.getByTestId('advice')).toHaveTextContent(/Show me every move on the beads/);
+});
