@@ -52,6 +52,7 @@ test('a guided sum renders nothing as it goes, and a mistake becomes an example'
 
   await answerWrongly(page);
   const answer = Number(await shown(page, 'correct-answer').textContent());
+  await expect(shown(page, 'show-me').getByTestId('pointing-hand')).toBeVisible();
   await shown(page, 'show-me').tap();
   await shown(page, 'next').tap();
   while (!(await shown(page, 'picture-pairs').count())) await shown(page, 'next').tap();

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Tappable, type TappableProps } from './tappable';
@@ -24,6 +24,8 @@ export interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: keyof typeof kinds;
   icon?: LucideIcon;
   isIconSolid?: boolean;
+  /** Drawn over the button. */
+  children?: ReactNode;
 }
 
 export function Button({
@@ -31,6 +33,7 @@ export function Button({
   icon: Icon,
   isIconSolid = false,
   style,
+  children,
   ...props
 }: ButtonProps): ReactElement {
   const palette = usePalette();
@@ -62,6 +65,7 @@ export function Button({
       <Text variant={variant} color={color} centered style={styles.text}>
         {props.label}
       </Text>
+      {children}
     </Tappable>
   );
 }

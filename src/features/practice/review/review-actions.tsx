@@ -2,7 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Eye from 'lucide-react-native/icons/eye';
 import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/i18n';
@@ -17,6 +17,8 @@ interface ReviewActionsProps {
   nextLabel: string;
   /** A past mistake leads back, rather than on. */
   isPast?: boolean;
+  /** Points a child who may not read to Show me, until they open a view. */
+  pointer?: ReactNode;
   onNext: () => void;
 }
 
@@ -24,6 +26,7 @@ export function ReviewActions({
   review,
   nextLabel,
   isPast,
+  pointer,
   onNext,
 }: ReviewActionsProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +50,9 @@ export function ReviewActions({
         isOn={view === 'showMe'}
         onPress={() => open('showMe')}
         style={ACTION.minor}
-      />
+      >
+        {view === 'myBeads' && pointer}
+      </ViewButton>
       {canTryAgain && (
         <ViewButton
           testID="try-again"
