@@ -29,13 +29,21 @@ export function Working(props: WorkingProps): ReactElement {
   return <Fitted style={styles.box}>{(box) => <Lines {...props} box={box} />}</Fitted>;
 }
 
+/** The width of a number's point and what follows it. */
+function fractionWidth(written: string): number {
+  return widthInFigures([written.replace(/^[^.]*/, '')]);
+}
+
 function Lines({ task, askedKey, box }: WorkingProps & { box: Size }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { isTablet } = useLayout();
   const working = workingOf(task);
   const stepWidth = widthInFigures(working.map(({ step }) => step));
-  const resultWidth = widthInFigures(working.map(({ result }) => writeNumber(result)));
+  const results = working.map(({ result }) => writeNumber(result));
+  // The results are added up, so their points stand in line.
+  const indentOf = (one: string) => Math.max(...results.map(fractionWidth)) - fractionWidth(one);
+  const resultWidth = Math.max(0, ...results.map((one) => widthInFigures([one]) + indentOf(one)));
   const characters = stepWidth + SIGN_WIDTH + resultWidth + MARGIN_WIDTH;
   const { rows, size } = fitList(box, working.length, characters, isTablet ? 52 : 36);
   const cell = (width: number) => ({ minWidth: width * size * FIGURE_EM });
@@ -73,7 +81,11 @@ function Lines({ task, askedKey, box }: WorkingProps & { box: Size }): ReactElem
           variant="figure"
           size={size}
           color={index === working.length - 1 ? 'vermilion' : 'accent'}
-          style={[styles.figure, cell(resultWidth)]}
+          style={[
+            styles.figure,
+            cell(resultWidth),
+            { paddingRight: indentOf(total) * size * FIGURE_EM },
+          ]}
         >
           {total}
         </Text>
