@@ -63,7 +63,7 @@ export const progress = {
     passEach: 'The pass mark is {{score}} in each.',
     mostToGain: 'Most to gain: {{subject}}.',
     lack: '{{lacking}} more in {{subject}}',
-    toTell: 'It takes {{list}}, of the paper’s size and without help, within {{days}} days.',
+    toTell: 'Answers needed: {{list}}, at the paper’s size and without help, within {{days}} days.',
     notOfficial: 'Modelled on the exam, and not official.',
     sit: 'Mock exam',
   },
