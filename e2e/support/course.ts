@@ -12,16 +12,18 @@ const isShown = async (page: Page, handle: string | RegExp) =>
 export function inHand(page: Page): Promise<string> {
   return shown(page, /^item-|^today-done$|^end-of-unit$|^go-on$|^score$/)
     .first()
-    .getAttribute('data-testid');
+    .getAttribute('data-testid')
+    .then(String);
 }
 
 /** Taps whichever bead the hand is on, until it points at Check or the keys come. */
 export async function followHand(page: Page) {
   const pointed = shown(page, /^cue-|^pointing-hand$|^key-point$/).first();
   for (;;) {
-    const [, rod, bead] = /^cue-(-?\d+)-(.+)/.exec(await pointed.getAttribute('data-testid')) ?? [];
+    const [, rod, bead] =
+      /^cue-(-?\d+)-(.+)/.exec(String(await pointed.getAttribute('data-testid'))) ?? [];
     if (!bead) return;
-    await tapBead(page, Number(rod), bead);
+    await tapBead(page, Number(rod), bead === 'five' ? bead : Number(bead));
     await shown(page, `cue-${rod}-${bead}`)
       .waitFor({ state: 'hidden', timeout: 300 })
       .catch(() => {});
@@ -33,8 +35,8 @@ export async function rightAnswer(page: Page): Promise<number> {
   if (task === 'read') return readBeads(page);
   if (task === 'set') return Number(await shown(page, 'target').textContent());
   if (task !== 'pair') return (await readProblem(page)).answer;
-  const [part, whole] = (await shown(page, 'problem').textContent()).match(/\d+/g);
-  return whole - part;
+  const [part, whole] = (await shown(page, 'problem').textContent())?.match(/\d+/g) ?? [];
+  return Number(whole) - Number(part);
 }
 
 export async function giveAnswer(page: Page, answer: number) {
@@ -66,7 +68,8 @@ export async function doItem(page: Page) {
   }
   if (help !== 'watch') await giveAnswer(page, await rightAnswer(page));
   while ((await placeOf(page)) === place) {
-    if (help === 'watch') await shown(page, 'next').evaluateAll(([next]) => next?.click());
+    if (help === 'watch')
+      await shown(page, 'next').evaluateAll(([next]: HTMLElement[]) => next?.click());
     await page.waitForTimeout(40);
   }
 }

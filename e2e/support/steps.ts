@@ -30,8 +30,10 @@ export const type = (handle: string, text: string) => (page: Page) =>
 export async function goHome(page: Page) {
   const leave = () => {
     const top = document.querySelector('[aria-modal=true]') ?? document;
-    const find = (handle) =>
-      [...top.querySelectorAll(`[data-testid=${handle}]`)].find((each) => each.checkVisibility());
+    const find = (handle: string) =>
+      [...top.querySelectorAll<HTMLElement>(`[data-testid=${handle}]`)].find((each) =>
+        each.checkVisibility(),
+      );
     if (find('tile-abacus')) return true;
     const exit = ['quit-confirm', 'home', 'quit', 'back', 'next'].map(find).find(Boolean);
     if (exit) exit.click();
