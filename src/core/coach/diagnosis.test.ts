@@ -200,6 +200,22 @@ describe('division', () => {
     ]);
   });
 
+  test('a digit that was raised for no reason should have stayed', () => {
+    const totals = `200000 210000 212000 212100 212150 212180 212184 5212184 9212184 9112184
+      9212184 9112184 9122184 9132184 9032184 9132184 9032184 8032184 8082184
+      8052184 8072184 8022184 8020184 8021184 8020184 8220184 8720184 8820184
+      8810184 8811184 8812184 8813184 8814184 8813184 8814184 8804184 8803184
+      8802184 8801184 8801684 8801984 8801884 8801984 8800984 8850984 8860984
+      8850984 8890984 8840984 8840484 8840184 8840084 8840074 8840034 8840024
+      8800024 8860024 8850024 8850004 8850014 8850004 8850000`.split(/\s+/);
+    const trace = totals.map((value, index) => ({ atMs: 400 * (index + 1), value }));
+    const { lines } = diagnose(attemptAt(itemFor(div(212184, 24)), { trace }));
+    expect(lines.find(({ verdict }) => verdict === 'wrong')).toMatchObject({
+      after: '8850024',
+      expected: '8840024',
+    });
+  });
+
   test('a dividend, and then an answer from the head, is only multiplied back', () => {
     expect(said(onBeads(div(84, 2), [84, 43]))).toEqual(['check digitTooBig?']);
   });

@@ -17,7 +17,7 @@ export interface Line {
   readonly moments: readonly Moment[];
   readonly before: Decimal;
   readonly after: Decimal;
-  /** What the entries make of `before`. */
+  /** What should have become of `before`. */
   readonly expected: Decimal;
   readonly verdict: LineVerdict;
   /** The likeliest account of a wrong line. Empty if its slip could not be placed. */
@@ -85,8 +85,10 @@ export function linesOf({ best, chances }: Alignment, track: Track): Line[] {
     // Where the work stopped short, the first step that is missing takes the blame.
     return idea.entries.map((entry, at) => {
       const line = joined([{ ...idea, entries: [entry] }]);
+      // A digit that was raised for no reason should have stayed as it was.
+      const expected = line.after === line.expected ? line.before : line.expected;
       return at === 0
-        ? { ...line, verdict: 'wrong', slips, certain, possible }
+        ? { ...line, expected, verdict: 'wrong', slips, certain, possible }
         : { ...line, verdict: 'unjudged' };
     });
   }
