@@ -15,11 +15,12 @@ const STYLE = `
 .slides > * { grid-area: 1 / 1; }
 .slides [data-term] { opacity: 0; will-change: opacity; }
 .slides [data-term]::before { content: attr(data-term); }
-.slides [aria-live] { transform: scale(0); will-change: transform; }`;
+.slides [aria-live] { transform: scale(0); will-change: transform; }
+.slides [aria-live] > span { display: block; width: 0; height: 0; contain: strict; white-space: nowrap; }`;
 
 /**
  * Every term is painted on a layer of its own during the countdown, and a frame then only changes
- * which one is opaque. The page's text follows as a canvas's fallback, which takes no layout.
+ * which one is opaque. The page's text follows in a box of no size, which is laid out alone.
  */
 export function Projector({ terms, intervalMs, termSize, onCue }: ProjectorProps): ReactElement {
   const countLayer = useRef<View & HTMLElement>(null);
@@ -82,7 +83,7 @@ export function Projector({ terms, intervalMs, termSize, onCue }: ProjectorProps
               <span key={index} aria-hidden data-term={term} />
             ))}
             <span ref={caption} data-testid="flash-term" aria-live="assertive">
-              <canvas width={0} height={0} />
+              <span />
             </span>
           </span>
         </Text>
